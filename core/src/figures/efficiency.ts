@@ -1,0 +1,52 @@
+import { MAX_HOLD_MS } from '../readings/freshness';
+import { HOUR } from '../time';
+import type { Buckets, Samples, Span } from './summary';
+
+/** The kinds that efficiency needs, in the order that these functions take them. */
+export const EFFICIENCY_KINDS = ['raw_flow', 'raw_ch4', 'biomethane_flow', 'ch4'] as const;
+
+export interface Methane<T> {
+  in: T;
+  out: T;
+}
+
+/** The methane flows, in Nm³/h, that one set of values stands for. */
+export function methaneFlows([rawFlow = 0, rawCh4 = 0, flow = 0, ch4 = 0]: readonly number[]): Methane<number> {
+  return {
+    in: (Math.max(0, rawFlow) * Math.max(0, rawCh4)) / 100,
+    out: (Math.max(0, flow) * Math.max(0, ch4)) / 100,
+  };
+}
+
+/** Uncapped; null when nothing went in. */
+export function efficiencyPct(methane: Methane<number>): number | null {
+  return methane.in > 0 ? (100 * methane.out) / methane.in : null;
+}
+
+/** Integrates methane in and out over the parts of `span` in which all four inputs hold a value. */
+export function summariseMethane(inputs: readonly Samples[], span: Span, now: number, buckets: Methane<Buckets>): void {
+  const cursors = inputs.map((samples) => ({ samples, next: 0 }));
+  const values: number[] = [];
+  const end = Math.min(span.to, now);
+  for (let from = span.from; from < end;) {
+    let nextChange = buckets.in.endAfter(from, end);
+    let heldUntil = Infinity;
+    cursors.forEach((cursor, input) => {
+      const { ts } = cursor.samples;
+      while ((ts[cursor.next] ?? Infinity) <= from) cursor.next += 1;
+      nextChange = Math.min(nextChange, ts[cursor.next] ?? Infinity);
+      heldUntil = Math.min(heldUntil, (ts[cursor.next - 1] ?? -Infinity) + MAX_HOLD_MS);
+      values[input] = cursor.samples.values[cursor.next - 1] ?? 0;
+    });
+    const heldMs = Math.min(nextChange, heldUntil) - from;
+    if (heldMs > 0) {
+      const flows = methaneFlows(values);
+      for (const side of ['in', 'out'] as const) {
+        const summary = buckets[side].at(from);
+        summary.integral += (flows[side] * heldMs) / HOUR;
+        summary.integratedMs += heldMs;
+      }
+    }
+    from = nextChange;
+  }
+}

@@ -1,0 +1,21 @@
+/** Every stated size limit. Each is set well above real use. */
+export const LIMITS = {
+  ingestBytes: 5 * 1024 * 1024,
+  ingestReadings: 50_000,
+  ingestListEntries: 100,
+  bodyBytes: 64 * 1024,
+  nameLength: 80,
+  tagLength: 200,
+  noteLength: 1000,
+  passwordLength: 200,
+  plantsPerOrganisation: 500,
+  parametersPerPlant: 500,
+  unmappedTagsPerPlant: 200,
+  equipmentPerPlant: 200,
+  rulesPerParameter: 50,
+  alertsPerPage: 500,
+  chartPoints: 1000,
+  periodDays: 366,
+  socketFrameBytes: 32 * 1024,
+  socketsPerAccount: 250,
+} as const;

@@ -1,0 +1,31 @@
+export type ParsedNumber = { ok: true; value: number } | { ok: false; reason: string };
+
+const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+const THOUSANDS_OR_DECIMAL_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+
+/** Reads a number as people and gateways write it, with a point or a comma. */
+export function parseDecimal(input: string): ParsedNumber {
+  const text = input.trim().replace(/^[−–]/, '-');
+  if (THOUSANDS_OR_DECIMAL_COMMA.test(text)) {
+    const choices = `${text.replace(',', '.')} or ${text.replace(',', '')}`;
+    return { ok: false, reason: `"${text}" is ambiguous: write ${choices}` };
+  }
+  const value = DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return Number.isFinite(value) ? { ok: true, value } : { ok: false, reason: `"${text.slice(0, 40)}" is not a number` };
+}
+
+/**
+ * A measured value to about four significant digits. It takes more digits where rounding would
+ * land on one of `limits`, so that an alert never reads "96 is below 96".
+ */
+export function formatValue(value: number, limits: readonly (number | null)[] = []): string {
+  const wholeDigits = Math.floor(Math.log10(Math.abs(value) || 1)) + 1;
+  const rounded = (digits: number): number => Number(value.toPrecision(Math.min(digits, 21)));
+  let digits = Math.max(wholeDigits, wholeDigits > 0 ? 4 : 3);
+  while (digits < 7 && limits.includes(rounded(digits))) digits += 1;
+  return String(rounded(digits));
+}
+
+export function withUnit(text: string, unit: string): string {
+  return unit ? `${text}\u00a0${unit}` : text;
+}

@@ -1,0 +1,38 @@
+import type { Latest } from '../schemas/parameters';
+import type { PlantStatus } from '../schemas/plants';
+import { MINUTE, SECOND } from '../time';
+
+export const STALE_AFTER_MS = 5 * MINUTE;
+export const OFFLINE_AFTER_MS = 30 * MINUTE;
+
+/** In figures a value holds this long at most, and a longer pause is a gap. */
+export const MAX_HOLD_MS = 10 * MINUTE;
+
+// Even a correct gateway clock can run slightly ahead of the server's.
+const CLOCK_SKEW_MS = 5 * SECOND;
+
+export function plantStatusAt(lastReadingAt: number | null, now: number): PlantStatus {
+  if (lastReadingAt === null || now - lastReadingAt > OFFLINE_AFTER_MS) return 'offline';
+  return now - lastReadingAt < STALE_AFTER_MS ? 'online' : 'stale';
+}
+
+/** The age at which a parameter's value turns grey. */
+export function staleAfterMs(intervalMin: number | null): number {
+  return Math.max(STALE_AFTER_MS, 2 * (intervalMin ?? 0) * MINUTE);
+}
+
+/** The age past which a parameter's sensor counts as silent. */
+export function silentAfterMs(intervalMin: number | null): number {
+  return Math.max(OFFLINE_AFTER_MS, 3 * (intervalMin ?? 0) * MINUTE);
+}
+
+/** The value that may be shown as live: null when the newest reading is old or bad. */
+export function currentValue(latest: Latest | null, intervalMin: number | null, now: number): number | null {
+  if (!latest || latest.quality === 'bad') return null;
+  return now - Date.parse(latest.ts) < staleAfterMs(intervalMin) ? latest.value : null;
+}
+
+/** Whether a reading takes over from the newest one. A stamp in the future never holds back a current one. */
+export function supersedes(ts: number, newestTs: number, now: number): boolean {
+  return ts > newestTs || (newestTs > now && ts >= now - MINUTE && ts <= now + CLOCK_SKEW_MS);
+}

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { id, instant, name, text } from './fields';
+
+export const ROLES = ['admin', 'operator', 'viewer'] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+export const notifyLevelSchema = z.enum(['critical', 'all']);
+export type NotifyLevel = z.infer<typeof notifyLevelSchema>;
+
+const email = text(1, 254)
+  .toLowerCase()
+  .regex(/^[^\s@<>,;"]+@[^\s@<>,;"]+$/, 'Enter an e-mail address');
+const password = z.string('Required').min(1, 'Required').max(LIMITS.passwordLength, 'Too long');
+const newPassword = z
+  .string('Required')
+  .min(10, 'Use at least 10 characters')
+  .max(LIMITS.passwordLength, `Use at most ${LIMITS.passwordLength} characters`);
+const code = text(1, 100);
+const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time like 22:00');
+const plantIds = z.array(id).max(LIMITS.plantsPerOrganisation);
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const signInSchema = z.object({ email, password });
+export const signUpSchema = z.object({
+  email,
+  password: newPassword,
+  name,
+  /** An invite, or the start-up code for a server's first account. */
+  inviteCode: text(0, 100).nullish(),
+});
+export const resetSchema = z.object({ email, code, password: newPassword });
+export const passwordChangeSchema = z.object({ currentPassword: password, password: newPassword });
+export const tokenSchema = z.object({ token: z.string() });
+
+/** What Sign-in may know about a server before anyone has signed in. */
+export const signUpStatusSchema = z.object({
+  signUp: z.enum(['open', 'invite', 'first_account', 'first_account_with_code']),
+});
+export type SignUpStatus = z.infer<typeof signUpStatusSchema>;
+
+export const organisationInputSchema = z.object({
+  name: text(2, 80),
+  timeZone: text(1, 64).refine(isTimeZone, 'Choose a time zone such as Europe/Berlin'),
+});
+export const organisationSchema = z.object({
+  id,
+  name: z.string(),
+  timeZone: z.string(),
+  createdAt: instant,
+  deletionRequestedAt: instant.nullable(),
+});
+export type Organisation = z.infer<typeof organisationSchema>;
+
+export const memberSchema = z.object({
+  /** The same as `userId`: an account has one organisation. */
+  id,
+  orgId: id,
+  userId: id,
+  email: z.string(),
+  name: z.string(),
+  role: roleSchema,
+  plantIds: z.array(id),
+  pushToken: z.string().nullable(),
+  notifyLevel: notifyLevelSchema,
+  quietStart: z.string().nullable(),
+  quietEnd: z.string().nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+export const memberPatchSchema = z.object({ role: roleSchema, plantIds }).partial();
+
+export const meSchema = z.object({
+  user: z.object({ id, email: z.string(), name: z.string() }),
+  organisation: organisationSchema.nullable(),
+  member: memberSchema.nullable(),
+});
+export type Me = z.infer<typeof meSchema>;
+export const mePatchSchema = z
+  .object({
+    name,
+    notifyLevel: notifyLevelSchema,
+    quietStart: clockTime.nullable(),
+    quietEnd: clockTime.nullable(),
+  })
+  .partial();
+
+export const pushTokenSchema = z.object({ pushToken: text(1, 300) });
+
+export const inviteInputSchema = z.object({ email, role: roleSchema, plantIds: plantIds.default([]) });
+export const inviteSchema = z.object({
+  id,
+  email: z.string(),
+  role: roleSchema,
+  plantIds: z.array(id),
+  expiresAt: instant,
+});
+export type Invite = z.infer<typeof inviteSchema>;
+export const createdInviteSchema = inviteSchema.extend({ code: z.string(), mailed: z.boolean() });
+export type CreatedInvite = z.infer<typeof createdInviteSchema>;
+export const inviteAcceptSchema = z.object({ code });
+
+/** `code` is null where it went by mail. */
+export const resetCodeSchema = z.object({ code: z.string().nullable() });

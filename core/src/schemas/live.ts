@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { SECOND } from '../time';
+import type { Alert, AlertState } from './alerts';
+import type { Latest } from './parameters';
+import type { PlantStatus } from './plants';
+
+export const HEARTBEAT_MS = 15 * SECOND;
+
+export const CLOSE_CODES = {
+  badMessage: 4400,
+  signedOut: 4401,
+  tooSlow: 4408,
+  tooManySockets: 4429,
+} as const;
+
+export const subscribeSchema = z.object({
+  type: z.literal('subscribe'),
+  plantIds: z.array(z.string()).max(LIMITS.plantsPerOrganisation),
+});
+export type SubscribeMessage = z.infer<typeof subscribeSchema>;
+
+export type AlertChange = 'opened' | 'acknowledged' | 'resolved' | 'updated';
+
+/**
+ * What a `changed` message asks the client to refetch.
+ * - `plant`: the plant, its parameters, rules, equipment, unmapped tags and alerts
+ * - `equipment`, `reports`: those of the plant
+ * - `collector`: the plant's last refusal and unmapped tags
+ * - `organisation`: the account, members and list of plants; `plantId` is null
+ */
+export type ChangeTopic = 'plant' | 'equipment' | 'collector' | 'reports' | 'organisation';
+
+export type LiveMessage =
+  | { type: 'heartbeat'; ts: string }
+  | { type: 'subscribed'; plantIds: string[] }
+  | ({ type: 'reading'; plantId: string; parameterId: string } & Latest)
+  | { type: 'status'; plantId: string; status: PlantStatus; lastReadingAt: string | null }
+  | { type: 'alert'; plantId: string; alertId: string; state: AlertState; change: AlertChange; alert: Alert }
+  | { type: 'changed'; plantId: string | null; topic: ChangeTopic };

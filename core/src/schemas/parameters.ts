@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { KINDS, PARAMETER_KINDS } from '../readings/kinds';
+import { rangeErrors } from '../readings/ranges';
+import { between, id, instant, optionalDecimal, optionalText, reportFields, text } from './fields';
+
+export const qualitySchema = z.enum(['good', 'suspect', 'bad']);
+export type Quality = z.infer<typeof qualitySchema>;
+
+export const latestSchema = z.object({
+  ts: instant,
+  value: z.number().nullable(),
+  quality: qualitySchema,
+});
+export type Latest = z.infer<typeof latestSchema>;
+
+const kind = z.enum(PARAMETER_KINDS, 'Choose a kind');
+const parameterFields = {
+  kind,
+  tag: text(1, LIMITS.tagLength),
+  unit: text(0, 20),
+  name: optionalText(LIMITS.nameLength),
+  optMin: optionalDecimal(),
+  optMax: optionalDecimal(),
+  alarmMin: optionalDecimal(),
+  alarmMax: optionalDecimal(),
+  equipmentId: id.nullable(),
+  intervalMin: optionalDecimal(between(1, 1440)),
+  rangeAlerts: z.boolean(),
+};
+
+export const parameterInputSchema = z
+  .object({
+    ...parameterFields,
+    name: parameterFields.name.default(null),
+    optMin: parameterFields.optMin.default(null),
+    optMax: parameterFields.optMax.default(null),
+    alarmMin: parameterFields.alarmMin.default(null),
+    alarmMax: parameterFields.alarmMax.default(null),
+    equipmentId: parameterFields.equipmentId.default(null),
+    intervalMin: parameterFields.intervalMin.default(null),
+    rangeAlerts: parameterFields.rangeAlerts.default(true),
+  })
+  .superRefine((input, context) => {
+    reportFields(rangeErrors(input), context);
+    const { fixedUnit, unit, label } = KINDS[input.kind];
+    if (fixedUnit && !fixedUnit.test(input.unit)) {
+      reportFields({ unit: `${label} is measured in ${unit}. For another unit, choose Custom.` }, context);
+    }
+  });
+export type ParameterInput = z.infer<typeof parameterInputSchema>;
+export const parameterPatchSchema = z.object(parameterFields).partial();
+
+export const parameterSchema = z.object({
+  id,
+  plantId: id,
+  kind,
+  name: z.string(),
+  tag: z.string(),
+  unit: z.string(),
+  optMin: z.number().nullable(),
+  optMax: z.number().nullable(),
+  alarmMin: z.number().nullable(),
+  alarmMax: z.number().nullable(),
+  equipmentId: id.nullable(),
+  intervalMin: z.number().nullable(),
+  rangeAlerts: z.boolean(),
+  /** Whether any enabled rule looks at it. */
+  watched: z.boolean(),
+  latest: latestSchema.nullable(),
+});
+export type Parameter = z.infer<typeof parameterSchema>;
+
+export const unmappedTagSchema = z.object({
+  tag: z.string(),
+  lastValue: z.number().nullable(),
+  lastSeenAt: instant,
+});
+export type UnmappedTag = z.infer<typeof unmappedTagSchema>;

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { DAY } from '../time';
+import { calendarDate, id, instant } from './fields';
+
+export const REPORT_TITLES = {
+  production: 'Production and quality summary',
+  compliance: 'Gas-quality compliance log',
+  alarms: 'Alarm log',
+} as const;
+export const reportTypeSchema = z.enum(['production', 'compliance', 'alarms'], 'Choose a type');
+export type ReportType = z.infer<typeof reportTypeSchema>;
+
+export const reportInputSchema = z
+  .object({
+    plantId: z.uuid('Choose a plant'),
+    type: reportTypeSchema,
+    periodStart: calendarDate,
+    periodEnd: calendarDate,
+    csv: z.boolean().default(false),
+  })
+  .refine(({ periodStart, periodEnd }) => periodStart <= periodEnd, {
+    path: ['periodEnd'],
+    error: 'Must not be before the start',
+  })
+  .refine(({ periodStart, periodEnd }) => Date.parse(periodEnd) - Date.parse(periodStart) < LIMITS.periodDays * DAY, {
+    path: ['periodStart'],
+    error: 'Choose at most a year',
+  });
+export type ReportInput = z.infer<typeof reportInputSchema>;
+
+export const reportSummarySchema = z.object({
+  volumeNm3: z.number().nullable(),
+  efficiencyPct: z.number().nullable(),
+  aboveThresholdPct: z.number().nullable(),
+  coveragePct: z.number(),
+  gaps: z.array(z.object({ from: instant, to: instant })),
+});
+export type ReportSummary = z.infer<typeof reportSummarySchema>;
+
+export const reportSchema = z.object({
+  id,
+  plantId: id,
+  plantName: z.string(),
+  type: reportTypeSchema,
+  periodStart: calendarDate,
+  periodEnd: calendarDate,
+  csv: z.boolean(),
+  createdBy: id,
+  createdAt: instant,
+  status: z.enum(['generating', 'ready', 'failed']),
+  fileUrl: z.string().nullable(),
+  error: z.string().nullable(),
+  summary: reportSummarySchema.nullable(),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+export const reportFileQuerySchema = z.object({ format: z.enum(['pdf', 'csv']).default('pdf') });
