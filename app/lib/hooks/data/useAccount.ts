@@ -1,0 +1,52 @@
+import type { Me } from '@biogas/core';
+import {
+  accountService,
+  type MePatch,
+  type OrganisationInput,
+  type PasswordChange,
+} from '../../services/accountService';
+import { discardAcknowledgements } from '../../stores/acknowledgementStore';
+import { keys } from '../../stores/queryClient';
+import { endSession, updateMe } from '../../stores/sessionStore';
+import { type Change, useChange } from './resource';
+import { useMe } from './useSession';
+
+async function thenRefetchMe(change: Promise<unknown>): Promise<void> {
+  await change;
+  await updateMe(accountService.me);
+}
+
+export function useCreateOrganisation(): Change<OrganisationInput> {
+  return useChange((input) => thenRefetchMe(accountService.createOrganisation(input)));
+}
+
+export function useAcceptInvite(): Change<{ code: string }, Me> {
+  return useChange(({ code }) => updateMe(() => accountService.acceptInvite(code)));
+}
+
+/** The name and the notification preferences. */
+export function useUpdateMe(): Change<MePatch, Me> {
+  return useChange((patch) => updateMe(() => accountService.update(patch)), [keys.members]);
+}
+
+export function useChangePassword(): Change<PasswordChange> {
+  return useChange(accountService.changePassword);
+}
+
+export function useDeleteAccount(): Change {
+  return useChange(async () => {
+    await accountService.remove();
+    await discardAcknowledgements();
+    endSession();
+  });
+}
+
+export function useRequestDeletion(): Change<{ confirmName: string }> {
+  const orgId = useMe()?.organisation?.id ?? '';
+  return useChange(({ confirmName }) => thenRefetchMe(accountService.requestDeletion(orgId, confirmName)));
+}
+
+export function useCancelDeletion(): Change {
+  const orgId = useMe()?.organisation?.id ?? '';
+  return useChange(() => thenRefetchMe(accountService.cancelDeletion(orgId)));
+}

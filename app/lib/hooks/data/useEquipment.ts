@@ -1,0 +1,24 @@
+import type { Equipment } from '@biogas/core';
+import { type EquipmentInput, type EquipmentPatch, equipmentService } from '../../services/equipmentService';
+import { KEPT_OFFLINE, keys } from '../../stores/queryClient';
+import { type Change, type Resource, useChange, useResource } from './resource';
+
+export function useEquipment(plantId: string): Resource<Equipment[]> {
+  return useResource({
+    ...KEPT_OFFLINE,
+    queryKey: keys.equipment(plantId),
+    queryFn: ({ signal }) => equipmentService.list(plantId, signal),
+  });
+}
+
+export function useCreateEquipment(plantId: string): Change<EquipmentInput, Equipment> {
+  return useChange((input) => equipmentService.create(plantId, input), [keys.plant(plantId)]);
+}
+
+export function useUpdateEquipment(plantId: string): Change<EquipmentPatch & { id: string }, Equipment> {
+  return useChange(({ id, ...patch }) => equipmentService.update(id, patch), [keys.plant(plantId)]);
+}
+
+export function useDeleteEquipment(plantId: string): Change<string> {
+  return useChange(equipmentService.remove, [keys.plant(plantId)]);
+}

@@ -1,0 +1,42 @@
+import { currentValue, floorTo, formatDuration, type Latest, type Level, levelOf, MINUTE } from '@biogas/core';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useClockStore } from '../../stores/clockStore';
+import { useLiveStore } from '../../stores/liveStore';
+import { type ParameterInfo, sparklinesQuery } from '../../stores/queries';
+import { hourOf, lastMinuteOf, type Trail } from '../../stores/trail';
+
+export interface LiveValue {
+  /** The newest reading, however old or bad. Unless `current` is set, show it only in grey with its `age`. */
+  latest: Latest | null;
+  /** The value that may be shown as live. */
+  current: number | null;
+  /** Null when there is no current value. */
+  level: Level | null;
+  /** "6 min". Set only for a reading that is not current. */
+  age: string | null;
+}
+
+/** Redraws its caller for this parameter's readings alone, and for the clock only once the value is old. */
+export function useLiveValue(parameter: ParameterInfo | null | undefined): LiveValue {
+  const latest = useLiveStore(
+    ({ plants }) => (parameter && plants[parameter.plantId]?.values[parameter.id]?.latest) ?? null,
+  );
+  const age = useClockStore(({ now, trusted }) => {
+    if (!latest || (trusted && currentValue(latest, parameter?.intervalMin ?? null, now) !== null)) return null;
+    return formatDuration(now - Date.parse(latest.ts));
+  });
+  const current = age === null ? (latest?.value ?? null) : null;
+  return { latest, current, level: parameter && current !== null ? levelOf(current, parameter) : null, age };
+}
+
+/** The last hour, a minute to an entry. All rows of a plant share one call to the server. */
+export function useSparkline({ plantId, id }: Pick<ParameterInfo, 'plantId' | 'id'>): Trail {
+  useQuery({ ...sparklinesQuery(plantId), notifyOnChangeProps: [], retryOnMount: false });
+  const trail = useLiveStore(({ plants }) => plants[plantId]?.trails?.[id]);
+  // Readings move the hour along. The clock takes over only when they have missed a whole minute.
+  const lastMinute = useClockStore(({ now }) =>
+    Math.max(trail ? lastMinuteOf(trail) : 0, floorTo(now, MINUTE) - MINUTE),
+  );
+  return useMemo(() => hourOf(trail, lastMinute), [trail, lastMinute]);
+}

@@ -1,0 +1,36 @@
+import type { CreatedInvite, Invite, Member } from '@biogas/core';
+import { type InviteInput, type MemberPatch, memberService, type ResetCode } from '../../services/memberService';
+import { keys } from '../../stores/queryClient';
+import { type Change, type Resource, useChange, useResource } from './resource';
+
+export function useMembers(): Resource<Member[]> {
+  return useResource({ queryKey: keys.members, queryFn: ({ signal }) => memberService.list(signal) });
+}
+
+export function useUpdateMember(): Change<MemberPatch & { id: string }, Member> {
+  return useChange(({ id, ...patch }) => memberService.update(id, patch), [keys.members]);
+}
+
+export function useRemoveMember(): Change<string> {
+  return useChange(memberService.remove, [keys.members, keys.invites]);
+}
+
+export function useCreateResetCode(): Change<string, ResetCode> {
+  return useChange(memberService.createResetCode);
+}
+
+export function useRevokeResetCode(): Change<string> {
+  return useChange(memberService.revokeResetCode);
+}
+
+export function useInvites(): Resource<Invite[]> {
+  return useResource({ queryKey: keys.invites, queryFn: ({ signal }) => memberService.invites(signal) });
+}
+
+export function useCreateInvite(): Change<InviteInput, CreatedInvite> {
+  return useChange(memberService.invite, [keys.invites]);
+}
+
+export function useRevokeInvite(): Change<string> {
+  return useChange(memberService.revokeInvite, [keys.invites]);
+}

@@ -1,0 +1,43 @@
+import type { Parameter, ParameterInput, UnmappedTag } from '@biogas/core';
+import type { QueryKey } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
+import { parameterService } from '../../services/parameterService';
+import { type ParameterInfo, parametersQuery } from '../../stores/queries';
+import { keys } from '../../stores/queryClient';
+import { type Change, type Resource, toResource, useChange, useResource } from './resource';
+
+/** A parameter's ranges drive its rules, and so its alerts and the plant's purity. */
+export function plantAndItsAlerts(plantId: string): QueryKey[] {
+  return [keys.plant(plantId), keys.plants, keys.alerts];
+}
+
+/** Without their values, so that readings leave the list alone. Each row calls `useLiveValue`. */
+export function useParameters(plantId: string | undefined): Resource<ParameterInfo[]> {
+  return useResource({ ...parametersQuery(plantId ?? ''), enabled: !!plantId });
+}
+
+/** The parameters of several plants, in the order given. */
+export function useParametersOfPlants(plantIds: string[]): Resource<ParameterInfo[]>[] {
+  return useQueries({ queries: plantIds.map(parametersQuery) }).map(toResource);
+}
+
+export function useUnmappedTags(plantId: string, enabled = true): Resource<UnmappedTag[]> {
+  return useResource({
+    queryKey: keys.unmappedTags(plantId),
+    queryFn: ({ signal }) => parameterService.unmappedTags(plantId, signal),
+    staleTime: 0,
+    enabled,
+  });
+}
+
+export function useCreateParameter(plantId: string): Change<ParameterInput, Parameter> {
+  return useChange((input) => parameterService.create(plantId, input), plantAndItsAlerts(plantId));
+}
+
+export function useUpdateParameter(plantId: string): Change<Partial<ParameterInput> & { id: string }, Parameter> {
+  return useChange(({ id, ...patch }) => parameterService.update(id, patch), plantAndItsAlerts(plantId));
+}
+
+export function useDeleteParameter(plantId: string): Change<string> {
+  return useChange(parameterService.remove, plantAndItsAlerts(plantId));
+}

@@ -1,0 +1,21 @@
+import type { Report, ReportInput } from '@biogas/core';
+import { reportService } from '../../services/reportService';
+import { KEPT_OFFLINE, keys } from '../../stores/queryClient';
+import { type Change, type Resource, useChange, useResource } from './resource';
+
+/** One plant's reports, or every plant's. The socket says when one is ready. */
+export function useReports(plantId?: string): Resource<Report[]> {
+  return useResource({
+    ...KEPT_OFFLINE,
+    queryKey: keys.reportList(plantId),
+    queryFn: ({ signal }) => reportService.list(plantId, signal),
+  });
+}
+
+export function useCreateReport(): Change<ReportInput, Report> {
+  return useChange(reportService.create, [keys.reports]);
+}
+
+export function useRetryReport(): Change<string, Report> {
+  return useChange(reportService.retry, [keys.reports]);
+}

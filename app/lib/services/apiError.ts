@@ -1,0 +1,43 @@
+import { errorSchema, type FieldErrors } from '@biogas/core';
+import { AxiosError, isAxiosError } from 'axios';
+
+/** A failed call, with a message fit to show. */
+export class ApiError extends Error {
+  constructor(
+    message: string,
+    /** Null when the server itself gave no answer. */
+    readonly status: number | null = null,
+    /** A message for each field at fault. */
+    readonly fields: FieldErrors = {},
+  ) {
+    super(message);
+  }
+
+  /** Whether the same call may succeed later. */
+  get isTemporary(): boolean {
+    return this.status === null || this.status === 408 || this.status === 429 || this.status >= 500;
+  }
+
+  /** Whether the thing is gone, or no longer this member's to see or change. */
+  get isDenied(): boolean {
+    return this.status === 403 || this.status === 404;
+  }
+}
+
+export const FOREIGN_ANSWER = 'Something other than the monitoring server answered. Check the address and the network.';
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!isAxiosError(error)) return new ApiError(error instanceof Error ? error.message : String(error));
+  if (error.code === AxiosError.ECONNABORTED) return new ApiError('The server took too long to answer.');
+  if (!error.response) return new ApiError('The server cannot be reached. Check your connection.');
+
+  // A Wi-Fi login page or a proxy can send any status, and must not sign anyone out or drop their work.
+  const { status, data, config } = error.response;
+  const body = errorSchema.safeParse(data);
+  if (!body.success) return new ApiError(status >= 500 ? 'The server is not available just now.' : FOREIGN_ANSWER);
+
+  const { message, fields } = body.data.error;
+  const refusedByRole = status === 403 && config.headers.has('Authorization');
+  return new ApiError(refusedByRole ? 'Not permitted' : message, status, fields);
+}

@@ -1,0 +1,16 @@
+import { type Equipment, type equipmentInputSchema, type equipmentPatchSchema, equipmentSchema } from '@biogas/core';
+import type { z } from 'zod';
+import { command, request, route } from './apiClient';
+
+export type EquipmentInput = z.input<typeof equipmentInputSchema>;
+export type EquipmentPatch = z.input<typeof equipmentPatchSchema>;
+
+export const equipmentService = {
+  list: (plantId: string, signal?: AbortSignal): Promise<Equipment[]> =>
+    request(equipmentSchema.array(), 'GET', route`/plants/${plantId}/equipment`, { signal }),
+  create: (plantId: string, data: EquipmentInput): Promise<Equipment> =>
+    request(equipmentSchema, 'POST', route`/plants/${plantId}/equipment`, { data }),
+  update: (id: string, data: EquipmentPatch): Promise<Equipment> =>
+    request(equipmentSchema, 'PATCH', route`/equipment/${id}`, { data }),
+  remove: (id: string): Promise<void> => command('DELETE', route`/equipment/${id}`),
+};

@@ -1,0 +1,21 @@
+import {
+  type CreatedPlant,
+  createdPlantSchema,
+  type IngestKey,
+  ingestKeySchema,
+  type Plant,
+  type PlantInput,
+  plantSchema,
+} from '@biogas/core';
+import { command, request, route } from './apiClient';
+
+export const plantService = {
+  list: (signal?: AbortSignal): Promise<Plant[]> => request(plantSchema.array(), 'GET', '/plants', { signal }),
+  create: (data: PlantInput): Promise<CreatedPlant> => request(createdPlantSchema, 'POST', '/plants', { data }),
+  update: (id: string, data: Partial<PlantInput>): Promise<Plant> =>
+    request(plantSchema, 'PATCH', route`/plants/${id}`, { data }),
+  remove: (id: string, confirmName: string): Promise<void> =>
+    command('DELETE', route`/plants/${id}`, { params: { confirmName } }),
+  replaceIngestKey: (id: string): Promise<IngestKey> =>
+    request(ingestKeySchema, 'POST', route`/plants/${id}/ingest-key`),
+};

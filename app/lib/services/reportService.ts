@@ -1,0 +1,12 @@
+import { type Report, type ReportInput, reportSchema } from '@biogas/core';
+import { locate, request, route } from './apiClient';
+
+export const reportService = {
+  list: (plantId: string | undefined, signal?: AbortSignal): Promise<Report[]> =>
+    request(reportSchema.array(), 'GET', '/reports', { params: { plantId }, signal }),
+  create: (data: ReportInput): Promise<Report> => request(reportSchema, 'POST', '/reports', { data }),
+  retry: (id: string): Promise<Report> => request(reportSchema, 'POST', route`/reports/${id}/retry`),
+  /** Where to download a report from, and the headers to send. */
+  file: (id: string, format: 'pdf' | 'csv'): ReturnType<typeof locate> =>
+    locate(route`/reports/${id}/file?format=${format}`),
+};

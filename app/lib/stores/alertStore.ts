@@ -1,0 +1,54 @@
+import type { Alert } from '@biogas/core';
+import { create } from 'zustand';
+import type { AlertFilter } from '../services/alertService';
+
+export type KnownAlerts = Record<string, { alert: Alert; sequence: number }>;
+
+/** A page of a list. It holds only ids, so that an alert reads the same wherever it shows. */
+export interface AlertIdPage {
+  ids: string[];
+  nextCursor: string | null;
+  sequence: number;
+}
+
+export const useAlertStore = create<{ known: KnownAlerts }>(() => ({ known: {} }));
+
+/** An alert is never reopened and its first acknowledgement stands, so news with fewer steps is older. */
+function stepsTaken({ ackAt, resolvedAt }: Alert): number {
+  return Number(ackAt !== null) + Number(resolvedAt !== null);
+}
+
+export function recordAlerts(alerts: Alert[], sequence: number): void {
+  const known = { ...useAlertStore.getState().known };
+  for (const alert of alerts) {
+    const held = known[alert.id];
+    const lead = held ? stepsTaken(alert) - stepsTaken(held.alert) || sequence - held.sequence : 1;
+    if (lead > 0) known[alert.id] = { alert, sequence: Math.max(sequence, held?.sequence ?? 0) };
+  }
+  useAlertStore.setState({ known });
+}
+
+export function forgetAlerts(isGone: (alert: Alert) => boolean): void {
+  const entries = Object.entries(useAlertStore.getState().known);
+  const kept = entries.filter(([, { alert }]) => !isGone(alert));
+  if (kept.length < entries.length) useAlertStore.setState({ known: Object.fromEntries(kept) });
+}
+
+function matches(alert: Alert, filter: AlertFilter): boolean {
+  return (['plantId', 'state', 'severity', 'needsAttention'] as const).every(
+    (field) => filter[field] === undefined || filter[field] === alert[field],
+  );
+}
+
+/** The alerts that a list's pages named, with those heard of since, as far as they still match. Newest first. */
+export function listAlerts(known: KnownAlerts, pages: AlertIdPage[], filter: AlertFilter): Alert[] {
+  const listed = new Set(pages.flatMap(({ ids }) => ids));
+  const askedAt = pages[0]?.sequence ?? 0;
+  const lastPage = pages.at(-1);
+  const loadedBackTo = (lastPage?.nextCursor && known[lastPage.ids.at(-1) ?? '']?.alert.startedAt) || '';
+  return Object.values(known)
+    .filter(({ alert, sequence }) => listed.has(alert.id) || (sequence > askedAt && alert.startedAt >= loadedBackTo))
+    .map(({ alert }) => alert)
+    .filter((alert) => matches(alert, filter))
+    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt) || (a.id < b.id ? 1 : -1));
+}

@@ -1,0 +1,98 @@
+import type { Latest, LiveMessage, Parameter, Plant, PlantStatus, Sparklines } from '@biogas/core';
+import { create } from 'zustand';
+import { nextSequence } from './sequence';
+import { extendTrail, mergeTrails, type Trail } from './trail';
+
+/** Everything about a plant that changes with its readings. */
+export interface PlantLive {
+  reporting: { status: PlantStatus; lastReadingAt: number | null; sequence: number } | null;
+  values: Record<string, { latest: Latest | null; sequence: number }>;
+  /** Null until the plant's sparklines are first asked for. */
+  trails: Record<string, Trail> | null;
+}
+
+type PlantMessage = Extract<LiveMessage, { type: 'reading' | 'status' }>;
+
+/** Messages gather for this long, so that a collector's post is one write and one redraw. */
+const BATCH_MS = 40;
+
+export const useLiveStore = create<{ plants: Record<string, PlantLive> }>(() => ({ plants: {} }));
+
+/** Makes one write to the store, copying only the plants that `change` asks for. */
+function update(change: (edit: (plantId: string) => PlantLive) => void): void {
+  const { plants } = useLiveStore.getState();
+  const edited: Record<string, PlantLive> = {};
+  change((plantId) => {
+    const { reporting = null, values, trails = null } = plants[plantId] ?? {};
+    return (edited[plantId] ??= { reporting, values: { ...values }, trails: trails && { ...trails } });
+  });
+  useLiveStore.setState({ plants: { ...plants, ...edited } });
+}
+
+function setValue(plant: PlantLive, parameterId: string, latest: Latest | null, sequence: number): void {
+  if (sequence > (plant.values[parameterId]?.sequence ?? 0)) plant.values[parameterId] = { latest, sequence };
+}
+
+function setReporting(plant: PlantLive, from: Pick<Plant, 'status' | 'lastReadingAt'>, sequence: number): void {
+  if (sequence < (plant.reporting?.sequence ?? 0)) return;
+  const lastReadingAt = from.lastReadingAt === null ? null : Date.parse(from.lastReadingAt);
+  plant.reporting = { status: from.status, lastReadingAt, sequence };
+}
+
+function applyMessage(plant: PlantLive, message: PlantMessage, sequence: number): void {
+  if (message.type === 'status') return setReporting(plant, message, sequence);
+  const { parameterId, ts, value, quality } = message;
+  setValue(plant, parameterId, { ts, value, quality }, sequence);
+  if (value === null || quality === 'bad') return;
+  const at = Date.parse(ts);
+  if (plant.trails) plant.trails[parameterId] = extendTrail(plant.trails[parameterId], at, value);
+  if (plant.reporting && at > (plant.reporting.lastReadingAt ?? 0)) {
+    plant.reporting = { ...plant.reporting, lastReadingAt: at };
+  }
+}
+
+let batch: { message: PlantMessage; sequence: number }[] = [];
+let batchTimer: ReturnType<typeof setTimeout> | undefined;
+
+function applyBatch(): void {
+  const messages = batch;
+  batch = [];
+  update((edit) => messages.forEach(({ message, sequence }) => applyMessage(edit(message.plantId), message, sequence)));
+}
+
+export function receivePlantMessage(message: PlantMessage): void {
+  if (batch.push({ message, sequence: nextSequence() }) === 1) batchTimer = setTimeout(applyBatch, BATCH_MS);
+}
+
+export function recordPlants(plants: Plant[], sequence: number): void {
+  update((edit) => {
+    for (const { id, purityParameter, ...plant } of plants) {
+      setReporting(edit(id), plant, sequence);
+      if (purityParameter) setValue(edit(id), purityParameter.id, purityParameter.latest, sequence);
+    }
+  });
+}
+
+export function recordParameters(parameters: Parameter[], sequence: number): void {
+  update((edit) => parameters.forEach(({ plantId, id, latest }) => setValue(edit(plantId), id, latest, sequence)));
+}
+
+/** Starts keeping a plant's trails, so that no reading is lost while its sparklines are on their way. */
+export function keepTrails(plantId: string): void {
+  update((edit) => (edit(plantId).trails ??= {}));
+}
+
+export function recordSparklines(plantId: string, { from, series }: Sparklines): void {
+  update((edit) => {
+    const trails = (edit(plantId).trails ??= {});
+    for (const { parameterId, minutes } of series) {
+      trails[parameterId] = mergeTrails(trails[parameterId], { from: Date.parse(from), minutes });
+    }
+  });
+}
+
+export function resetLive(plants: Record<string, PlantLive> = {}): void {
+  clearTimeout(batchTimer);
+  batch = [];
+  useLiveStore.setState({ plants });
+}

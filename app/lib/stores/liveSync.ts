@@ -1,0 +1,5 @@
+import { refresh } from './queryClient';
+
+export function reconnectNow(): void {
+  void refresh();
+}

@@ -1,0 +1,111 @@
+import type { AlertDetail, Dashboard, DashboardPeriod, Parameter, Plant, TimelineEntry } from '@biogas/core';
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
+import { type AlertFilter, alertService } from '../services/alertService';
+import type { ApiError } from '../services/apiError';
+import { parameterService } from '../services/parameterService';
+import { plantService } from '../services/plantService';
+import { readingService } from '../services/readingService';
+import { type AlertIdPage, recordAlerts } from './alertStore';
+import { keepTrails, recordParameters, recordPlants, recordSparklines } from './liveStore';
+import { KEPT_OFFLINE, keys, queryClient } from './queryClient';
+import { nextSequence } from './sequence';
+
+// These answers carry facts that the socket also sends. Those go to the stores, and the query keeps the rest.
+
+export type ParameterInfo = Omit<Parameter, 'latest'>;
+export type PlantInfo = Omit<Plant, 'status' | 'lastReadingAt' | 'purity' | 'purityParameter'> & {
+  purityParameter: ParameterInfo | null;
+};
+export type DashboardFigures = Omit<Dashboard, 'purity' | 'lastReadingAt'>;
+
+function parameterInfo({ latest, ...info }: Parameter): ParameterInfo {
+  return info;
+}
+
+function plantInfo({ status, lastReadingAt, purity, purityParameter, ...info }: Plant): PlantInfo {
+  return { ...info, purityParameter: purityParameter && parameterInfo(purityParameter) };
+}
+
+export const plantsQuery: UseQueryOptions<PlantInfo[]> = {
+  ...KEPT_OFFLINE,
+  queryKey: keys.plants,
+  async queryFn({ signal }) {
+    const sequence = nextSequence();
+    const plants = await plantService.list(signal);
+    recordPlants(plants, sequence);
+    return plants.map(plantInfo);
+  },
+};
+
+export function parametersQuery(plantId: string): UseQueryOptions<ParameterInfo[]> {
+  return {
+    ...KEPT_OFFLINE,
+    queryKey: keys.parameters(plantId),
+    async queryFn({ signal }) {
+      const sequence = nextSequence();
+      const parameters = await parameterService.list(plantId, signal);
+      recordParameters(parameters, sequence);
+      return parameters.map(parameterInfo);
+    },
+  };
+}
+
+export function sparklinesQuery(plantId: string): UseQueryOptions<null> {
+  return {
+    queryKey: keys.sparklines(plantId),
+    async queryFn({ signal }) {
+      keepTrails(plantId);
+      recordSparklines(plantId, await readingService.sparklines(plantId, signal));
+      return null;
+    },
+  };
+}
+
+export function dashboardQuery(plantId: string, period: DashboardPeriod): UseQueryOptions<DashboardFigures> {
+  return {
+    ...KEPT_OFFLINE,
+    queryKey: keys.dashboard(plantId, period),
+    async queryFn({ signal }) {
+      const { purity, lastReadingAt, ...figures } = await readingService.dashboard(plantId, period, signal);
+      return figures;
+    },
+  };
+}
+
+export function alertListQuery(
+  filter: AlertFilter,
+): UseInfiniteQueryOptions<AlertIdPage, ApiError, InfiniteData<AlertIdPage>, QueryKey, string | null> {
+  return {
+    ...KEPT_OFFLINE,
+    queryKey: keys.alertList(filter),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    async queryFn({ pageParam, signal }) {
+      const sequence = nextSequence();
+      const { items, nextCursor } = await alertService.list({ ...filter, cursor: pageParam ?? undefined }, signal);
+      recordAlerts(items, sequence);
+      return { ids: items.map(({ id }) => id), nextCursor, sequence };
+    },
+  };
+}
+
+export function alertTimelineQuery(alertId: string): UseQueryOptions<TimelineEntry[]> {
+  return {
+    ...KEPT_OFFLINE,
+    queryKey: keys.alertTimeline(alertId),
+    async queryFn({ signal }) {
+      const sequence = nextSequence();
+      const { timeline, ...alert } = await alertService.detail(alertId, signal);
+      recordAlerts([alert], sequence);
+      return timeline;
+    },
+  };
+}
+
+/** Takes in the answer to an acknowledgement or a resolution. */
+export function recordAlertDetail({ timeline, ...alert }: AlertDetail, sequence: number): void {
+  recordAlerts([alert], sequence);
+  queryClient.setQueryData<TimelineEntry[]>(keys.alertTimeline(alert.id), (held) =>
+    held && held.length < timeline.length ? timeline : undefined,
+  );
+}

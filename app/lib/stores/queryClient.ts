@@ -1,0 +1,72 @@
+import { type DashboardPeriod, DAY, SECOND } from '@biogas/core';
+import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { AlertFilter } from '../services/alertService';
+import type { ApiError } from '../services/apiError';
+import type { HistoryRequest } from '../services/readingService';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { offline?: boolean };
+  }
+}
+
+/** Spread into a query's options to keep its answer in the offline cache. */
+export const KEPT_OFFLINE = { meta: { offline: true }, gcTime: 14 * DAY } as const;
+
+// The socket says when to refetch and when the server is out of reach, so the library's own guesses are off.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, staleTime: 30 * SECOND, refetchOnWindowFocus: false },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+export const keys = {
+  plants: ['plants'],
+  /** Covers everything of one plant. */
+  plant: (plantId: string) => ['plant', plantId] as const,
+  parameters: (plantId: string) => ['plant', plantId, 'parameters'] as const,
+  sparklines: (plantId: string) => ['plant', plantId, 'sparklines'] as const,
+  unmappedTags: (plantId: string) => ['plant', plantId, 'unmappedTags'] as const,
+  equipment: (plantId: string) => ['plant', plantId, 'equipment'] as const,
+  rules: (plantId: string) => ['plant', plantId, 'rules'] as const,
+  dashboards: (plantId: string) => ['plant', plantId, 'dashboard'] as const,
+  dashboard: (plantId: string, period: DashboardPeriod) => ['plant', plantId, 'dashboard', period] as const,
+  history: (request: HistoryRequest) => ['plant', request.plantId, 'history', request] as const,
+  alerts: ['alerts'],
+  alertList: (filter: AlertFilter) => ['alerts', 'list', filter] as const,
+  alertCounts: ['alerts', 'counts'],
+  alertTimeline: (alertId: string) => ['alerts', 'timeline', alertId] as const,
+  reports: ['reports'],
+  reportList: (plantId?: string) => ['reports', plantId ?? 'all'] as const,
+  members: ['members'],
+  invites: ['invites'],
+  signUpStatus: (server: string) => ['signUpStatus', server] as const,
+} as const;
+
+/** Refetches what is on screen and marks the rest as stale. A call under way may predate the change, so it is dropped. */
+export async function refresh(queryKey: QueryKey = []): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+const dueRefreshes = new Map<string, ReturnType<typeof setTimeout>>();
+
+/** One refetch for a burst of changes. It lets a call under way finish, so that a slow link still gets answers. */
+export function refreshSoon(queryKey: QueryKey, delayMs = SECOND / 4): void {
+  const id = hashKey([queryKey, delayMs]);
+  if (dueRefreshes.has(id)) return;
+  const run = (): void => {
+    dueRefreshes.delete(id);
+    if (queryClient.isFetching({ queryKey }) > 0) refreshSoon(queryKey, delayMs);
+    else void queryClient.invalidateQueries({ queryKey });
+  };
+  dueRefreshes.set(id, setTimeout(run, delayMs));
+}
+
+export function clearQueries(): void {
+  dueRefreshes.forEach((timer) => clearTimeout(timer));
+  dueRefreshes.clear();
+  queryClient.clear();
+}
