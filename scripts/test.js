@@ -1,0 +1,25 @@
+// Runs every suite, and names any whose program is missing.
+import { join } from 'node:path';
+import { ROOT, run } from './lib.js';
+import { findChromium } from './programs.js';
+
+/** @type {{ name: string, command: string, cwd?: string, env?: Record<string, string>, missing?: string | false }[]} */
+const SUITES = [
+  { name: 'Core and server on SQLite', command: 'npx vitest run' },
+  { name: 'App under the iOS and Android presets', command: 'npx jest', cwd: 'app' },
+  {
+    name: 'Browser',
+    command: 'npx playwright test',
+    missing: !findChromium() && 'Chromium: run "apt-get install chromium", or set CHROMIUM to its path',
+  },
+];
+
+const results = SUITES.map(({ name, command, cwd = '.', env, missing }) => {
+  if (missing) return { ok: process.env.CI !== 'true', line: `not run  ${name}. It needs ${missing}.` };
+  console.log(`\n${name}`);
+  const ok = run(command, { cwd: join(ROOT, cwd), env: { ...process.env, ...env } });
+  return { ok, line: `${ok ? 'passed ' : 'FAILED '}  ${name}` };
+});
+
+console.log(`\n${results.map(({ line }) => line).join('\n')}`);
+process.exitCode = results.every(({ ok }) => ok) ? 0 : 1;

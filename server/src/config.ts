@@ -1,0 +1,43 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { WEB_BUILD_DIR } from './paths';
+
+const url = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be an address like ${example}` });
+const withoutEndSlash = (address: string): string => address.replace(/\/+$/, '');
+const PORT_RANGE = 'must be a whole number from 0 to 65535';
+
+const settings = z.object({
+  PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .default('./data')
+    .transform((path) => resolve(path)),
+  DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
+  SIGN_UP: z.enum(['invite', 'open'], 'must be "invite" or "open"').default('invite'),
+  PUSH_URL: url(/^https?$/, 'https://exp.host')
+    .default('https://exp.host')
+    .transform(withoutEndSlash),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+  PUBLIC_URL: url(/^https?$/, 'https://monitor.example.com')
+    .transform(withoutEndSlash)
+    .optional(),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info').default('info'),
+  WEB_DIR: z.string().default(WEB_BUILD_DIR),
+});
+
+export type Config = z.infer<typeof settings>;
+
+/** A fault that whoever runs the server can put right. It is printed without a stack. */
+export class StartupError extends Error {}
+
+export function readConfig(env: Record<string, string | undefined>): Config {
+  const given = Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
+  const parsed = settings.safeParse(Object.fromEntries(given));
+  if (parsed.success) return parsed.data;
+  throw new StartupError(parsed.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'));
+}

@@ -1,0 +1,197 @@
+import type {
+  AlertKind,
+  AlertState,
+  Condition,
+  EquipmentStatus,
+  EquipmentType,
+  NotifyLevel,
+  ParameterKind,
+  Ranges,
+  Resolution,
+  Role,
+  Severity,
+} from '@biogas/core';
+import type { Kysely } from 'kysely';
+
+// Times are epoch milliseconds. Booleans are 0 or 1 and lists are JSON text, which both engines store alike.
+export type Flag = 0 | 1;
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+export interface UserRow {
+  id: string;
+  email: string;
+  name: string;
+  passwordHash: string;
+  createdAt: number;
+}
+
+export interface SessionRow {
+  /** The hash of the token. */
+  id: string;
+  userId: string;
+  lastUsedAt: number;
+  pushToken: string | null;
+  pushTokenAt: number | null;
+}
+
+export interface OrganisationRow {
+  id: string;
+  name: string;
+  timeZone: string;
+  createdAt: number;
+  deletionRequestedAt: number | null;
+}
+
+export interface MemberRow {
+  /** The user's id. */
+  id: string;
+  orgId: string;
+  role: Role;
+  plantIds: string;
+  notifyLevel: NotifyLevel;
+  quietStart: string | null;
+  quietEnd: string | null;
+}
+
+export interface InviteRow {
+  id: string;
+  orgId: string;
+  email: string;
+  role: Role;
+  plantIds: string;
+  codeHash: string;
+  issuedBy: string;
+  expiresAt: number;
+}
+
+export interface PlantRow {
+  id: string;
+  /** A short key for the readings tables. */
+  seq: number;
+  orgId: string;
+  name: string;
+  siteCode: string;
+  lat: number | null;
+  lng: number | null;
+  capacityNm3h: number;
+  standardName: string | null;
+  purityThresholdPct: number;
+  ingestKeyHash: string;
+  /** Hides the plant at once, while its data is removed in the background. */
+  deletedAt: number | null;
+}
+
+export interface EquipmentRow {
+  id: string;
+  plantId: string;
+  name: string;
+  type: EquipmentType;
+  collectorStatus: EquipmentStatus;
+  manualStatus: EquipmentStatus | null;
+  note: string | null;
+}
+
+export interface ParameterRow extends Ranges {
+  id: string;
+  plantId: string;
+  position: number;
+  kind: ParameterKind;
+  name: string;
+  tag: string;
+  /** The channel of its present tag. */
+  slot: number;
+  unit: string;
+  equipmentId: string | null;
+  intervalMin: number | null;
+  rangeAlerts: Flag;
+}
+
+/** A tag's number within its plant's reading rows. */
+export interface ChannelRow {
+  plantSeq: number;
+  slot: number;
+  /** Null once its parameter has moved on to another tag, keeping these readings as history. */
+  tag: string | null;
+  parameterId: string | null;
+}
+
+export interface RuleRow {
+  id: string;
+  plantId: string;
+  parameterId: string;
+  ownerId: string | null;
+  fromRange: 'optimal' | 'alarm' | null;
+  condition: Condition;
+  low: number | null;
+  high: number | null;
+  delayMin: number;
+  severity: Severity;
+  enabled: Flag;
+  createdAt: number;
+}
+
+export interface AlertRow {
+  id: string;
+  orgId: string;
+  plantId: string;
+  kind: AlertKind;
+  /** What may have only one live alert: the rule, the silent parameter or the plant. */
+  subjectId: string;
+  ownerId: string | null;
+  parameterId: string | null;
+  parameterName: string | null;
+  unit: string | null;
+  condition: Condition | null;
+  low: number | null;
+  high: number | null;
+  severity: Severity;
+  state: AlertState;
+  late: Flag;
+  peakValue: number | null;
+  startedAt: number;
+  /** When the delay ended, by the readings' time. */
+  openedAt: number;
+  ackBy: string | null;
+  ackByName: string | null;
+  ackAt: number | null;
+  ackNote: string | null;
+  resolvedAt: number | null;
+  resolution: Resolution | null;
+  resolvedBy: string | null;
+  resolvedByName: string | null;
+}
+
+export interface AcknowledgementRow {
+  alertId: string;
+  position: number;
+  actionId: string | null;
+  at: number;
+  byId: string | null;
+  byName: string;
+  note: string | null;
+}
+
+export interface Tables {
+  users: UserRow;
+  sessions: SessionRow;
+  organisations: OrganisationRow;
+  members: MemberRow;
+  invites: InviteRow;
+  plants: PlantRow;
+  equipment: EquipmentRow;
+  parameters: ParameterRow;
+  channels: ChannelRow;
+  rules: RuleRow;
+  alerts: AlertRow;
+  acknowledgements: AcknowledgementRow;
+  plantStates: { plantSeq: number; memory: string; signals: Uint8Array };
+  readings: { plantSeq: number; ts: number; data: Uint8Array };
+  /** Each hour that readings touch. `pending` counts the changes since its summaries were made. */
+  readingHours: { plantSeq: number; hour: number; pending: number };
+  summaries: { plantSeq: number; slot: number; hour: number; data: Uint8Array };
+  /** Late readings that rules have yet to look at. */
+  lateSpans: { id: string; plantId: string; parameterIds: string; fromTs: number; toTs: number };
+}
+
+/** The pool for reading, or the transaction of a write. */
+export type Queries = Kysely<Tables>;

@@ -1,0 +1,82 @@
+import { CollectorError, ingestResultSchema, LIMITS, parseCollectorRequest } from '@biogas/core';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { access, type Api } from '../http/api';
+import { ApiError, sendError, toApiError, unauthorised } from '../http/errors';
+import { parseJsonBody } from '../http/json';
+import type { Collector } from '../monitor/monitor';
+import { hashSecret } from '../secrets';
+import type { Services } from '../services';
+
+// For the API description only: the parser in core reads the body, and forgives more than a schema can.
+const messageSchema = z
+  .object({
+    plantSiteCode: z.string(),
+    ts: z.union([z.string(), z.number()]),
+    readings: z.array(
+      z.object({
+        tag: z.string(),
+        value: z.union([z.number(), z.string(), z.boolean(), z.null()]),
+        quality: z.union([z.string(), z.boolean()]).optional(),
+      }),
+    ),
+    equipment: z.array(z.object({ name: z.string(), status: z.string() })),
+  })
+  .partial();
+
+const unknownKey = (): ApiError => unauthorised('Send this plant’s current ingest key in the X-Ingest-Key header');
+
+function toRefusal(error: FastifyError, request: FastifyRequest): ApiError {
+  if (!(error instanceof CollectorError)) return toApiError(error, request);
+  return new ApiError(error.code === 'too_many_readings' ? 413 : 422, error.code, error.message);
+}
+
+/** Needs a scope of its own, since it reads JSON under any content type. */
+export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
+  function collectorOf({ headers }: FastifyRequest): Collector | undefined {
+    return monitor.collectorOf(hashSecret(String(headers['x-ingest-key'] ?? '')));
+  }
+
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, parseJsonBody);
+  api.setErrorHandler<FastifyError>(async (error, request, reply) => {
+    const refusal = toRefusal(error, request);
+    const collector = refusal.statusCode < 500 && collectorOf(request);
+    // The collector gets its answer whether or not the note can be stored.
+    if (collector) await monitor.noteRefusal(collector.plantId, refusal.message).catch(() => {});
+    return sendError(reply, refusal);
+  });
+
+  api.post(
+    '/ingest',
+    {
+      config: access('anyone'),
+      bodyLimit: LIMITS.ingestBytes,
+      schema: {
+        summary: 'Store readings. A 200 means that they and their alerts are on disk.',
+        security: [{ ingestKey: [] }],
+        body: z.union([messageSchema, z.array(messageSchema)]),
+        response: { 200: ingestResultSchema },
+      },
+      validatorCompiler: () => (value) => ({ value }),
+      serializerCompiler: () => (result) => JSON.stringify(result),
+      onRequest(request, _reply, done) {
+        // Fastify refuses a malformed content type before any parser sees the body.
+        request.raw.headers['content-type'] = undefined;
+        done(collectorOf(request) ? undefined : unknownKey());
+      },
+    },
+    async (request) => {
+      const collector = collectorOf(request);
+      if (!collector) throw unknownKey();
+      if (request.body === undefined) throw new ApiError(400, 'not_json', 'The body is empty');
+      // Two requests with no stamp in one millisecond must not be taken for one sent twice.
+      const now = clock.now();
+      const stamp = Math.abs(collector.lastStamp - now) < 1000 ? Math.max(now, collector.lastStamp + 1) : now;
+      const parsed = parseCollectorRequest(request.body, collector.siteCode, stamp);
+      if (parsed.messages.some(({ stamped }) => !stamped)) collector.lastStamp = stamp;
+      const result = await monitor.ingest(collector.plantId, parsed);
+      if (!result) throw unknownKey();
+      return result;
+    },
+  );
+}

@@ -1,0 +1,161 @@
+import type { Duplex } from 'node:stream';
+import { CLOSE_CODES, HEARTBEAT_MS, HOUR, LIMITS, type LiveMessage, SECOND, toIso } from '@biogas/core';
+import type { WebSocket } from 'ws';
+import { type Membership, visiblePlantIds } from '../accounts/access';
+import { findCaller } from '../accounts/sessions';
+import type { Clock } from '../clock';
+import type { Database } from '../db/database';
+import type { Job } from '../jobs';
+import type { PlantMessage } from '../monitor/commit';
+
+const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
+const TRY_AGAIN_LATER = 1013;
+
+export interface Subscriber {
+  socket: WebSocket;
+  /** The connection under the socket, to send many frames in one write. */
+  stream: Duplex;
+  sessionId: string;
+  member: Membership;
+  plantIds: string[];
+  heartbeatAt: number;
+  checkedAt: number;
+  /** Checks of access run one after another, so that an older answer cannot undo a newer one. */
+  checks: Promise<void>;
+}
+
+/** The open sockets, and which plants each may hear of. */
+export class Hub {
+  private readonly subscribers = new Set<Subscriber>();
+  private readonly byPlant = new Map<string, Set<Subscriber>>();
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  join(connection: Pick<Subscriber, 'socket' | 'stream' | 'sessionId' | 'member'>): Subscriber | undefined {
+    if (this.where(({ id }) => id === connection.member.id).length >= LIMITS.socketsPerAccount) {
+      connection.socket.close(CLOSE_CODES.tooManySockets, `An account may have ${LIMITS.socketsPerAccount} sockets`);
+      return undefined;
+    }
+    const subscriber = {
+      ...connection,
+      plantIds: [],
+      heartbeatAt: 0,
+      checkedAt: this.clock.now(),
+      checks: Promise.resolve(),
+    };
+    this.subscribers.add(subscriber);
+    connection.socket.on('close', () => this.forget(subscriber));
+    this.beat(subscriber);
+    return subscriber;
+  }
+
+  subscribe(subscriber: Subscriber, plantIds: string[]): Promise<void> {
+    return this.check(subscriber, plantIds);
+  }
+
+  publish(messages: readonly PlantMessage[]): void {
+    const corked = new Set<Duplex>();
+    for (const message of messages) {
+      const audience = this.byPlant.get(message.plantId);
+      if (!audience) continue;
+      const text = JSON.stringify(message);
+      for (const subscriber of audience) {
+        if (!corked.has(subscriber.stream)) {
+          // Judged before the burst, so that only a client that has not taken earlier ones is too slow.
+          if (!this.keepsUp(subscriber)) continue;
+          corked.add(subscriber.stream);
+          subscriber.stream.cork();
+        }
+        subscriber.socket.send(text);
+      }
+    }
+    for (const stream of corked) stream.uncork();
+  }
+
+  /** Call after a user's sessions or membership change. Their sockets close or narrow before it settles. */
+  async recheckUser(userId: string): Promise<void> {
+    await Promise.all(this.where(({ id }) => id === userId).map((subscriber) => this.check(subscriber)));
+  }
+
+  /** Has the organisation's apps refetch the account, members and list of plants. */
+  announceOrganisation(orgId: string): void {
+    for (const subscriber of this.where((member) => member.orgId === orgId)) {
+      this.send(subscriber, { type: 'changed', plantId: null, topic: 'organisation' });
+    }
+  }
+
+  heartbeatJob(): Job {
+    return {
+      name: 'heartbeats',
+      everyMs: SECOND,
+      run: () => {
+        const now = this.clock.now();
+        for (const subscriber of this.subscribers) {
+          // Either way round, so that setting the server's clock back does not stop the beat.
+          if (Math.abs(now - subscriber.heartbeatAt) >= HEARTBEAT_MS) this.beat(subscriber);
+          // An open socket counts as using its session.
+          if (now - subscriber.checkedAt >= HOUR) void this.check(subscriber);
+        }
+      },
+    };
+  }
+
+  /** With `wanted` it answers a subscription; without, it holds the present one to the member's access. */
+  private check(subscriber: Subscriber, wanted?: string[]): Promise<void> {
+    subscriber.checkedAt = this.clock.now();
+    subscriber.checks = subscriber.checks
+      .then(async () => {
+        const member = (await findCaller(this.db, subscriber.sessionId, this.clock.now()))?.member;
+        if (member?.orgId !== subscriber.member.orgId)
+          return this.close(subscriber, CLOSE_CODES.signedOut, 'Signed out');
+        const visible = new Set(await visiblePlantIds(this.db.read, member));
+        const plantIds = [...new Set(wanted ?? subscriber.plantIds)].filter((id) => visible.has(id));
+        const narrowed = plantIds.length < subscriber.plantIds.length;
+        if (this.subscribers.has(subscriber)) this.setPlants(subscriber, plantIds);
+        if (wanted || narrowed) this.send(subscriber, { type: 'subscribed', plantIds });
+      })
+      .catch(() => this.close(subscriber, TRY_AGAIN_LATER, 'Access could not be checked'));
+    return subscriber.checks;
+  }
+
+  private where(matches: (member: Membership) => boolean): Subscriber[] {
+    return [...this.subscribers].filter(({ member }) => matches(member));
+  }
+
+  private beat(subscriber: Subscriber): void {
+    subscriber.heartbeatAt = this.clock.now();
+    this.send(subscriber, { type: 'heartbeat', ts: toIso(subscriber.heartbeatAt) });
+  }
+
+  private send(subscriber: Subscriber, message: LiveMessage): void {
+    if (this.keepsUp(subscriber)) subscriber.socket.send(JSON.stringify(message));
+  }
+
+  private keepsUp(subscriber: Subscriber): boolean {
+    if (subscriber.socket.bufferedAmount <= MAX_UNSENT_BYTES) return true;
+    this.close(subscriber, CLOSE_CODES.tooSlow, 'Too slow: reconnect and refetch');
+    return false;
+  }
+
+  private close(subscriber: Subscriber, code: number, reason: string): void {
+    this.forget(subscriber);
+    subscriber.socket.close(code, reason);
+  }
+
+  private forget(subscriber: Subscriber): void {
+    this.setPlants(subscriber, []);
+    this.subscribers.delete(subscriber);
+  }
+
+  private setPlants(subscriber: Subscriber, plantIds: string[]): void {
+    for (const id of subscriber.plantIds) {
+      const audience = this.byPlant.get(id);
+      if (audience?.delete(subscriber) && audience.size === 0) this.byPlant.delete(id);
+    }
+    subscriber.plantIds = plantIds;
+    for (const id of plantIds) this.byPlant.set(id, (this.byPlant.get(id) ?? new Set<Subscriber>()).add(subscriber));
+  }
+}

@@ -1,0 +1,40 @@
+import { CLOSE_CODES, LIMITS, type SubscribeMessage, subscribeSchema } from '@biogas/core';
+import websocket from '@fastify/websocket';
+import { access, type Api } from '../http/api';
+import type { Services } from '../services';
+
+export async function acceptSockets(api: Api): Promise<void> {
+  await api.register(websocket, {
+    options: { maxPayload: LIMITS.socketFrameBytes, handleProtocols: (offered) => offered.has('bearer') && 'bearer' },
+  });
+}
+
+function parseSubscription(text: string): SubscribeMessage | undefined {
+  try {
+    return subscribeSchema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+export function liveRoutes(api: Api, { hub }: Services): void {
+  api.get(
+    '/live',
+    {
+      websocket: true,
+      config: access('view'),
+      schema: { summary: 'WebSocket. Send {"type": "subscribe", "plantIds"} to hear of readings, status and alerts.' },
+    },
+    (socket, { raw, caller, member }) => {
+      const subscriber = hub.join({ socket, stream: raw.socket, sessionId: caller.sessionId, member });
+      if (!subscriber) return;
+      socket.on('message', (data) => {
+        const subscription = parseSubscription(String(data));
+        if (!subscription) return socket.close(CLOSE_CODES.badMessage, 'Send {"type": "subscribe", "plantIds": []}');
+        // Reading no more until this is answered keeps a flood of messages out of memory.
+        socket.pause();
+        void hub.subscribe(subscriber, subscription.plantIds).then(() => socket.resume());
+      });
+    },
+  );
+}

@@ -1,0 +1,166 @@
+import type { CollectorRequest, IngestResult } from '@biogas/core';
+import type { Clock } from '../clock';
+import type { Database, WriteOutcome } from '../db/database';
+import type { Queries } from '../db/tables';
+import type { Job } from '../jobs';
+import { Commit, type PlantMessage } from './commit';
+import { loadPlantState, type PlantState } from './plantState';
+import { reconcile } from './reconcile';
+import { checkSilence, isSilenceCheckDue, updateStatus } from './silence';
+import { noteContact, takeRequest } from './takeRequest';
+import { hasRuleTimerDue, runRuleTimers } from './thresholds';
+
+/** The holder of a plant's ingest key. */
+export interface Collector {
+  plantId: string;
+  siteCode: string;
+  /** The last time that the server put on a message with none. */
+  lastStamp: number;
+}
+
+interface Task {
+  plantId: string;
+  /** `plant` is undefined if it has been deleted meanwhile. */
+  run(commit: Commit, plant: PlantState | undefined): Promise<void> | void;
+}
+
+/**
+ * Watches every plant. Readings, timers and changes of set-up all pass through here, one transaction
+ * at a time, so that alerts are decided in one order and nothing is published before it is on disk.
+ */
+export class Monitor {
+  /** Null where memory cannot be trusted and the plant must be loaded again. */
+  private readonly plants = new Map<string, PlantState | null>();
+  private readonly collectors = new Map<string, Collector>();
+  private next: { tasks: Task[]; committed: Promise<void> } | undefined;
+  /** Null while commits fail. Silence from before this time may be the server's own. */
+  private listeningSince: number | null = null;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly publish: (messages: PlantMessage[]) => void,
+  ) {}
+
+  async start(): Promise<void> {
+    const plants = await this.db.read.selectFrom('plants').select('id').execute();
+    for (const { id } of plants) this.remember(id, await loadPlantState(this.db.read, id));
+    this.listeningSince = this.clock.now();
+  }
+
+  collectorOf(keyHash: string): Collector | undefined {
+    return this.collectors.get(keyHash);
+  }
+
+  /** Settles once the readings and their alerts are on disk; undefined if the plant has gone. */
+  async ingest(plantId: string, request: CollectorRequest): Promise<IngestResult | undefined> {
+    let result: IngestResult | undefined;
+    await this.enqueue({
+      plantId,
+      async run(commit, plant) {
+        if (!plant) return;
+        updateStatus(commit, plant);
+        result = await takeRequest(commit, plant, request);
+      },
+    });
+    return result;
+  }
+
+  /** Shows on the plant why a whole request was refused. */
+  noteRefusal(plantId: string, reason: string): Promise<void> {
+    return this.enqueue({ plantId, run: (commit, plant) => plant && noteContact(commit, plant, reason) });
+  }
+
+  /** Runs `edit`, which changes these plants or their alerts in SQL, then brings rules and alerts into line. */
+  change<Result>(plantIds: readonly string[], edit: (commit: Commit) => Promise<Result>): Promise<Result> {
+    return this.db.write(async (trx, outcome) => {
+      const before = new Map<string, PlantState | undefined>();
+      for (const id of plantIds) before.set(id, await this.plant(trx, id));
+      const commit = new Commit(trx, this.clock.now());
+      const result = await edit(commit);
+      for (const id of plantIds) {
+        const plant = await loadPlantState(trx, id);
+        outcome.onCommit(() => this.remember(id, plant));
+        if (!plant) continue;
+        commit.plants.add(plant);
+        reconcile(commit, before.get(id), plant);
+      }
+      await this.finish(commit, outcome);
+      return result;
+    });
+  }
+
+  timersJob(): Job {
+    return { name: 'alert timers', everyMs: 250, run: () => this.runTimers() };
+  }
+
+  private async runTimers(): Promise<void> {
+    const now = this.clock.now();
+    const isDue = (plant: PlantState | null): boolean =>
+      !plant || hasRuleTimerDue(plant, now) || isSilenceCheckDue(plant, now, this.listeningSince ?? now);
+    const due = [...this.plants].filter(([, plant]) => isDue(plant));
+    await Promise.all(
+      due.map(([plantId]) => this.enqueue({ plantId, run: (commit, plant) => plant && runRuleTimers(commit, plant) })),
+    );
+  }
+
+  /** Group commit: whatever arrives while one transaction is being synced shares the next. */
+  private enqueue(task: Task): Promise<void> {
+    if (!this.next) {
+      const tasks: Task[] = [];
+      const close = (): void => {
+        if (this.next?.tasks === tasks) this.next = undefined;
+      };
+      const committed = this.db
+        .write((trx, outcome) => {
+          close();
+          return this.runTasks(tasks, trx, outcome);
+        })
+        .catch((error: unknown) => {
+          close();
+          this.listeningSince = null;
+          throw error;
+        });
+      this.next = { tasks, committed };
+    }
+    this.next.tasks.push(task);
+    return this.next.committed;
+  }
+
+  private async runTasks(tasks: Task[], trx: Queries, outcome: WriteOutcome): Promise<void> {
+    const commit = new Commit(trx, this.clock.now());
+    outcome.onFailure(() => commit.plants.forEach(({ row }) => this.plants.set(row.id, null)));
+    for (const task of tasks) {
+      const plant = await this.plant(trx, task.plantId);
+      if (plant) commit.plants.add(plant);
+      await task.run(commit, plant);
+    }
+    await this.finish(commit, outcome);
+  }
+
+  private async finish(commit: Commit, outcome: WriteOutcome): Promise<void> {
+    for (const plant of commit.plants) checkSilence(commit, plant, this.listeningSince ?? commit.now);
+    await commit.save();
+    outcome.onCommit(() => {
+      this.listeningSince ??= commit.now;
+      this.publish(commit.messages);
+    });
+  }
+
+  private async plant(trx: Queries, plantId: string): Promise<PlantState | undefined> {
+    if (this.plants.get(plantId) === null) this.remember(plantId, await loadPlantState(trx, plantId));
+    return this.plants.get(plantId) ?? undefined;
+  }
+
+  private remember(plantId: string, plant: PlantState | undefined): void {
+    let lastStamp = 0;
+    for (const [keyHash, collector] of this.collectors) {
+      if (collector.plantId !== plantId) continue;
+      lastStamp = collector.lastStamp;
+      this.collectors.delete(keyHash);
+    }
+    if (!plant) return void this.plants.delete(plantId);
+    this.plants.set(plantId, plant);
+    this.collectors.set(plant.row.ingestKeyHash, { plantId, siteCode: plant.row.siteCode, lastStamp });
+  }
+}

@@ -1,0 +1,153 @@
+import {
+  type CollectorMessage,
+  type CollectorReading,
+  type CollectorRequest,
+  type IngestResult,
+  LIMITS,
+  matchKey,
+  supersedes,
+} from '@biogas/core';
+import { MAX_SLOT } from '../readings/rowFormat';
+import type { Commit } from './commit';
+import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
+import { emptySignal, hasReported, toLatest } from './signal';
+import { evaluateRule } from './thresholds';
+
+/** Applies one collector request to its plant: stores each reading, moves tiles and runs rules. */
+class Intake {
+  accepted = 0;
+  duplicates = 0;
+  readonly unmapped = new Set<string>();
+  readonly movedTiles = new Set<WatchedParameter>();
+  readonly late = { parameterIds: new Set<string>(), fromTs: Infinity, toTs: -Infinity };
+  private unmappedRoom: number | undefined;
+
+  constructor(
+    private readonly commit: Commit,
+    private readonly plant: PlantState,
+    private readonly warnings: Set<string>,
+  ) {}
+
+  takeReadings({ ts, readings }: CollectorMessage): void {
+    const { channels, cursor } = this.plant;
+    const entries = this.commit.rows.entriesAt(cursor, ts);
+    // A parameter has one reading for each timestamp, under whichever of its tags.
+    const taken = new Set(entries.map(({ slot }) => channels[slot]?.parameter?.slot ?? slot));
+    for (const reading of readings) {
+      const channel = this.channelOf(reading.tag);
+      if (!channel?.parameter) this.unmapped.add(channel?.tag ?? reading.tag);
+      if (!channel) continue;
+      if (taken.has(channel.slot)) {
+        if (channel.parameter) this.duplicates += 1;
+        continue;
+      }
+      taken.add(channel.slot);
+      entries.push({ slot: channel.slot, value: reading.value, quality: reading.quality });
+      if (channel.parameter) this.accepted += 1;
+      this.moveSignal(channel, ts, reading);
+    }
+  }
+
+  takeEquipment({ ts, equipment }: CollectorMessage): void {
+    const { commit, plant } = this;
+    for (const { name, status } of equipment) {
+      const item = plant.equipment.get(matchKey(name));
+      if (!item)
+        this.warnings.add(`The plant has no equipment named ${JSON.stringify(name.slice(0, LIMITS.nameLength))}`);
+      if (!item || !supersedes(ts, plant.memory.equipmentTs[item.id] ?? -Infinity, commit.now)) continue;
+      plant.memory.equipmentTs[item.id] = ts;
+      if (item.collectorStatus === status) continue;
+      item.collectorStatus = status;
+      commit.equipmentStatuses.set(item.id, status);
+      commit.announceChange(plant.row.id, 'equipment');
+    }
+  }
+
+  private moveSignal({ signal, parameter }: Channel, ts: number, { value, quality }: CollectorReading): void {
+    const { commit, plant } = this;
+    if (!hasReported(signal)) signal.firstTs = ts;
+    if (supersedes(ts, signal.ts, commit.now)) {
+      signal.ts = ts;
+      signal.value = value;
+      signal.quality = quality;
+      if (parameter) this.movedTiles.add(parameter);
+    }
+    if (value === null || quality === 'bad') return;
+
+    if (supersedes(ts, signal.usableTs, commit.now)) {
+      signal.usableTs = ts;
+      signal.usableValue = value;
+      signal.usableArrivedAt = commit.now;
+      if (parameter) for (const rule of parameter.rules) evaluateRule(commit, plant, parameter, rule);
+    } else if (parameter?.rules.length) {
+      this.late.parameterIds.add(parameter.id);
+      this.late.fromTs = Math.min(this.late.fromTs, ts);
+      this.late.toTs = Math.max(this.late.toTs, ts);
+    }
+  }
+
+  /** Gives a new tag a channel while there is room, so that mapping it later finds its history. */
+  private channelOf(tag: string): Channel | undefined {
+    const { commit, plant } = this;
+    const known = plant.channelsByTag.get(tag) ?? plant.channelsByTag.get(matchKey(tag));
+    if (known) return known;
+
+    const isUnmapped = (channel: Channel): boolean => channel.tag !== null && !channel.parameter;
+    this.unmappedRoom ??= LIMITS.unmappedTagsPerPlant - plant.channels.filter(isUnmapped).length;
+    const slot = plant.channels.length;
+    if (this.unmappedRoom <= 0 || slot > MAX_SLOT) {
+      this.warnings.add(
+        `Readings of some unknown tags were dropped: a plant keeps ${LIMITS.unmappedTagsPerPlant} such tags`,
+      );
+      return undefined;
+    }
+    this.unmappedRoom -= 1;
+    const channel: Channel = { slot, tag, parameter: undefined, signal: emptySignal() };
+    addChannel(plant, channel);
+    commit.channels.push({ plantSeq: plant.row.seq, slot, tag, parameterId: null });
+    commit.announceChange(plant.row.id, 'collector');
+    return channel;
+  }
+}
+
+// Clients hear of a run of refusals once in this time, not once for each request.
+const REFUSAL_NOTICE_MS = 10_000;
+
+export function noteContact(commit: Commit, { memory, row }: PlantState, refusalReason: string | undefined): void {
+  memory.lastContactAt = commit.now;
+  if (refusalReason === undefined) return;
+  const period = (at: number): number => Math.floor(at / REFUSAL_NOTICE_MS);
+  if (!memory.refusal || period(memory.refusal.at) !== period(commit.now)) commit.announceChange(row.id, 'collector');
+  memory.refusal = { at: commit.now, reason: refusalReason };
+}
+
+export async function takeRequest(commit: Commit, plant: PlantState, request: CollectorRequest): Promise<IngestResult> {
+  const { messages, rejected, warnings } = request;
+  const plantId = plant.row.id;
+  await commit.rows.prepare(
+    plant.cursor,
+    messages.map(({ ts }) => ts),
+  );
+  const intake = new Intake(commit, plant, warnings);
+  for (const message of messages) {
+    intake.takeReadings(message);
+    intake.takeEquipment(message);
+  }
+
+  for (const { id, signal } of intake.movedTiles) {
+    commit.messages.push({ type: 'reading', plantId, parameterId: id, ...toLatest(signal) });
+  }
+  const { parameterIds, fromTs, toTs } = intake.late;
+  if (parameterIds.size > 0)
+    commit.lateSpans.push({ plantId, parameterIds: JSON.stringify([...parameterIds]), fromTs, toTs });
+  const refused = rejected[0];
+  noteContact(commit, plant, refused?.tag ? `${refused.tag}: ${refused.reason}` : refused?.reason);
+
+  return {
+    accepted: intake.accepted,
+    duplicates: intake.duplicates,
+    unmapped: [...intake.unmapped].slice(0, LIMITS.ingestListEntries),
+    rejected,
+    warnings: [...warnings].slice(0, LIMITS.ingestListEntries),
+  };
+}

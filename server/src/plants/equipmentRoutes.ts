@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { can, equipmentInputSchema, equipmentPatchSchema, equipmentSchema, idParams } from '@biogas/core';
+import { access, type Api, NO_CONTENT } from '../http/api';
+import { forbidden, notFound } from '../http/errors';
+import type { Services } from '../services';
+import { editPlant } from './editPlant';
+import { listEquipment, saveEquipment } from './equipment';
+
+export function equipmentRoutes(api: Api, { db, monitor }: Services): void {
+  api.get(
+    '/plants/:id/equipment',
+    {
+      config: access('view', 'plant'),
+      schema: { summary: 'Equipment with its status', params: idParams, response: { 200: equipmentSchema.array() } },
+    },
+    ({ plantId }) => listEquipment(db.read, plantId),
+  );
+
+  api.post(
+    '/plants/:id/equipment',
+    {
+      config: access('administer', 'plant'),
+      schema: {
+        summary: 'Add equipment',
+        params: idParams,
+        body: equipmentInputSchema,
+        response: { 201: equipmentSchema },
+      },
+    },
+    async ({ plantId, body }, reply) => {
+      const item = await editPlant(monitor, plantId, ({ trx }) =>
+        saveEquipment(trx, {
+          ...body,
+          id: randomUUID(),
+          plantId,
+          collectorStatus: 'unknown',
+          manualStatus: null,
+          note: null,
+        }),
+      );
+      return reply.code(201).send(item);
+    },
+  );
+
+  api.patch(
+    '/equipment/:id',
+    {
+      config: access('operate', 'equipment'),
+      schema: {
+        summary: 'Override the status, or clear that with null. Administrators can also change the name and type.',
+        params: idParams,
+        body: equipmentPatchSchema,
+        response: { 200: equipmentSchema },
+      },
+    },
+    ({ plantId, params, member, body }) =>
+      editPlant(monitor, plantId, async ({ trx }) => {
+        const old = await trx
+          .selectFrom('equipment')
+          .selectAll()
+          .where('id', '=', params.id)
+          .executeTakeFirstOrThrow(notFound);
+        const { name = old.name, type = old.type, status = old.manualStatus, note = old.note } = body;
+        if ((name !== old.name || type !== old.type) && !can(member.role, 'administer')) throw forbidden();
+        return saveEquipment(trx, {
+          ...old,
+          name,
+          type,
+          manualStatus: status,
+          note: body.status === null ? null : note,
+        });
+      }),
+  );
+
+  api.delete(
+    '/equipment/:id',
+    {
+      config: access('administer', 'equipment'),
+      schema: { summary: 'Delete equipment', params: idParams, response: NO_CONTENT },
+    },
+    async ({ plantId, params }, reply) => {
+      await editPlant(monitor, plantId, ({ trx }) => trx.deleteFrom('equipment').where('id', '=', params.id).execute());
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  chartStep,
+  coveragePct,
+  floorTo,
+  type History,
+  historyQuerySchema,
+  historySchema,
+  idParams,
+  inBoundsPct,
+  meanOf,
+  MINUTE,
+  HOUR,
+  SECOND,
+  type Sparklines,
+  sparklinesSchema,
+  toIso,
+} from '@biogas/core';
+import { access, type Api } from '../http/api';
+import { notFound } from '../http/errors';
+import type { Services } from '../services';
+import { measure } from './figures';
+import { loadSeries } from './series';
+
+export function readingRoutes(api: Api, { db, clock }: Services): void {
+  api.get(
+    '/plants/:id/readings',
+    {
+      config: access('view', 'plant'),
+      schema: {
+        summary: 'A parameter’s history in buckets, with statistics',
+        params: idParams,
+        querystring: historyQuerySchema,
+        response: { 200: historySchema },
+      },
+    },
+    async ({ plantId, query }): Promise<History> => {
+      const series = (await loadSeries(db.read, plantId)).find(({ id }) => id === query.parameterId);
+      if (!series) throw notFound();
+      const now = clock.now();
+      const span = { from: Date.parse(query.from), to: Date.parse(query.to) };
+      const step = chartStep(span, (query.bucket ?? 0) * SECOND);
+      const buckets = (await measure(db.read, [series], { ...span, step }, now)).of(series);
+      const total = buckets.total();
+      return {
+        bucketSec: step / SECOND,
+        points: buckets.summaries.flatMap(({ count, min, max, sum }, index) =>
+          count > 0 ? [{ ts: toIso(buckets.startOf(index)), min, max, mean: sum / count }] : [],
+        ),
+        stats: {
+          count: total.count,
+          min: total.count > 0 ? total.min : null,
+          max: total.count > 0 ? total.max : null,
+          mean: meanOf(total),
+          inOptimalPct: inBoundsPct(total),
+          coveragePct: coveragePct(total.heldMs, span, now),
+        },
+      };
+    },
+  );
+
+  api.get(
+    '/plants/:id/sparklines',
+    {
+      config: access('view', 'plant'),
+      schema: { summary: 'The last hour of every parameter', params: idParams, response: { 200: sparklinesSchema } },
+    },
+    async ({ plantId }): Promise<Sparklines> => {
+      const now = clock.now();
+      const to = floorTo(now, MINUTE) + MINUTE;
+      const series = await loadSeries(db.read, plantId);
+      const measures = await measure(db.read, series, { from: to - HOUR, to, step: MINUTE }, now);
+      return {
+        from: toIso(to - HOUR),
+        series: series.map((one) => ({
+          parameterId: one.id,
+          minutes: measures.of(one).summaries.map(({ count, min, max }) => (count > 0 ? [min, max] : null)),
+        })),
+      };
+    },
+  );
+}

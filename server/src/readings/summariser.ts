@@ -1,0 +1,107 @@
+import { HOUR, MINUTE, SECOND, SUMMARY_MS } from '@biogas/core';
+import { sql } from 'kysely';
+import type { Clock } from '../clock';
+import { batches } from '../db/batches';
+import type { Database } from '../db/database';
+import type { Queries, Tables } from '../db/tables';
+import type { Job } from '../jobs';
+import { Measures, spanOfHour } from './measures';
+import { firstOpenHour } from './rowWriter';
+import { loadSeries } from './series';
+import { encodeHour } from './summaryFormat';
+
+const HOURS_PER_COMMIT = 24;
+// Leaves time for a commit that still took the hour to be open.
+const SETTLE_MS = 5 * MINUTE;
+
+/** After a change of ranges, kinds or tags. Readings answer for each hour until it has been redone. */
+export async function invalidateSummaries(trx: Queries, plantSeq: number): Promise<void> {
+  await trx
+    .updateTable('readingHours')
+    .set((eb) => ({ pending: eb('pending', '+', 1) }))
+    .where('plantSeq', '=', plantSeq)
+    .execute();
+}
+
+/** Summarises the newest pending day of one plant. False when there was nothing to do. */
+async function summariseNext(db: Database, now: number): Promise<boolean> {
+  const next = await db.read
+    .selectFrom('readingHours')
+    .select(['plantSeq', 'hour'])
+    .where(sql<boolean>`pending > 0`)
+    .where('hour', '<', firstOpenHour(now - SETTLE_MS))
+    .orderBy('hour', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!next) return false;
+
+  const { plantSeq } = next;
+  const firstHour = next.hour + 1 - HOURS_PER_COMMIT;
+  const hours = await db.read
+    .selectFrom('readingHours')
+    .select(['hour', 'pending'])
+    .where('plantSeq', '=', plantSeq)
+    .where('pending', '>', 0)
+    .where((eb) => eb.between('hour', firstHour, next.hour))
+    .orderBy('hour')
+    .execute();
+  if (hours.length === 0) return true;
+
+  // Read after the hours: a change from here on raises `pending`, which keeps the hour pending.
+  const plantOfSeq = (queries: Queries): Promise<{ id: string } | undefined> =>
+    queries
+      .selectFrom('plants')
+      .select('id')
+      .where('seq', '=', plantSeq)
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst();
+  const plant = await plantOfSeq(db.read);
+  const series = plant ? await loadSeries(db.read, plant.id) : [];
+  const measures = new Measures(series, { from: firstHour * HOUR, to: (next.hour + 1) * HOUR, step: SUMMARY_MS });
+  await measures.addReadings(
+    db.read,
+    hours.map(({ hour }) => spanOfHour(hour)),
+    now,
+  );
+  const rows = [...measures.bySlot].flatMap(([slot, buckets]) =>
+    hours.flatMap(({ hour }): Tables['summaries'][] => {
+      const data = encodeHour(buckets, hour);
+      return data ? [{ plantSeq, slot, hour, data }] : [];
+    }),
+  );
+
+  await db.write(async (trx) => {
+    if (plant && (await plantOfSeq(trx))?.id !== plant.id) return;
+    if (series.length > 0) {
+      await trx
+        .deleteFrom('summaries')
+        .where('plantSeq', '=', plantSeq)
+        .where('slot', 'in', [...measures.bySlot.keys()])
+        .where(
+          'hour',
+          'in',
+          hours.map(({ hour }) => hour),
+        )
+        .execute();
+    }
+    for (const batch of batches(rows)) await trx.insertInto('summaries').values(batch).execute();
+    await trx
+      .updateTable('readingHours')
+      .set({ pending: 0 })
+      .where('plantSeq', '=', plantSeq)
+      .where((eb) => eb.between('hour', firstHour, next.hour))
+      .where((eb) => eb.or(hours.map((unchanged) => eb.and(unchanged))))
+      .execute();
+  });
+  return true;
+}
+
+export function summariserJob(db: Database, clock: Clock): Job {
+  return {
+    name: 'summaries',
+    everyMs: 2 * SECOND,
+    async run(stopping) {
+      while (!stopping.aborted && (await summariseNext(db, clock.now())));
+    },
+  };
+}

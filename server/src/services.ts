@@ -1,0 +1,16 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { Database } from './db/database';
+import type { Hub } from './live/hub';
+import type { Monitor } from './monitor/monitor';
+
+/** What routes and jobs are given to work with. */
+export interface Services {
+  config: Config;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  db: Database;
+  monitor: Monitor;
+  hub: Hub;
+}

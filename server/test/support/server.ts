@@ -1,0 +1,57 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { readConfig } from '../../src/config';
+import { startServer } from '../../src/server';
+
+export const NOON = Date.parse('2026-02-03T12:00:00Z');
+
+/**
+ * The real server in this process, on a new database. Its clock stands still at `at` until it is moved.
+ * With `at: 'now'` it also runs with real time, as a browser's does.
+ */
+export async function startTestServer({ at = NOON as number | 'now', env = {} } = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'biogas-test-'));
+  const settings = {
+    PORT: '0',
+    DATA_DIR: dataDir,
+    SIGN_UP: 'open',
+    LOG_LEVEL: 'error',
+    // Nothing listens here, so a test that has no stand-in cannot reach the real service.
+    PUSH_URL: 'http://127.0.0.1:1',
+    WEB_DIR: process.env.WEB_DIR,
+    ...env,
+  };
+  let moved = 0;
+  const clock = { now: () => (at === 'now' ? Date.now() : at) + moved };
+  let running = await startServer(readConfig(settings), clock);
+  const { url } = running;
+
+  return {
+    url,
+    settings,
+    now: clock.now,
+    get services() {
+      return running.services;
+    },
+    get db() {
+      return running.services.db;
+    },
+    /** Moves the clock on, and waits for all that has come due. */
+    async advance(ms = 0) {
+      moved += ms;
+      await running.jobs.runAll();
+    },
+    /** Stops the server, lets `downMs` pass, and starts it on the same port and database. */
+    async restart(downMs = 0) {
+      await running.stop();
+      moved += downMs;
+      running = await startServer(readConfig({ ...settings, PORT: new URL(url).port }), clock);
+      await running.jobs.runAll();
+    },
+    async stop() {
+      await running.stop();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
