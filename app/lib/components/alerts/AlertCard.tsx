@@ -1,0 +1,81 @@
+import { type Alert, alertPeak, alertTitle } from '@biogas/core';
+import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
+import { useNow } from '../../hooks/data';
+import { peakLabel, SEVERITIES } from '../../utils/alerts';
+import { formatAge } from '../../utils/dates';
+import { tw } from '../../utils/theme';
+import { Button } from '../commons/Button';
+import { Card } from '../primitives/Card';
+import { Row } from '../primitives/Row';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { AlertBadges } from './AlertBadges';
+
+function handling({ ackByName, ackAt, ackNote, needsAttention, state }: Alert): string | null {
+  if (ackAt) return `Acknowledged by ${ackByName}${ackNote ? `: “${ackNote}”` : ''}`;
+  return needsAttention && state === 'resolved' ? 'It ended with nobody acknowledging it.' : null;
+}
+
+export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { offered, waiting, acknowledge } = useAcknowledgement(alert);
+  const title = alertTitle(alert);
+  const peak = alertPeak(alert);
+  const footnote = waiting ? 'Your acknowledgement is saved on this device.' : handling(alert);
+  const subject = `${title} at ${alert.plantName}`;
+  return (
+    <Card
+      role="article"
+      aria-label={subject}
+      tone={alert.needsAttention ? SEVERITIES[alert.severity].tone : 'plain'}
+      style={tw`grow p-0`}
+    >
+      <Touchable onPress={() => navigation.navigate('Alert', { alertId: alert.id })} style={tw`grow gap-2 px-3.5 py-3`}>
+        <Row style={tw`items-start`}>
+          <AlertBadges alert={alert} />
+          <Text variant="caption" style={tw`pt-0.5`}>
+            {formatAge(alert.startedAt, now)}
+          </Text>
+        </Row>
+        <View style={tw`gap-0.5`}>
+          <Text variant="strong" numberOfLines={3} style={tw`text-[16px]`}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {peak ? `${alert.plantName} · ${peakLabel(alert)} ${peak}` : alert.plantName}
+          </Text>
+          {footnote && (
+            <Text variant="caption" colour="ink" numberOfLines={2}>
+              {footnote}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {offered && (
+        <Row style={tw`px-3.5 pb-3.5`}>
+          <Button
+            compact
+            label="Acknowledge"
+            spokenLabel={`Acknowledge ${subject}`}
+            onPress={acknowledge}
+            style={tw`shrink grow`}
+          />
+          <Button
+            compact
+            variant="outline"
+            icon={MessageSquareText}
+            label="With note"
+            spokenLabel={`With note: ${subject}`}
+            onPress={() => navigation.navigate('Alert', { alertId: alert.id, focus: 'note' })}
+            style={tw`shrink`}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { type Binding, TextField } from '../forms/fields';
+
+export function ServerField<Values extends FieldValues>(
+  props: Binding<Values> & { onBlur?: () => void },
+): ReactElement {
+  return <TextField verbatim label="Server address" placeholder="monitor.example.com" inputMode="url" {...props} />;
+}
+
+export function EmailField<Values extends FieldValues>(props: Binding<Values>): ReactElement {
+  return <TextField verbatim label="E-mail" inputMode="email" autoComplete="email" {...props} />;
+}

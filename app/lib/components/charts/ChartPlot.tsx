@@ -1,0 +1,127 @@
+import { DAY } from '@biogas/core';
+import { memo, type ReactElement } from 'react';
+import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
+import type { Axis, ChartData, Plot, PlottedSeries } from '../../utils/chart';
+import { formatClock, formatDay } from '../../utils/dates';
+import { FONTS } from '../../utils/fonts';
+import { clamp, timeTicks, valueTicks } from '../../utils/scales';
+import { COLOURS } from '../../utils/theme';
+
+const LABEL = { fontFamily: FONTS.regular, fontSize: 12, fill: COLOURS.moss };
+const TIME_LABEL_WIDTH = 64;
+
+function tickText(value: number): string {
+  return Math.abs(value) >= 10_000 ? `${value / 1000}k` : String(value);
+}
+
+function ValueAxis({ axis, plot, side }: { axis: Axis; plot: Plot; side: 'left' | 'right' }): ReactElement {
+  const [start, end] = plot.across;
+  const place = side === 'left' ? ({ x: start - 6, textAnchor: 'end' } as const) : { x: end + 6 };
+  return (
+    <G>
+      <Text {...LABEL} x={side === 'left' ? 4 : end + 40} y={14} textAnchor={side === 'left' ? 'start' : 'end'}>
+        {axis.unit}
+      </Text>
+      {valueTicks(axis.domain, 5).map((tick) => (
+        <G key={tick}>
+          {side === 'left' && (
+            <Line x1={start} x2={end} y1={axis.y(tick)} y2={axis.y(tick)} stroke={COLOURS.line} strokeOpacity={0.6} />
+          )}
+          <Text {...LABEL} {...place} y={axis.y(tick) + 4}>
+            {tickText(tick)}
+          </Text>
+        </G>
+      ))}
+    </G>
+  );
+}
+
+function SeriesLine({ plotted, plot }: { plotted: PlottedSeries; plot: Plot }): ReactElement {
+  const colour = COLOURS[plotted.series.colour];
+  return (
+    <G opacity={plotted.series.dashed ? 0.65 : 1}>
+      <Path
+        d={plotted.envelope}
+        fill={colour}
+        fillOpacity={0.16}
+        stroke={colour}
+        strokeOpacity={0.3}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={plotted.line}
+        fill="none"
+        stroke={colour}
+        strokeWidth={1.75}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+        strokeDasharray={plotted.series.dashed ? '4 4' : undefined}
+      />
+      {plotted.lone.map(({ ts, mean }) => (
+        <Circle key={ts} cx={plot.x(ts)} cy={plotted.y(mean)} r={3} fill={colour} />
+      ))}
+    </G>
+  );
+}
+
+interface Props {
+  data: ChartData;
+  plot: Plot;
+  width: number;
+  height: number;
+}
+
+/** The part of a chart that stays still under a moving finger. */
+export const ChartPlot = memo(function ChartPlot({ data, plot, width, height }: Props) {
+  const { from, to, band, highlight, limits = [] } = data;
+  const { x, left, right, across, down } = plot;
+  const [start, end] = across;
+  const [top, bottom] = down;
+  const bandTop = typeof band?.high === 'number' ? left.y(band.high) : top;
+  const bandBottom = typeof band?.low === 'number' ? left.y(band.low) : bottom;
+  return (
+    <Svg width={width} height={height}>
+      {band && <Rect x={start} y={bandTop} width={end - start} height={bandBottom - bandTop} fill={COLOURS.tint} />}
+      {highlight && (
+        <Rect
+          x={x(highlight.from)}
+          y={top}
+          width={Math.max(2, x(highlight.to) - x(highlight.from))}
+          height={bottom - top}
+          fill={COLOURS[`${highlight.tone}-band`]}
+          fillOpacity={0.35}
+        />
+      )}
+      <ValueAxis axis={left} plot={plot} side="left" />
+      {right && <ValueAxis axis={right} plot={plot} side="right" />}
+      <Line x1={start} x2={end} y1={bottom} y2={bottom} stroke={COLOURS.edge} />
+      {timeTicks([from, to], (end - start) / TIME_LABEL_WIDTH).map((tick) => (
+        <G key={tick}>
+          <Line x1={x(tick)} x2={x(tick)} y1={bottom} y2={bottom + 4} stroke={COLOURS.edge} />
+          <Text {...LABEL} x={clamp(x(tick), [0, width - 20])} y={bottom + 18} textAnchor="middle">
+            {to - from > DAY && formatClock(tick) === '00:00' ? formatDay(tick) : formatClock(tick)}
+          </Text>
+        </G>
+      ))}
+      {plot.lines.map((plotted) => (
+        <SeriesLine key={plotted.series.label} plotted={plotted} plot={plot} />
+      ))}
+      {limits.map(({ value, label, tone }) => (
+        <G key={label}>
+          <Line
+            x1={start}
+            x2={end}
+            y1={left.y(value)}
+            y2={left.y(value)}
+            stroke={COLOURS[tone]}
+            strokeWidth={1.5}
+            strokeDasharray="6 4"
+          />
+          <Text {...LABEL} fontFamily={FONTS.strong} fill={COLOURS[tone]} x={start + 4} y={left.y(value) - 6}>
+            {label}
+          </Text>
+        </G>
+      ))}
+    </Svg>
+  );
+});

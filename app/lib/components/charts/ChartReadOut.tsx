@@ -1,0 +1,61 @@
+import { formatValue, withUnit } from '@biogas/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { type ChartSeries, type Plot, type PlotPoint, pointNear } from '../../utils/chart';
+import { formatClock, formatDay } from '../../utils/dates';
+import { clamp } from '../../utils/scales';
+import { tw } from '../../utils/theme';
+import { Row } from '../primitives/Row';
+import { Text } from '../primitives/Text';
+
+function describePoint(point: PlotPoint | undefined, { unit, shiftMs = 0 }: ChartSeries): string {
+  if (!point) return 'No reading here';
+  const [min, max] = [formatValue(point.min), formatValue(point.max)];
+  const at = point.ts - shiftMs;
+  const spread = min === max ? '' : ` (${min} to ${max})`;
+  return `${withUnit(formatValue(point.mean), unit)}${spread} · ${formatDay(at)}, ${formatClock(at)}`;
+}
+
+/** The legend, and once the chart is touched, a cursor and each series' value under it. */
+export function ChartReadOut({ plot, touchX }: { plot: Plot; touchX: number | null }): ReactElement {
+  const cursor = touchX === null ? null : clamp(touchX, plot.across);
+  const entries = plot.lines.map((line) => ({
+    ...line,
+    point: cursor === null ? undefined : pointNear(line.points, plot.x, cursor),
+  }));
+  const [top, bottom] = plot.down;
+  return (
+    <>
+      {cursor !== null && <View style={[tw`absolute w-px bg-moss`, { left: cursor, top, height: bottom - top }]} />}
+      {entries.map(
+        ({ series, point, y }) =>
+          point && (
+            <View
+              key={series.label}
+              style={[
+                tw`absolute h-3 w-3 rounded-full border-2 border-white bg-${series.colour}`,
+                { left: plot.x(point.ts) - 6, top: y(point.mean) - 6 },
+              ]}
+            />
+          ),
+      )}
+      <View style={tw`gap-1`}>
+        {entries.map(({ series, point }) => (
+          <Row key={series.label} style={tw`items-start`}>
+            <View style={tw`mt-2 w-4 flex-row gap-1`}>
+              <View style={tw`h-[3px] flex-1 rounded-full bg-${series.colour}`} />
+              {series.dashed && <View style={tw`h-[3px] flex-1 rounded-full bg-${series.colour}`} />}
+            </View>
+            <View style={tw`flex-1`}>
+              <Text variant="caption" colour="ink">
+                {series.axis === 'right' ? `${series.label} (right axis)` : series.label}
+              </Text>
+              {cursor !== null && <Text variant="label">{describePoint(point, series)}</Text>}
+            </View>
+          </Row>
+        ))}
+        {cursor === null && <Text variant="caption">Touch the chart to read a value.</Text>}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { FlatList, type FlatListProps, View } from 'react-native';
+import { useColumns } from '../../hooks/useColumns';
+import { tw } from '../../utils/theme';
+import { containerStyle } from '../primitives/Container';
+
+interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
+  items: readonly Item[];
+  renderCard: (item: Item) => ReactElement;
+}
+
+/** A long list of cards, in as many columns as the screen has room for. */
+export function CardList<Item extends { id: string }>({ items, renderCard, ...props }: Props<Item>): ReactElement {
+  const columns = useColumns();
+  return (
+    <FlatList
+      // A FlatList cannot change its number of columns once mounted.
+      key={columns}
+      data={items}
+      numColumns={columns}
+      columnWrapperStyle={columns > 1 && tw`-mx-1.5`}
+      contentContainerStyle={[containerStyle(), tw`pb-8`]}
+      renderItem={({ item }) => (
+        <View style={[tw`pb-2.5`, columns > 1 && [tw`px-1.5`, { width: `${100 / columns}%` }]]}>
+          {renderCard(item)}
+        </View>
+      )}
+      {...props}
+    />
+  );
+}

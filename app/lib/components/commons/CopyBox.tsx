@@ -1,0 +1,43 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { useTextSharing } from '../../hooks/data';
+import { tw } from '../../utils/theme';
+import { Card } from '../primitives/Card';
+import { Row } from '../primitives/Row';
+import { Text } from '../primitives/Text';
+import { Button } from './Button';
+
+/** A key, code or command with Copy and Share. `name` is what it is, as in "Copy ingest key". */
+export function CopyBox({ name, text }: { name: string; text: string }): ReactElement {
+  const { copy, share, canShare } = useTextSharing();
+  return (
+    <Card role="group" aria-label={name} tone="tint" style={tw`gap-3 p-3`}>
+      <Text selectable variant="code">
+        {text}
+      </Text>
+      <Row>
+        <Button
+          compact
+          variant="outline"
+          icon={Copy}
+          label="Copy"
+          spokenLabel={`Copy ${name}`}
+          onPress={() => copy(text)}
+          style={tw`flex-1`}
+        />
+        {canShare && (
+          <Button
+            compact
+            variant="outline"
+            icon={Share2}
+            label="Share"
+            spokenLabel={`Share ${name}`}
+            onPress={() => share(text)}
+            style={tw`flex-1`}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

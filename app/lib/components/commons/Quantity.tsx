@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { type Colour, tw } from '../../utils/theme';
+import { Text } from '../primitives/Text';
+
+interface Props {
+  text: string;
+  unit: string;
+  colour?: Colour;
+  large?: boolean;
+}
+
+/** A bold value with its unit beside it. */
+export function Quantity({ text, unit, colour = 'forest', large }: Props): ReactElement {
+  return (
+    <View style={tw`flex-row flex-wrap items-baseline gap-x-1`}>
+      <Text variant={large ? 'figure' : 'value'} colour={colour} maxFontSizeMultiplier={1.4}>
+        {text}
+      </Text>
+      {unit && text !== '—' ? (
+        <Text variant="label" colour={colour} maxFontSizeMultiplier={1.4}>
+          {unit}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { tw } from '../../utils/theme';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+export interface SwitchProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the control, since the platform's switch alone is too small for a glove. */
+export function Switch({ label, hint, value, onChange, disabled }: SwitchProps): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={tw`flex-row items-center gap-3 py-1`}
+    >
+      <View style={tw`flex-1`}>
+        <Text variant="strong">{label}</Text>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
+      </View>
+      <View style={tw`h-8 w-13 justify-center rounded-full px-1 ${value ? 'items-end bg-forest' : 'bg-edge'}`}>
+        <View style={tw`h-6 w-6 rounded-full bg-white`} />
+      </View>
+    </Touchable>
+  );
+}

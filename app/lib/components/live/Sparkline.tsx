@@ -1,0 +1,41 @@
+import { MINUTE, splitAtGaps } from '@biogas/core';
+import { memo } from 'react';
+import Svg, { Line, Path } from 'react-native-svg';
+import { type ParameterInfo, useSparkline } from '../../hooks/data';
+import { svgPath } from '../../utils/chart';
+import { linearScale, paddedDomain } from '../../utils/scales';
+import { type Colour, COLOURS } from '../../utils/theme';
+
+const WIDTH = 96;
+const HEIGHT = 36;
+
+/** The last hour. It is drawn through each minute's lowest and highest value, so a short spike shows. */
+export const Sparkline = memo(function Sparkline({ parameter, colour }: { parameter: ParameterInfo; colour: Colour }) {
+  const { minutes } = useSparkline(parameter);
+  const points = minutes.flatMap((range, minute) => (range ? [{ ts: minute * MINUTE, range }] : []));
+  const x = linearScale([0, (minutes.length - 1) * MINUTE], [2, WIDTH - 2]);
+  const y = linearScale(
+    paddedDomain(
+      points.flatMap(({ range }) => range),
+      0.12,
+    ),
+    [HEIGHT - 2, 0],
+  );
+  const outline = splitAtGaps(points, MINUTE, parameter.intervalMin).map((stretch) => {
+    const edge = (side: 0 | 1): [number, number][] => stretch.map(({ ts, range }) => [x(ts), y(range[side])]);
+    return `${svgPath([...edge(1), ...edge(0).reverse()])}Z`;
+  });
+  return (
+    <Svg width={WIDTH} height={HEIGHT} aria-hidden>
+      <Line x1={0} x2={WIDTH} y1={HEIGHT - 0.5} y2={HEIGHT - 0.5} stroke={COLOURS.line} strokeDasharray="2 2" />
+      <Path
+        d={outline.join('')}
+        fill={COLOURS[colour]}
+        stroke={COLOURS[colour]}
+        strokeWidth={points.length > 1 ? 1.5 : 4}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+});

@@ -1,0 +1,58 @@
+import { STALE_AFTER_MS } from '@biogas/core';
+import Unplug from 'lucide-react-native/icons/unplug';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { type LivePlant, useLastReadingAt, useNow } from '../../hooks/data';
+import { formatAge } from '../../utils/dates';
+import { tw } from '../../utils/theme';
+import { Banner } from '../commons/Banner';
+import { statusTone } from './PlantStatusBadge';
+
+function NotReporting({
+  plant,
+  now,
+  refusal,
+}: {
+  plant: LivePlant;
+  now: number;
+  refusal: string | null;
+}): ReactElement {
+  const lastReadingAt = useLastReadingAt(plant.id);
+  const lines = [
+    lastReadingAt !== null && `Values are stale: the last reading was ${formatAge(lastReadingAt, now)}.`,
+    plant.lastContactAt
+      ? `The collector last made contact ${formatAge(plant.lastContactAt, now)}.`
+      : 'The collector has not made contact.',
+    refusal,
+  ];
+  return (
+    <Banner
+      tone={statusTone(plant)}
+      icon={Unplug}
+      title={plant.hasReported ? 'This plant is not reporting' : 'This plant has not reported yet'}
+    >
+      {lines.filter(Boolean).join('\n')}
+    </Banner>
+  );
+}
+
+/** Why a plant has no current values, or what of its collector's was lately refused. */
+export function ReportingBanner({ plant }: { plant: LivePlant }): ReactElement | null {
+  const now = useNow();
+  const { lastRefusal, status, statusKnown } = plant;
+  const refusal = lastRefusal && `Refused ${formatAge(lastRefusal.at, now)}: ${lastRefusal.reason}`;
+  const silent = statusKnown && status !== 'online';
+  const refusedLately = lastRefusal !== null && now - Date.parse(lastRefusal.at) < STALE_AFTER_MS;
+  if (!silent && !refusedLately) return null;
+  return (
+    <View style={tw`pb-2.5`}>
+      {silent ? (
+        <NotReporting plant={plant} now={now} refusal={refusal} />
+      ) : (
+        <Banner tone="idle" title="Some of the collector’s data was refused">
+          {refusal}
+        </Banner>
+      )}
+    </View>
+  );
+}

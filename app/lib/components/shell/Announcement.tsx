@@ -1,0 +1,59 @@
+import { type Alert, alertTitle } from '@biogas/core';
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
+import { SEVERITIES } from '../../utils/alerts';
+import { tw } from '../../utils/theme';
+import { Button } from '../commons/Button';
+import { IconButton } from '../commons/IconButton';
+import { Container } from '../primitives/Container';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+interface Props {
+  alert: Alert;
+  /** How many more new alerts wait behind this one. */
+  others: number;
+  onDismiss: () => void;
+}
+
+/** A new alert, which stays until it is acknowledged, resolved or dismissed. */
+export function Announcement({ alert, others, onDismiss }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { offered, acknowledge } = useAcknowledgement(alert);
+  const { label, tone } = SEVERITIES[alert.severity];
+  const title = alertTitle(alert);
+  const spoken = `New ${alert.severity} alert at ${alert.plantName}: ${title}`;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+  return (
+    <View role="alert" style={tw`bg-${tone}`}>
+      <Container style={tw`flex-row items-center gap-1 py-2 pr-1`}>
+        <Touchable
+          aria-label={spoken}
+          onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
+          style={tw`flex-1 justify-center pr-1`}
+        >
+          <Text variant="caption" colour="white" numberOfLines={1}>
+            {others > 0 ? `${label}, +${others} more` : label} · {alert.plantName}
+          </Text>
+          <Text variant="label" colour="white" numberOfLines={2}>
+            {title}
+          </Text>
+        </Touchable>
+        {offered && (
+          <Button
+            compact
+            variant="outline"
+            label="Acknowledge"
+            spokenLabel="Acknowledge the new alert"
+            onPress={acknowledge}
+            style={tw`border-white px-2.5`}
+          />
+        )}
+        <IconButton icon={X} colour="white" label="Dismiss" onPress={onDismiss} />
+      </Container>
+    </View>
+  );
+}

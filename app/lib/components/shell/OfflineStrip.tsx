@@ -1,0 +1,35 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useConnection, useNow, useWaitingCount } from '../../hooks/data';
+import { formatMoment } from '../../utils/dates';
+import { tw } from '../../utils/theme';
+import { counted } from '../../utils/words';
+import { Container } from '../primitives/Container';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+export function OfflineStrip(): ReactElement {
+  const { offlineSince, reconnecting, reconnect } = useConnection();
+  const waiting = useWaitingCount();
+  const now = useNow();
+  return (
+    <Container style={tw`flex-row items-center gap-3 py-1.5`}>
+      <Icon glyph={WifiOff} colour="white" />
+      <View role="status" style={tw`flex-1`}>
+        <Text variant="label" colour="white">
+          You are offline since {formatMoment(offlineSince ?? now, now)}
+        </Text>
+        <Text variant="caption" colour="white">
+          {waiting > 0 ? `${counted(waiting, 'acknowledgement')} to send` : 'Showing saved data'}
+        </Text>
+      </View>
+      <Touchable aria-label="Reconnect now" aria-busy={reconnecting} onPress={reconnect} style={tw`justify-center`}>
+        <Text variant="badge" colour="white" style={!reconnecting && tw`text-[14px] underline`}>
+          {reconnecting ? 'Reconnecting…' : 'Retry'}
+        </Text>
+      </Touchable>
+    </Container>
+  );
+}

@@ -1,0 +1,5 @@
+import { useConnection } from './data';
+
+export function useIsOffline(): boolean {
+  return useConnection().status === 'offline';
+}

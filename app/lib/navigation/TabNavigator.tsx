@@ -1,0 +1,47 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { LucideIcon } from 'lucide-react-native';
+import Factory from 'lucide-react-native/icons/factory';
+import type { ReactElement } from 'react';
+import { AlertBell } from '../components/alerts/AlertBell';
+import { Icon } from '../components/primitives/Icon';
+import { useAlertsLabel } from '../hooks/alerts/useAttention';
+import { AlertsPage } from '../pages/AlertsPage';
+import { PlantPage } from '../pages/PlantPage';
+import { PlantsPage } from '../pages/PlantsPage';
+import type { PlantsRoutes, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<PlantsRoutes>();
+
+function PlantsStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Plants" component={PlantsPage} />
+      <Stack.Screen name="Plant" component={PlantPage} />
+    </Stack.Navigator>
+  );
+}
+
+function tab(title: string, glyph: LucideIcon): BottomTabNavigationOptions {
+  return { title, tabBarIcon: ({ size }) => <Icon glyph={glyph} colour="white" size={size} /> };
+}
+
+export function TabNavigator(): ReactElement {
+  const alertsLabel = useAlertsLabel();
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="PlantsTab" component={PlantsStack} options={tab('Plants', Factory)} />
+      <Tabs.Screen
+        name="Alerts"
+        component={AlertsPage}
+        options={{ tabBarAccessibilityLabel: alertsLabel, tabBarIcon: ({ size }) => <AlertBell size={size} /> }}
+      />
+    </Tabs.Navigator>
+  );
+}

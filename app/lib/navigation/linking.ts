@@ -1,0 +1,36 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { RootRoutes } from './routes';
+
+/** Every screen's address, so that reload, back and bookmarks work in a browser. */
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: ['biogas-monitor://'],
+  config: {
+    path: Platform.OS === 'web' ? 'app' : undefined,
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      // A link must not choose the server that a password is sent to.
+      SignUp: { path: 'sign-up', parse: { server: () => undefined } },
+      CreateOrganisation: 'organisation',
+      Tabs: {
+        screens: {
+          PlantsTab: {
+            initialRouteName: 'Plants',
+            screens: {
+              Plants: '',
+              Plant: 'plants/:plantId',
+              PlantSetup: 'plants/:plantId/set-up',
+            },
+          },
+          Alerts: 'alerts',
+        },
+      },
+      Alert: 'alerts/:alertId',
+      PlantEditor: 'plant-editor',
+      IngestKey: 'plants/:plantId/ingest-key',
+      ParameterEditor: 'plants/:plantId/parameter',
+      RuleEditor: 'plants/:plantId/rule',
+    },
+  },
+};

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { AuthPage, AuthSubmit } from '../components/auth/AuthPage';
+import { EmailField, ServerField } from '../components/auth/fields';
+import { Banner } from '../components/commons/Banner';
+import { Button } from '../components/commons/Button';
+import { TextField } from '../components/forms/fields';
+import { useSignInForm } from '../hooks/auth/useAuthForms';
+import type { RootPageProps } from '../navigation/routes';
+
+export function SignInPage({ navigation }: RootPageProps<'SignIn'>): ReactElement {
+  const { form, signUp, askServer } = useSignInForm();
+  const { control } = form;
+  const isNewServer = signUp?.startsWith('first_account');
+  return (
+    <AuthPage title="Biogas Monitor" subtitle="Sign in with your organisation’s account.">
+      {isNewServer && (
+        <Banner tone="ok" title="This server has no accounts yet">
+          Create the first one below to set up your organisation.
+        </Banner>
+      )}
+      <ServerField control={control} name="server" onBlur={askServer} />
+      <EmailField control={control} name="email" />
+      <TextField
+        secret
+        control={control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+      <AuthSubmit form={form} label="Sign in" />
+      <Button
+        variant={isNewServer ? 'outline' : 'quiet'}
+        label="Create an account"
+        onPress={() => navigation.navigate('SignUp', { server: form.getValues('server') })}
+      />
+    </AuthPage>
+  );
+}

@@ -1,0 +1,119 @@
+import { type Bounds, type HistoryPoint, SECOND, splitAtGaps } from '@biogas/core';
+import { clamp, type Domain, linearScale, paddedDomain, type Scale } from './scales';
+import type { Colour } from './theme';
+
+export const SERIES_COLOURS = ['forest', 'lake', 'plum', 'teal'] as const satisfies Colour[];
+
+export interface ChartSeries {
+  /** Names the series in the legend and the read-out, so it is unique in a chart. */
+  label: string;
+  unit: string;
+  colour: Colour;
+  points: readonly HistoryPoint[];
+  bucketSec: number;
+  intervalMin: number | null;
+  axis?: 'left' | 'right';
+  dashed?: boolean;
+  /** Moves the line along the time axis, to lay an earlier period over this one. */
+  shiftMs?: number;
+}
+
+/** A horizontal line on the left axis. */
+export interface ChartLimit {
+  value: number;
+  label: string;
+  tone: 'warn' | 'alarm';
+}
+
+export interface ChartData {
+  series: readonly ChartSeries[];
+  from: number;
+  to: number;
+  limits?: readonly ChartLimit[];
+  /** The optimal range, shaded on the left axis. */
+  band?: Bounds;
+  /** A stretch of time to shade, such as an alert's. */
+  highlight?: { from: number; to: number; tone: 'warn' | 'alarm' };
+}
+
+export interface PlotPoint {
+  ts: number;
+  min: number;
+  max: number;
+  mean: number;
+}
+
+export interface PlottedSeries {
+  series: ChartSeries;
+  y: Scale;
+  points: PlotPoint[];
+  line: string;
+  envelope: string;
+  /** Readings with a gap on both sides, which no line would show. */
+  lone: PlotPoint[];
+}
+
+export interface Axis {
+  domain: Domain;
+  y: Scale;
+  unit: string;
+}
+
+export interface Plot {
+  across: Domain;
+  down: Domain;
+  x: Scale;
+  left: Axis;
+  right: Axis | null;
+  lines: PlottedSeries[];
+}
+
+const MARGIN = { top: 26, bottom: 24, axis: 44, bare: 10 };
+
+export function svgPath(points: readonly (readonly [x: number, y: number])[]): string {
+  return points.map(([x, y], index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`).join('');
+}
+
+function plotSeries(series: ChartSeries, x: Scale, y: Scale): PlottedSeries {
+  const points = series.points.map((point) => ({ ...point, ts: Date.parse(point.ts) + (series.shiftMs ?? 0) }));
+  const stretches = splitAtGaps(points, series.bucketSec * SECOND, series.intervalMin);
+  const along = (stretch: PlotPoint[], side: 'min' | 'max' | 'mean'): [number, number][] =>
+    stretch.map((point) => [x(point.ts), y(point[side])]);
+  return {
+    series,
+    y,
+    points,
+    line: stretches.map((stretch) => svgPath(along(stretch, 'mean'))).join(''),
+    envelope: stretches
+      .map((stretch) => `${svgPath([...along(stretch, 'max'), ...along(stretch, 'min').reverse()])}Z`)
+      .join(''),
+    lone: stretches.filter((stretch) => stretch.length === 1).flat(),
+  };
+}
+
+/** Places a chart's data in a box of the given size. */
+export function layOutChart({ series, from, to, limits = [], band }: ChartData, width: number, height: number): Plot {
+  const down: Domain = [MARGIN.top, height - MARGIN.bottom];
+  const axisFor = (side: 'left' | 'right', alsoShown: number[]): Axis => {
+    const own = series.filter(({ axis = 'left' }) => axis === side);
+    const extremes = own.flatMap(({ points }) => points.flatMap(({ min, max }) => [min, max]));
+    const domain = paddedDomain([...extremes, ...alsoShown], 0.14);
+    return { domain, y: linearScale(domain, [down[1], down[0]]), unit: own[0]?.unit ?? '' };
+  };
+  const marks = [...limits.map(({ value }) => value), band?.low, band?.high].filter((mark) => typeof mark === 'number');
+  const left = axisFor('left', marks);
+  const right = series.some(({ axis }) => axis === 'right') ? axisFor('right', []) : null;
+  const across: Domain = [MARGIN.axis, width - (right ? MARGIN.axis : MARGIN.bare)];
+  const unbounded = linearScale([from, to], across);
+  const x: Scale = (ts) => clamp(unbounded(ts), across);
+  const lines = series.map((one) => plotSeries(one, x, one.axis === 'right' && right ? right.y : left.y));
+  return { across, down, x, left, right, lines };
+}
+
+const TOUCH_REACH = 24;
+
+/** The point under a finger; none in a gap, where a neighbour's value would mislead. */
+export function pointNear(points: readonly PlotPoint[], x: Scale, touchX: number): PlotPoint | undefined {
+  const distance = (point: PlotPoint): number => Math.abs(x(point.ts) - touchX);
+  return points.filter((point) => distance(point) <= TOUCH_REACH).sort((a, b) => distance(a) - distance(b))[0];
+}

@@ -1,0 +1,41 @@
+import { type Level, levelOf, type Ranges } from '@biogas/core';
+
+export interface Zone {
+  level: Level;
+  /** Null where the zone is open-ended. */
+  low: number | null;
+  high: number | null;
+  /** Where it starts and ends along the bar, from 0 to 1. */
+  start: number;
+  end: number;
+}
+
+// Zones have set widths, not a scale, so that a narrow one stays visible and its limits stay legible.
+const WIDTHS: Record<Level, number> = { alarm: 1, warning: 1.4, optimal: 3.2 };
+
+/** A parameter's ranges as the zones of its bar, from low to high. */
+export function zonesOf(ranges: Ranges): Zone[] {
+  const limits = [...new Set([ranges.alarmMin, ranges.optMin, ranges.optMax, ranges.alarmMax])].filter(
+    (limit) => limit !== null,
+  );
+  const zones = [null, ...limits].map((low, index) => {
+    const high = limits[index] ?? null;
+    const inside = low === null ? -Infinity : high === null ? Infinity : (low + high) / 2;
+    return { low, high, level: levelOf(inside, ranges) };
+  });
+  const total = zones.reduce((sum, { level }) => sum + WIDTHS[level], 0);
+  let end = 0;
+  return zones.map((zone) => ({ ...zone, start: end, end: (end += WIDTHS[zone.level] / total) }));
+}
+
+/** Where a value sits along the bar. In an open-ended zone it nears the end and never passes it. */
+export function positionOf(value: number, zones: readonly Zone[]): number {
+  const zone = zones.find(({ high }) => high === null || value <= high);
+  if (!zone) return 0.5;
+  const { low, high, start, end } = zone;
+  if (low !== null && high !== null) return start + ((value - low) / (high - low)) * (end - start);
+  const edge = low ?? high ?? value;
+  const reach = (zones.at(-1)?.low ?? 0) - (zones[0]?.high ?? 0) || Math.abs(edge) / 10 || 1;
+  const share = Math.abs(value - edge) / (Math.abs(value - edge) + reach);
+  return low === null ? end - share * (end - start) : start + share * (end - start);
+}
