@@ -41,7 +41,6 @@ export const accountService = {
   remove: (): Promise<void> => command('DELETE', '/me'),
 
   savePushToken: (pushToken: string): Promise<void> => command('PUT', '/me/push-token', { data: { pushToken } }),
-  removePushToken: (): Promise<void> => command('DELETE', '/me/push-token'),
   sendTestNotification: (): Promise<void> => command('POST', '/me/test-notification'),
 
   createOrganisation: (data: OrganisationInput): Promise<Organisation> =>

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { serverNow } from './clockStore';
 
 interface ConnectionState {
-  /** `connecting` lasts only until the first attempt has an outcome. */
+  /** `connecting` lasts a few seconds at most: at start-up, and when a connection is replaced. */
   status: 'connecting' | 'online' | 'offline';
   /** Whether an attempt to connect is under way. */
   attempting: boolean;
@@ -22,10 +22,10 @@ export function isOffline(): boolean {
   return useConnectionStore.getState().status === 'offline';
 }
 
-export function markOffline(): void {
+export function markOffline(attempting: boolean): void {
   useConnectionStore.setState(({ lastHeardAt }) => ({
     status: 'offline',
-    attempting: false,
+    attempting,
     lastHeardAt: lastHeardAt ?? serverNow(),
   }));
 }

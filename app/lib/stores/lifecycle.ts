@@ -1,35 +1,103 @@
 import { SECOND } from '@biogas/core';
+import { accountService } from '../services/accountService';
+import { deleteCache } from '../services/cacheStorage';
+import { pushDevice } from '../services/pushDevice';
 import type { Session } from '../services/sessionStorage';
 import { discardAcknowledgements, startAcknowledgements } from './acknowledgementStore';
-import { accountService } from '../services/accountService';
-import { setServerTime, tickClock } from './clockStore';
+import { useAlertStore } from './alertStore';
+import { restoreClock, tickClock } from './clockStore';
+import { useConnectionStore } from './connectionStore';
+import { resetLive } from './liveStore';
+import { startLiveSync } from './liveSync';
+import { keepCacheSaved, restoreCache } from './offlineCache';
+import { listenForTaps, startPush } from './pushStore';
 import { clearQueries } from './queryClient';
-import { endSession, restoreSession, useSessionStore } from './sessionStore';
+import { endSession, ownerOf, refreshMe, restoreSession, useSessionStore } from './sessionStore';
 
-export function startApp(): () => void {
-  let stop: (() => void) | undefined;
-  const follow = (session: Session | null): void => {
-    stop?.();
-    clearQueries();
-    stop = session ? startAcknowledgements(session) : undefined;
-  };
-  setServerTime(Date.now());
-  const ticker = setInterval(tickClock, SECOND);
+type Stop = () => void;
+
+function cacheOwner(session: Session): string {
+  return `${ownerOf(session)} ${session.me.organisation?.id}`;
+}
+
+/** Everything held belongs to one session in one organisation, and starts afresh when either changes. */
+function scopeOf(session: Session | null): string | null {
+  return session && `${session.token} ${cacheOwner(session)}`;
+}
+
+function startSession(session: Session | null): Stop[] {
+  if (!session) return [];
+  if (!session.me.member) {
+    void refreshMe();
+    return [startAcknowledgements(session)];
+  }
+  return [startAcknowledgements(session), keepCacheSaved(cacheOwner(session)), startLiveSync(session), startPush()];
+}
+
+function forgetData(): void {
+  clearQueries();
+  resetLive();
+  restoreClock(null);
+  useAlertStore.setState({ known: {} });
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+}
+
+function dropCache(): void {
+  // A cache that cannot be deleted still opens for nobody else, since it names its owner.
+  deleteCache().catch(() => undefined);
+}
+
+/** Runs each session in turn, from the one in the store now. */
+function followSessions(): Stop {
+  let running: Stop[] = [];
+  const stopRunning = (): void => running.forEach((stop) => stop());
   const unsubscribe = useSessionStore.subscribe(({ session }, before) => {
-    if (session?.token !== before.session?.token) follow(session);
+    if (scopeOf(session) === scopeOf(before.session)) return;
+    stopRunning();
+    forgetData();
+    dropCache();
+    running = startSession(session);
   });
-  void restoreSession().then(() => useSessionStore.setState({ restored: true }));
+  running = startSession(useSessionStore.getState().session);
   return () => {
-    clearInterval(ticker);
     unsubscribe();
-    follow(null);
+    stopRunning();
   };
 }
 
+/** Opens on what is stored, without waiting for the network. Gives the function that shuts everything down. */
+export function startApp(): Stop {
+  let stopped = false;
+  const ticker = setInterval(tickClock, SECOND);
+  const stops = [listenForTaps(), () => clearInterval(ticker)];
+
+  async function open(): Promise<void> {
+    const session = await restoreSession();
+    if (session) await restoreCache(cacheOwner(session));
+    else dropCache();
+    if (stopped) return;
+    stops.push(followSessions());
+    useSessionStore.setState({ restored: true });
+  }
+
+  void open();
+  return () => {
+    stopped = true;
+    stops.forEach((stop) => stop());
+    forgetData();
+    useSessionStore.setState(useSessionStore.getInitialState());
+  };
+}
+
+/** Takes effect on this device at once, whether or not the server can be told. */
 export async function signOut(): Promise<void> {
   const { session } = useSessionStore.getState();
   if (!session) return;
   await discardAcknowledgements();
   endSession();
-  accountService.signOut(session).catch(() => undefined);
+  // A server that was not told still holds the push token, so the device gives it up.
+  accountService
+    .signOut({ server: session.server, token: session.token })
+    .catch(() => (useSessionStore.getState().session ? undefined : pushDevice.release()))
+    .catch(() => undefined);
 }

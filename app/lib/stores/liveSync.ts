@@ -1,5 +1,150 @@
-import { refresh } from './queryClient';
+import { HEARTBEAT_MS, type LiveMessage, SECOND } from '@biogas/core';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import { onAppState } from '../services/appState';
+import { LiveSocket, SILENCE_LIMIT_MS } from '../services/liveSocket';
+import { onNetworkChange } from '../services/networkChanges';
+import type { Session } from '../services/sessionStorage';
+import { flushAcknowledgements } from './acknowledgementStore';
+import { forgetAlerts } from './alertStore';
+import { Announcer } from './announcementStore';
+import { serverNow, setServerTime, tickClock } from './clockStore';
+import { isOffline, markOffline, useConnectionStore } from './connectionStore';
+import { applyNews } from './liveMessages';
+import { alertListQuery, plantsQuery } from './queries';
+import { keys, queryClient, refresh, retryFailedQueries } from './queryClient';
+import { refreshMe } from './sessionStore';
+
+/** An attempt that takes longer than this goes on under the offline banner. */
+const PATIENCE_MS = 4 * SECOND;
+
+/** Keeps the stores and queries in step with the server for one session, whichever screen is open. */
+class LiveSync {
+  private readonly socket: LiveSocket;
+  private readonly announcer: Announcer;
+  private readonly stops: (() => void)[];
+  private patience: ReturnType<typeof setTimeout> | undefined;
+  private plantIds: string[] = [];
+  /** Null until this connection's first subscription is confirmed. */
+  private subscribed: string[] | null = null;
+
+  constructor(session: Session) {
+    this.announcer = new Announcer(session.me.user.id);
+    this.socket = new LiveSocket(session, {
+      onAttempt: () => this.onAttempt(),
+      onMessage: (message, isFirst) => this.onMessage(message, isFirst),
+      onDrop: () => this.onDrop(),
+    });
+    this.stops = [
+      this.followPlants(),
+      this.followCurrentAlerts(),
+      onNetworkChange(() => this.connect()),
+      onAppState('foreground', () => this.onForeground()),
+    ];
+    this.connect();
+  }
+
+  connect(): void {
+    this.socket.connect();
+  }
+
+  stop(): void {
+    clearTimeout(this.patience);
+    this.stops.forEach((stop) => stop());
+    this.socket.stop();
+    this.announcer.stop();
+  }
+
+  private followPlants(): () => void {
+    const observer = new QueryObserver(queryClient, plantsQuery);
+    const follow = (): void => this.setPlants(observer.getCurrentResult().data?.map(({ id }) => id) ?? []);
+    follow();
+    return observer.subscribe(follow);
+  }
+
+  private setPlants(plantIds: string[]): void {
+    const gone = this.plantIds.filter((id) => !plantIds.includes(id));
+    if (gone.length === 0 && plantIds.length === this.plantIds.length) return;
+    this.plantIds = plantIds;
+    this.socket.subscribe(plantIds);
+    forgetAlerts(({ plantId }) => gone.includes(plantId));
+    gone.forEach((id) => queryClient.removeQueries({ queryKey: keys.plant(id), type: 'inactive' }));
+  }
+
+  private followCurrentAlerts(): () => void {
+    const observer = new InfiniteQueryObserver(queryClient, alertListQuery({ needsAttention: true }));
+    const follow = (): void => {
+      const page = observer.getCurrentResult().data?.pages[0];
+      if (page) this.announcer.listed(page);
+    };
+    follow();
+    return observer.subscribe(follow);
+  }
+
+  /** A phone that slept may hold a socket that died without a word. */
+  private onForeground(): void {
+    tickClock();
+    const { status, lastHeardAt } = useConnectionStore.getState();
+    const isOverdue = serverNow() - (lastHeardAt ?? 0) > HEARTBEAT_MS + SECOND;
+    if (status === 'offline' || isOverdue) this.connect();
+    flushAcknowledgements();
+  }
+
+  private onAttempt(): void {
+    this.subscribed = null;
+    clearTimeout(this.patience);
+    if (!isOffline()) this.patience = setTimeout(() => markOffline(true), PATIENCE_MS);
+    useConnectionStore.setState({ status: isOffline() ? 'offline' : 'connecting', attempting: true });
+  }
+
+  private onDrop(): void {
+    clearTimeout(this.patience);
+    markOffline(false);
+    // A refused handshake looks like an outage, so a plain call tells them apart. It may also get through where sockets do not.
+    void refreshMe().then((answered) => answered && flushAcknowledgements());
+  }
+
+  private onMessage(message: LiveMessage, isFirst: boolean): void {
+    if (message.type === 'heartbeat') this.onHeartbeat(Date.parse(message.ts), isFirst);
+    else if (message.type === 'subscribed') this.onSubscribed(message.plantIds);
+    else applyNews(message);
+    if (message.type === 'alert' && message.change === 'opened') this.announcer.opened(message.alertId);
+  }
+
+  private onHeartbeat(ts: number, isFirst: boolean): void {
+    // A heartbeat that sat in a buffer must not turn the clock back. Only a new connection can tell
+    // whether the link is that far behind or the phone's clock has jumped.
+    const lag = serverNow() - ts;
+    if (!isFirst && lag > SILENCE_LIMIT_MS) return this.connect();
+    if (isFirst || lag < 0) setServerTime(ts);
+    useConnectionStore.setState({ lastHeardAt: serverNow() });
+    if (isFirst) return this.socket.subscribe(this.plantIds);
+    retryFailedQueries();
+    flushAcknowledgements();
+  }
+
+  /** Catching up comes after subscribing, so that nothing can fall between the answers and the messages. */
+  private onSubscribed(plantIds: string[]): void {
+    const before = this.subscribed;
+    this.subscribed = plantIds;
+    if (before === null || plantIds.some((id) => !before.includes(id))) void refresh();
+    if (before !== null) return;
+    clearTimeout(this.patience);
+    useConnectionStore.setState({ status: 'online', attempting: false });
+    void refreshMe();
+    flushAcknowledgements();
+  }
+}
+
+let running: LiveSync | null = null;
+
+export function startLiveSync(session: Session): () => void {
+  running = new LiveSync(session);
+  return () => {
+    running?.stop();
+    running = null;
+  };
+}
 
 export function reconnectNow(): void {
-  void refresh();
+  running?.connect();
 }

@@ -1,7 +1,7 @@
 import { type DashboardPeriod, DAY, SECOND } from '@biogas/core';
 import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { AlertFilter } from '../services/alertService';
-import type { ApiError } from '../services/apiError';
+import { ApiError } from '../services/apiError';
 import type { HistoryRequest } from '../services/readingService';
 
 declare module '@tanstack/react-query' {
@@ -35,6 +35,7 @@ export const keys = {
   dashboard: (plantId: string, period: DashboardPeriod) => ['plant', plantId, 'dashboard', period] as const,
   history: (request: HistoryRequest) => ['plant', request.plantId, 'history', request] as const,
   alerts: ['alerts'],
+  alertLists: ['alerts', 'list'],
   alertList: (filter: AlertFilter) => ['alerts', 'list', filter] as const,
   alertCounts: ['alerts', 'counts'],
   alertTimeline: (alertId: string) => ['alerts', 'timeline', alertId] as const,
@@ -63,6 +64,15 @@ export function refreshSoon(queryKey: QueryKey, delayMs = SECOND / 4): void {
     else void queryClient.invalidateQueries({ queryKey });
   };
   dueRefreshes.set(id, setTimeout(run, delayMs));
+}
+
+/** Saved data whose refetch failed shows no Retry, so it has to be tried again by itself. */
+export function retryFailedQueries(): void {
+  void queryClient.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state }) => state.error instanceof ApiError && state.error.isTemporary,
+  });
 }
 
 export function clearQueries(): void {

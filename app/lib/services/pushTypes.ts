@@ -1,0 +1,18 @@
+import type { Severity } from '@biogas/core';
+
+/** Whether this device can show a push, and why not. */
+export type PushAbility = { state: 'able' } | { state: 'denied' | 'unavailable'; reason: string };
+
+/** What the phone and the web each provide. */
+export interface PushDevice {
+  /** With `mayAsk`, it prompts for permission where the system still allows that. */
+  checkAbility: (mayAsk: boolean) => Promise<PushAbility>;
+  /** Needs the internet. */
+  fetchToken: () => Promise<string>;
+  /** Stops pushes to this device. */
+  release: () => Promise<void>;
+  /** Hears each tap once, the one that started the app included. Gives the function that stops listening. */
+  listen: (onTap: (alertId: string) => void) => () => void;
+  /** Draws attention to the open app. */
+  signal: (severity: Severity) => Promise<void>;
+}
