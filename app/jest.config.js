@@ -1,0 +1,22 @@
+const path = require('node:path');
+
+const lucideIcons = path.join(path.dirname(require.resolve('lucide-react-native')), 'icons');
+
+/** Every test runs once as each phone. */
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^lucide-react-native/icons/(.*)$': `${lucideIcons}/$1.js` },
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/nativeMocks.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.ts'],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

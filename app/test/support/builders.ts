@@ -1,0 +1,96 @@
+import type { AlertDetail, Dashboard, Parameter, Plant } from '@biogas/core';
+import { USERS } from './users';
+
+let lastId = 0;
+
+export function newId() {
+  return `00000000-0000-4000-8000-1${String(++lastId).padStart(11, '0')}`;
+}
+
+export function buildPlant(fields: Partial<Plant> = {}): Plant {
+  return {
+    id: newId(),
+    orgId: USERS.admin.organisation.id,
+    name: 'Northfield',
+    siteCode: 'BM-01',
+    lat: null,
+    lng: null,
+    capacityNm3h: 700,
+    standardName: null,
+    purityThresholdPct: 96,
+    status: 'offline',
+    lastReadingAt: null,
+    purity: null,
+    purityParameter: null,
+    openAlerts: 0,
+    lastContactAt: null,
+    lastRefusal: null,
+    ...fields,
+  };
+}
+
+/** Product methane, optimal from 96 and in alarm below 94. */
+export function buildParameter(plantId: string, fields: Partial<Parameter> = {}): Parameter {
+  return {
+    id: newId(),
+    plantId,
+    kind: 'ch4',
+    name: 'Methane',
+    tag: 'AT101_CH4',
+    unit: '%',
+    optMin: 96,
+    optMax: 100,
+    alarmMin: 94,
+    alarmMax: 100,
+    equipmentId: null,
+    intervalMin: null,
+    rangeAlerts: true,
+    watched: true,
+    latest: null,
+    ...fields,
+  };
+}
+
+/** An open warning: 95.5 is below 96. */
+export function buildAlert(plant: Plant, parameter: Parameter, startedAt: string, fields = {}): AlertDetail {
+  return {
+    id: newId(),
+    kind: 'threshold',
+    plantId: plant.id,
+    plantName: plant.name,
+    ruleId: newId(),
+    ownerId: null,
+    parameterId: parameter.id,
+    parameterName: parameter.name,
+    unit: parameter.unit,
+    condition: 'below',
+    low: 96,
+    high: null,
+    severity: 'warning',
+    state: 'open',
+    startedAt,
+    peakValue: 95.5,
+    late: false,
+    needsAttention: true,
+    ackBy: null,
+    ackByName: null,
+    ackAt: null,
+    ackNote: null,
+    resolvedAt: null,
+    resolution: null,
+    timeline: [{ type: 'opened', at: startedAt, byName: null, note: null }],
+    ...fields,
+  };
+}
+
+export const DASHBOARD_FIGURES: Partial<Dashboard> = {
+  efficiencyPct: 98.8,
+  checkSensors: false,
+  producedTodayNm3: 5600,
+  todayCoveragePct: 100,
+  producedMonthNm3: 32_480,
+  monthCoveragePct: 100,
+  producedPeriodNm3: 13_440,
+  periodCoveragePct: 100,
+  meanPurity: 97.2,
+};

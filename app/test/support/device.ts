@@ -1,0 +1,55 @@
+import { EventEmitter } from 'node:events';
+
+function newPhone() {
+  return {
+    storage: new Map<string, string>(),
+    storageFull: false,
+    keychain: new Map<string, string>(),
+    appVersion: '0.1.0',
+    /** The build's `extra` settings. */
+    extra: { eas: { projectId: 'test-project' }, googleMapsApiKey: 'test-key' },
+    appState: 'active',
+    network: { type: 'wifi', isConnected: true },
+    notificationPermission: 'undetermined',
+    /** What the user says when asked for that permission. */
+    promptAnswer: 'granted',
+    channels: new Map(),
+    fetchPushToken: async () => 'ExponentPushToken[test]',
+    lastNotificationTap: null,
+    locationPermission: 'granted',
+    position: { latitude: 52.52, longitude: 13.405 },
+  };
+}
+
+/** The phone that the app runs on. It outlasts a restart of the app, and is new for each test. */
+export const device = newPhone();
+
+const events = new EventEmitter().setMaxListeners(0);
+let taps = 0;
+
+export function resetDevice() {
+  Object.assign(device, newPhone());
+  events.removeAllListeners();
+}
+
+export function listen(event, listener) {
+  events.on(event, listener);
+  return { remove: () => void events.off(event, listener) };
+}
+
+export function setAppState(state: 'active' | 'background') {
+  device.appState = state;
+  events.emit('appState:change', state);
+}
+
+export function setNetwork(type: 'wifi' | 'cellular' | 'none') {
+  device.network = { type, isConnected: type !== 'none' };
+  events.emit('network', device.network);
+}
+
+/** Works with the app open or closed. Gives the push’s identifier, so that a test can deliver it again. */
+export function tapNotification(alertId: string, identifier = `push-${++taps}`) {
+  device.lastNotificationTap = { notification: { request: { identifier, content: { data: { alertId } } } } };
+  events.emit('notificationTap', device.lastNotificationTap);
+  return identifier;
+}
