@@ -10,7 +10,7 @@ import { act, render, renderHook } from '@testing-library/react-native';
 import { DataProvider } from '../../lib/hooks/data';
 import { saveSession } from '../../lib/services/sessionStorage';
 import { server, SERVER_ADDRESS } from './standInServer';
-import type { UserName } from './users';
+import { PASSWORD, type UserName } from './users';
 
 export * from './builders';
 export { device, setAppState, setNetwork, tapNotification } from './device';
@@ -27,14 +27,33 @@ export async function pass(ms = SECOND / 2) {
 /** Makes something happen outside the app, and waits for the app to take it in. */
 export async function happen<T>(event: () => T): Promise<Awaited<T>> {
   let result;
-  await act(async () => void (result = event()));
-  // A failure is for the caller to see, after the wait.
-  Promise.resolve(result).catch(() => {});
+  await act(async () => {
+    result = event();
+    // A failure is for the caller to see, after the wait.
+    Promise.resolve(result).catch(() => {});
+  });
   await pass();
   return result;
 }
 
-async function storeSession(user?: UserName) {
+/** Works out a route's answers now, and delivers them only when the function that it gives is called. */
+export function holdAnswer(route: string) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  server.on(route, ({ usual }) => {
+    const answer = JSON.parse(JSON.stringify(usual()));
+    return released.then(() => answer);
+  });
+  return release;
+}
+
+/** Signs in through the result of `useSignIn`. */
+export function signInAs(user: UserName, signIn) {
+  const { email } = server.users[user].user;
+  return happen(() => signIn.mutateAsync({ server: SERVER_ADDRESS, email, password: PASSWORD }));
+}
+
+export async function storeSession(user?: UserName) {
   if (user) await saveSession({ server: SERVER_ADDRESS, token: server.issueToken(user), me: server.users[user] });
 }
 

@@ -1,0 +1,132 @@
+import { SECOND } from '@biogas/core';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { useNotificationTap, usePushStatus, useSessionStage, useSignIn, useSignOut } from '../../lib/hooks/data';
+import { device, happen, pass, renderData, server, setAppState, signInAs, tapNotification } from '../support';
+
+const openAlert = jest.fn();
+
+function useApp() {
+  useNotificationTap(openAlert);
+  return { push: usePushStatus(), stage: useSessionStage(), signIn: useSignIn(), signOut: useSignOut() };
+}
+
+const savedToken = () => server.users.operator.member.pushToken;
+
+describe('registration', () => {
+  test('asks permission after sign-in, with the channels in place, and saves the token', async () => {
+    const { result } = await renderData(useApp);
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+    await signInAs('operator', result.current.signIn);
+    expect(result.current.push).toMatchObject({ state: 'on', reason: null });
+    expect(savedToken()).toBe('ExponentPushToken[test]');
+    expect([...device.channels.keys()]).toEqual(Platform.OS === 'android' ? ['critical', 'warning'] : []);
+  });
+
+  test('that never ends does not hold up signing in', async () => {
+    device.fetchPushToken = () => new Promise(() => {});
+    const { result } = await renderData(useApp);
+    await signInAs('operator', result.current.signIn);
+    expect(result.current).toMatchObject({ stage: 'ready', push: { state: 'checking' } });
+  });
+
+  test('that fails offline is made on reconnecting', async () => {
+    server.setLink('cut');
+    const { result } = await renderData(useApp, 'operator');
+    expect(result.current.push.state).toBe('failed');
+    server.setLink('up');
+    await pass(3 * SECOND);
+    expect(result.current.push.state).toBe('on');
+  });
+
+  test('follows the permission as it is changed in the system’s settings, and asks only once', async () => {
+    device.promptAnswer = 'denied';
+    const { result } = await renderData(useApp, 'operator');
+    expect(result.current.push).toMatchObject({ state: 'denied', reason: expect.stringContaining('system settings') });
+    expect(savedToken()).toBeNull();
+
+    for (const [permission, state] of [
+      ['granted', 'on'],
+      ['denied', 'denied'],
+    ]) {
+      device.notificationPermission = permission;
+      await happen(() => setAppState('active'));
+      expect(result.current.push.state).toBe(state);
+    }
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('counts Android’s critical channel being off as denied', async () => {
+    device.channels.set('critical', { importance: Notifications.AndroidImportance.NONE });
+    const { result } = await renderData(useApp, 'operator');
+    expect(result.current.push.state).toBe(Platform.OS === 'android' ? 'denied' : 'on');
+  });
+
+  test('says so when the build has no push project', async () => {
+    device.extra = {};
+    const { result } = await renderData(useApp, 'operator');
+    expect(result.current.push).toMatchObject({
+      state: 'unavailable',
+      reason: expect.stringContaining('without push'),
+    });
+  });
+
+  test.each([
+    ['up', 0],
+    ['cut', 1],
+  ])('is given up on the device only if signing out cannot tell the server (link %s)', async (link, releases) => {
+    const { result } = await renderData(useApp, 'operator');
+    await happen(() => server.setLink(link));
+    await happen(() => result.current.signOut.mutateAsync());
+    expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(releases);
+  });
+});
+
+describe('a tap opens its alert once', () => {
+  test('with the app open, and again for a reminder', async () => {
+    await renderData(useApp, 'operator');
+    await happen(() => tapNotification('a1'));
+    await happen(() => tapNotification('a1'));
+    expect(openAlert.mock.calls).toEqual([['a1'], ['a1']]);
+  });
+
+  test('with the app closed, though the system reports it twice, and not again after a restart', async () => {
+    const identifier = tapNotification('a1');
+    const app = await renderData(useApp, 'operator');
+    await happen(() => tapNotification('a1', identifier));
+    app.unmount();
+    await renderData(useApp);
+    expect(openAlert.mock.calls).toEqual([['a1']]);
+  });
+
+  test('after sign-in', async () => {
+    tapNotification('a1');
+    const { result } = await renderData(useApp);
+    expect(openAlert).not.toHaveBeenCalled();
+    await signInAs('operator', result.current.signIn);
+    expect(openAlert.mock.calls).toEqual([['a1']]);
+  });
+});
+
+test('a tap on the test notification opens nothing', async () => {
+  await renderData(useApp, 'operator');
+  await happen(() => tapNotification(undefined));
+  expect(openAlert).not.toHaveBeenCalled();
+});
+
+test('in the open app, a push does not sound over its own announcement, and a reminder does sound', async () => {
+  const methane = server.addParameter(server.addPlant());
+  await renderData(useApp, 'operator');
+  const { id } = await happen(() => server.openAlert(methane));
+  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+  const [[announcement]] = Notifications.scheduleNotificationAsync.mock.calls;
+  const push = { request: { content: { data: { alertId: id } } } };
+
+  expect(await handleNotification({ request: announcement })).toMatchObject({
+    shouldPlaySound: true,
+    shouldShowBanner: false,
+  });
+  expect(await handleNotification(push)).toMatchObject({ shouldPlaySound: false, shouldShowList: true });
+  await pass(600 * SECOND);
+  expect(await handleNotification(push)).toMatchObject({ shouldPlaySound: true, shouldShowBanner: true });
+});
