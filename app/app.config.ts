@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import tokens from './tailwind.config.js';
 
 const { forest, white } = tokens.theme.colors;
-const { APP_ID = 'org.biogasmonitor.app', EAS_PROJECT_ID, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_JSON } = process.env;
+const APP_ID = process.env.APP_ID ?? 'org.biogasmonitor.app';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Biogas Monitor',
@@ -15,7 +16,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: forest },
     allowBackup: false,
     permissions: ['android.permission.VIBRATE'],
@@ -43,7 +44,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     '@react-native-community/datetimepicker',
   ],
-  extra: { eas: { projectId: EAS_PROJECT_ID }, googleMapsApiKey: GOOGLE_MAPS_API_KEY },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID }, googleMapsApiKey: GOOGLE_MAPS_API_KEY },
 };
 
 export default config;

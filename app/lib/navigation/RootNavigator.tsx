@@ -5,6 +5,10 @@ import { Shell } from '../components/shell/Shell';
 import { useNotificationTap, useSessionStage } from '../hooks/data';
 import { AlertPage } from '../pages/AlertPage';
 import { CreateOrganisationPage } from '../pages/CreateOrganisationPage';
+import { IngestKeyPage } from '../pages/IngestKeyPage';
+import { ParameterEditorPage } from '../pages/ParameterEditorPage';
+import { PlantEditorPage } from '../pages/PlantEditorPage';
+import { RuleEditorPage } from '../pages/RuleEditorPage';
 import { SignInPage } from '../pages/SignInPage';
 import { SignUpPage } from '../pages/SignUpPage';
 import { COLOURS } from '../utils/theme';
@@ -54,6 +58,10 @@ export function RootNavigator(): ReactElement {
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Alert" component={AlertPage} getId={({ params }) => params.alertId} />
+              <Stack.Screen name="PlantEditor" component={PlantEditorPage} />
+              <Stack.Screen name="IngestKey" component={IngestKeyPage} />
+              <Stack.Screen name="ParameterEditor" component={ParameterEditorPage} />
+              <Stack.Screen name="RuleEditor" component={RuleEditorPage} />
             </>
           )}
         </Stack.Navigator>

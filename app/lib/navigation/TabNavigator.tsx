@@ -8,6 +8,7 @@ import { Icon } from '../components/primitives/Icon';
 import { useAlertsLabel } from '../hooks/alerts/useAttention';
 import { AlertsPage } from '../pages/AlertsPage';
 import { PlantPage } from '../pages/PlantPage';
+import { PlantSetupPage } from '../pages/PlantSetupPage';
 import { PlantsPage } from '../pages/PlantsPage';
 import type { PlantsRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -20,6 +21,7 @@ function PlantsStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Plants" component={PlantsPage} />
       <Stack.Screen name="Plant" component={PlantPage} />
+      <Stack.Screen name="PlantSetup" component={PlantSetupPage} />
     </Stack.Navigator>
   );
 }

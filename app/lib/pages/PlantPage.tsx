@@ -7,6 +7,7 @@ import { LoadedPage } from '../components/commons/States';
 import { PlantDashboard } from '../components/dashboard/PlantDashboard';
 import { LiveParameters } from '../components/live/LiveParameters';
 import { PlantSwitcher } from '../components/plants/PlantSwitcher';
+import { PlantRules } from '../components/rules/PlantRules';
 import { useCan, usePlant } from '../hooks/data';
 import type { PlantSegment, PlantsPageProps } from '../navigation/routes';
 
@@ -57,6 +58,7 @@ export function PlantPage({ navigation, route }: PlantsPageProps<'Plant'>): Reac
           <Fragment key={plantId}>
             {segment === 'live' && <LiveParameters plant={plant} onOpen={openHistory} />}
             {segment === 'dashboard' && <PlantDashboard plant={plant} />}
+            {segment === 'rules' && <PlantRules plantId={plantId} />}
           </Fragment>
         </Page>
       )}

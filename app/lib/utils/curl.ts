@@ -1,4 +1,4 @@
-import { optimalBounds, type Parameter } from '@biogas/core';
+import { optimalBounds, type Ranges } from '@biogas/core';
 
 export interface TestReading {
   tag: string;
@@ -11,7 +11,7 @@ export function shellQuote(text: string): string {
 }
 
 /** A reading inside the parameter's optimal range, so that trying the line raises no alert. */
-export function testReading(parameter: Parameter): TestReading {
+export function testReading(parameter: Ranges & { tag: string }): TestReading {
   const { low, high } = optimalBounds(parameter);
   const value = low !== null && high !== null ? (low + high) / 2 : (low ?? high ?? 0);
   return { tag: parameter.tag, value: Number(value.toPrecision(12)) };

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Inbox } from '../../hooks/alerts/useInbox';
 import { SEVERITY_OPTIONS } from '../../utils/alerts';
-import { tw } from '../../utils/theme';
 import { SelectChip } from '../commons/Chip';
 import type { Choice } from '../commons/OptionDialog';
 import { Segments } from '../commons/Segments';

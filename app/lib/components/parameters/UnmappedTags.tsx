@@ -1,4 +1,3 @@
-import { formatValue } from '@biogas/core';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
 import { useNow, useUnmappedTags } from '../../hooks/data';
@@ -6,6 +5,7 @@ import { formatAge } from '../../utils/dates';
 import { Button } from '../commons/Button';
 import { ListGroup, ListRow } from '../commons/ListRow';
 import { Section } from '../commons/Section';
+import { lastValueText } from './TagChoices';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -27,13 +27,13 @@ export function UnmappedTags({
       caption="The collector sends these, but no parameter uses them. Pick one to map it; its readings are kept."
     >
       <ListGroup>
-        {(all ? tags : tags.slice(0, SHOWN_AT_FIRST)).map(({ tag, lastValue, lastSeenAt }) => (
+        {(all ? tags : tags.slice(0, SHOWN_AT_FIRST)).map((unmapped) => (
           <ListRow
-            key={tag}
+            key={unmapped.tag}
             icon={Tag}
-            title={tag}
-            detail={`${lastValue === null ? 'No value' : formatValue(lastValue)} · ${formatAge(lastSeenAt, now)}`}
-            onPress={() => onPick(tag)}
+            title={unmapped.tag}
+            detail={`${lastValueText(unmapped)} · ${formatAge(unmapped.lastSeenAt, now)}`}
+            onPress={() => onPick(unmapped.tag)}
           />
         ))}
         {!all && tags.length > SHOWN_AT_FIRST && (

@@ -1,4 +1,5 @@
 import { acknowledgeSchema, type Alert, excess } from '@biogas/core';
+import { useEffect } from 'react';
 import type { z } from 'zod';
 import {
   type ParameterInfo,
@@ -35,10 +36,12 @@ export function useAlertActions(alert: Alert, parameter: ParameterInfo | undefin
   const acknowledge = useAcknowledge();
   const resolve = useResolveAlert();
   const value = useLiveValue(parameter).latest?.value ?? null;
-  const form: AlertActions['form'] = useSchemaForm(noteSchema, { note: '' }, async ({ note }) => {
-    await acknowledge.mutateAsync({ alert, note });
-    form.reset();
-  });
+  const form = useSchemaForm(noteSchema, { note: '' }, ({ note }) => acknowledge.mutateAsync({ alert, note }));
+  const { reset, formState } = form;
+  const { isSubmitSuccessful } = formState;
+  useEffect(() => {
+    if (isSubmitSuccessful) reset();
+  }, [isSubmitSuccessful, reset]);
   const stillOut = value !== null && excess(value, alert) > 0;
   return {
     form,

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { type DefaultValues, type FieldPath, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError } from '../data';
@@ -22,6 +23,14 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 ): SchemaForm<Input> {
   const form = useForm<Input, unknown, FieldValues>({ resolver: zodResolver(schema), defaultValues });
   const { errors, isDirty, isSubmitting } = form.formState;
+  const { subscribe, trigger } = form;
+  const hasErrors = Object.keys(errors).length > 0;
+
+  // Changing one field can mend another's error, as with two limits that cross.
+  useEffect(() => {
+    if (hasErrors)
+      return subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && void trigger() });
+  }, [hasErrors, subscribe, trigger]);
 
   function showRefusal(error: Error): void {
     const fields = Object.entries(error instanceof ApiError ? error.fields : {});
@@ -33,7 +42,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   }
 
   const submit = form.handleSubmit((values) => save(values as Output).catch(showRefusal));
-  const fieldFailure = Object.keys(errors).length > 0 ? 'Check the fields marked in red.' : undefined;
+  const fieldFailure = hasErrors ? 'Check the fields marked in red.' : undefined;
   return {
     ...form,
     submit: () => void (isSubmitting || submit()),
@@ -41,4 +50,12 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     dirty: isDirty,
     failure: errors.root?.message ?? fieldFailure,
   };
+}
+
+/** Stored values as the text of their fields, so that retyping the same number changes nothing. */
+export function asTyped<Name extends string>(
+  source: Partial<Record<NoInfer<Name>, string | number | null>>,
+  names: readonly Name[],
+): Record<Name, string> {
+  return Object.fromEntries(names.map((name) => [name, String(source[name] ?? '')])) as Record<Name, string>;
 }

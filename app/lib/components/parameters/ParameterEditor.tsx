@@ -1,0 +1,87 @@
+import { KINDS, PARAMETER_KINDS } from '@biogas/core';
+import type { ReactElement } from 'react';
+import { useEquipment } from '../../hooks/data';
+import { type ParameterStart, useParameterForm } from '../../hooks/parameters/useParameterForm';
+import { Section } from '../commons/Section';
+import { FieldPair } from '../forms/Field';
+import { NumberField, SelectField, SwitchField, TextField } from '../forms/fields';
+import { FormPage } from '../forms/FormPage';
+import { TagChoices } from './TagChoices';
+
+const KIND_OPTIONS = PARAMETER_KINDS.map((value) => ({ value, label: KINDS[value].label }));
+
+export function ParameterEditor(start: ParameterStart): ReactElement {
+  const { plantId, parameter } = start;
+  const { form, kind, unit, chooseKind, chooseTag, remove } = useParameterForm(start);
+  const { control } = form;
+  const info = kind && KINDS[kind];
+  const equipment = useEquipment(plantId).data ?? [];
+  const rangesCaption = [
+    'Amber outside optimal, red outside alarm. Leave a side empty for no limit.',
+    !parameter && info?.suggested && 'These are suggestions: check them against your own contract.',
+    info?.hint,
+  ];
+  return (
+    <FormPage
+      title={parameter ? 'Edit parameter' : 'New parameter'}
+      form={form}
+      deletion={
+        parameter && {
+          label: 'Delete parameter',
+          title: `Delete ${parameter.name}?`,
+          message: 'Its rules go with it, and its values will no longer be shown or watched.',
+          confirmLabel: 'Delete',
+          onConfirm: () => remove(parameter.id),
+        }
+      }
+    >
+      <SelectField control={control} name="kind" label="Kind" options={KIND_OPTIONS} onChange={chooseKind} />
+      <TextField
+        verbatim
+        control={control}
+        name="tag"
+        label="Tag"
+        hint="As the collector sends it, such as AT101_CH4."
+      />
+      <TagChoices plantId={plantId} onPick={chooseTag} />
+      <FieldPair>
+        <TextField control={control} name="name" label="Name (optional)" placeholder={info?.label} />
+        <TextField verbatim control={control} name="unit" label="Unit" />
+      </FieldPair>
+      <Section title="Ranges" caption={rangesCaption.filter(Boolean).join(' ')}>
+        <FieldPair>
+          <NumberField control={control} name="optMin" label="Optimal min" suffix={unit} />
+          <NumberField control={control} name="optMax" label="Optimal max" suffix={unit} />
+        </FieldPair>
+        <FieldPair>
+          <NumberField control={control} name="alarmMin" label="Alarm min" suffix={unit} />
+          <NumberField control={control} name="alarmMax" label="Alarm max" suffix={unit} />
+        </FieldPair>
+        <SwitchField
+          control={control}
+          name="rangeAlerts"
+          label="Alert when outside these ranges"
+          hint="A warning outside optimal, a critical alert outside alarm."
+        />
+      </Section>
+      <Section title="Sensor">
+        <NumberField
+          unsigned
+          control={control}
+          name="intervalMin"
+          label="Reports every (optional)"
+          suffix="minutes"
+          hint="For a slow analyser, so that it does not turn grey between readings."
+        />
+        {equipment.length > 0 && (
+          <SelectField
+            control={control}
+            name="equipmentId"
+            label="Equipment"
+            options={[{ value: null, label: 'None' }, ...equipment.map(({ id, name }) => ({ value: id, label: name }))]}
+          />
+        )}
+      </Section>
+    </FormPage>
+  );
+}

@@ -1,0 +1,74 @@
+import { type AlertRule, type Condition, optionalDecimal, ruleInputSchema } from '@biogas/core';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { coveringRule } from '../../utils/rules';
+import { type ParameterInfo, showNotice, useCreateRule, useDeleteRule, useUpdateRule } from '../data';
+import { asTyped, type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
+
+export interface RuleStart {
+  plantId: string;
+  parameters: ParameterInfo[];
+  rules: AlertRule[];
+  /** The rule to change; a new one otherwise. */
+  rule?: AlertRule;
+  parameterId?: string;
+}
+
+export interface RuleEditing {
+  form: SchemaForm<z.input<typeof ruleInputSchema>>;
+  parameter: ParameterInfo | undefined;
+  condition: Condition;
+  chooseCondition: (condition: Condition) => void;
+  /** Another rule with the limit that is typed. */
+  covering: AlertRule | undefined;
+  remove: (id: string) => Promise<void>;
+}
+
+function readLimit(typed: unknown): number | null {
+  return optionalDecimal().safeParse(typed).data ?? null;
+}
+
+export function useRuleForm({ plantId, parameters, rules, rule, parameterId }: RuleStart): RuleEditing {
+  const navigation = useNavigation();
+  const create = useCreateRule(plantId);
+  const update = useUpdateRule(plantId);
+  const deletion = useDeleteRule(plantId);
+  const defaults = {
+    ...asTyped(rule ?? { delayMin: 0 }, ['low', 'high', 'delayMin']),
+    parameterId: rule?.parameterId ?? parameterId ?? (parameters.length === 1 ? parameters[0]?.id : undefined),
+    condition: rule?.condition ?? 'below',
+    severity: rule?.severity ?? 'warning',
+    enabled: rule?.enabled ?? true,
+    plantWide: rule?.plantWide ?? false,
+  };
+  const form = useSchemaForm(ruleInputSchema, defaults, async (input) => {
+    const { parameterId, plantWide, ...patch } = input;
+    if (!rule) await create.mutateAsync(input);
+    else await update.mutateAsync({ id: rule.id, ...(rule.fromRange ? { delayMin: patch.delayMin } : patch) });
+    showNotice('Rule saved');
+    navigation.goBack();
+  });
+  const [chosenId, condition, low, high] = useWatch({
+    control: form.control,
+    name: ['parameterId', 'condition', 'low', 'high'],
+  });
+  const others = rules.filter(({ id }) => id !== rule?.id);
+  return {
+    form,
+    parameter: parameters.find(({ id }) => id === chosenId),
+    condition,
+    chooseCondition(chosen) {
+      form.setValue('condition', chosen, { shouldDirty: true });
+      // A limit that is now out of sight must not block saving with an error that nobody can see.
+      if (chosen !== 'outside') form.setValue(chosen === 'above' ? 'low' : 'high', '');
+      form.clearErrors(['low', 'high']);
+    },
+    covering: coveringRule(others, chosenId, { low: readLimit(low), high: readLimit(high) }),
+    async remove(id) {
+      await deletion.mutateAsync(id);
+      showNotice('Rule deleted');
+      navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { LoadedPage } from '../components/commons/States';
+import { RuleEditor } from '../components/rules/RuleEditor';
+import { useParameters, useRules } from '../hooks/data';
+import { useItem } from '../hooks/useItem';
+import type { RootPageProps } from '../navigation/routes';
+
+export function RuleEditorPage({ route }: RootPageProps<'RuleEditor'>): ReactElement {
+  const { plantId, ruleId, parameterId } = route.params;
+  const rules = useItem(useRules(plantId), ruleId);
+  return (
+    <LoadedPage title="Rule" resource={useParameters(plantId)}>
+      {(parameters) => (
+        <LoadedPage title="Rule" resource={rules}>
+          {({ items, item }) => (
+            <RuleEditor plantId={plantId} parameters={parameters} rules={items} rule={item} parameterId={parameterId} />
+          )}
+        </LoadedPage>
+      )}
+    </LoadedPage>
+  );
+}
