@@ -28,10 +28,15 @@ export function recordAlerts(alerts: Alert[], sequence: number): void {
   useAlertStore.setState({ known });
 }
 
-export function forgetAlerts(isGone: (alert: Alert) => boolean): void {
+export function forgetAlerts(isGone: (alert: Alert, sequence: number) => boolean): void {
   const entries = Object.entries(useAlertStore.getState().known);
-  const kept = entries.filter(([, { alert }]) => !isGone(alert));
+  const kept = entries.filter(([, { alert, sequence }]) => !isGone(alert, sequence));
   if (kept.length < entries.length) useAlertStore.setState({ known: Object.fromEntries(kept) });
+}
+
+/** The start of the oldest alert that a list has reached with this page; empty when there are no more. */
+export function reachOf(known: KnownAlerts, page: AlertIdPage | undefined): string {
+  return (page?.nextCursor && known[page.ids.at(-1) ?? '']?.alert.startedAt) || '';
 }
 
 function matches(alert: Alert, filter: AlertFilter): boolean {
@@ -44,8 +49,7 @@ function matches(alert: Alert, filter: AlertFilter): boolean {
 export function listAlerts(known: KnownAlerts, pages: AlertIdPage[], filter: AlertFilter): Alert[] {
   const listed = new Set(pages.flatMap(({ ids }) => ids));
   const askedAt = pages[0]?.sequence ?? 0;
-  const lastPage = pages.at(-1);
-  const loadedBackTo = (lastPage?.nextCursor && known[lastPage.ids.at(-1) ?? '']?.alert.startedAt) || '';
+  const loadedBackTo = reachOf(known, pages.at(-1));
   return Object.values(known)
     .filter(({ alert, sequence }) => listed.has(alert.id) || (sequence > askedAt && alert.startedAt >= loadedBackTo))
     .map(({ alert }) => alert)

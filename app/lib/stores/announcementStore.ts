@@ -1,7 +1,7 @@
 import { type Alert, SECOND, type Severity, STALE_AFTER_MS } from '@biogas/core';
 import { create } from 'zustand';
 import { pushDevice } from '../services/pushDevice';
-import { type AlertIdPage, useAlertStore } from './alertStore';
+import { type AlertIdPage, reachOf, useAlertStore } from './alertStore';
 import { serverNow } from './clockStore';
 import { useLiveStore } from './liveStore';
 import { usePushStore } from './pushStore';
@@ -19,8 +19,8 @@ const QUIET_AFTER_SOUND_MS = 5 * SECOND;
 /** The next request of a backlog often resolves the alert that this one opened. */
 const BACKLOG_WAIT_MS = 30 * SECOND;
 
-function heldAlert(alertId: string | undefined): Alert | undefined {
-  return useAlertStore.getState().known[alertId ?? '']?.alert;
+function heldAlert(alertId: string): Alert | undefined {
+  return useAlertStore.getState().known[alertId]?.alert;
 }
 
 function isFromBacklog({ kind, plantId, parameterId, startedAt }: Alert): boolean {
@@ -52,11 +52,11 @@ export class Announcer {
   }
 
   /** Finds what opened while the socket was down. The first list ever is no news. */
-  listed({ ids, nextCursor }: AlertIdPage): void {
+  listed(page: AlertIdPage): void {
     const backTo = this.listedBackTo;
-    const unseen = ids.filter((id) => !this.seen.has(id));
+    const unseen = page.ids.filter((id) => !this.seen.has(id));
     unseen.forEach((id) => this.seen.add(id));
-    this.listedBackTo = (nextCursor && heldAlert(ids.at(-1))?.startedAt) || '';
+    this.listedBackTo = reachOf(useAlertStore.getState().known, page);
     if (backTo !== null) this.announce(unseen.filter((id) => (heldAlert(id)?.startedAt ?? '') > backTo));
   }
 

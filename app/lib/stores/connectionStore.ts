@@ -8,12 +8,15 @@ interface ConnectionState {
   attempting: boolean;
   /** The server's time when it was last heard. */
   lastHeardAt: number | null;
+  /** What has a higher sequence number was learnt since the app last came online. */
+  onlineFrom: number;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   status: 'connecting',
   attempting: false,
   lastHeardAt: null,
+  onlineFrom: 0,
 }));
 
 export const OFFLINE_REASON = 'You are offline. This needs a connection.';

@@ -1,5 +1,6 @@
 import { SECOND } from '@biogas/core';
 import { accountService } from '../services/accountService';
+import { keepAppFiles } from '../services/appFiles';
 import { deleteCache } from '../services/cacheStorage';
 import { pushDevice } from '../services/pushDevice';
 import type { Session } from '../services/sessionStorage';
@@ -81,6 +82,8 @@ export function startApp(): Stop {
   }
 
   void open();
+  // Without them, only reloading the web app needs the server.
+  keepAppFiles().catch(() => undefined);
   return () => {
     stopped = true;
     stops.forEach((stop) => stop());

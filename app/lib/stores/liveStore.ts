@@ -5,7 +5,8 @@ import { extendTrail, mergeTrails, type Trail } from './trail';
 
 /** Everything about a plant that changes with its readings. */
 export interface PlantLive {
-  reporting: { status: PlantStatus; lastReadingAt: number | null; sequence: number } | null;
+  reported: { status: PlantStatus; sequence: number } | null;
+  lastReading: { at: number | null; sequence: number };
   values: Record<string, { latest: Latest | null; sequence: number }>;
   /** Null until the plant's sparklines are first asked for. */
   trails: Record<string, Trail> | null;
@@ -23,8 +24,8 @@ function update(change: (edit: (plantId: string) => PlantLive) => void): void {
   const { plants } = useLiveStore.getState();
   const edited: Record<string, PlantLive> = {};
   change((plantId) => {
-    const { reporting = null, values, trails = null } = plants[plantId] ?? {};
-    return (edited[plantId] ??= { reporting, values: { ...values }, trails: trails && { ...trails } });
+    const { reported = null, lastReading = { at: null, sequence: 0 }, values, trails = null } = plants[plantId] ?? {};
+    return (edited[plantId] ??= { reported, lastReading, values: { ...values }, trails: trails && { ...trails } });
   });
   useLiveStore.setState({ plants: { ...plants, ...edited } });
 }
@@ -34,9 +35,10 @@ function setValue(plant: PlantLive, parameterId: string, latest: Latest | null, 
 }
 
 function setReporting(plant: PlantLive, from: Pick<Plant, 'status' | 'lastReadingAt'>, sequence: number): void {
-  if (sequence < (plant.reporting?.sequence ?? 0)) return;
-  const lastReadingAt = from.lastReadingAt === null ? null : Date.parse(from.lastReadingAt);
-  plant.reporting = { status: from.status, lastReadingAt, sequence };
+  if (sequence > (plant.reported?.sequence ?? 0)) plant.reported = { status: from.status, sequence };
+  const at = from.lastReadingAt === null ? null : Date.parse(from.lastReadingAt);
+  if (sequence > plant.lastReading.sequence) plant.lastReading = { at, sequence };
+  else if (at !== null && at > (plant.lastReading.at ?? 0)) plant.lastReading = { ...plant.lastReading, at };
 }
 
 function applyMessage(plant: PlantLive, message: PlantMessage, sequence: number): void {
@@ -46,9 +48,7 @@ function applyMessage(plant: PlantLive, message: PlantMessage, sequence: number)
   if (value === null || quality === 'bad') return;
   const at = Date.parse(ts);
   if (plant.trails) plant.trails[parameterId] = extendTrail(plant.trails[parameterId], at, value);
-  if (plant.reporting && at > (plant.reporting.lastReadingAt ?? 0)) {
-    plant.reporting = { ...plant.reporting, lastReadingAt: at };
-  }
+  if (at > (plant.lastReading.at ?? 0)) plant.lastReading = { at, sequence };
 }
 
 let batch: { message: PlantMessage; sequence: number }[] = [];

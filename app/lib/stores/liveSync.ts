@@ -10,8 +10,9 @@ import { Announcer } from './announcementStore';
 import { serverNow, setServerTime, tickClock } from './clockStore';
 import { isOffline, markOffline, useConnectionStore } from './connectionStore';
 import { applyNews } from './liveMessages';
-import { alertListQuery, plantsQuery } from './queries';
+import { alertListQuery, forgetSettledAlerts, plantsQuery } from './queries';
 import { keys, queryClient, refresh, retryFailedQueries } from './queryClient';
+import { nextSequence } from './sequence';
 import { refreshMe } from './sessionStore';
 
 /** An attempt that takes longer than this goes on under the offline banner. */
@@ -74,7 +75,9 @@ class LiveSync {
     const observer = new InfiniteQueryObserver(queryClient, alertListQuery({ needsAttention: true }));
     const follow = (): void => {
       const page = observer.getCurrentResult().data?.pages[0];
-      if (page) this.announcer.listed(page);
+      if (!page) return;
+      forgetSettledAlerts(page);
+      this.announcer.listed(page);
     };
     follow();
     return observer.subscribe(follow);
@@ -129,7 +132,7 @@ class LiveSync {
     if (before === null || plantIds.some((id) => !before.includes(id))) void refresh();
     if (before !== null) return;
     clearTimeout(this.patience);
-    useConnectionStore.setState({ status: 'online', attempting: false });
+    useConnectionStore.setState({ status: 'online', attempting: false, onlineFrom: nextSequence() });
     void refreshMe();
     flushAcknowledgements();
   }

@@ -40,9 +40,9 @@ function isKept({ meta, state }: Query): boolean {
 }
 
 /** What a plant's card shows, without the values that only its own screens need. */
-function summaryOf({ reporting, values }: PlantLive, { purityParameter }: PlantInfo): PlantLive {
+function summaryOf({ values, ...plant }: PlantLive, { purityParameter }: PlantInfo): PlantLive {
   const purity = purityParameter && values[purityParameter.id];
-  return { reporting, values: purity ? { [purityParameter.id]: purity } : {}, trails: null };
+  return { ...plant, values: purity ? { [purityParameter.id]: purity } : {}, trails: null };
 }
 
 /** Fills the space in order of need: the plant list, the alerts, then whatever was fetched last. */

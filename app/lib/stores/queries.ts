@@ -5,7 +5,7 @@ import type { ApiError } from '../services/apiError';
 import { parameterService } from '../services/parameterService';
 import { plantService } from '../services/plantService';
 import { readingService } from '../services/readingService';
-import { type AlertIdPage, recordAlerts } from './alertStore';
+import { type AlertIdPage, forgetAlerts, reachOf, recordAlerts, useAlertStore } from './alertStore';
 import { keepTrails, recordParameters, recordPlants, recordSparklines } from './liveStore';
 import { KEPT_OFFLINE, keys, queryClient } from './queryClient';
 import { nextSequence } from './sequence';
@@ -100,6 +100,20 @@ export function alertTimelineQuery(alertId: string): UseQueryOptions<TimelineEnt
       return timeline;
     },
   };
+}
+
+/**
+ * Given the list of alerts that need attention, forgets those that were settled while the socket was
+ * down, since what is held of them is wrong. One whose detail is open is being refetched anyway.
+ */
+export function forgetSettledAlerts(page: AlertIdPage): void {
+  const reach = reachOf(useAlertStore.getState().known, page);
+  const isOnScreen = (id: string): boolean =>
+    queryClient.getQueryCache().find({ queryKey: keys.alertTimeline(id), type: 'active' }) !== undefined;
+  forgetAlerts(
+    ({ id, needsAttention, startedAt }, sequence) =>
+      needsAttention && sequence < page.sequence && startedAt > reach && !page.ids.includes(id) && !isOnScreen(id),
+  );
 }
 
 /** Takes in the answer to an acknowledgement or a resolution. */

@@ -1,4 +1,4 @@
-import { type DashboardPeriod, DAY, SECOND } from '@biogas/core';
+import { type DashboardPeriod, DAY, MINUTE, SECOND } from '@biogas/core';
 import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { AlertFilter } from '../services/alertService';
 import { ApiError } from '../services/apiError';
@@ -66,12 +66,13 @@ export function refreshSoon(queryKey: QueryKey, delayMs = SECOND / 4): void {
   dueRefreshes.set(id, setTimeout(run, delayMs));
 }
 
-/** Saved data whose refetch failed shows no Retry, so it has to be tried again by itself. */
+/** Saved data whose refetch failed shows no Retry, so it is tried again at once. A Retry button gets a minute first. */
 export function retryFailedQueries(): void {
   void queryClient.refetchQueries({
     type: 'active',
     fetchStatus: 'idle',
-    predicate: ({ state }) => state.error instanceof ApiError && state.error.isTemporary,
+    predicate: ({ state: { error, errorUpdatedAt, data } }) =>
+      error instanceof ApiError && error.isTemporary && (data !== undefined || Date.now() - errorUpdatedAt > MINUTE),
   });
 }
 

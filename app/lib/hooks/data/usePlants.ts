@@ -38,16 +38,19 @@ export type LivePlant = PlantInfo & Standing;
 const BEST_TO_WORST: PlantStatus[] = ['online', 'stale', 'offline'];
 
 function standingOf(plantId: string): Standing {
-  const { status: reported = 'offline', lastReadingAt = null } =
-    useLiveStore.getState().plants[plantId]?.reporting ?? {};
+  const live = useLiveStore.getState().plants[plantId];
+  const reported = live?.reported?.status ?? 'offline';
+  const lastReadingAt = live?.lastReading.at ?? null;
   const { now, trusted } = useClockStore.getState();
-  const connection = useConnectionStore.getState().status;
+  const { status: connection, onlineFrom } = useConnectionStore.getState();
+  const isCaughtUp = connection === 'online' && (live?.reported?.sequence ?? 0) > onlineFrom;
+  // Offline with no clock to go by, nothing may pass for online.
   const untimed = connection === 'offline' && reported === 'online' ? 'stale' : reported;
   const aged = trusted ? plantStatusAt(lastReadingAt, now) : untimed;
   const hasAged = BEST_TO_WORST.indexOf(aged) > BEST_TO_WORST.indexOf(reported);
   return {
     status: hasAged ? aged : reported,
-    statusKnown: !hasAged || connection === 'online',
+    statusKnown: !hasAged || isCaughtUp,
     hasReported: lastReadingAt !== null,
   };
 }
@@ -87,7 +90,7 @@ export function usePlant(plantId: string): Resource<LivePlant> {
 
 /** Changes with every reading, so use it in a small component. */
 export function useLastReadingAt(plantId: string): number | null {
-  return useLiveStore(({ plants }) => plants[plantId]?.reporting?.lastReadingAt ?? null);
+  return useLiveStore(({ plants }) => plants[plantId]?.lastReading.at ?? null);
 }
 
 /** Kept current while open: by readings as they come, and by the clock, since a day ends without one. */
