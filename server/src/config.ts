@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { WEB_BUILD_DIR } from './paths';
@@ -6,6 +7,13 @@ const url = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be an address like ${example}` });
 const withoutEndSlash = (address: string): string => address.replace(/\/+$/, '');
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
+
+/** An IP address, or a range such as 10.0.0.0/8. */
+function isAddressRange(text: string): boolean {
+  const [, address = '', prefix = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  const family = isIP(address);
+  return family > 0 && Number(prefix) > 0 && Number(prefix) <= (family === 4 ? 32 : 128);
+}
 
 const settings = z.object({
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
@@ -19,16 +27,22 @@ const settings = z.object({
   PUSH_URL: url(/^https?$/, 'https://exp.host')
     .default('https://exp.host')
     .transform(withoutEndSlash),
+  PUSH_ACCESS_TOKEN: z.string().regex(/^[!-~]+$/, 'must be the access token alone, with no spaces').optional(),
+  MAIL_FROM: z.email('must be an e-mail address like monitor@example.com').optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   PUBLIC_URL: url(/^https?$/, 'https://monitor.example.com')
     .transform(withoutEndSlash)
     .optional(),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.replace(/\b(loopback|localhost)\b/g, '127.0.0.0/8,::1').split(/[\s,]+/))
+    .refine((list) => list.every(isAddressRange), 'must list the proxy’s IP addresses or ranges, like 127.0.0.1 or 10.0.0.0/8')
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info').default('info'),
-  WEB_DIR: z.string().default(WEB_BUILD_DIR),
-});
+  WEB_DIR: z.string().default(WEB_BUILD_DIR).transform((path) => resolve(path)),
+}).refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, { path: ['TLS_CERT'], error: 'and TLS_KEY must be set together' });
 
 export type Config = z.infer<typeof settings>;
 

@@ -1,6 +1,10 @@
 import { enforceAccess } from './accounts/access';
 import { authRoutes } from './accounts/authRoutes';
+import { expirySweepJob, organisationPurgeJob } from './accounts/cleanUp';
+import { inviteRoutes } from './accounts/inviteRoutes';
+import { memberRoutes } from './accounts/memberRoutes';
 import { organisationRoutes } from './accounts/organisationRoutes';
+import { profileRoutes } from './accounts/profileRoutes';
 import { alertRoutes } from './alerts/alertRoutes';
 import { lateAlertsJob } from './alerts/lateAlerts';
 import { ruleRoutes } from './alerts/ruleRoutes';
@@ -9,6 +13,9 @@ import { healthRoutes } from './http/health';
 import { ingestRoutes } from './ingest/routes';
 import type { Job } from './jobs';
 import { liveRoutes } from './live/routes';
+import { pushReceiptsJob } from './notifications/receipts';
+import { notificationRoutes } from './notifications/routes';
+import { PushSender } from './notifications/sender';
 import { equipmentRoutes } from './plants/equipmentRoutes';
 import { parameterRoutes } from './plants/parameterRoutes';
 import { plantRoutes } from './plants/plantRoutes';
@@ -16,12 +23,17 @@ import { plantPurgeJob } from './plants/purge';
 import { dashboardRoutes } from './readings/dashboard';
 import { readingRoutes } from './readings/routes';
 import { summariserJob } from './readings/summariser';
+import { reportRoutes } from './reports/routes';
 import type { Services } from './services';
 
 const ROUTES = [
   healthRoutes,
   authRoutes,
+  profileRoutes,
+  notificationRoutes,
   organisationRoutes,
+  inviteRoutes,
+  memberRoutes,
   plantRoutes,
   parameterRoutes,
   equipmentRoutes,
@@ -29,6 +41,7 @@ const ROUTES = [
   dashboardRoutes,
   ruleRoutes,
   alertRoutes,
+  reportRoutes,
   liveRoutes,
 ];
 
@@ -44,9 +57,13 @@ export function backgroundJobs(services: Services): Job[] {
   const { db, clock, monitor, hub } = services;
   return [
     monitor.timersJob(),
+    new PushSender(services),
+    pushReceiptsJob(services),
     lateAlertsJob(services),
     hub.heartbeatJob(),
     summariserJob(db, clock),
+    organisationPurgeJob(services),
     plantPurgeJob(db),
+    expirySweepJob(services),
   ];
 }

@@ -1,3 +1,5 @@
+import { newFirstAccountCode } from './accounts/firstAccount';
+import { Throttle } from './accounts/throttle';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
 import { openDatabase } from './db/database';
@@ -24,7 +26,16 @@ export async function startServer(config: Config, clock: Clock = systemClock): P
   const db = await openDatabase(config);
   const hub = new Hub(db, clock);
   const monitor = new Monitor(db, clock, (messages) => hub.publish(messages));
-  const services: Services = { config, clock, log: api.log, db, monitor, hub };
+  const services: Services = {
+    config,
+    clock,
+    log: api.log,
+    db,
+    monitor,
+    hub,
+    throttle: new Throttle(clock),
+    firstAccountCode: await newFirstAccountCode(db.read, config),
+  };
   const jobs = new JobRunner(backgroundJobs(services), api.log);
 
   await monitor.start();

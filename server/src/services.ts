@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Throttle } from './accounts/throttle';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Database } from './db/database';
@@ -13,4 +14,7 @@ export interface Services {
   db: Database;
   monitor: Monitor;
   hub: Hub;
+  throttle: Throttle;
+  /** For start-up to print. Null unless the first account needs it. */
+  firstAccountCode: string | null;
 }

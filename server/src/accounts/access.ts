@@ -9,10 +9,16 @@ import { findCaller } from './sessions';
 
 export type Membership = Pick<Member, 'id' | 'orgId' | 'role' | 'plantIds'>;
 
-const PLANT_TABLES = { parameter: 'parameters', equipment: 'equipment', rule: 'rules', alert: 'alerts' } as const;
+const PLANT_TABLES = {
+  parameter: 'parameters',
+  equipment: 'equipment',
+  rule: 'rules',
+  alert: 'alerts',
+  report: 'reports',
+} as const;
 export type PlantResource = 'plant' | keyof typeof PLANT_TABLES;
 
-export async function visiblePlantIds(db: Queries, member: Membership): Promise<string[]> {
+export async function visiblePlantIds(db: Queries, member: Omit<Membership, 'id'>): Promise<string[]> {
   const plants = await db
     .selectFrom('plants')
     .select('id')

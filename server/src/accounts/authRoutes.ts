@@ -1,24 +1,47 @@
 import { randomUUID } from 'node:crypto';
-import { meSchema, signInSchema, signUpSchema, type SignUpStatus, signUpStatusSchema, tokenSchema } from '@biogas/core';
-import { hash, verify } from '@node-rs/argon2';
-import type { Queries } from '../db/tables';
+import { resetSchema, signInSchema, signUpSchema, signUpStatusSchema, tokenSchema } from '@biogas/core';
+import type { InviteRow, Queries } from '../db/tables';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { ApiError, invalid, unauthorised } from '../http/errors';
+import { hashCode } from '../secrets';
 import type { Services } from '../services';
-import { INVITE_NOT_VALID, redeemInvite } from './invites';
-import { findMe } from './members';
+import { signUpMode } from './firstAccount';
+import { CODE_NOT_VALID, findInvite, redeemInvite } from './invites';
+import { findByPassword, hashPassword, isPasswordCurrent, replacePassword } from './passwords';
+import { findResetCodeHolder } from './resetCodes';
 import { startSession } from './sessions';
 
-export function authRoutes(api: Api, { db, clock, config, hub }: Services): void {
-  async function signUpMode(queries: Queries): Promise<SignUpStatus['signUp']> {
-    const anyone = await queries.selectFrom('users').select('id').limit(1).executeTakeFirst();
-    return anyone ? config.SIGN_UP : 'first_account';
+const WRONG_PASSWORD = 'Wrong e-mail or password';
+
+export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAccountCode }: Services): void {
+  /** What lets this address sign up, or undefined if its code is wrong. */
+  async function findAdmission(
+    queries: Queries,
+    email: string,
+    code: string | null | undefined,
+  ): Promise<{ invite?: InviteRow } | undefined> {
+    const mode = await signUpMode(queries, config);
+    if (mode === 'first_account_with_code') {
+      if (!code) throw new ApiError(403, 'invite_needed', 'Enter the code that the server printed when it started');
+      return firstAccountCode && hashCode(code) === hashCode(firstAccountCode) ? {} : undefined;
+    }
+    if (!code && mode === 'invite') throw new ApiError(403, 'invite_needed', 'Ask an administrator for an invite code');
+    if (!code) return {};
+    const invite = await findInvite(queries, email, code, clock.now());
+    return invite && { invite };
+  }
+
+  /** Whether an address has an account is told only to someone who may sign up with it. */
+  async function refuseTakenAddress(queries: Queries, email: string): Promise<void> {
+    if (await queries.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) {
+      throw invalid({ email: 'This address already has an account. Sign in instead.' });
+    }
   }
 
   api.get(
     '/auth/sign-up',
     { config: access('anyone'), schema: { summary: 'Who may sign up here', response: { 200: signUpStatusSchema } } },
-    async () => ({ signUp: await signUpMode(db.read) }),
+    async () => ({ signUp: await signUpMode(db.read, config) }),
   );
 
   api.post(
@@ -27,21 +50,25 @@ export function authRoutes(api: Api, { db, clock, config, hub }: Services): void
       config: access('anyone'),
       schema: { summary: 'Create an account', body: signUpSchema, response: { 201: tokenSchema } },
     },
-    async ({ body: { email, name, password, inviteCode } }, reply) => {
-      const user = { id: randomUUID(), email, name, passwordHash: await hash(password), createdAt: clock.now() };
-      const token = await db.write(async (trx) => {
-        if (!inviteCode && (await signUpMode(trx)) === 'invite') {
-          throw new ApiError(403, 'invite_needed', 'Ask an administrator for an invite code');
-        }
-        if (await trx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) {
-          throw invalid({ email: 'This address already has an account' });
-        }
-        await trx.insertInto('users').values(user).execute();
-        if (inviteCode && !(await redeemInvite(trx, user, inviteCode, clock.now()))) {
-          throw invalid({ inviteCode: INVITE_NOT_VALID });
-        }
-        return startSession(trx, user.id, clock.now());
+    async ({ ip, body: { email, name, password, inviteCode } }, reply) => {
+      const admitted = await throttle.attempt(ip, 'code', email, () => findAdmission(db.read, email, inviteCode));
+      if (!admitted) throw invalid({ inviteCode: CODE_NOT_VALID });
+      await refuseTakenAddress(db.read, email);
+      const user = { id: randomUUID(), email, name, passwordHash: await hashPassword(password) };
+
+      // Hashing takes a while, so what was checked before it is checked again.
+      const { token, invite } = await db.write(async (trx) => {
+        const admission = await findAdmission(trx, email, inviteCode);
+        if (!admission) throw invalid({ inviteCode: CODE_NOT_VALID });
+        await refuseTakenAddress(trx, email);
+        await trx
+          .insertInto('users')
+          .values({ ...user, createdAt: clock.now() })
+          .execute();
+        if (admission.invite) await redeemInvite(trx, admission.invite, user.id);
+        return { ...admission, token: await startSession(trx, user.id, clock.now()) };
       });
+      if (invite) hub.announceOrganisation(invite.orgId);
       return reply.code(201).send({ token });
     },
   );
@@ -49,10 +76,35 @@ export function authRoutes(api: Api, { db, clock, config, hub }: Services): void
   api.post(
     '/auth/sign-in',
     { config: access('anyone'), schema: { summary: 'Sign in', body: signInSchema, response: { 200: tokenSchema } } },
-    async ({ body }) => {
-      const user = await db.read.selectFrom('users').selectAll().where('email', '=', body.email).executeTakeFirst();
-      if (!user || !(await verify(user.passwordHash, body.password))) throw unauthorised('Wrong e-mail or password');
-      return { token: await db.write((trx) => startSession(trx, user.id, clock.now())) };
+    async ({ ip, body: { email, password } }) => {
+      const user = await throttle.attempt(ip, 'password', email, () => findByPassword(db.read, email, password));
+      if (!user) throw unauthorised(WRONG_PASSWORD);
+      return db.write(async (trx) => {
+        if (!(await isPasswordCurrent(trx, user))) throw unauthorised(WRONG_PASSWORD);
+        return { token: await startSession(trx, user.id, clock.now()) };
+      });
+    },
+  );
+
+  api.post(
+    '/auth/reset',
+    {
+      config: access('anyone'),
+      schema: { summary: 'Set a new password with a reset code', body: resetSchema, response: { 200: tokenSchema } },
+    },
+    async ({ ip, body }) => {
+      const findHolder = (queries: Queries): Promise<string | undefined> =>
+        findResetCodeHolder(queries, body, clock.now());
+      const userId = await throttle.attempt(ip, 'code', body.email, () => findHolder(db.read));
+      if (!userId) throw invalid({ code: CODE_NOT_VALID });
+      const passwordHash = await hashPassword(body.password);
+      const token = await db.write(async (trx) => {
+        if (!(await findHolder(trx))) throw invalid({ code: CODE_NOT_VALID });
+        await replacePassword(trx, userId, passwordHash);
+        return startSession(trx, userId, clock.now());
+      });
+      await hub.recheckUser(userId);
+      return { token };
     },
   );
 
@@ -64,11 +116,5 @@ export function authRoutes(api: Api, { db, clock, config, hub }: Services): void
       await hub.recheckUser(caller.user.id);
       return reply.code(204).send();
     },
-  );
-
-  api.get(
-    '/me',
-    { config: access('account'), schema: { summary: 'Your account and organisation', response: { 200: meSchema } } },
-    ({ caller }) => findMe(db.read, caller.user.id),
   );
 }

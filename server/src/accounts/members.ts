@@ -1,13 +1,24 @@
-import { type Me, type Member, type Organisation, type Role, toIso } from '@biogas/core';
-import type { MemberRow, OrganisationRow, Queries } from '../db/tables';
-import { unauthorised } from '../http/errors';
+import { can, type Me, type Member, type Organisation, type Role, toIso } from '@biogas/core';
+import type { SelectQueryBuilder } from 'kysely';
+import type { MemberRow, OrganisationRow, Queries, Tables } from '../db/tables';
+import { forbidden, invalid, notFound, unauthorised } from '../http/errors';
+
+export function readPlantIds(json: string): string[] {
+  return JSON.parse(json) as string[];
+}
 
 export function toOrganisation(row: OrganisationRow): Organisation {
   return { ...row, createdAt: toIso(row.createdAt), deletionRequestedAt: toIso(row.deletionRequestedAt) };
 }
 
-export function toMember(row: MemberRow & { email: string; name: string }, pushToken: string | null = null): Member {
-  return { ...row, userId: row.id, plantIds: JSON.parse(row.plantIds) as string[], pushToken };
+export async function findOrganisation(db: Queries, id: string): Promise<Organisation> {
+  return toOrganisation(
+    await db.selectFrom('organisations').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound),
+  );
+}
+
+function toMember(row: MemberRow & { email: string; name: string }, pushToken: string | null = null): Member {
+  return { ...row, userId: row.id, plantIds: readPlantIds(row.plantIds), pushToken };
 }
 
 export async function addMember(
@@ -34,14 +45,53 @@ export async function findMe(db: Queries, userId: string): Promise<Me> {
   ]);
   if (!user) throw unauthorised();
   if (!member) return { user, organisation: null, member: null };
-  const organisation = await db
-    .selectFrom('organisations')
-    .selectAll()
-    .where('id', '=', member.orgId)
-    .executeTakeFirstOrThrow();
   return {
     user,
-    organisation: toOrganisation(organisation),
+    organisation: await findOrganisation(db, member.orgId),
     member: toMember({ ...member, ...user }, device?.pushToken),
   };
+}
+
+function selectMembers(
+  db: Queries,
+  orgId: string,
+): SelectQueryBuilder<Tables, 'members' | 'users', MemberRow & { email: string; name: string }> {
+  return db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.id')
+    .selectAll('members')
+    .select(['email', 'name'])
+    .where('orgId', '=', orgId);
+}
+
+export async function listMembers(db: Queries, orgId: string): Promise<Member[]> {
+  const rows = await selectMembers(db, orgId).execute();
+  return rows
+    .map((row) => toMember(row))
+    .sort((a, b) => a.name.localeCompare(b.name) || a.email.localeCompare(b.email));
+}
+
+export async function findMember(db: Queries, orgId: string, id: string): Promise<Member> {
+  return toMember(await selectMembers(db, orgId).where('members.id', '=', id).executeTakeFirstOrThrow(notFound));
+}
+
+/** For writes that grant or take access, whose caller may have lost their own since the request began. */
+export async function confirmAdministrator(trx: Queries, { id, orgId }: Pick<Member, 'id' | 'orgId'>): Promise<void> {
+  const member = await trx.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
+  if (member?.orgId !== orgId || !can(member.role, 'administer')) throw forbidden();
+}
+
+export async function refuseSecondOrganisation(trx: Queries, userId: string, field: string): Promise<void> {
+  if (await trx.selectFrom('members').select('id').where('id', '=', userId).executeTakeFirst()) {
+    throw invalid({ [field]: 'This account already belongs to an organisation' });
+  }
+}
+
+/** Returns the list without repeats. Ids that it `had` pass even if their plants have gone, since an empty list means all. */
+export async function checkPlantIds(trx: Queries, orgId: string, wanted: string[], had: string[]): Promise<string[]> {
+  const plants = await trx.selectFrom('plants').select('id').where('orgId', '=', orgId).execute();
+  const known = new Set([...plants.map(({ id }) => id), ...had]);
+  const plantIds = [...new Set(wanted.map((id) => id.toLowerCase()))];
+  if (!plantIds.every((id) => known.has(id))) throw invalid({ plantIds: 'Choose among this organisation’s plants' });
+  return plantIds;
 }

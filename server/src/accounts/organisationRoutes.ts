@@ -1,31 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createdInviteSchema,
-  DAY,
-  inviteAcceptSchema,
-  inviteInputSchema,
-  meSchema,
-  organisationInputSchema,
-  organisationSchema,
-  toIso,
-} from '@biogas/core';
-import type { Queries } from '../db/tables';
-import { access, type Api } from '../http/api';
-import { invalid } from '../http/errors';
-import { hashCode, newCode } from '../secrets';
+import { confirmNameSchema, idParams, matchKey, organisationInputSchema, organisationSchema } from '@biogas/core';
+import { access, type Api, NO_CONTENT } from '../http/api';
+import { invalid, notFound } from '../http/errors';
 import type { Services } from '../services';
-import { INVITE_NOT_VALID, redeemInvite } from './invites';
-import { addMember, findMe, toOrganisation } from './members';
+import { addMember, confirmAdministrator, findOrganisation, refuseSecondOrganisation, toOrganisation } from './members';
 
-const INVITE_VALID_MS = 7 * DAY;
-
-async function refuseSecondOrganisation(trx: Queries, userId: string, field: string): Promise<void> {
-  if (await trx.selectFrom('members').select('id').where('id', '=', userId).executeTakeFirst()) {
-    throw invalid({ [field]: 'This account already belongs to an organisation' });
-  }
-}
-
-export function organisationRoutes(api: Api, { db, clock }: Services): void {
+export function organisationRoutes(api: Api, { db, clock, hub }: Services): void {
   api.post(
     '/orgs',
     {
@@ -48,38 +28,47 @@ export function organisationRoutes(api: Api, { db, clock }: Services): void {
   );
 
   api.post(
-    '/invites',
+    '/orgs/:id/deletion-request',
     {
       config: access('administer'),
-      schema: { summary: 'Invite someone', body: inviteInputSchema, response: { 201: createdInviteSchema } },
+      schema: {
+        summary: 'Have the organisation, its data and its members’ accounts deleted in 30 days',
+        params: idParams,
+        body: confirmNameSchema,
+        response: { 201: organisationSchema },
+      },
     },
-    async ({ member, body }, reply) => {
-      const code = newCode();
-      const row = {
-        ...body,
-        id: randomUUID(),
-        orgId: member.orgId,
-        plantIds: JSON.stringify(body.plantIds),
-        codeHash: hashCode(code),
-        issuedBy: member.id,
-        expiresAt: clock.now() + INVITE_VALID_MS,
-      };
-      await db.write((trx) => trx.insertInto('invites').values(row).execute());
-      return reply.code(201).send({ ...body, id: row.id, expiresAt: toIso(row.expiresAt), code, mailed: false });
+    async ({ member, params: { id }, body }, reply) => {
+      if (id !== member.orgId) throw notFound();
+      await db.write(async (trx) => {
+        await confirmAdministrator(trx, member);
+        const { name, deletionRequestedAt } = await findOrganisation(trx, id);
+        if (matchKey(body.confirmName) !== matchKey(name)) {
+          throw invalid({ confirmName: 'This is not the organisation’s name' });
+        }
+        // Asking again does not put the day off.
+        if (deletionRequestedAt !== null) return;
+        await trx.updateTable('organisations').set({ deletionRequestedAt: clock.now() }).where('id', '=', id).execute();
+      });
+      hub.announceOrganisation(id);
+      return reply.code(201).send(await findOrganisation(db.read, id));
     },
   );
 
-  api.post(
-    '/invites/accept',
+  api.delete(
+    '/orgs/:id/deletion-request',
     {
-      config: access('account'),
-      schema: { summary: 'Join by invite', body: inviteAcceptSchema, response: { 200: meSchema } },
+      config: access('administer'),
+      schema: { summary: 'Cancel the deletion', params: idParams, response: NO_CONTENT },
     },
-    ({ caller: { user }, body }) =>
-      db.write(async (trx) => {
-        await refuseSecondOrganisation(trx, user.id, 'code');
-        if (!(await redeemInvite(trx, user, body.code, clock.now()))) throw invalid({ code: INVITE_NOT_VALID });
-        return findMe(trx, user.id);
-      }),
+    async ({ member, params: { id } }, reply) => {
+      if (id !== member.orgId) throw notFound();
+      await db.write(async (trx) => {
+        await confirmAdministrator(trx, member);
+        await trx.updateTable('organisations').set({ deletionRequestedAt: null }).where('id', '=', id).execute();
+      });
+      hub.announceOrganisation(id);
+      return reply.code(204).send();
+    },
   );
 }

@@ -3,6 +3,7 @@ import type { Database } from '../db/database';
 import type { Queries } from '../db/tables';
 import { hashSecret, newSecret } from '../secrets';
 import type { Membership } from './access';
+import { readPlantIds } from './members';
 
 export const SESSION_IDLE_MS = 90 * DAY;
 
@@ -40,6 +41,6 @@ export async function findCaller(db: Database, sessionId: string, now: number): 
       .write((trx) => trx.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', sessionId).execute())
       .catch(() => {});
   }
-  const member = orgId && role && plantIds ? { id, orgId, role, plantIds: JSON.parse(plantIds) as string[] } : null;
+  const member = orgId && role && plantIds ? { id, orgId, role, plantIds: readPlantIds(plantIds) } : null;
   return { sessionId, user: { id, email, name }, member };
 }

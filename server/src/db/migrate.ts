@@ -1,9 +1,13 @@
-import { type Kysely, type Migration, Migrator } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, type Kysely, type Migration, Migrator, sql } from 'kysely';
+import { StartupError } from '../config';
+import { VERSION } from '../version';
 import { createAccountTables } from './migrations/accounts';
 import { createAlertTables } from './migrations/alerts';
 import type { Engine } from './migrations/columns';
+import { createNotificationTables } from './migrations/notifications';
 import { createPlantTables } from './migrations/plants';
 import { createReadingTables } from './migrations/readings';
+import { createReportTables } from './migrations/reports';
 import type { Queries } from './tables';
 
 // A released migration never changes. Add a new one below.
@@ -16,11 +20,31 @@ function migrations(engine: Engine): Record<string, Migration> {
     '002-plants': up(createPlantTables),
     '003-readings': up(createReadingTables),
     '004-alerts': up(createAlertTables),
+    '005-notifications': up(createNotificationTables),
+    '006-reports': up(createReportTables),
   };
 }
 
-export async function migrate(db: Queries, engine: Engine): Promise<void> {
-  const provider = { getMigrations: async () => migrations(engine) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+/** Only reads. `last` is undefined for an empty database, and one from a newer version is refused. */
+export async function schemaOf(db: Queries, engine: Engine): Promise<{ last: string | undefined; current: boolean }> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  const { rows } = tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)
+    ? await sql<{ name: string }>`select name from ${sql.id(DEFAULT_MIGRATION_TABLE)}`.execute(db)
+    : { rows: [] };
+  const applied = rows.map(({ name }) => name).sort();
+  const known = Object.keys(migrations(engine));
+  if (applied.some((name) => !known.includes(name))) {
+    throw new StartupError(
+      `This data was written by a newer version than ${VERSION}, and has been left untouched. Install the newer version.`,
+    );
+  }
+  return { last: applied.at(-1), current: applied.length === known.length };
+}
+
+/** Brings the tables up to date, or only as far as the migration `upTo`. */
+export async function migrate(db: Queries, engine: Engine, upTo?: string): Promise<void> {
+  if ((await schemaOf(db, engine)).current) return;
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations(engine) } });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;
 }

@@ -7,6 +7,9 @@ import type {
   NotifyLevel,
   ParameterKind,
   Ranges,
+  Report,
+  ReportFormat,
+  ReportType,
   Resolution,
   Role,
   Severity,
@@ -171,12 +174,46 @@ export interface AcknowledgementRow {
   note: string | null;
 }
 
+export interface ReportRow {
+  id: string;
+  plantId: string;
+  /** As the report prints it, whatever the plant is called later. */
+  plantName: string;
+  type: ReportType;
+  periodStart: string;
+  periodEnd: string;
+  csv: Flag;
+  createdBy: string;
+  createdAt: number;
+  status: Report['status'];
+  /** How often its making has begun. */
+  attempts: number;
+  error: string | null;
+  summary: string | null;
+}
+
+/** A push that waits to be sent to one device. */
+export interface PushRow {
+  alertId: string;
+  sessionId: string;
+  memberId: string;
+  /** Shared by the alerts that one reading or timer opened together, which make one push. */
+  trigger: string;
+  /** `backlog` is for an alert that was already old when its readings arrived. */
+  reason: 'opened' | 'backlog' | 'reminder';
+  queuedAt: number;
+  dueAt: number;
+  failures: number;
+}
+
 export interface Tables {
   users: UserRow;
   sessions: SessionRow;
   organisations: OrganisationRow;
   members: MemberRow;
   invites: InviteRow;
+  /** `issuedBy` is null for a code from the command line. */
+  resetCodes: { userId: string; codeHash: string; issuedBy: string | null; expiresAt: number };
   plants: PlantRow;
   equipment: EquipmentRow;
   parameters: ParameterRow;
@@ -184,6 +221,14 @@ export interface Tables {
   rules: RuleRow;
   alerts: AlertRow;
   acknowledgements: AcknowledgementRow;
+  pushes: PushRow;
+  /** When a member next hears of a critical alert that nobody has acknowledged. */
+  reminders: { alertId: string; memberId: string; trigger: string; dueAt: number };
+  /** Pushes that the service has taken, until their receipts are in. */
+  pushTickets: { id: string; sessionId: string; sentAt: number; checkAt: number };
+  reports: ReportRow;
+  /** A report's file is its parts in order. */
+  reportParts: { reportId: string; format: ReportFormat; position: number; data: Uint8Array };
   plantStates: { plantSeq: number; memory: string; signals: Uint8Array };
   readings: { plantSeq: number; ts: number; data: Uint8Array };
   /** Each hour that readings touch. `pending` counts the changes since its summaries were made. */

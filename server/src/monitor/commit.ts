@@ -4,6 +4,7 @@ import { type AlertOpening, newAlertRow } from '../alerts/alertRows';
 import { findAlerts } from '../alerts/alertQueries';
 import { batches } from '../db/batches';
 import type { AlertRow, ChannelRow, Queries, Tables } from '../db/tables';
+import { queuePushes } from '../notifications/outbox';
 import { RowWriter } from '../readings/rowWriter';
 import { type PlantState, toStateRow } from './plantState';
 
@@ -99,6 +100,7 @@ export class Commit {
     }
     const opened = [...this.opened.values()];
     for (const batch of batches(opened.map(({ row }) => row))) await trx.insertInto('alerts').values(batch).execute();
+    if (opened.length > 0) await queuePushes(trx, opened, this.now);
 
     for (const batch of batches([...this.alertChanges.keys()])) {
       for (const alert of await findAlerts(trx, batch)) {

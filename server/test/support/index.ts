@@ -3,8 +3,10 @@ import { startTestServer } from './server';
 
 export * from './builders';
 export * from './client';
+export * from './pushService';
 export * from './server';
 export * from './socket';
+export * from './storage';
 
 /** A server for the running test alone. */
 export async function ownServer(options?) {

@@ -49,4 +49,11 @@ export async function createAccountTables({ schema }: Kysely<unknown>): Promise<
     .addColumn('issuedBy', 'text', childOf('members.id'))
     .addColumn('expiresAt', 'bigint', required)
     .execute();
+  await schema
+    .createTable('resetCodes')
+    .addColumn('userId', 'text', (column) => childOf('users.id')(column).primaryKey())
+    .addColumn('codeHash', 'text', unique)
+    .addColumn('issuedBy', 'text', (column) => column.references('members.id').onDelete('cascade'))
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
 }

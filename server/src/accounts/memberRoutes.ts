@@ -1,0 +1,98 @@
+import { idParams, memberPatchSchema, memberSchema, resetCodeSchema } from '@biogas/core';
+import { access, type Api, NO_CONTENT } from '../http/api';
+import { unavailable } from '../http/errors';
+import { newCode } from '../secrets';
+import type { Services } from '../services';
+import { resetMail, sendMail } from './mail';
+import { changeAccess, editMember, removeMember } from './memberChanges';
+import { confirmAdministrator, findMe, findMember, listMembers } from './members';
+import { revokeResetCode, storeResetCode } from './resetCodes';
+
+export function memberRoutes(api: Api, services: Services): void {
+  const { db, clock, config } = services;
+
+  api.get(
+    '/members',
+    {
+      config: access('administer'),
+      schema: { summary: 'The organisation’s members', response: { 200: memberSchema.array() } },
+    },
+    async ({ member }) => {
+      const [members, me] = await Promise.all([listMembers(db.read, member.orgId), findMe(db.read, member.id)]);
+      // A push token is shown only to its owner.
+      return members.map((one) => (one.id === me.member?.id ? me.member : one));
+    },
+  );
+
+  api.patch(
+    '/members/:id',
+    {
+      config: access('administer'),
+      schema: {
+        summary: 'Change a member’s role or plants',
+        params: idParams,
+        body: memberPatchSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    async ({ member, params: { id }, body }) => {
+      const { orgId } = member;
+      await editMember(services, { id, orgId }, async (trx) => {
+        await confirmAdministrator(trx, member);
+        await changeAccess(trx, await findMember(trx, orgId, id), body);
+      });
+      return findMember(db.read, orgId, id);
+    },
+  );
+
+  api.delete(
+    '/members/:id',
+    { config: access('administer'), schema: { summary: 'Remove a member', params: idParams, response: NO_CONTENT } },
+    async ({ member, params: { id } }, reply) => {
+      const { orgId } = member;
+      await editMember(services, { id, orgId }, async (trx) => {
+        await confirmAdministrator(trx, member);
+        await removeMember(trx, (await findMember(trx, orgId, id)).id);
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/members/:id/reset-code',
+    {
+      config: access('administer'),
+      schema: {
+        summary: 'Make a code that resets a member’s password',
+        params: idParams,
+        response: { 201: resetCodeSchema },
+      },
+    },
+    async ({ member, caller, params }, reply) => {
+      const holder = await findMember(db.read, member.orgId, params.id);
+      const code = newCode();
+      // The mail goes first, so that a failure leaves the member's earlier code working.
+      if (config.SMTP_URL && !(await sendMail(services, resetMail(holder.email, caller.user.name, code)))) {
+        throw unavailable('The mail server did not take the message, so no code was made. Try again.');
+      }
+      await db.write(async (trx) => {
+        await confirmAdministrator(trx, member);
+        const { id: userId } = await findMember(trx, member.orgId, holder.id);
+        await storeResetCode(trx, { userId, issuedBy: member.id, code }, clock.now());
+      });
+      return reply.code(201).send({ code: config.SMTP_URL ? null : code });
+    },
+  );
+
+  api.delete(
+    '/members/:id/reset-code',
+    {
+      config: access('administer'),
+      schema: { summary: 'Revoke a member’s reset code', params: idParams, response: NO_CONTENT },
+    },
+    async ({ member, params }, reply) => {
+      await db.write(async (trx) => revokeResetCode(trx, (await findMember(trx, member.orgId, params.id)).id));
+      return reply.code(204).send();
+    },
+  );
+}

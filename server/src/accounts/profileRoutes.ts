@@ -1,0 +1,88 @@
+import { type Member, mePatchSchema, meSchema, passwordChangeSchema } from '@biogas/core';
+import { access, type Api, NO_CONTENT } from '../http/api';
+import { invalid } from '../http/errors';
+import type { Services } from '../services';
+import { deleteAccounts, editMember, refuseLastAdministrator } from './memberChanges';
+import { findMe } from './members';
+import { findByPassword, hashPassword, isPasswordCurrent, replacePassword } from './passwords';
+
+const WRONG_PASSWORD = { currentPassword: 'This is not your current password' };
+
+function checkQuietHours({ quietStart, quietEnd }: Pick<Member, 'quietStart' | 'quietEnd'>): void {
+  if (quietStart === null && quietEnd === null) return;
+  if (quietStart === null) throw invalid({ quietStart: 'Give both times, or neither' });
+  if (quietEnd === null) throw invalid({ quietEnd: 'Give both times, or neither' });
+  if (quietStart === quietEnd) throw invalid({ quietEnd: 'Choose an end that differs from the start' });
+}
+
+export function profileRoutes(api: Api, services: Services): void {
+  const { db, hub, throttle } = services;
+
+  api.get(
+    '/me',
+    { config: access('account'), schema: { summary: 'Your account and organisation', response: { 200: meSchema } } },
+    ({ caller }) => findMe(db.read, caller.user.id),
+  );
+
+  api.patch(
+    '/me',
+    {
+      config: access('account'),
+      schema: { summary: 'Change your name or notifications', body: mePatchSchema, response: { 200: meSchema } },
+    },
+    async ({ caller: { user }, body: { name, ...preferences } }) => {
+      const me = await db.write(async (trx) => {
+        const [preference] = Object.keys(preferences);
+        if (preference) {
+          const { member } = await findMe(trx, user.id);
+          if (!member) throw invalid({ [preference]: 'Create or join an organisation first' });
+          checkQuietHours({ ...member, ...preferences });
+          await trx.updateTable('members').set(preferences).where('id', '=', user.id).execute();
+        }
+        if (name) await trx.updateTable('users').set({ name }).where('id', '=', user.id).execute();
+        return findMe(trx, user.id);
+      });
+      if (me.member) hub.announceOrganisation(me.member.orgId);
+      return me;
+    },
+  );
+
+  api.post(
+    '/me/password',
+    {
+      config: access('account'),
+      schema: {
+        summary: 'Change your password, which ends your other sessions',
+        body: passwordChangeSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ ip, caller, body }, reply) => {
+      const { email } = caller.user;
+      const user = await throttle.attempt(ip, 'password', email, () =>
+        findByPassword(db.read, email, body.currentPassword),
+      );
+      // Not a 401, which would sign the app out.
+      if (!user) throw invalid(WRONG_PASSWORD);
+      const passwordHash = await hashPassword(body.password);
+      await db.write(async (trx) => {
+        if (!(await isPasswordCurrent(trx, user))) throw invalid(WRONG_PASSWORD);
+        await replacePassword(trx, user.id, passwordHash, caller.sessionId);
+      });
+      await hub.recheckUser(user.id);
+      return reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/me',
+    { config: access('account'), schema: { summary: 'Delete your account', response: NO_CONTENT } },
+    async ({ caller: { user, member } }, reply) => {
+      await editMember(services, { id: user.id, orgId: member?.orgId }, async (trx) => {
+        await refuseLastAdministrator(trx, user.id);
+        await deleteAccounts(trx, [user.id]);
+      });
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,99 @@
+import { isIPv6 } from 'node:net';
+import { formatDuration, MINUTE, SECOND } from '@biogas/core';
+import type { Clock } from '../clock';
+import { ApiError } from '../http/errors';
+
+const WINDOW_MS = 15 * MINUTE;
+const MAX_KEYS = 50_000;
+
+export const FAILURES_ALLOWED = {
+  /** From one address, at one account's password or codes. */
+  perPair: 10,
+  /** From one address, at any accounts. */
+  perAddress: 100,
+  /** From everywhere, at one account. Past it, each address has `perPairUnderAttack`. */
+  perTarget: 50,
+  perPairUnderAttack: 2,
+} as const;
+
+/** Counts events by key. A key's count lapses 15 minutes after its first event, and the oldest make room. */
+export class Tally {
+  private readonly entries = new Map<string, { count: number; endsAt: number }>();
+
+  constructor(private readonly clock: Clock) {}
+
+  count(key: string): number {
+    const entry = this.entries.get(key);
+    if (entry && entry.endsAt <= this.clock.now()) this.entries.delete(key);
+    return this.entries.get(key)?.count ?? 0;
+  }
+
+  add(key: string): void {
+    const count = this.count(key) + 1;
+    this.entries.set(key, { count, endsAt: this.entries.get(key)?.endsAt ?? this.clock.now() + WINDOW_MS });
+    const [oldest] = this.entries.keys();
+    if (oldest !== undefined && this.entries.size > MAX_KEYS) this.entries.delete(oldest);
+  }
+
+  clear(key: string): void {
+    this.entries.delete(key);
+  }
+
+  refuseAt(limit: number, key: string): void {
+    if (this.count(key) < limit) return;
+    const waitMs = (this.entries.get(key)?.endsAt ?? 0) - this.clock.now();
+    throw new ApiError(429, 'too_many_attempts', `Too many attempts. Try again in ${formatDuration(waitMs)}.`, {
+      retryAfterSec: Math.ceil(waitMs / SECOND),
+    });
+  }
+}
+
+/** One IPv6 subscriber holds a whole /64. */
+function networkOf(ip: string): string {
+  if (!isIPv6(ip) || ip.includes('.')) return ip;
+  const [head = [], tail = []] = ip.split('::').map((half) => half.split(':').filter(Boolean));
+  const zeros = Array<string>(8 - head.length - tail.length).fill('0');
+  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
+}
+
+/**
+ * Slows the guessing of passwords and codes. Only an address's own failures can shut it out,
+ * so a stranger elsewhere cannot keep an operator from signing in.
+ */
+export class Throttle {
+  private readonly failures: Tally;
+  private readonly lastAttempts = new Map<string, Promise<unknown>>();
+
+  constructor(clock: Clock) {
+    this.failures = new Tally(clock);
+  }
+
+  /** Runs `check`, and counts a falsy result as a failure. An address's attempts take turns, so a burst gains nothing. */
+  attempt<Result>(
+    ip: string,
+    secret: 'password' | 'code',
+    email: string,
+    check: () => Promise<Result>,
+  ): Promise<Result> {
+    const address = networkOf(ip);
+    const run = (): Promise<Result> => this.judge(address, `${secret} ${email}`, check);
+    const result = (this.lastAttempts.get(address) ?? Promise.resolve()).then(run, run);
+    const forget = (): unknown => this.lastAttempts.get(address) === result && this.lastAttempts.delete(address);
+    this.lastAttempts.set(address, result);
+    result.then(forget, forget);
+    return result;
+  }
+
+  private async judge<Result>(address: string, target: string, check: () => Promise<Result>): Promise<Result> {
+    const { failures } = this;
+    const { perPair, perAddress, perTarget, perPairUnderAttack } = FAILURES_ALLOWED;
+    const pair = `${address} ${target}`;
+    failures.refuseAt(failures.count(target) < perTarget ? perPair : perPairUnderAttack, pair);
+    failures.refuseAt(perAddress, address);
+
+    const result = await check();
+    if (result) failures.clear(pair);
+    else for (const key of [pair, address, target]) failures.add(key);
+    return result;
+  }
+}
