@@ -58,22 +58,20 @@ async function replay(db: Queries, work: LateWork): Promise<Replay[]> {
     .where('plantId', '=', work.plantId)
     .where('enabled', '=', 1)
     .execute();
+  const ruleIds = rules.filter(({ parameterId }) => work.parameterIds.has(parameterId)).map(({ id }) => id);
+  if (ruleIds.length === 0) return [];
+
+  // A late alert that this backlog may move or split is replayed from its start to its end.
+  const reach = { from: work.from - REACH_MS, to: work.to };
+  const affected = (await loggedAlerts(db, ruleIds, reach)).filter(({ late }) => late);
+  const from = Math.min(reach.from, affected[0]?.startedAt ?? Infinity);
+  const until = affected.reduce((end, { resolvedAt }) => Math.max(end, resolvedAt ?? end), reach.to);
   const bySeries = series.map((parameter) =>
     rules
       .filter(({ parameterId }) => parameterId === parameter.id)
-      .map((rule) => ({ parameter, rule, finder: new ExcursionFinder(rule, work.to) })),
+      .map((rule) => ({ parameter, rule, finder: new ExcursionFinder(rule, until) })),
   );
   const replays = bySeries.flat();
-  if (replays.length === 0) return [];
-
-  // A late alert that this backlog may change is replayed from its start.
-  const reach = { from: work.from - REACH_MS, to: work.to };
-  const logged = await loggedAlerts(
-    db,
-    replays.map(({ rule }) => rule.id),
-    reach,
-  );
-  const from = Math.min(reach.from, logged.find(({ late }) => late)?.startedAt ?? Infinity);
   await scanReadings(
     db,
     series,

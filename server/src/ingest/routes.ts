@@ -68,7 +68,7 @@ export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
     async (request) => {
       const collector = collectorOf(request);
       if (!collector) throw unknownKey();
-      if (request.body === undefined) throw new ApiError(400, 'not_json', 'The body is empty');
+      if (request.body === null) throw new ApiError(400, 'not_json', 'The body is empty');
       // Two requests with no stamp in one millisecond must not be taken for one sent twice.
       const now = clock.now();
       const stamp = Math.abs(collector.lastStamp - now) < 1000 ? Math.max(now, collector.lastStamp + 1) : now;
