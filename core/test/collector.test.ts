@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseCollectorRequest } from '../src';
+import { matchKey, parseCollectorRequest } from '../src';
 
 const TS = Date.parse('2026-02-03T10:15:00Z');
 const parse = (body) => parseCollectorRequest(body, 'BM-02', TS);
@@ -123,4 +123,8 @@ describe('a request', () => {
   it('is put in time order', () => {
     expect(parse([{ ts: TS }, { ts: TS - 1000 }]).messages.map(({ ts }) => ts)).toEqual([TS - 1000, TS]);
   });
+});
+
+it('matches a name pasted with a no-break space or a subscript', () => {
+  expect(matchKey(' Analyser\u00a0CH₄')).toBe(matchKey('analyser ch4'));
 });

@@ -30,9 +30,9 @@ const QUALITIES = new Map<unknown, Quality>([
   ['false', 'bad'],
 ]);
 
-/** The form in which tags, site codes and equipment names are matched. */
+/** The form in which tags, site codes and equipment names are matched. A no-break space is a space. */
 export function matchKey(text: string): string {
-  return text.trim().normalize().toLowerCase();
+  return text.normalize('NFKC').trim().toLowerCase();
 }
 
 export function isRecord(input: unknown): input is Record<string, unknown> {
