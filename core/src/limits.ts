@@ -4,6 +4,12 @@ export const LIMITS = {
   ingestReadings: 50_000,
   ingestListEntries: 100,
   bodyBytes: 64 * 1024,
+  jsonDepth: 16,
+  ingestBytesInFlight: 32 * 1024 * 1024,
+  otherBytesInFlight: 8 * 1024 * 1024,
+  connections: 10_000,
+  stalledRequestMs: 30_000,
+  wholeRequestMs: 300_000,
   nameLength: 80,
   tagLength: 200,
   noteLength: 1000,
@@ -16,6 +22,11 @@ export const LIMITS = {
   alertsPerPage: 500,
   chartPoints: 1000,
   periodDays: 366,
+  /** Waiting or being made, in one organisation. */
+  reportsAtOnce: 10,
+  /** In each list of a PDF. The CSV has them all. */
+  reportListRows: 500,
+  reportSummaryGaps: 100,
   socketFrameBytes: 32 * 1024,
   socketsPerAccount: 250,
 } as const;

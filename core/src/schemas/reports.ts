@@ -34,7 +34,9 @@ export const reportSummarySchema = z.object({
   efficiencyPct: z.number().nullable(),
   aboveThresholdPct: z.number().nullable(),
   coveragePct: z.number(),
+  /** The first `LIMITS.reportSummaryGaps` of `gapCount`. */
   gaps: z.array(z.object({ from: instant, to: instant })),
+  gapCount: z.number(),
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
@@ -55,4 +57,7 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+export const reportQuerySchema = z.object({ plantId: id.optional() });
+
 export const reportFileQuerySchema = z.object({ format: z.enum(['pdf', 'csv']).default('pdf') });
+export type ReportFormat = z.infer<typeof reportFileQuerySchema>['format'];
