@@ -88,7 +88,6 @@ async function signal(severity: Severity): Promise<void> {
 export const pushDevice: PushDevice = {
   checkAbility,
   fetchToken: async () => (await Notifications.getExpoPushTokenAsync()).data,
-  release: () => Notifications.unregisterForNotificationsAsync(),
   listen,
   signal,
 };

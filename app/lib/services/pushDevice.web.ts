@@ -35,7 +35,6 @@ async function signal(severity: Severity): Promise<void> {
 export const pushDevice: PushDevice = {
   checkAbility: async () => ({ state: 'unavailable', reason: NO_PUSH }),
   fetchToken: () => Promise.reject(new Error(NO_PUSH)),
-  release: async () => undefined,
   listen,
   signal,
 };

@@ -9,8 +9,6 @@ export interface PushDevice {
   checkAbility: (mayAsk: boolean) => Promise<PushAbility>;
   /** Needs the internet. */
   fetchToken: () => Promise<string>;
-  /** Stops pushes to this device. */
-  release: () => Promise<void>;
   /** Hears each tap once, the one that started the app included. Gives the function that stops listening. */
   listen: (onTap: (alertId: string) => void) => () => void;
   /** Draws attention to the open app. */

@@ -4,10 +4,16 @@ import { z } from 'zod';
 import { deleteSecret, readSecret, writeSecret } from './secretStorage';
 import { parseStored } from './storedJson';
 
+const CREDENTIALS_KEY = 'biogas.credentials';
+const ENDED_SESSIONS_KEY = 'biogas.ended-sessions';
 const ACCOUNT_KEY = 'biogas.account';
 const LAST_SERVER_KEY = 'biogas.server';
 
-const credentialsSchema = z.object({ server: z.string(), token: z.string(), userId: z.string() });
+const accessSchema = z.object({ server: z.string(), token: z.string() });
+const credentialsSchema = accessSchema.extend({ userId: z.string() });
+
+/** One that was signed out of here, and that its server has yet to hear of. */
+export type EndedSession = z.infer<typeof accessSchema>;
 
 export interface Session {
   server: string;
@@ -16,7 +22,7 @@ export interface Session {
 }
 
 export async function loadSession(): Promise<Session | null> {
-  const [secret, account] = await Promise.all([readSecret(), AsyncStorage.getItem(ACCOUNT_KEY)]);
+  const [secret, account] = await Promise.all([readSecret(CREDENTIALS_KEY), AsyncStorage.getItem(ACCOUNT_KEY)]);
   const credentials = parseStored(credentialsSchema, secret);
   const me = parseStored(meSchema, account);
   // The iOS keychain outlives an uninstall, so a token counts only beside its account.
@@ -29,15 +35,24 @@ export function saveAccount(me: Me): Promise<void> {
 }
 
 export async function saveSession({ server, token, me }: Session): Promise<void> {
-  await writeSecret(JSON.stringify({ server, token, userId: me.user.id }));
+  await writeSecret(CREDENTIALS_KEY, JSON.stringify({ server, token, userId: me.user.id }));
   await saveAccount(me);
   await AsyncStorage.setItem(LAST_SERVER_KEY, server);
 }
 
 export async function deleteSession(): Promise<void> {
-  await Promise.all([deleteSecret(), AsyncStorage.removeItem(ACCOUNT_KEY)]);
+  await Promise.all([deleteSecret(CREDENTIALS_KEY), AsyncStorage.removeItem(ACCOUNT_KEY)]);
 }
 
 export function loadLastServer(): Promise<string | null> {
   return AsyncStorage.getItem(LAST_SERVER_KEY);
+}
+
+export async function loadEndedSessions(): Promise<EndedSession[]> {
+  return parseStored(accessSchema.array(), await readSecret(ENDED_SESSIONS_KEY)) ?? [];
+}
+
+export function saveEndedSessions(sessions: EndedSession[]): Promise<void> {
+  if (sessions.length === 0) return deleteSecret(ENDED_SESSIONS_KEY);
+  return writeSecret(ENDED_SESSIONS_KEY, JSON.stringify(sessions));
 }

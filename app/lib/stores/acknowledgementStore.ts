@@ -1,9 +1,9 @@
 import { acknowledgeSchema, type Alert, type AlertDetail, alertTitle } from '@biogas/core';
-import { randomUUID } from '../services/randomId';
 import { create } from 'zustand';
 import { acknowledgementStorage, type QueuedAcknowledgement } from '../services/acknowledgementStorage';
 import { alertService } from '../services/alertService';
 import { ApiError } from '../services/apiError';
+import { randomUUID } from '../services/randomId';
 import type { Session } from '../services/sessionStorage';
 import { AcknowledgementQueue } from './acknowledgementQueue';
 import { showNotice } from './noticeStore';
@@ -29,14 +29,18 @@ function reportRefused({ title }: QueuedAcknowledgement, { status, message }: Ap
 
 /** Takes up the account's queue, and gives the function that puts it down again. */
 export function startAcknowledgements(session: Session): () => void {
+  let sentAt = 0;
   const started = new AcknowledgementQueue({
     owner: ownerOf(session),
     storage: acknowledgementStorage,
-    send: ({ alertId, note, actionId }) => alertService.acknowledge(alertId, { note, actionId }),
+    send({ alertId, note, actionId }) {
+      sentAt = nextSequence();
+      return alertService.acknowledge(alertId, { note, actionId });
+    },
     onChange: (waiting) => useAcknowledgementStore.setState({ waiting }),
     onSent(entry, alert) {
-      recordAlertDetail(alert, nextSequence());
-      refreshSoon(keys.alerts);
+      recordAlertDetail(alert, sentAt);
+      refreshSoon(keys.alertCounts);
       reportSent(entry, alert, session.me.user.id);
     },
     onRefused: reportRefused,

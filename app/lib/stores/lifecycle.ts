@@ -1,10 +1,10 @@
 import { SECOND } from '@biogas/core';
-import { accountService } from '../services/accountService';
 import { keepAppFiles } from '../services/appFiles';
+import { onAppState } from '../services/appState';
 import { deleteCache } from '../services/cacheStorage';
-import { pushDevice } from '../services/pushDevice';
+import { onNetworkChange } from '../services/networkChanges';
 import type { Session } from '../services/sessionStorage';
-import { discardAcknowledgements, startAcknowledgements } from './acknowledgementStore';
+import { startAcknowledgements } from './acknowledgementStore';
 import { useAlertStore } from './alertStore';
 import { restoreClock, tickClock } from './clockStore';
 import { useConnectionStore } from './connectionStore';
@@ -13,7 +13,8 @@ import { startLiveSync } from './liveSync';
 import { keepCacheSaved, restoreCache } from './offlineCache';
 import { listenForTaps, startPush } from './pushStore';
 import { clearQueries } from './queryClient';
-import { endSession, ownerOf, refreshMe, restoreSession, useSessionStore } from './sessionStore';
+import { ownerOf, refreshMe, restoreSession, useSessionStore } from './sessionStore';
+import { finishSignOuts } from './signOut';
 
 type Stop = () => void;
 
@@ -70,7 +71,12 @@ function followSessions(): Stop {
 export function startApp(): Stop {
   let stopped = false;
   const ticker = setInterval(tickClock, SECOND);
-  const stops = [listenForTaps(), () => clearInterval(ticker)];
+  const stops = [
+    listenForTaps(),
+    onNetworkChange(finishSignOuts),
+    onAppState('foreground', finishSignOuts),
+    () => clearInterval(ticker),
+  ];
 
   async function open(): Promise<void> {
     const session = await restoreSession();
@@ -82,6 +88,7 @@ export function startApp(): Stop {
   }
 
   void open();
+  finishSignOuts();
   // Without them, only reloading the web app needs the server.
   keepAppFiles().catch(() => undefined);
   return () => {
@@ -90,17 +97,4 @@ export function startApp(): Stop {
     forgetData();
     useSessionStore.setState(useSessionStore.getInitialState());
   };
-}
-
-/** Takes effect on this device at once, whether or not the server can be told. */
-export async function signOut(): Promise<void> {
-  const { session } = useSessionStore.getState();
-  if (!session) return;
-  await discardAcknowledgements();
-  endSession();
-  // A server that was not told still holds the push token, so the device gives it up.
-  accountService
-    .signOut({ server: session.server, token: session.token })
-    .catch(() => (useSessionStore.getState().session ? undefined : pushDevice.release()))
-    .catch(() => undefined);
 }

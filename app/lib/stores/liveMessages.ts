@@ -2,7 +2,7 @@ import { type ChangeTopic, type LiveMessage, SECOND } from '@biogas/core';
 import type { QueryKey } from '@tanstack/react-query';
 import { recordAlerts } from './alertStore';
 import { receivePlantMessage } from './liveStore';
-import { keys, refreshSoon } from './queryClient';
+import { keys, plantAndItsAlerts, refreshSoon } from './queryClient';
 import { nextSequence } from './sequence';
 import { refreshMe } from './sessionStore';
 
@@ -10,7 +10,7 @@ import { refreshMe } from './sessionStore';
 const DASHBOARD_REFRESH_MS = 3 * SECOND;
 
 const CHANGED_QUERIES: Record<ChangeTopic, (plantId: string) => QueryKey[]> = {
-  plant: (plantId) => [keys.plant(plantId), keys.plants, keys.alerts],
+  plant: plantAndItsAlerts,
   equipment: (plantId) => [keys.equipment(plantId), keys.dashboards(plantId)],
   collector: (plantId) => [keys.unmappedTags(plantId), keys.plants],
   reports: () => [keys.reports],

@@ -46,6 +46,11 @@ export const keys = {
   signUpStatus: (server: string) => ['signUpStatus', server] as const,
 } as const;
 
+/** What a change to a plant's set-up touches: ranges drive its rules, and so its alerts and its card. */
+export function plantAndItsAlerts(plantId: string): QueryKey[] {
+  return [keys.plant(plantId), keys.plants, keys.alerts];
+}
+
 /** Refetches what is on screen and marks the rest as stale. A call under way may predate the change, so it is dropped. */
 export async function refresh(queryKey: QueryKey = []): Promise<void> {
   await queryClient.cancelQueries({ queryKey });

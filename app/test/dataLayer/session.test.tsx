@@ -10,7 +10,17 @@ import {
   useSignOut,
 } from '../../lib/hooks/data';
 import { parseServerAddress } from '../../lib/services/serverAddress';
-import { device, happen, PASSWORD, refusal, renderData, server, SERVER_ADDRESS, signInAs } from '../support';
+import {
+  device,
+  happen,
+  PASSWORD,
+  refusal,
+  renderData,
+  server,
+  SERVER_ADDRESS,
+  setNetwork,
+  signInAs,
+} from '../support';
 
 function useApp() {
   return {
@@ -100,6 +110,20 @@ test('a session that the server ends returns to Sign-in, saying why and keeping 
   await happen(() => server.endSessions());
   expect(result.current).toMatchObject({ stage: 'signedOut', address: SERVER_ADDRESS });
   expect(result.current.notice.text).toMatch(/session has ended/);
+  expect(device.keychain.size).toBe(0);
+});
+
+test('a sign-out made offline reaches the server later, so that its pushes stop', async () => {
+  const app = await renderData(useApp, 'admin');
+  await happen(() => server.setLink('cut'));
+  await happen(() => app.result.current.signOut.mutateAsync());
+  app.unmount();
+  expect((await renderData(useApp)).result.current.stage).toBe('signedOut');
+  expect(server.accepts('token-admin-0')).toBe(true);
+
+  server.setLink('up');
+  await happen(() => setNetwork('cellular'));
+  expect(server.accepts('token-admin-0')).toBe(false);
   expect(device.keychain.size).toBe(0);
 });
 

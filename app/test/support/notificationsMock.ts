@@ -30,7 +30,6 @@ export const setNotificationChannelAsync = jest.fn(async (id, channel) => {
 export const getNotificationChannelAsync = jest.fn(async (id) => device.channels.get(id) ?? null);
 
 export const getExpoPushTokenAsync = jest.fn(async () => ({ type: 'expo', data: await device.fetchPushToken() }));
-export const unregisterForNotificationsAsync = jest.fn(async () => {});
 export const scheduleNotificationAsync = jest.fn(async () => 'local');
 export const setNotificationHandler = jest.fn();
 

@@ -74,7 +74,10 @@ export function useWaitingCount(): number {
 
 export function useResolveAlert(): Change<string> {
   return useChange(
-    async (alertId) => recordAlertDetail(await alertService.resolve(alertId), nextSequence()),
-    [keys.alerts, keys.plants],
+    async (alertId) => {
+      const sequence = nextSequence();
+      recordAlertDetail(await alertService.resolve(alertId), sequence);
+    },
+    [keys.alertCounts, keys.plants],
   );
 }

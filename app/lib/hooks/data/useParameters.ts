@@ -1,15 +1,9 @@
 import type { Parameter, ParameterInput, UnmappedTag } from '@biogas/core';
-import type { QueryKey } from '@tanstack/react-query';
 import { useQueries } from '@tanstack/react-query';
 import { parameterService } from '../../services/parameterService';
 import { type ParameterInfo, parametersQuery } from '../../stores/queries';
-import { keys } from '../../stores/queryClient';
+import { keys, plantAndItsAlerts } from '../../stores/queryClient';
 import { type Change, type Resource, toResource, useChange, useResource } from './resource';
-
-/** A parameter's ranges drive its rules, and so its alerts and the plant's purity. */
-export function plantAndItsAlerts(plantId: string): QueryKey[] {
-  return [keys.plant(plantId), keys.plants, keys.alerts];
-}
 
 /** Without their values, so that readings leave the list alone. Each row calls `useLiveValue`. */
 export function useParameters(plantId: string | undefined): Resource<ParameterInfo[]> {

@@ -1,8 +1,7 @@
 import type { AlertRule, RuleInput } from '@biogas/core';
 import { type RulePatch, ruleService } from '../../services/ruleService';
-import { KEPT_OFFLINE, keys } from '../../stores/queryClient';
+import { KEPT_OFFLINE, keys, plantAndItsAlerts } from '../../stores/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
-import { plantAndItsAlerts } from './useParameters';
 
 export function useRules(plantId: string): Resource<AlertRule[]> {
   return useResource({

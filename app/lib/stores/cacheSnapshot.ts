@@ -1,0 +1,96 @@
+import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
+import { ApiError } from '../services/apiError';
+import { CACHE_LIMIT_BYTES } from '../services/cacheStorage';
+import { type KnownAlerts, useAlertStore } from './alertStore';
+import { type ClockMark, markClock } from './clockStore';
+import { useConnectionStore } from './connectionStore';
+import { type PlantLive, useLiveStore } from './liveStore';
+import type { PlantInfo } from './queries';
+import { keys, queryClient } from './queryClient';
+import { nextSequence } from './sequence';
+
+export interface Snapshot {
+  clock: ClockMark | null;
+  lastHeardAt: number | null;
+  sequence: number;
+  queries: { key: QueryKey; data: unknown; updatedAt: number }[];
+  plants: Record<string, PlantLive>;
+  alerts: KnownAlerts;
+}
+
+const ALERTS_KEPT = 500;
+/** Each alert that is opened adds a chart and a timeline, which would otherwise crowd out the plants. */
+const DETAILS_KEPT = 20;
+
+/** Says whether each piece in turn still fits. */
+function budget(bytes: number): (piece: unknown) => boolean {
+  const encoder = new TextEncoder();
+  let left = bytes;
+  return (piece) => {
+    const size = encoder.encode(JSON.stringify(piece)).length + 1;
+    if (size > left) return false;
+    left -= size;
+    return true;
+  };
+}
+
+function isKept({ meta, state }: Query): boolean {
+  return !!meta?.offline && state.data !== undefined && !(state.error instanceof ApiError && state.error.isDenied);
+}
+
+/** What a plant's card shows, without the values that only its own screens need. */
+function summaryOf({ values, ...plant }: PlantLive, { purityParameter }: PlantInfo): PlantLive {
+  const purity = purityParameter && values[purityParameter.id];
+  return { ...plant, values: purity ? { [purityParameter.id]: purity } : {}, trails: null };
+}
+
+function isDetail({ queryKey }: Query): boolean {
+  return queryKey.includes('history') || queryKey.includes('timeline');
+}
+
+/** Those last fetched come first. */
+function keptQueries(queryKey: QueryKey = []): Query[] {
+  const queries = queryClient.getQueryCache().findAll({ queryKey, predicate: isKept });
+  return queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+}
+
+function keptAlerts(): [string, KnownAlerts[string]][] {
+  return Object.entries(useAlertStore.getState().known)
+    .sort(([, a], [, b]) => Number(b.alert.needsAttention) - Number(a.alert.needsAttention) || b.sequence - a.sequence)
+    .slice(0, ALERTS_KEPT);
+}
+
+/** Fills the space in order of need: the plant list, the alerts, the plants last viewed, then the alerts' details. */
+export function takeSnapshot(): Snapshot {
+  const fits = budget(CACHE_LIMIT_BYTES);
+  const live = useLiveStore.getState().plants;
+  const plantList = queryClient.getQueryData<PlantInfo[]>(keys.plants) ?? [];
+  const plantOfParameters = new Map(plantList.map(({ id }) => [hashKey(keys.parameters(id)), id]));
+  const queries: Snapshot['queries'] = [];
+  const plants: Snapshot['plants'] = {};
+
+  function keepQuery({ queryKey, queryHash, state }: Query): void {
+    const entry = { key: queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
+    // Parameters go with their values, or they would read as never having reported.
+    const plantId = plantOfParameters.get(queryHash) ?? '';
+    const values = live[plantId];
+    if (!fits([entry, values])) return;
+    queries.push(entry);
+    if (values) plants[plantId] = values;
+  }
+
+  const lists = [keys.plants, keys.alertCounts, keys.alertLists].flatMap((key) => keptQueries(key));
+  lists.forEach(keepQuery);
+  for (const info of plantList) {
+    const plant = live[info.id];
+    const summary = plant && summaryOf(plant, info);
+    if (summary && fits([info.id, summary])) plants[info.id] = summary;
+  }
+  const alerts = Object.fromEntries(keptAlerts().filter(fits));
+  const others = keptQueries().filter((query) => !lists.includes(query));
+  others.filter((query) => !isDetail(query)).forEach(keepQuery);
+  others.filter(isDetail).slice(0, DETAILS_KEPT).forEach(keepQuery);
+
+  const { lastHeardAt } = useConnectionStore.getState();
+  return { clock: markClock(), lastHeardAt, sequence: nextSequence(), queries, plants, alerts };
+}
