@@ -23,6 +23,7 @@ import { plantPurgeJob } from './plants/purge';
 import { dashboardRoutes } from './readings/dashboard';
 import { readingRoutes } from './readings/routes';
 import { summariserJob } from './readings/summariser';
+import { reportsJob } from './reports/job';
 import { reportRoutes } from './reports/routes';
 import type { Services } from './services';
 
@@ -63,6 +64,7 @@ export function backgroundJobs(services: Services): Job[] {
     hub.heartbeatJob(),
     summariserJob(db, clock),
     organisationPurgeJob(services),
+    reportsJob(services),
     plantPurgeJob(db),
     expirySweepJob(services),
   ];

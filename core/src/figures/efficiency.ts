@@ -23,6 +23,14 @@ export function efficiencyPct(methane: Methane<number>): number | null {
   return methane.in > 0 ? (100 * methane.out) / methane.in : null;
 }
 
+// Keeps a true 100 %, off by a rounding error, from raising the hint.
+const ROUNDING_PCT = 1e-9;
+
+/** More methane cannot come out than went in, so a sensor must be wrong. */
+export function needsSensorCheck(efficiency: number | null): boolean {
+  return efficiency !== null && efficiency > 100 + ROUNDING_PCT;
+}
+
 /** Integrates methane in and out over the parts of `span` in which all four inputs hold a value. */
 export function summariseMethane(inputs: readonly Samples[], span: Span, now: number, buckets: Methane<Buckets>): void {
   const cursors = inputs.map((samples) => ({ samples, next: 0 }));

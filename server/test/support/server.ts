@@ -1,27 +1,25 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { readConfig } from '../../src/config';
 import { startServer } from '../../src/server';
+import { newStorage } from './storage';
 
 export const NOON = Date.parse('2026-02-03T12:00:00Z');
+
+export const TEST_SETTINGS = {
+  PORT: '0',
+  SIGN_UP: 'open',
+  LOG_LEVEL: 'error',
+  // Nothing listens here, so a test that has no stand-in cannot reach the real service.
+  PUSH_URL: 'http://127.0.0.1:1',
+  WEB_DIR: process.env.WEB_DIR,
+};
 
 /**
  * The real server in this process, on a new database. Its clock stands still at `at` until it is moved.
  * With `at: 'now'` it also runs with real time, as a browser's does.
  */
 export async function startTestServer({ at = NOON as number | 'now', env = {} } = {}) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'biogas-test-'));
-  const settings = {
-    PORT: '0',
-    DATA_DIR: dataDir,
-    SIGN_UP: 'open',
-    LOG_LEVEL: 'error',
-    // Nothing listens here, so a test that has no stand-in cannot reach the real service.
-    PUSH_URL: 'http://127.0.0.1:1',
-    WEB_DIR: process.env.WEB_DIR,
-    ...env,
-  };
+  const storage = await newStorage();
+  const settings = { ...TEST_SETTINGS, ...storage.settings, ...env };
   let moved = 0;
   const clock = { now: () => (at === 'now' ? Date.now() : at) + moved };
   let running = await startServer(readConfig(settings), clock);
@@ -33,6 +31,9 @@ export async function startTestServer({ at = NOON as number | 'now', env = {} } 
     now: clock.now,
     get services() {
       return running.services;
+    },
+    get jobs() {
+      return running.jobs;
     },
     get db() {
       return running.services.db;
@@ -51,7 +52,7 @@ export async function startTestServer({ at = NOON as number | 'now', env = {} } 
     },
     async stop() {
       await running.stop();
-      rmSync(dataDir, { recursive: true, force: true });
+      await storage.remove();
     },
   };
 }

@@ -1,0 +1,129 @@
+import { type Excursion, SECOND } from '@biogas/core';
+import { figureRows, statistics } from '../csvRows';
+import type { Figures } from '../figures';
+import { drawTrend } from '../pdf/charts';
+import { COLOURS } from '../pdf/style';
+import { type Column, drawListing } from '../pdf/table';
+import { count, duration, ENDING_TEXT, labelled, NONE, percent, reading } from '../wording';
+import {
+  type Contents,
+  coverageColumn,
+  coverageTile,
+  type Draft,
+  drawDays,
+  drawGaps,
+  HOLD_NOTE,
+  NO_PURITY,
+  numberColumn,
+  spanColumns,
+  USABLE_NOTE,
+} from './shared';
+
+const NOTES = [
+  USABLE_NOTE,
+  HOLD_NOTE,
+  'Time at or above the threshold is a share of the covered time, not of the whole period. A value on the threshold ' +
+    'counts as at it. The threshold is the plant’s at the time of making. Min, mean and max are over readings.',
+  'This log records what the plant’s collector sent. Whether a standard is met is for its reader to judge.',
+];
+
+function drawSummary({ sheet, findings }: Draft, threshold: number): void {
+  const { whole, excursions, longestExcursionMs } = findings;
+  const { min, mean, max } = statistics(whole.purity);
+  const isCovered = whole.purity.heldMs > 0;
+  const purity = (value: number | null): string => labelled(reading(value, [threshold]), '%');
+  sheet.tiles([
+    {
+      label: 'At or above threshold',
+      value: labelled(percent(whole.aboveThresholdPct), '%'),
+      detail: isCovered
+        ? `of covered time: ${duration(whole.aboveMs).replaceAll(' ', '\u00a0')}`
+        : 'No time is covered',
+    },
+    coverageTile('Coverage', findings),
+    {
+      label: 'Excursions',
+      value: isCovered ? count(excursions.count) : NONE,
+      detail:
+        excursions.count > 0 ? `The longest lasted ${duration(longestExcursionMs).replaceAll(' ', '\u00a0')}` : '',
+    },
+    { label: 'Mean CH₄', value: purity(mean), detail: min === null ? '' : `${purity(min)} to ${purity(max)}` },
+  ]);
+}
+
+function drawExcursions({ sheet, findings, making }: Draft, threshold: number): void {
+  const columns: Column<Excursion>[] = [
+    ...spanColumns(making.period),
+    numberColumn('Lowest CH₄ (%)', 95, ({ lowest }) => reading(lowest, [threshold])),
+    { heading: 'Ended by', width: 80, text: ({ endedBy }) => ENDING_TEXT[endedBy] },
+  ];
+  const words = {
+    heading: 'Excursions',
+    caption: `Each unbroken time with product CH₄ below ${threshold} %, however short, cut to the period.`,
+    empty: findings.whole.purity.heldMs > 0 ? 'None in the covered time.' : 'Not known: no time is covered.',
+  };
+  drawListing(sheet, words, { columns }, findings.excursions);
+}
+
+function dayColumns(threshold: number): Column<Figures>[] {
+  const below = numberColumn<Figures>('Time below', 88, ({ purity, belowMs }) =>
+    purity.heldMs > 0 ? duration(belowMs) : NONE,
+  );
+  const statistic = (heading: string, name: 'min' | 'mean' | 'max'): Column<Figures> =>
+    numberColumn(heading, 52, ({ purity }) => reading(statistics(purity)[name], [threshold]));
+  return [
+    numberColumn('At or above (%)', 78, ({ aboveThresholdPct }) => percent(aboveThresholdPct)),
+    { ...below, colour: ({ belowMs }) => (belowMs > 0 ? COLOURS.alarm : undefined) },
+    statistic('Min (%)', 'min'),
+    statistic('Mean (%)', 'mean'),
+    statistic('Max (%)', 'max'),
+    coverageColumn('Coverage (%)'),
+  ];
+}
+
+export const complianceLog: Contents = {
+  csvColumns: [
+    'Threshold (%)',
+    'At or above (%)',
+    'At or above (s)',
+    'Below (s)',
+    'Not covered (s)',
+    'Coverage (%)',
+    'Min CH4 (%)',
+    'Mean CH4 (%)',
+    'Max CH4 (%)',
+    'Ended by',
+  ],
+
+  async write(draft) {
+    const { making, findings, sheet, csv } = draft;
+    const { purityThresholdPct: threshold, standardName } = making.plant;
+    sheet.open({ Standard: standardName ?? 'None named', Threshold: `Product CH₄ ≥ ${threshold} %` });
+    if (!findings.purity.series) sheet.notice(NO_PURITY);
+    drawSummary(draft, threshold);
+    drawTrend(sheet, making.period, {
+      heading: 'Product CH₄ (%)',
+      quarters: findings.purity.quarters,
+      limit: { value: threshold, label: `Threshold, ${threshold} %` },
+    });
+    drawExcursions(draft, threshold);
+    drawGaps(draft, 'product CH₄');
+    drawDays(draft, `Product CH₄ against the threshold of ${threshold} %.`, dayColumns(threshold));
+    sheet.close(NOTES);
+
+    await csv.finish(
+      figureRows(findings, ({ purity, aboveThresholdPct, aboveMs, belowMs }) => {
+        const { min, mean, max } = statistics(purity);
+        return {
+          'Threshold (%)': threshold,
+          'At or above (%)': aboveThresholdPct,
+          'At or above (s)': aboveMs / SECOND,
+          'Below (s)': belowMs / SECOND,
+          'Min CH4 (%)': min,
+          'Mean CH4 (%)': mean,
+          'Max CH4 (%)': max,
+        };
+      }),
+    );
+  },
+};

@@ -1,0 +1,73 @@
+import type { Gap, Span } from '@biogas/core';
+import type { CsvColumn, CsvFile } from '../csv';
+import type { Figures, Findings } from '../figures';
+import type { Sheet, Tile } from '../pdf/sheet';
+import { COLOURS } from '../pdf/style';
+import { type Column, drawListing, drawTable } from '../pdf/table';
+import type { Period } from '../period';
+import type { Making } from '../subject';
+import { count, duration, labelled, percent } from '../wording';
+
+export interface Draft {
+  making: Making;
+  findings: Findings;
+  sheet: Sheet;
+  /** Already holds the gaps and excursions. */
+  csv: CsvFile;
+}
+
+/** What one type of report says, in both its files. */
+export interface Contents {
+  csvColumns: CsvColumn[];
+  write(draft: Draft): Promise<void>;
+}
+
+export const USABLE_NOTE = 'Readings of good or suspect quality count. Bad ones count for nothing.';
+export const HOLD_NOTE =
+  'A value holds until the next reading, for at most 10 minutes. Coverage is the share of the period in which a ' +
+  'product CH₄ value held. Nothing is assumed about the rest.';
+export const NO_PURITY = 'This plant has no product CH₄ parameter, so nothing is known of its purity.';
+
+export function numberColumn<Item>(heading: string, width: number, text: (item: Item) => string): Column<Item> {
+  return { heading, width, align: 'right', text };
+}
+
+export function spanColumns(period: Period): Column<Span>[] {
+  return [
+    { heading: 'From', width: 110, text: ({ from }) => period.unambiguous(from) },
+    { heading: 'To', width: 110, text: ({ to }) => period.unambiguous(to) },
+    numberColumn('Length', 95, ({ from, to }) => duration(to - from)),
+  ];
+}
+
+export function coverageTile(label: string, { whole, gaps }: Findings): Tile {
+  const detail = `${gaps.count === 0 ? 'No' : count(gaps.count)} ${gaps.count === 1 ? 'gap' : 'gaps'}`;
+  return { label, value: labelled(percent(whole.coveragePct), '%'), detail };
+}
+
+export function coverageColumn(heading: string): Column<Figures> {
+  return {
+    ...numberColumn<Figures>(heading, 66, ({ coveragePct }) => percent(coveragePct)),
+    colour: ({ uncoveredMs }) => (uncoveredMs > 0 ? COLOURS.warn : undefined),
+  };
+}
+
+/** A row for each day, then one for the whole period. */
+export function drawDays({ sheet, findings }: Draft, caption: string, columns: Column<Figures>[]): void {
+  const date: Column<Figures & { date: string }> = { heading: 'Date', width: 66, text: (row) => row.date };
+  const total = { ...findings.whole, date: 'Period' };
+  sheet.section('Day by day', caption);
+  drawTable(sheet, { columns: [date, ...columns], isTotal: (row) => row === total }, [...findings.days, total]);
+}
+
+export function drawGaps({ sheet, findings, making }: Draft, of: 'product CH₄' | 'biomethane flow'): void {
+  const pauses = `Pauses of over 10 minutes between usable ${of} readings, cut to the period.`;
+  const holds = of === 'product CH₄';
+  const uncovered = numberColumn<Gap>('Not covered', 95, ({ uncoveredMs }) => duration(uncoveredMs));
+  const words = {
+    heading: `Gaps in ${of}`,
+    caption: `${pauses} ${holds ? 'The last value covers the first 10 minutes.' : 'No volume is counted for them.'}`,
+    empty: 'None: the readings never paused for more than 10 minutes.',
+  };
+  drawListing(sheet, words, { columns: [...spanColumns(making.period), ...(holds ? [uncovered] : [])] }, findings.gaps);
+}

@@ -1,0 +1,45 @@
+import { type Excursion, formatValue, HOUR, MINUTE, SECOND, withUnit } from '@biogas/core';
+
+export const NONE = '—';
+
+export const ENDING_TEXT: Record<Excursion['endedBy'], string> = {
+  recovery: 'Recovery',
+  gap: 'Gap in readings',
+  edge: 'End of period',
+};
+
+const WHOLE = new Intl.NumberFormat('en-GB');
+const ONE_DECIMAL = new Intl.NumberFormat('en-GB', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+
+export const count = (value: number): string => WHOLE.format(value);
+
+/** Always with a decimal, since much of Europe reads "2,300" as 2.3. */
+export const volume = (nm3: number | null): string => (nm3 === null ? NONE : ONE_DECIMAL.format(nm3));
+
+export function reading(value: number | null, limits: (number | null)[] = []): string {
+  return value === null ? NONE : formatValue(value, limits);
+}
+
+// What adding up floats can leave between a whole and the sum of its parts.
+const NOISE_PCT = 1e-9;
+
+/** Reads 0 or 100 only when it is: rounding must not hide a short excursion or gap. */
+export function percent(pct: number | null): string {
+  if (pct === null) return NONE;
+  const isPartial = pct > NOISE_PCT && pct < 100 - NOISE_PCT;
+  return (isPartial ? Math.min(99.99, Math.max(0.01, pct)) : pct).toFixed(2);
+}
+
+export function labelled(text: string, unit: string): string {
+  return text === NONE ? NONE : withUnit(text, unit);
+}
+
+/** To the second: "2 h 5 min 10 s". */
+export function duration(ms: number): string {
+  if (ms < SECOND) return ms > 0 ? 'under 1 s' : '0 s';
+  const rounded = Math.round(ms / SECOND) * SECOND;
+  const parts = { h: rounded / HOUR, min: (rounded % HOUR) / MINUTE, s: (rounded % MINUTE) / SECOND };
+  return Object.entries(parts)
+    .flatMap(([unit, amount]) => (amount >= 1 ? `${Math.floor(amount)} ${unit}` : []))
+    .join(' ');
+}
