@@ -46,7 +46,7 @@ export function RootNavigator(): ReactElement {
       onStateChange={noteShownAlert}
     >
       <Shell signedIn={stage === 'ready'} shownAlertId={shownAlertId}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{ headerShown: false }}>
           {stage === 'signedOut' && (
             <>
               <Stack.Screen name="SignIn" component={SignInPage} />

@@ -25,16 +25,16 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               aria-label={tabBarAccessibilityLabel ?? title}
               aria-selected={focused}
               onPress={open}
-              style={tw`min-h-16 flex-1 items-center justify-end gap-0.5 pb-2`}
+              style={tw`min-h-16 flex-1 flex-col-reverse items-center gap-0.5 pb-2`}
             >
+              <Text variant="badge" colour="white" maxFontSizeMultiplier={1.3}>
+                {title}
+              </Text>
               <View
                 style={tw`items-center justify-center ${focused ? '-mt-4.5 h-14 w-14 rounded-full border-2 border-white bg-forest' : 'h-8'}`}
               >
                 {tabBarIcon?.({ focused, color: COLOURS.white, size: focused ? 24 : 22 })}
               </View>
-              <Text variant="badge" colour="white" maxFontSizeMultiplier={1.3}>
-                {title}
-              </Text>
             </Touchable>
           );
         })}

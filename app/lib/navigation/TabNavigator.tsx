@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { LucideIcon } from 'lucide-react-native';
 import Factory from 'lucide-react-native/icons/factory';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { AlertBell } from '../components/alerts/AlertBell';
 import { Icon } from '../components/primitives/Icon';
 import { useAlertsLabel } from '../hooks/alerts/useAttention';
@@ -12,6 +14,9 @@ import { PlantSetupPage } from '../pages/PlantSetupPage';
 import { PlantsPage } from '../pages/PlantsPage';
 import type { PlantsRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+
+// Already so on phones. In a browser it keeps the keyboard's focus out of the tabs that are not shown.
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<PlantsRoutes>();

@@ -13,7 +13,7 @@ export type PlantsRoutes = {
 
 export type TabRoutes = {
   PlantsTab: NavigatorScreenParams<PlantsRoutes> | undefined;
-  Alerts: { plantId?: string } | undefined;
+  Alerts: undefined;
 };
 
 /** The screens that fill the window. */

@@ -10,15 +10,12 @@ import { Section } from '../components/commons/Section';
 import { LoadedPage } from '../components/commons/States';
 import { LeaveQuestion } from '../components/forms/FormPage';
 import { useAlertActions } from '../hooks/alerts/useAlertActions';
-import { type AlertWithTimeline, useAlert, useParameters, usePlants } from '../hooks/data';
+import { type AlertWithTimeline, useAlert, useParameters } from '../hooks/data';
 import { useOpenPlant } from '../hooks/plants/useOpenPlant';
 import type { RootPageProps } from '../navigation/routes';
 
 function AlertDetail({ alert, focusNote }: { alert: AlertWithTimeline; focusNote: boolean }): ReactElement {
   const parameter = useParameters(alert.plantId).data?.find(({ id }) => id === alert.parameterId);
-  const purity = usePlants().data?.find(({ id }) => id === alert.plantId)?.purityParameter;
-  // A data loss has no parameter of its own, so purity shows where the readings stop.
-  const charted = alert.kind === 'data_loss' ? purity : parameter;
   const actions = useAlertActions(alert, parameter);
   const openPlant = useOpenPlant();
   return (
@@ -30,7 +27,7 @@ function AlertDetail({ alert, focusNote }: { alert: AlertWithTimeline; focusNote
       }
     >
       <AlertSummary alert={alert} parameter={parameter} />
-      {charted && <AlertChart alert={alert} parameter={charted} />}
+      <AlertChart alert={alert} />
       <Section title="Timeline">
         <Timeline alert={alert} />
       </Section>

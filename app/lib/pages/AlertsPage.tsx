@@ -1,4 +1,3 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { AlertCard } from '../components/alerts/AlertCard';
 import { EmptyInbox } from '../components/alerts/EmptyInbox';
@@ -8,10 +7,9 @@ import { Button } from '../components/commons/Button';
 import { CardList } from '../components/commons/CardList';
 import { Page } from '../components/commons/Page';
 import { useInbox } from '../hooks/alerts/useInbox';
-import type { TabRoutes } from '../navigation/routes';
 
-export function AlertsPage({ route }: BottomTabScreenProps<TabRoutes, 'Alerts'>): ReactElement {
-  const inbox = useInbox(route.params?.plantId);
+export function AlertsPage(): ReactElement {
+  const inbox = useInbox();
   const { hasMore, isLoadingMore, loadMore } = inbox.list;
   return (
     <Page title="Alerts" toolbar={<InboxFilters inbox={inbox} />}>

@@ -26,8 +26,8 @@ export function PlantSetupPage({ navigation, route }: PlantsPageProps<'PlantSetu
                 onPress={mayEdit ? () => navigation.navigate('PlantEditor', { plantId }) : undefined}
               />
             </ListGroup>
-            {mayEdit && <PlantAdministration plant={plant} onDeleted={() => navigation.popTo('Plants')} />}
             <ParameterList plantId={plantId} />
+            {mayEdit && <PlantAdministration plant={plant} onDeleted={() => navigation.popTo('Plants')} />}
           </PageBody>
         </Page>
       )}

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { AuthPage, AuthSubmit } from '../components/auth/AuthPage';
 import { EmailField, ServerField } from '../components/auth/fields';
@@ -14,7 +15,7 @@ export function SignInPage({ navigation }: RootPageProps<'SignIn'>): ReactElemen
   return (
     <AuthPage title="Biogas Monitor" subtitle="Sign in with your organisation’s account.">
       {isNewServer && (
-        <Banner tone="ok" title="This server has no accounts yet">
+        <Banner tone="ok" icon={Info} title="This server has no accounts yet">
           Create the first one below to set up your organisation.
         </Banner>
       )}

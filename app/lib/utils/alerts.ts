@@ -1,4 +1,4 @@
-import type { Alert, Severity } from '@biogas/core';
+import { type Alert, brokenBounds, type Severity } from '@biogas/core';
 
 export const SEVERITIES = {
   warning: { label: 'Warning', tone: 'warn' },
@@ -10,14 +10,21 @@ export const SEVERITY_OPTIONS = (['warning', 'critical'] as const).map((value) =
   label: SEVERITIES[value].label,
 }));
 
-/** Keeps the order within each severity. */
+/** Whether an alert still lasts, or still needs attention. */
+export function isActive({ state, needsAttention }: Alert): boolean {
+  return state !== 'resolved' || needsAttention;
+}
+
+function urgency({ severity, state }: Alert): number {
+  return 2 * Number(severity === 'critical') + Number(state !== 'resolved');
+}
+
+/** Critical before warning, and lasting before ended. Equals keep their order. */
 export function criticalFirst(alerts: readonly Alert[]): Alert[] {
-  return (['critical', 'warning'] as const).flatMap((severity) =>
-    alerts.filter((alert) => alert.severity === severity),
-  );
+  return [...alerts].sort((a, b) => urgency(b) - urgency(a));
 }
 
 /** Whether the peak is the lowest value or the highest. */
-export function peakLabel({ low, peakValue }: Alert): string {
-  return low !== null && peakValue !== null && peakValue < low ? 'Lowest' : 'Highest';
+export function peakLabel(alert: Alert): string {
+  return brokenBounds(alert).low === null ? 'Highest' : 'Lowest';
 }

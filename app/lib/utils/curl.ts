@@ -13,8 +13,10 @@ export function shellQuote(text: string): string {
 /** A reading inside the parameter's optimal range, so that trying the line raises no alert. */
 export function testReading(parameter: Ranges & { tag: string }): TestReading {
   const { low, high } = optimalBounds(parameter);
-  const value = low !== null && high !== null ? (low + high) / 2 : (low ?? high ?? 0);
-  return { tag: parameter.tag, value: Number(value.toPrecision(12)) };
+  if (low !== null && high !== null) return { tag: parameter.tag, value: Number(((low + high) / 2).toPrecision(12)) };
+  const limit = low ?? high ?? 0;
+  const inside = limit + (Math.abs(limit) / 100) * (low === null ? -1 : 1);
+  return { tag: parameter.tag, value: Number(inside.toPrecision(3)) };
 }
 
 export function curlLine(url: string, ingestKey: string, plantSiteCode: string, readings: TestReading[]): string {

@@ -13,11 +13,20 @@ export interface Zone {
 // Zones have set widths, not a scale, so that a narrow one stays visible and its limits stay legible.
 const WIDTHS: Record<Level, number> = { alarm: 1, warning: 1.4, optimal: 3.2 };
 
+/** From low to high, each once. */
+function limitsOf({ alarmMin, optMin, optMax, alarmMax }: Ranges): number[] {
+  return [...new Set([alarmMin, optMin, optMax, alarmMax])].filter((limit) => limit !== null);
+}
+
+/** How large a move matters for this parameter: from its lowest limit to its highest, or a tenth of its only one. */
+export function limitSpread(ranges: Ranges): number {
+  const [lowest = 0, ...higher] = limitsOf(ranges);
+  return (higher.at(-1) ?? lowest) - lowest || Math.abs(lowest) / 10 || 1;
+}
+
 /** A parameter's ranges as the zones of its bar, from low to high. */
 export function zonesOf(ranges: Ranges): Zone[] {
-  const limits = [...new Set([ranges.alarmMin, ranges.optMin, ranges.optMax, ranges.alarmMax])].filter(
-    (limit) => limit !== null,
-  );
+  const limits = limitsOf(ranges);
   const zones = [null, ...limits].map((low, index) => {
     const high = limits[index] ?? null;
     const inside = low === null ? -Infinity : high === null ? Infinity : (low + high) / 2;
@@ -28,14 +37,13 @@ export function zonesOf(ranges: Ranges): Zone[] {
   return zones.map((zone) => ({ ...zone, start: end, end: (end += WIDTHS[zone.level] / total) }));
 }
 
-/** Where a value sits along the bar. In an open-ended zone it nears the end and never passes it. */
-export function positionOf(value: number, zones: readonly Zone[]): number {
+/** Where a value sits along the bar. In an open-ended zone it is halfway at `reach` past the limit, and never at the end. */
+export function positionOf(value: number, zones: readonly Zone[], reach: number): number {
   const zone = zones.find(({ high }) => high === null || value <= high);
   if (!zone) return 0.5;
   const { low, high, start, end } = zone;
   if (low !== null && high !== null) return start + ((value - low) / (high - low)) * (end - start);
   const edge = low ?? high ?? value;
-  const reach = (zones.at(-1)?.low ?? 0) - (zones[0]?.high ?? 0) || Math.abs(edge) / 10 || 1;
   const share = Math.abs(value - edge) / (Math.abs(value - edge) + reach);
   return low === null ? end - share * (end - start) : start + share * (end - start);
 }

@@ -7,9 +7,8 @@ export function ruleTitle(rule: Bounds, unit: string): string {
 }
 
 /** "Plant-wide · after 5 min" */
-export function ruleDetail({ plantWide, fromRange, delayMin }: AlertRule): string {
-  const scope = fromRange ? `Plant-wide, ${fromRange} range` : plantWide ? 'Plant-wide' : 'My rule';
-  return `${scope} · ${delayMin === 0 ? 'at once' : `after ${delayMin} min`}`;
+export function ruleDetail({ plantWide, delayMin }: AlertRule): string {
+  return `${plantWide ? 'Plant-wide' : 'My rule'} · ${delayMin === 0 ? 'no delay' : `after ${delayMin} min`}`;
 }
 
 /** An enabled rule that already watches one of these limits. */

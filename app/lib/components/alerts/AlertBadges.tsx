@@ -3,24 +3,19 @@ import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useWaitingAcknowledgement } from '../../hooks/data';
-import { SEVERITIES } from '../../utils/alerts';
+import { isActive, SEVERITIES } from '../../utils/alerts';
 import { tw } from '../../utils/theme';
 import { Badge } from '../commons/Badge';
 import { TONE_ICONS } from '../commons/ToneLabel';
 import { Row } from '../primitives/Row';
 
-/** An alert's severity and state. The severity is solid for as long as the alert lasts or needs attention. */
+/** An alert's severity and state.  */
 export function AlertBadges({ alert }: { alert: Alert }): ReactElement {
   const waiting = useWaitingAcknowledgement(alert.id);
   const { label, tone } = SEVERITIES[alert.severity];
   return (
     <Row style={tw`flex-1 flex-wrap gap-1.5`}>
-      <Badge
-        label={label}
-        tone={tone}
-        icon={TONE_ICONS[tone]}
-        solid={alert.needsAttention || alert.state !== 'resolved'}
-      />
+      <Badge label={label} tone={tone} icon={TONE_ICONS[tone]} solid={isActive(alert)} />
       {alert.state === 'open' && !waiting && <Badge label="Open" tone={tone} />}
       {alert.state === 'acknowledged' && <Badge label="Acknowledged" tone="ok" icon={Check} />}
       {alert.state === 'resolved' && <Badge label="Resolved" tone="idle" />}

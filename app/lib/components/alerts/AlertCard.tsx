@@ -4,10 +4,9 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
-import { useNow } from '../../hooks/data';
 import { peakLabel, SEVERITIES } from '../../utils/alerts';
-import { formatAge } from '../../utils/dates';
 import { tw } from '../../utils/theme';
+import { Ago } from '../commons/Ago';
 import { Button } from '../commons/Button';
 import { Card } from '../primitives/Card';
 import { Row } from '../primitives/Row';
@@ -22,8 +21,7 @@ function handling({ ackByName, ackAt, ackNote, needsAttention, state }: Alert): 
 
 export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }) {
   const navigation = useNavigation();
-  const now = useNow();
-  const { offered, waiting, acknowledge } = useAcknowledgement(alert);
+  const { offered, paused, waiting, acknowledge } = useAcknowledgement(alert);
   const title = alertTitle(alert);
   const peak = alertPeak(alert);
   const footnote = waiting ? 'Your acknowledgement is saved on this device.' : handling(alert);
@@ -39,7 +37,7 @@ export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }) {
         <Row style={tw`items-start`}>
           <AlertBadges alert={alert} />
           <Text variant="caption" style={tw`pt-0.5`}>
-            {formatAge(alert.startedAt, now)}
+            <Ago at={alert.startedAt} />
           </Text>
         </Row>
         <View style={tw`gap-0.5`}>
@@ -62,6 +60,7 @@ export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }) {
             compact
             label="Acknowledge"
             spokenLabel={`Acknowledge ${subject}`}
+            disabled={paused}
             onPress={acknowledge}
             style={tw`shrink grow`}
           />

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ParameterInfo, useNow } from '../../hooks/data';
 import { useReading } from '../../hooks/live/useReading';
-import { peakLabel, SEVERITIES } from '../../utils/alerts';
+import { isActive, peakLabel, SEVERITIES } from '../../utils/alerts';
 import { formatMoment } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { Quantity } from '../commons/Quantity';
-import { ToneLabel } from '../commons/ToneLabel';
+import { ReadingState } from '../live/ReadingState';
 import { Card } from '../primitives/Card';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
@@ -15,7 +15,7 @@ import { AlertBadges } from './AlertBadges';
 
 function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <View style={tw`flex-1 gap-0.5 rounded-control bg-white px-3 py-2.5`}>
+    <View style={tw`shrink grow gap-0.5 rounded-control bg-white px-3 py-2.5`}>
       <Text variant="caption">{label}</Text>
       {children}
     </View>
@@ -23,11 +23,12 @@ function Fact({ label, children }: { label: string; children: ReactNode }): Reac
 }
 
 function ValueNow({ parameter }: { parameter: ParameterInfo }): ReactElement {
-  const { text, tone, state, current } = useReading(parameter);
+  const reading = useReading(parameter);
+  const { text, tone, current } = reading;
   return (
     <Fact label={current === null ? 'Last value' : 'Now'}>
       <Quantity text={text} unit={parameter.unit} colour={tone} />
-      <ToneLabel tone={tone} text={state} />
+      <ReadingState reading={reading} />
     </Fact>
   );
 }
@@ -44,12 +45,12 @@ export function AlertSummary({
   const { tone } = SEVERITIES[alert.severity];
   const lasted = formatDuration((alert.resolvedAt ? Date.parse(alert.resolvedAt) : now) - Date.parse(alert.startedAt));
   return (
-    <Card tone={alert.needsAttention ? tone : 'tint'} style={tw`gap-3 p-3.5`}>
+    <Card tone={isActive(alert) ? tone : 'tint'} style={tw`gap-3 p-3.5`}>
       <Row>
         <AlertBadges alert={alert} />
       </Row>
       <View style={tw`gap-1`}>
-        <Text role="heading" aria-level={2} variant="strong" style={tw`text-[20px] leading-[26px]`}>
+        <Text role="heading" aria-level={2} variant="strong" style={tw`text-[18px] leading-[24px]`}>
           {alertTitle(alert)}
         </Text>
         <Text variant="label">{alert.plantName}</Text>

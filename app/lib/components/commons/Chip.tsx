@@ -37,14 +37,14 @@ export function SelectChip<Value>({
   ...choice
 }: Choice<Value> & { dark?: boolean; text?: string }): ReactElement {
   const [open, setOpen] = useState(false);
-  const current = choice.options.find(({ value }) => value === choice.value)?.label;
+  const shown = text ?? choice.options.find(({ value }) => value === choice.value)?.label ?? choice.label;
   return (
     <>
       <Chip
         dark={dark}
         icon={ChevronDown}
-        label={text ?? current ?? choice.label}
-        aria-label={current ? `${choice.label}: ${current}` : choice.label}
+        label={shown}
+        aria-label={shown === choice.label ? shown : `${choice.label}: ${shown}`}
         onPress={() => setOpen(true)}
       />
       {open && <OptionDialog {...choice} onClose={() => setOpen(false)} />}

@@ -8,6 +8,8 @@ import { Container, containerStyle, type ContentWidth } from '../primitives/Cont
 import { Text } from '../primitives/Text';
 import { IconButton } from './IconButton';
 
+const LONG_TITLE = 22;
+
 interface Props {
   title: string;
   back?: boolean;
@@ -28,7 +30,12 @@ export function Page({ title, back, action, width, toolbar, children }: Props): 
     <View style={[tw`flex-1 bg-white`, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <Container width={width} style={tw`min-h-15 flex-row items-center gap-1 px-2 py-1`}>
         <View style={tw`w-11`}>{back && <IconButton icon={ArrowLeft} label="Back" onPress={navigation.goBack} />}</View>
-        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3} style={tw`flex-1 text-center`}>
+        <Text
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={[tw`flex-1 text-center`, title.length > LONG_TITLE && tw`text-[17px] leading-[22px]`]}
+        >
           {title}
         </Text>
         <View style={tw`w-11`}>{action}</View>

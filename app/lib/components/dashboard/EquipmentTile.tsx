@@ -31,7 +31,7 @@ export function EquipmentTile({ equipment, current }: { equipment: Equipment; cu
       role="group"
       aria-label={name}
       tone={old ? 'idle' : tone === 'idle' ? 'plain' : tone}
-      style={tw`grow gap-1 px-3.5 py-3`}
+      style={tw`grow gap-1 p-3`}
     >
       <Text variant="label" colour="ink" numberOfLines={2}>
         {name}

@@ -13,6 +13,7 @@ import { Section } from '../commons/Section';
 import { Segments } from '../commons/Segments';
 import { Unloaded } from '../commons/States';
 import { ToneLabel } from '../commons/ToneLabel';
+import { ReadingState } from '../live/ReadingState';
 import { ReportingBanner } from '../plants/ReportingBanner';
 import { Grid } from '../primitives/Grid';
 import { Text } from '../primitives/Text';
@@ -31,7 +32,8 @@ const PERIOD_NAMES: Record<DashboardPeriod, string> = {
 };
 
 function PurityTile({ plant }: { plant: LivePlant }): ReactElement {
-  const { text, tone, state } = useReading(plant.purityParameter);
+  const reading = useReading(plant.purityParameter);
+  const { text, tone } = reading;
   return (
     <FigureTile
       label="Purity"
@@ -40,7 +42,7 @@ function PurityTile({ plant }: { plant: LivePlant }): ReactElement {
       colour={tone}
       caption={plant.purityParameter ? undefined : 'Needs a methane parameter'}
     >
-      {plant.purityParameter && <ToneLabel tone={tone} text={state} />}
+      {plant.purityParameter && <ReadingState reading={reading} />}
     </FigureTile>
   );
 }
@@ -84,10 +86,7 @@ function VolumeTile({
   coverage: number;
   colour: Colour;
 }): ReactElement {
-  const covered =
-    coverage >= 99.95
-      ? 'No gaps in the data'
-      : `Data for ${coverage < 1 ? 'under 1' : Math.floor(coverage)} % of the time`;
+  const covered = coverage >= 99.95 ? 'No gaps' : `${coverage < 1 ? 'Under 1' : Math.floor(coverage)} % data coverage`;
   return (
     <FigureTile
       label={label}

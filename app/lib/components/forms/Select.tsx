@@ -17,7 +17,7 @@ export function Select<Value>({ hint, error, disabled, ...choice }: SelectProps<
   return (
     <Field label={choice.label} hint={hint} error={error}>
       <Touchable
-        aria-label={current ? `${choice.label}: ${current}` : choice.label}
+        aria-label={`${choice.label}: ${current ?? 'Choose'}`}
         disabled={disabled}
         onPress={() => setOpen(true)}
         style={[outlineStyle(error), tw`gap-2 px-3`]}

@@ -8,9 +8,11 @@ import { tw } from '../../utils/theme';
 import { Quantity } from '../commons/Quantity';
 import { ToneLabel } from '../commons/ToneLabel';
 import { cardStyle } from '../primitives/Card';
+import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { RangeBar } from './RangeBar';
+import { ReadingState } from './ReadingState';
 import { Sparkline } from './Sparkline';
 
 const UNWATCHED = 'No rule watches this';
@@ -22,34 +24,40 @@ interface Props {
 
 /** Each row listens for its own readings, so one reading redraws one row. */
 export const ParameterRow = memo(function ParameterRow({ parameter, onOpen }: Props) {
-  const { text, tone, state, current } = useReading(parameter);
+  const reading = useReading(parameter);
+  const { text, tone, state, suspect, current } = reading;
   const { id, name, unit, watched } = parameter;
-  const spoken = [name, text !== '—' && withUnit(text, unit), state, !watched && UNWATCHED].filter(Boolean).join(', ');
+  const spoken = [name, text !== '—' && withUnit(text, unit), state, suspect && 'Suspect', !watched && UNWATCHED];
   return (
-    <Touchable
-      aria-label={spoken}
-      accessibilityHint="Opens its history"
-      onPress={() => onOpen(id)}
-      style={[cardStyle(tone), tw`grow gap-1.5 px-3.5 pb-1.5 pt-2.5`]}
-    >
-      <View style={tw`grow flex-row items-start gap-3`}>
-        <View style={tw`flex-1`}>
-          <Text variant="strong" numberOfLines={2}>
+    <View style={tw`grow`}>
+      <Touchable
+        aria-label={spoken.filter(Boolean).join(', ')}
+        accessibilityHint="Opens its history"
+        onPress={() => onOpen(id)}
+        style={[cardStyle(tone), tw`grow px-3.5 pb-13 pt-2.5`]}
+      >
+        <Row style={tw`items-start gap-3`}>
+          <Text variant="strong" numberOfLines={2} style={tw`flex-1`}>
             {name}
           </Text>
-          <ToneLabel tone={tone} text={state} />
+          <View style={tw`-mb-1.5 max-w-[60%]`}>
+            <Quantity text={text} unit={unit} colour={tone} />
+          </View>
+        </Row>
+        <Row style={tw`flex-wrap gap-x-2.5 gap-y-0`}>
+          <ReadingState reading={reading} />
           {!watched && <ToneLabel tone="idle" icon={BellOff} text={UNWATCHED} />}
-        </View>
-        <Quantity text={text} unit={unit} colour={tone} />
-      </View>
-      <View style={tw`flex-row items-start gap-4`}>
+        </Row>
+      </Touchable>
+      {/* Laid over the button, so that the limits do not become part of its name. */}
+      <Row aria-hidden style={[tw`absolute inset-x-4 bottom-2 items-end gap-4`, { pointerEvents: 'none' }]}>
         <View style={tw`flex-1`}>
           <RangeBar ranges={parameter} value={current} tone={tone} />
         </View>
-        <View style={tw`-mt-1.5`}>
+        <View style={tw`pb-1`}>
           <Sparkline parameter={parameter} colour={tone === 'ok' ? 'forest' : tone} />
         </View>
-      </View>
-    </Touchable>
+      </Row>
+    </View>
   );
 });

@@ -1,7 +1,7 @@
 import type { Level, Ranges } from '@biogas/core';
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { positionOf, type Zone, zonesOf } from '../../utils/rangeBar';
+import { limitSpread, positionOf, type Zone, zonesOf } from '../../utils/rangeBar';
 import { type Colour, type Tone, tw } from '../../utils/theme';
 import { Text } from '../primitives/Text';
 
@@ -44,13 +44,13 @@ interface Props {
 export function RangeBar({ ranges, value, tone }: Props): ReactElement {
   const zones = useMemo(() => zonesOf(ranges), [ranges]);
   return (
-    <View aria-hidden style={tw`pt-1`}>
+    <View style={tw`pt-1`}>
       <Track zones={zones} live={value !== null} />
       {value !== null && (
         <View
           style={[
             tw`absolute top-0 -ml-1.25 h-5 w-2.5 rounded-full border-2 border-white bg-${tone === 'ok' ? 'forest' : tone}`,
-            { left: `${positionOf(value, zones) * 100}%` },
+            { left: `${positionOf(value, zones, limitSpread(ranges)) * 100}%` },
           ]}
         />
       )}

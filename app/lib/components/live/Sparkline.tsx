@@ -1,13 +1,21 @@
-import { MINUTE, splitAtGaps } from '@biogas/core';
+import { MINUTE, type Ranges, splitAtGaps } from '@biogas/core';
 import { memo } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 import { type ParameterInfo, useSparkline } from '../../hooks/data';
 import { svgPath } from '../../utils/chart';
-import { linearScale, paddedDomain } from '../../utils/scales';
+import { limitSpread } from '../../utils/rangeBar';
+import { type Domain, linearScale, paddedDomain } from '../../utils/scales';
 import { type Colour, COLOURS } from '../../utils/theme';
 
 const WIDTH = 96;
 const HEIGHT = 36;
+
+/** Never less than a third of the spread of the limits, so that noise does not look like a swing. */
+function calmDomain(values: number[], ranges: Ranges): Domain {
+  const [min, max] = paddedDomain(values, 0.12);
+  const shortfall = Math.max(0, limitSpread(ranges) / 3 - (max - min));
+  return [min - shortfall / 2, max + shortfall / 2];
+}
 
 /** The last hour. It is drawn through each minute's lowest and highest value, so a short spike shows. */
 export const Sparkline = memo(function Sparkline({ parameter, colour }: { parameter: ParameterInfo; colour: Colour }) {
@@ -15,9 +23,9 @@ export const Sparkline = memo(function Sparkline({ parameter, colour }: { parame
   const points = minutes.flatMap((range, minute) => (range ? [{ ts: minute * MINUTE, range }] : []));
   const x = linearScale([0, (minutes.length - 1) * MINUTE], [2, WIDTH - 2]);
   const y = linearScale(
-    paddedDomain(
+    calmDomain(
       points.flatMap(({ range }) => range),
-      0.12,
+      parameter,
     ),
     [HEIGHT - 2, 0],
   );

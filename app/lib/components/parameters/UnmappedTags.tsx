@@ -1,3 +1,4 @@
+import { SECOND } from '@biogas/core';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
 import { useNow, useUnmappedTags } from '../../hooks/data';
@@ -18,7 +19,7 @@ export function UnmappedTags({
   onPick: (tag: string) => void;
 }): ReactElement | null {
   const tags = useUnmappedTags(plantId).data ?? [];
-  const now = useNow();
+  const now = useNow(10 * SECOND);
   const [all, setAll] = useState(false);
   if (tags.length === 0) return null;
   return (

@@ -7,6 +7,7 @@ import { handOverKey } from '../../hooks/plants/useIngestKey';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { ConfirmDialog } from '../commons/ConfirmDialog';
 import { ListGroup, ListRow } from '../commons/ListRow';
+import { Section } from '../commons/Section';
 
 /** The two changes to a plant that cannot be undone. */
 export function PlantAdministration({ plant, onDeleted }: { plant: LivePlant; onDeleted: () => void }): ReactElement {
@@ -28,12 +29,12 @@ export function PlantAdministration({ plant, onDeleted }: { plant: LivePlant; on
   }
 
   return (
-    <>
+    <Section title="Key and deletion">
       <ListGroup>
         <ListRow
           icon={KeyRound}
           title="Replace key"
-          detail="Make a new ingest key and end the old one"
+          detail="For a lost or leaked ingest key"
           disabled={offline}
           onPress={() => setAsking('replace')}
         />
@@ -59,6 +60,6 @@ export function PlantAdministration({ plant, onDeleted }: { plant: LivePlant; on
           onClose={() => setAsking(null)}
         />
       )}
-    </>
+    </Section>
   );
 }

@@ -8,7 +8,7 @@ import { tw } from '../../utils/theme';
 import { counted } from '../../utils/words';
 import { Badge } from '../commons/Badge';
 import { Quantity } from '../commons/Quantity';
-import { ToneLabel } from '../commons/ToneLabel';
+import { ReadingState } from '../live/ReadingState';
 import { cardStyle } from '../primitives/Card';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
@@ -16,12 +16,13 @@ import { Touchable } from '../primitives/Touchable';
 import { PlantStatusBadge } from './PlantStatusBadge';
 
 function Purity({ parameter }: { parameter: ParameterInfo | null }): ReactElement {
-  const { text, tone, state } = useReading(parameter);
+  const reading = useReading(parameter);
+  const { text, tone } = reading;
   return (
-    <View style={tw`max-w-[46%] items-end`}>
+    <View style={tw`max-w-[52%] items-end`}>
       <Text variant="caption">Purity</Text>
       <Quantity text={text} unit="%" colour={tone} />
-      {parameter && <ToneLabel tone={tone} text={state} />}
+      {parameter && <ReadingState reading={reading} />}
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import { SECOND } from '@biogas/core';
 import type { ReactElement } from 'react';
-import { type LivePlant, useLastReadingAt, useNow, usePlants } from '../../hooks/data';
-import { formatAge } from '../../utils/dates';
+import { View } from 'react-native';
+import { type LivePlant, useLastReadingAt, usePlants } from '../../hooks/data';
 import { tw } from '../../utils/theme';
 import { capitalised } from '../../utils/words';
+import { Ago } from '../commons/Ago';
 import { SelectChip } from '../commons/Chip';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
@@ -11,10 +11,15 @@ import { PlantStatusBadge } from './PlantStatusBadge';
 
 function LastUpdate({ plantId }: { plantId: string }): ReactElement {
   const at = useLastReadingAt(plantId);
-  const now = useNow(5 * SECOND);
   return (
-    <Text variant="caption" style={tw`shrink grow text-right`}>
-      {at === null ? 'No readings' : `Updated ${formatAge(at, now)}`}
+    <Text variant="caption" style={tw`flex-1 text-right`}>
+      {at === null ? (
+        'No readings'
+      ) : (
+        <>
+          Updated <Ago at={at} />
+        </>
+      )}
     </Text>
   );
 }
@@ -34,7 +39,9 @@ export function PlantSwitcher({
   }));
   return (
     <Row>
-      <SelectChip label="Switch plant" text={plant.siteCode} options={options} value={plant.id} onChange={onSwitch} />
+      <View style={tw`max-w-[36%] flex-row`}>
+        <SelectChip label="Switch plant" text={plant.siteCode} options={options} value={plant.id} onChange={onSwitch} />
+      </View>
       <PlantStatusBadge plant={plant} />
       <LastUpdate plantId={plant.id} />
     </Row>

@@ -1,4 +1,4 @@
-import { STALE_AFTER_MS } from '@biogas/core';
+import { SECOND, STALE_AFTER_MS } from '@biogas/core';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ function NotReporting({
 }): ReactElement {
   const lastReadingAt = useLastReadingAt(plant.id);
   const lines = [
-    lastReadingAt !== null && `Values are stale: the last reading was ${formatAge(lastReadingAt, now)}.`,
+    lastReadingAt !== null && `Stale: the last reading was ${formatAge(lastReadingAt, now)}.`,
     plant.lastContactAt
       ? `The collector last made contact ${formatAge(plant.lastContactAt, now)}.`
       : 'The collector has not made contact.',
@@ -38,7 +38,7 @@ function NotReporting({
 
 /** Why a plant has no current values, or what of its collector's was lately refused. */
 export function ReportingBanner({ plant }: { plant: LivePlant }): ReactElement | null {
-  const now = useNow();
+  const now = useNow(SECOND);
   const { lastRefusal, status, statusKnown } = plant;
   const refusal = lastRefusal && `Refused ${formatAge(lastRefusal.at, now)}: ${lastRefusal.reason}`;
   const silent = statusKnown && status !== 'online';

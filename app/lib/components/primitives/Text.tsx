@@ -15,7 +15,7 @@ const VARIANTS = {
   badge: { fontFamily: FONTS.strong, fontSize: 12, lineHeight: 16, color: COLOURS.forest },
   value: { ...TABULAR, fontSize: 24, lineHeight: 28, color: COLOURS.forest },
   figure: { ...TABULAR, fontSize: 34, lineHeight: 40, color: COLOURS.forest },
-  code: { fontFamily: MONO_FONT, fontSize: 13, lineHeight: 19, color: COLOURS.ink },
+  code: { fontFamily: MONO_FONT, fontSize: 12, lineHeight: 18, color: COLOURS.ink },
 } satisfies Record<string, TextStyle>;
 
 interface Props extends TextProps {

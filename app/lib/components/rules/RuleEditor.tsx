@@ -31,7 +31,7 @@ function Limits({ editing }: { editing: RuleEditing }): ReactElement {
       {condition === 'outside' ? <FieldPair>{[low, high]}</FieldPair> : condition === 'below' ? low : high}
       {covering && (
         <Banner tone="idle" icon={Info} title="A rule already covers this limit">
-          {SEVERITIES[covering.severity].label} {describeBounds(covering, unit)} · {ruleDetail(covering)}. Each rule
+          {SEVERITIES[covering.severity].label} {describeBounds(covering, unit)} ({ruleDetail(covering)}). Each rule
           raises an alert of its own.
         </Banner>
       )}

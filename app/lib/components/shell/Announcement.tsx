@@ -9,6 +9,7 @@ import { tw } from '../../utils/theme';
 import { Button } from '../commons/Button';
 import { IconButton } from '../commons/IconButton';
 import { Container } from '../primitives/Container';
+import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
@@ -22,37 +23,41 @@ interface Props {
 /** A new alert, which stays until it is acknowledged, resolved or dismissed. */
 export function Announcement({ alert, others, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
-  const { offered, acknowledge } = useAcknowledgement(alert);
+  const { offered, paused, acknowledge } = useAcknowledgement(alert);
   const { label, tone } = SEVERITIES[alert.severity];
   const title = alertTitle(alert);
-  const spoken = `New ${alert.severity} alert at ${alert.plantName}: ${title}`;
+  const heading = `New ${alert.severity} alert at ${alert.plantName}`;
+  const spoken = `${heading}: ${title}`;
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
   return (
     <View role="alert" style={tw`bg-${tone}`}>
-      <Container style={tw`flex-row items-center gap-1 py-2 pr-1`}>
-        <Touchable
-          aria-label={spoken}
-          onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
-          style={tw`flex-1 justify-center pr-1`}
-        >
-          <Text variant="caption" colour="white" numberOfLines={1}>
-            {others > 0 ? `${label}, +${others} more` : label} · {alert.plantName}
-          </Text>
-          <Text variant="label" colour="white" numberOfLines={2}>
-            {title}
-          </Text>
-        </Touchable>
-        {offered && (
-          <Button
-            compact
-            variant="outline"
-            label="Acknowledge"
-            spokenLabel="Acknowledge the new alert"
-            onPress={acknowledge}
-            style={tw`border-white px-2.5`}
-          />
-        )}
-        <IconButton icon={X} colour="white" label="Dismiss" onPress={onDismiss} />
+      <Container style={tw`pb-2 pr-1 pt-1.5`}>
+        <Text variant="caption" colour="white" numberOfLines={1}>
+          {others > 0 ? `${others + 1} new alerts · ${label} at ${alert.plantName}` : heading}
+        </Text>
+        <Row style={tw`gap-1 pt-0.5`}>
+          <Touchable
+            aria-label={spoken}
+            onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
+            style={tw`flex-1 justify-center pr-1`}
+          >
+            <Text variant="label" colour="white" numberOfLines={2}>
+              {title}
+            </Text>
+          </Touchable>
+          {offered && (
+            <Button
+              compact
+              variant="outline"
+              label="Acknowledge"
+              spokenLabel="Acknowledge the new alert"
+              disabled={paused}
+              onPress={acknowledge}
+              style={tw`border-white px-2.5`}
+            />
+          )}
+          <IconButton icon={X} colour="white" label="Dismiss" onPress={onDismiss} />
+        </Row>
       </Container>
     </View>
   );

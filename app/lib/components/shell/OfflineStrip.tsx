@@ -25,9 +25,9 @@ export function OfflineStrip(): ReactElement {
           {waiting > 0 ? `${counted(waiting, 'acknowledgement')} to send` : 'Showing saved data'}
         </Text>
       </View>
-      <Touchable aria-label="Reconnect now" aria-busy={reconnecting} onPress={reconnect} style={tw`justify-center`}>
-        <Text variant="badge" colour="white" style={!reconnecting && tw`text-[14px] underline`}>
-          {reconnecting ? 'Reconnecting…' : 'Retry'}
+      <Touchable aria-busy={reconnecting} onPress={reconnect} style={tw`justify-center`}>
+        <Text variant="badge" colour="white" style={!reconnecting && tw`underline`}>
+          {reconnecting ? 'Reconnecting…' : 'Reconnect'}
         </Text>
       </Touchable>
     </Container>

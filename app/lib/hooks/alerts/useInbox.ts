@@ -20,14 +20,8 @@ export interface Inbox {
   plants: LivePlant[];
 }
 
-/** `plantId` opens the inbox on all alerts of one plant. */
-export function useInbox(plantId: string | undefined): Inbox {
-  const [filter, setFilter] = useState<InboxFilter>({ view: plantId ? 'all' : 'attention', plantId });
-  const [openedOn, setOpenedOn] = useState(plantId);
-  if (openedOn !== plantId) {
-    setOpenedOn(plantId);
-    setFilter({ view: plantId ? 'all' : 'attention', plantId });
-  }
+export function useInbox(): Inbox {
+  const [filter, setFilter] = useState<InboxFilter>({ view: 'attention' });
   const { view, ...narrowing } = filter;
   const list = useAlerts({ ...narrowing, needsAttention: view === 'attention' || undefined });
   const loaded = list.data ?? [];

@@ -15,6 +15,8 @@ export interface Reading {
   text: string;
   /** The words that go with the colour. */
   state: string;
+  /** A current value that the collector has doubts about. */
+  suspect?: boolean;
   /** Null unless the value is current. */
   current: number | null;
 }
@@ -34,5 +36,5 @@ export function useReading(parameter: ParameterInfo | null | undefined): Reading
     };
   }
   const state = STATES[level][current < (optimalBounds(parameter).low ?? -Infinity) ? 0 : 1];
-  return { tone: TONES[level], text, state: latest.quality === 'suspect' ? `${state} · Suspect` : state, current };
+  return { tone: TONES[level], text, state, suspect: latest.quality === 'suspect', current };
 }

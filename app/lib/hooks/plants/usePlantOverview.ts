@@ -1,9 +1,9 @@
 import type { Alert } from '@biogas/core';
 import { useAttention } from '../alerts/useAttention';
-import { type LivePlant, type Resource, usePlants } from '../data';
+import { type LivePlant, type Resource, useAlerts, usePlants } from '../data';
 
 export interface RankedPlant extends LivePlant {
-  /** Whether a critical alert of its own needs attention. */
+  /** Whether a critical alert of its own lasts, acknowledged or not. */
   critical: boolean;
 }
 
@@ -25,8 +25,11 @@ function rank(plant: RankedPlant): number {
 export function usePlantOverview(): { plants: Resource<RankedPlant[]>; attention: Resource<Alert[]> } {
   const plants = usePlants();
   const attention = useAttention();
+  const acknowledged = useAlerts({ state: 'acknowledged', severity: 'critical' });
   const critical = new Set(
-    attention.data?.filter(({ severity }) => severity === 'critical').map(({ plantId }) => plantId),
+    [...(attention.data ?? []), ...(acknowledged.data ?? [])]
+      .filter(({ severity, state }) => severity === 'critical' && state !== 'resolved')
+      .map(({ plantId }) => plantId),
   );
   const data = plants.data
     ?.map((plant) => ({ ...plant, critical: critical.has(plant.id) }))

@@ -1,0 +1,75 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { type LivePlant, useParameters, usePlants } from '../../hooks/data';
+import { useHistoryPeriod } from '../../hooks/history/useHistoryPeriod';
+import { distinctName } from '../../utils/history';
+import { tw } from '../../utils/theme';
+import { SelectChip } from '../commons/Chip';
+import { PageBody } from '../commons/Page';
+import { EmptyState, Unloaded } from '../commons/States';
+import { Switch } from '../forms/Switch';
+import { Row } from '../primitives/Row';
+import { HistoryResult } from './HistoryResult';
+import { PeriodPicker } from './PeriodPicker';
+import { PlantsChip } from './PlantsChip';
+
+interface Props {
+  plant: LivePlant;
+  /** The parameter to show; product methane otherwise. */
+  parameterId: string | undefined;
+  onChoose: (parameterId: string) => void;
+}
+
+export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElement {
+  const parameters = useParameters(plant.id);
+  const others = (usePlants().data ?? []).filter(({ id }) => id !== plant.id);
+  const period = useHistoryPeriod();
+  const [secondId, setSecondId] = useState<string | null>(null);
+  const [comparedIds, setComparedIds] = useState<string[]>([]);
+  const [withPrevious, setWithPrevious] = useState(false);
+
+  const all = parameters.data;
+  if (!all) return <Unloaded resource={parameters} />;
+  const first = all.find(({ id }) => id === parameterId) ?? all.find(({ kind }) => kind === 'ch4') ?? all[0];
+  if (!first) {
+    const message = 'It starts once an administrator adds a parameter in the plant’s set-up.';
+    return <EmptyState icon={ChartLine} title="No history yet" message={message} />;
+  }
+  const second = all.find(({ id }) => id === secondId && id !== first.id);
+  const compared = comparedIds.flatMap((chosen) => others.find(({ id }) => id === chosen) ?? []);
+  const options = all.map(({ id, name, tag }) => ({ value: id, label: distinctName(name, tag, all) }));
+  return (
+    <PageBody>
+      <View style={tw`w-full max-w-form gap-2`}>
+        <PeriodPicker period={period} />
+        <Row style={tw`flex-wrap gap-x-1.5 gap-y-0`}>
+          <SelectChip dark={false} label="Parameter" options={options} value={first.id} onChange={onChoose} />
+          {all.length > 1 && (
+            <SelectChip
+              dark={false}
+              label="Second parameter"
+              {...(!second && { text: 'Second', icon: Plus })}
+              options={[{ value: null, label: 'None' }, ...options.filter(({ value }) => value !== first.id)]}
+              value={second?.id ?? null}
+              onChange={setSecondId}
+            />
+          )}
+          {others.length > 0 && (
+            <PlantsChip others={others} value={compared.map(({ id }) => id)} onChange={setComparedIds} />
+          )}
+        </Row>
+        <Switch label="Compare with the previous period" value={withPrevious} onChange={setWithPrevious} />
+      </View>
+      {period.span && (
+        <HistoryResult
+          plants={[plant, ...compared]}
+          parameters={second ? [first, second] : [first]}
+          span={period.span}
+          withPrevious={withPrevious}
+        />
+      )}
+    </PageBody>
+  );
+}

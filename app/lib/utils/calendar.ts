@@ -1,0 +1,71 @@
+import { DAY, floorTo, MINUTE, toIso } from '@biogas/core';
+import { parseISO } from 'date-fns/parseISO';
+import { formatDate } from './dates';
+
+// A "date" here is a day of the calendar, as YYYY-MM-DD. It becomes a moment only in a time zone.
+
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** A zone's clock at a moment, as if it were UTC's. It reads digits, since Hermes cannot name an offset. */
+function wallClock(at: number, timeZone: string): number {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hour12: false,
+    });
+  clocks.set(timeZone, clock);
+  const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = clock.format(at).match(/\d+/g)?.map(Number) ?? [];
+  // Some engines call midnight 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
+function offsetAt(at: number, timeZone: string): number {
+  return wallClock(at, timeZone) - floorTo(at, MINUTE);
+}
+
+export function utcDate(at: number): string {
+  return toIso(at).slice(0, 10);
+}
+
+export function dateIn(at: number, timeZone: string): string {
+  return utcDate(wallClock(at, timeZone));
+}
+
+export function addDays(date: string, days: number): string {
+  return utcDate(Date.parse(date) + days * DAY);
+}
+
+/** A date's first moment, also where a change of clocks skips or repeats midnight. */
+export function startOfDate(date: string, timeZone: string): number {
+  const midnight = Date.parse(date);
+  const candidates = [-DAY, DAY].map((side) => midnight - offsetAt(midnight + side, timeZone));
+  return Math.min(...candidates.filter((at) => wallClock(at, timeZone) >= midnight));
+}
+
+export function isDeviceZone(at: number, timeZone: string): boolean {
+  return offsetAt(at, timeZone) + new Date(at).getTimezoneOffset() * MINUTE === 0;
+}
+
+/** "3 Feb 2026" */
+export function formatCalendarDate(date: string): string {
+  return formatDate(parseISO(date).getTime());
+}
+
+/** "3 Feb 2026, 14:05" */
+export function formatMomentIn(at: number | string, timeZone: string): string {
+  const clock = toIso(wallClock(new Date(at).getTime(), timeZone));
+  return `${formatCalendarDate(clock.slice(0, 10))}, ${clock.slice(11, 16)}`;
+}
+
+/** "3 Feb 2026, 14:05 to 16:30", with the second date only where it differs. */
+export function formatSpanIn(from: number | string, to: number | string, timeZone: string): string {
+  const start = formatMomentIn(from, timeZone);
+  const end = formatMomentIn(to, timeZone);
+  return `${start} to ${end.replace(start.slice(0, -'00:00'.length), '')}`;
+}

@@ -1,0 +1,90 @@
+import {
+  type Bounds,
+  calendarDate,
+  DAY,
+  type FieldErrors,
+  KINDS,
+  matchKey,
+  type Parameter,
+  withUnit,
+} from '@biogas/core';
+import { SERIES_COLOURS } from './chart';
+import type { Colour } from './theme';
+
+export const MOST_PLANTS = 4;
+export const MOST_DAYS = 365;
+
+export type Measured = Omit<Parameter, 'latest'>;
+
+export interface ComparedPlant {
+  id: string;
+  name: string;
+  siteCode: string;
+  parameters: Measured[];
+}
+
+/** One parameter of one plant on the chart. */
+export interface Track {
+  parameter: Measured;
+  label: string;
+  colour: Colour;
+  axis: 'left' | 'right';
+}
+
+function unitKey({ kind, unit }: Measured): string {
+  return matchKey(KINDS[kind].fixedUnit ? KINDS[kind].unit : unit);
+}
+
+/** Another plant's parameter of the same kind and unit: by name or tag where there are several, and always if custom. */
+export function counterpart(wanted: Measured, parameters: readonly Measured[]): Measured | undefined {
+  const alike = parameters.filter((other) => other.kind === wanted.kind && unitKey(other) === unitKey(wanted));
+  const sameName = alike.filter(({ name }) => matchKey(name) === matchKey(wanted.name));
+  const hasSameTag = ({ tag }: Measured): boolean => matchKey(tag) === matchKey(wanted.tag);
+  const fallback = wanted.kind === 'custom' ? undefined : alike[0];
+  return sameName.find(hasSameTag) ?? sameName[0] ?? alike.find(hasSameTag) ?? fallback;
+}
+
+/** A name, with `detail` added where another of `all` has the same. */
+export function distinctName(name: string, detail: string, all: readonly { name: string }[]): string {
+  return all.filter((other) => other.name === name).length > 1 ? `${name} (${detail})` : name;
+}
+
+/** The chosen parameters of the first plant, each with its counterparts, and a sentence for each that has none. */
+export function planTracks(chosen: Measured[], plants: ComparedPlant[]): { tracks: Track[]; missing: string[] } {
+  const tracks: Track[] = [];
+  const missing: string[] = [];
+  const [leftUnit] = chosen.map(unitKey);
+  for (const wanted of chosen) {
+    for (const plant of plants) {
+      const free = plant.parameters.filter(({ id }) => !tracks.some(({ parameter }) => parameter.id === id));
+      const parameter = plant.id === wanted.plantId ? wanted : counterpart(wanted, free);
+      const plantName = distinctName(plant.name, plant.siteCode, plants);
+      if (!parameter) {
+        missing.push(`${plantName} has no ${wanted.name}${wanted.unit && ` in ${wanted.unit}`} to compare.`);
+        continue;
+      }
+      const name = distinctName(parameter.name, parameter.tag, plant.parameters);
+      tracks.push({
+        parameter,
+        label: plants.length > 1 ? `${plantName} · ${name}` : name,
+        colour: SERIES_COLOURS[tracks.length] ?? 'forest',
+        axis: unitKey(wanted) === leftUnit ? 'left' : 'right',
+      });
+    }
+  }
+  return { tracks, missing };
+}
+
+export function dateRangeErrors({ first, last }: { first: string; last: string }): FieldErrors {
+  const isDate = (text: string): boolean => calendarDate.safeParse(text).success && text >= '2000';
+  if (!isDate(first)) return { first: 'Choose a date from 2000 on' };
+  if (!isDate(last)) return { last: 'Choose a date from 2000 on' };
+  if (last < first) return { last: 'Must not be before the first day' };
+  return Date.parse(last) - Date.parse(first) < MOST_DAYS * DAY ? {} : { first: `Choose at most ${MOST_DAYS} days` };
+}
+
+/** "96 to 100 %", "96 % and above" or "up to 2 ppm" */
+export function describeBounds({ low, high }: Bounds, unit: string): string {
+  if (high === null) return `${withUnit(String(low), unit)} and above`;
+  return withUnit(low === null ? `up to ${high}` : `${low} to ${high}`, unit);
+}

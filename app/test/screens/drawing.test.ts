@@ -1,0 +1,56 @@
+import { levelOf, MINUTE, rangeErrors, toIso } from '@biogas/core';
+import { execFileSync } from 'node:child_process';
+import fc from 'fast-check';
+import { layOutChart, pointNear } from '../../lib/utils/chart';
+import { curlLine, testReading } from '../../lib/utils/curl';
+import { limitSpread, positionOf, zonesOf } from '../../lib/utils/rangeBar';
+
+const limit = fc.option(
+  fc.integer({ min: -2000, max: 2000 }).map((n) => n / 10),
+  { freq: 3 },
+);
+const ranges = fc
+  .record({ alarmMin: limit, optMin: limit, optMax: limit, alarmMax: limit })
+  .filter((candidate) => Object.keys(rangeErrors(candidate)).length === 0);
+
+test('the marker lies in a zone of the value’s own colour', () => {
+  const offLimit = fc.integer({ min: -3000, max: 3000 }).map((n) => n / 10 + 0.05);
+  fc.assert(
+    fc.property(ranges, offLimit, (given, value) => {
+      const zones = zonesOf(given);
+      const position = positionOf(value, zones, limitSpread(given));
+      expect(zones.find(({ start, end }) => start < position && position < end).level).toBe(levelOf(value, given));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('the test reading raises no alert', () => {
+  fc.assert(
+    fc.property(ranges, (given) => levelOf(testReading({ ...given, tag: 'T' }).value, given) === 'optimal'),
+    { seed: 1 },
+  );
+});
+
+test('a shell hands curl the site code and tag exactly as typed', () => {
+  const awkward = `O'Brien "$HOME" \`id\` \\ ü!`;
+  const readings = [{ tag: awkward, value: 97 }];
+  const line = curlLine('https://monitor.example.test/ingest', 'key', awkward, readings);
+  const words = execFileSync('sh', ['-c', line.replace(/^curl/, "printf '%s\\n'")], { encoding: 'utf8' });
+  expect(JSON.parse(words.trim().split('\n').at(-1))).toEqual({ plantSiteCode: awkward, readings });
+});
+
+test('a chart breaks its line at a gap, keeps a spike in view, and reads nothing out in the gap', () => {
+  const points = [0, 1, 2, 60, 118, 119].map((minute) => ({
+    ts: toIso(minute * MINUTE),
+    min: minute === 1 ? 80 : 97,
+    max: 97,
+    mean: 97,
+  }));
+  const series = [{ label: 'Methane', unit: '%', colour: 'forest', points, bucketSec: 60, intervalMin: null }];
+  const { lines, left, x } = layOutChart({ series, from: 0, to: 120 * MINUTE }, 400, 200);
+  expect(lines[0].line.match(/M/g)).toHaveLength(3);
+  expect(lines[0].lone.map(({ ts }) => ts)).toEqual([60 * MINUTE]);
+  expect(left.domain[0]).toBeLessThan(80);
+  expect(pointNear(lines[0].points, x, x(30 * MINUTE))).toBeUndefined();
+});

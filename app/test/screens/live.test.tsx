@@ -1,0 +1,95 @@
+import { MINUTE } from '@biogas/core';
+import { screen } from '@testing-library/react-native';
+import { useReading } from '../../lib/hooks/live/useReading';
+import { COLOURS } from '../../lib/utils/theme';
+import { happen, pass, renderApp, server } from '../support';
+import { button, tap } from './controls';
+
+// Each row calls this once a drawing, so its calls count the rows drawn.
+jest.mock('../../lib/hooks/live/useReading', () => ({
+  useReading: jest.fn(jest.requireActual('../../lib/hooks/live/useReading').useReading),
+}));
+
+async function openPlant(user = 'operator') {
+  await renderApp(user);
+  await tap(/^Northfield/);
+}
+
+test.each([
+  [97.4, 'In range', COLOURS.ok],
+  [95.5, 'Below optimal', COLOURS.warn],
+  [93, 'Below alarm limit', COLOURS.alarm],
+  [100.5, 'Above alarm limit', COLOURS.alarm],
+])('%s shows as "%s" in its colour', async (value, state, color) => {
+  const methane = server.addParameter(server.addPlant());
+  await openPlant();
+  expect(button('Methane, No reading yet')).toBeOnTheScreen();
+
+  await happen(() => server.postReading(methane, value));
+  expect(button(`Methane, ${value} %, ${state}`)).toBeOnTheScreen();
+  expect(screen.getByText(String(value))).toHaveStyle({ color });
+  expect(screen.getByText('Online')).toBeOnTheScreen();
+});
+
+test('one reading redraws one row, and time passing redraws none', async () => {
+  const plant = server.addPlant();
+  const sensors = [1, 2, 3, 4, 5].map((n) => server.addParameter(plant, { kind: 'custom', name: `Sensor ${n}` }));
+  sensors.forEach((sensor) => server.postReading(sensor, 97));
+  await openPlant();
+  expect(screen.getAllByRole('button', { name: /^Sensor \d, 97/ })).toHaveLength(5);
+  useReading.mockClear();
+
+  await happen(() => server.postReading(sensors[2], 95));
+  await pass(MINUTE / 6);
+  expect(useReading.mock.calls.map(([parameter]) => parameter?.name)).toEqual(['Sensor 3']);
+});
+
+test('a value turns grey with its age, and the plant says that it is not reporting', async () => {
+  server.postReading(server.addParameter(server.addPlant()), 97.4);
+  await openPlant();
+  await pass(6 * MINUTE);
+  expect(button('Methane, 97.4 %, Last read 6 min ago')).toBeOnTheScreen();
+  expect(screen.getByText('97.4')).toHaveStyle({ color: COLOURS.idle });
+  expect(screen.getByText('This plant is not reporting')).toBeOnTheScreen();
+});
+
+test('suspect, bad and unwatched values say so', async () => {
+  const methane = server.addParameter(server.addPlant(), { watched: false });
+  await openPlant();
+  await happen(() => server.postReading(methane, 97, { quality: 'suspect' }));
+  expect(button('Methane, 97 %, In range, Suspect, No rule watches this')).toBeOnTheScreen();
+  await happen(() => server.postReading(methane, 98, { quality: 'bad' }));
+  expect(screen.getByText(/^Bad reading/)).toBeOnTheScreen();
+  expect(screen.getByText('98')).toHaveStyle({ color: COLOURS.idle });
+});
+
+test('plants are listed worst first', async () => {
+  for (const name of ['Alder', 'Birch', 'Cedar'])
+    server.postReading(server.addParameter(server.addPlant({ name })), 97);
+  server.openAlert(server.parameters[1]);
+  server.acknowledge(server.openAlert(server.parameters[2], { severity: 'critical' }), server.users.admin);
+  await renderApp('viewer');
+  expect(screen.getAllByText(/^(Alder|Birch|Cedar)$/).map(({ props }) => props.children)).toEqual([
+    'Cedar',
+    'Birch',
+    'Alder',
+  ]);
+});
+
+test('the dashboard caps efficiency, and marks its figures as saved when offline', async () => {
+  server.postReading(server.addParameter(server.addPlant()), 97.4);
+  await openPlant();
+  await tap('Dashboard', 'tab');
+  expect(screen.getByText('98.8')).toBeOnTheScreen();
+  expect(screen.getByText('32 480')).toBeOnTheScreen();
+
+  Object.assign(server.dashboard, { efficiencyPct: 104.2, checkSensors: true });
+  await tap('7 d', 'radio');
+  expect(screen.getByText('100.0')).toBeOnTheScreen();
+  expect(screen.getByText(/^Check sensors/)).toBeOnTheScreen();
+
+  await happen(() => server.setLink('cut'));
+  expect(screen.getByText(/^You are offline since/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Saved figures/)).toBeOnTheScreen();
+  expect(screen.queryByText('This plant is not reporting')).toBeNull();
+});
