@@ -33,7 +33,7 @@ export function Segments<Value>({
     <View
       role={kind === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={tw`flex-row rounded-full border border-line bg-white`}
+      style={tw`w-full max-w-form flex-row self-center rounded-full border border-line bg-white`}
     >
       {options.map((option) => {
         const chosen = option.value === value;

@@ -3,11 +3,14 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import type { Resource } from '../../hooks/data';
+import { type Resource, useAlertCounts } from '../../hooks/data';
+import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { tw } from '../../utils/theme';
 import { AlertCard } from '../alerts/AlertCard';
+import { CountBadge } from '../commons/Badge';
 import { Container } from '../primitives/Container';
+import { Grid } from '../primitives/Grid';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
@@ -32,6 +35,26 @@ function AllClear({ attention }: { attention: Resource<Alert[]> }): ReactElement
   );
 }
 
+function SidewaysCards({ alerts }: { alerts: Alert[] }): ReactElement {
+  // With several, the next card shows at the edge to say that the row scrolls.
+  const width = useWindowDimensions().width - (alerts.length > 1 ? 56 : 32);
+  return (
+    <ScrollView
+      horizontal
+      snapToInterval={width + GAP}
+      decelerationRate="fast"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={[tw`px-4`, { gap: GAP }]}
+    >
+      {alerts.slice(0, MOST_CARDS).map((alert) => (
+        <View key={alert.id} style={{ width }}>
+          <AlertCard alert={alert} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
 export function AttentionRow({
   attention,
   onSeeAll,
@@ -39,36 +62,35 @@ export function AttentionRow({
   attention: Resource<Alert[]>;
   onSeeAll: () => void;
 }): ReactElement {
-  const window = useWindowDimensions();
+  const columns = useColumns();
+  const count = useAlertCounts().data?.needsAttention;
   const alerts = attention.data ?? [];
   if (alerts.length === 0) return <AllClear attention={attention} />;
-  // With several, the next card shows at the edge to say that the row scrolls.
-  const width = Math.min(360, window.width - (alerts.length > 1 ? 64 : 32));
   return (
     <Container style={tw`px-0 pt-2`}>
       <Row style={tw`px-4`}>
-        <Text variant="heading" colour="ink" style={tw`flex-1`}>
+        <Text variant="heading" colour="ink" style={tw`shrink`}>
           Needs attention
         </Text>
-        <Touchable aria-label="See all alerts" onPress={onSeeAll} style={tw`justify-center`}>
+        {count ? <CountBadge count={count} /> : null}
+        <Touchable aria-label="See all alerts" onPress={onSeeAll} style={tw`ml-auto justify-center`}>
           <Text variant="label" colour="ink" style={tw`underline`}>
             See all
           </Text>
         </Touchable>
       </Row>
-      <ScrollView
-        horizontal
-        snapToInterval={width + GAP}
-        decelerationRate="fast"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[tw`px-4`, { gap: GAP }]}
-      >
-        {alerts.slice(0, MOST_CARDS).map((alert) => (
-          <View key={alert.id} style={{ width }}>
-            <AlertCard alert={alert} />
-          </View>
-        ))}
-      </ScrollView>
+      {columns === 1 ? (
+        <SidewaysCards alerts={alerts} />
+      ) : (
+        // A mouse cannot swipe, so wide screens lay the cards out.
+        <View style={tw`px-4`}>
+          <Grid columns={columns}>
+            {alerts.slice(0, 2 * columns).map((alert) => (
+              <AlertCard key={alert.id} alert={alert} />
+            ))}
+          </Grid>
+        </View>
+      )}
     </Container>
   );
 }
