@@ -29,7 +29,13 @@ module.exports = {
       // Chart lines after the first. None is amber or red, which mean a broken limit.
       lake: '#1F6FB2',
       plum: '#8E44AD',
+      olive: '#7C8F00',
       teal: '#00838F',
+      rose: '#D6409F',
+      navy: '#1A237E',
+      stone: '#857872',
+      // Water on the web's map.
+      sea: '#DCE9EE',
     },
     screens: { md: '768px', lg: '1024px' },
     extend: {

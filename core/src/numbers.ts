@@ -26,6 +26,14 @@ export function formatValue(value: number, limits: readonly (number | null)[] = 
   return String(rounded(digits));
 }
 
+const NOISE_PCT = 1e-9;
+
+/** A share of time, in per cent. It reads 0 or 100 only when it is: rounding must not hide a short excursion or gap. */
+export function formatShare(pct: number): string {
+  const isPartial = pct > NOISE_PCT && pct < 100 - NOISE_PCT;
+  return (isPartial ? Math.min(99.99, Math.max(0.01, pct)) : pct).toFixed(2);
+}
+
 export function withUnit(text: string, unit: string): string {
   return unit ? `${text}\u00a0${unit}` : text;
 }

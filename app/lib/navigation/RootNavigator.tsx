@@ -5,9 +5,18 @@ import { Shell } from '../components/shell/Shell';
 import { useNotificationTap, useSessionStage } from '../hooks/data';
 import { AlertPage } from '../pages/AlertPage';
 import { CreateOrganisationPage } from '../pages/CreateOrganisationPage';
+import { EquipmentEditorPage } from '../pages/EquipmentEditorPage';
 import { IngestKeyPage } from '../pages/IngestKeyPage';
+import { InvitePage } from '../pages/InvitePage';
+import { MemberPage } from '../pages/MemberPage';
+import { MembersPage } from '../pages/MembersPage';
 import { ParameterEditorPage } from '../pages/ParameterEditorPage';
+import { PasswordPage } from '../pages/PasswordPage';
 import { PlantEditorPage } from '../pages/PlantEditorPage';
+import { ProfilePage } from '../pages/ProfilePage';
+import { QuietHoursPage } from '../pages/QuietHoursPage';
+import { ReportPage } from '../pages/ReportPage';
+import { ResetPasswordPage } from '../pages/ResetPasswordPage';
 import { RuleEditorPage } from '../pages/RuleEditorPage';
 import { SignInPage } from '../pages/SignInPage';
 import { SignUpPage } from '../pages/SignUpPage';
@@ -51,6 +60,7 @@ export function RootNavigator(): ReactElement {
             <>
               <Stack.Screen name="SignIn" component={SignInPage} />
               <Stack.Screen name="SignUp" component={SignUpPage} />
+              <Stack.Screen name="ResetPassword" component={ResetPasswordPage} />
             </>
           )}
           {stage === 'noOrganisation' && <Stack.Screen name="CreateOrganisation" component={CreateOrganisationPage} />}
@@ -62,6 +72,14 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="IngestKey" component={IngestKeyPage} />
               <Stack.Screen name="ParameterEditor" component={ParameterEditorPage} />
               <Stack.Screen name="RuleEditor" component={RuleEditorPage} />
+              <Stack.Screen name="EquipmentEditor" component={EquipmentEditorPage} />
+              <Stack.Screen name="Report" component={ReportPage} />
+              <Stack.Screen name="Profile" component={ProfilePage} />
+              <Stack.Screen name="Password" component={PasswordPage} />
+              <Stack.Screen name="QuietHours" component={QuietHoursPage} />
+              <Stack.Screen name="Members" component={MembersPage} />
+              <Stack.Screen name="Member" component={MemberPage} />
+              <Stack.Screen name="Invite" component={InvitePage} />
             </>
           )}
         </Stack.Navigator>

@@ -2,6 +2,8 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@reac
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { LucideIcon } from 'lucide-react-native';
 import Factory from 'lucide-react-native/icons/factory';
+import FileText from 'lucide-react-native/icons/file-text';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
@@ -12,6 +14,8 @@ import { AlertsPage } from '../pages/AlertsPage';
 import { PlantPage } from '../pages/PlantPage';
 import { PlantSetupPage } from '../pages/PlantSetupPage';
 import { PlantsPage } from '../pages/PlantsPage';
+import { ReportsPage } from '../pages/ReportsPage';
+import { SettingsPage } from '../pages/SettingsPage';
 import type { PlantsRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -49,6 +53,8 @@ export function TabNavigator(): ReactElement {
         component={AlertsPage}
         options={{ tabBarAccessibilityLabel: alertsLabel, tabBarIcon: ({ size }) => <AlertBell size={size} /> }}
       />
+      <Tabs.Screen name="Reports" component={ReportsPage} options={tab('Reports', FileText)} />
+      <Tabs.Screen name="Settings" component={SettingsPage} options={tab('Settings', Settings)} />
     </Tabs.Navigator>
   );
 }

@@ -12,6 +12,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       SignIn: 'sign-in',
       // A link must not choose the server that a password is sent to.
       SignUp: { path: 'sign-up', parse: { server: () => undefined } },
+      ResetPassword: { path: 'reset-password', parse: { server: () => undefined } },
       CreateOrganisation: 'organisation',
       Tabs: {
         screens: {
@@ -24,6 +25,8 @@ export const linking: LinkingOptions<RootRoutes> = {
             },
           },
           Alerts: 'alerts',
+          Reports: 'reports',
+          Settings: 'settings',
         },
       },
       Alert: 'alerts/:alertId',
@@ -31,6 +34,14 @@ export const linking: LinkingOptions<RootRoutes> = {
       IngestKey: 'plants/:plantId/ingest-key',
       ParameterEditor: 'plants/:plantId/parameter',
       RuleEditor: 'plants/:plantId/rule',
+      EquipmentEditor: 'plants/:plantId/equipment',
+      Report: 'reports/:reportId',
+      Profile: 'settings/profile',
+      Password: 'settings/password',
+      QuietHours: 'settings/quiet-hours',
+      Members: 'settings/members',
+      Member: 'settings/members/:memberId',
+      Invite: 'settings/invite',
     },
   },
 };

@@ -14,6 +14,8 @@ export type PlantsRoutes = {
 export type TabRoutes = {
   PlantsTab: NavigatorScreenParams<PlantsRoutes> | undefined;
   Alerts: undefined;
+  Reports: undefined;
+  Settings: undefined;
 };
 
 /** The screens that fill the window. */
@@ -21,6 +23,7 @@ export type RootRoutes = {
   SignIn: undefined;
   /** `server` is the address typed at Sign-in. */
   SignUp: { server?: string } | undefined;
+  ResetPassword: { server?: string; email?: string } | undefined;
   CreateOrganisation: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `focus` opens it with the keyboard on the note. */
@@ -30,6 +33,14 @@ export type RootRoutes = {
   /** `tag` is an unmapped tag to start from. */
   ParameterEditor: { plantId: string; parameterId?: string; tag?: string };
   RuleEditor: { plantId: string; ruleId?: string; parameterId?: string };
+  EquipmentEditor: { plantId: string; equipmentId?: string };
+  Report: { reportId: string };
+  Profile: undefined;
+  Password: undefined;
+  QuietHours: undefined;
+  Members: undefined;
+  Member: { memberId: string };
+  Invite: undefined;
 };
 
 export type RootNavigation = NativeStackNavigationProp<RootRoutes>;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Section } from '../components/commons/Section';
 import { LoadedPage } from '../components/commons/States';
-import { FieldPair } from '../components/forms/Field';
 import { NumberField, TextField } from '../components/forms/fields';
 import { FormPage } from '../components/forms/FormPage';
+import { LocationFields } from '../components/map/LocationFields';
 import { type LivePlant, usePlant } from '../hooks/data';
 import { usePlantForm } from '../hooks/plants/usePlantForm';
 import type { RootPageProps } from '../navigation/routes';
@@ -27,12 +27,7 @@ function PlantEditor({ plant }: { plant?: LivePlant }): ReactElement {
         <NumberField unsigned control={control} name="purityThresholdPct" label="Purity threshold" suffix="% CH₄" />
         <TextField control={control} name="standardName" label="Standard (optional)" placeholder="EN 16723-1" />
       </Section>
-      <Section title="Location (optional)">
-        <FieldPair>
-          <NumberField control={control} name="lat" label="Latitude" suffix="°" />
-          <NumberField control={control} name="lng" label="Longitude" suffix="°" />
-        </FieldPair>
-      </Section>
+      <LocationFields form={form} />
     </FormPage>
   );
 }

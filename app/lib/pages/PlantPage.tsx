@@ -5,6 +5,7 @@ import { Page } from '../components/commons/Page';
 import { type Segment, Segments } from '../components/commons/Segments';
 import { LoadedPage } from '../components/commons/States';
 import { PlantDashboard } from '../components/dashboard/PlantDashboard';
+import { PlantHistory } from '../components/history/PlantHistory';
 import { LiveParameters } from '../components/live/LiveParameters';
 import { PlantSwitcher } from '../components/plants/PlantSwitcher';
 import { PlantRules } from '../components/rules/PlantRules';
@@ -58,6 +59,9 @@ export function PlantPage({ navigation, route }: PlantsPageProps<'Plant'>): Reac
           <Fragment key={plantId}>
             {segment === 'live' && <LiveParameters plant={plant} onOpen={openHistory} />}
             {segment === 'dashboard' && <PlantDashboard plant={plant} />}
+            {segment === 'history' && (
+              <PlantHistory plant={plant} parameterId={route.params.parameterId} onChoose={openHistory} />
+            )}
             {segment === 'rules' && <PlantRules plantId={plantId} />}
           </Fragment>
         </Page>

@@ -4,6 +4,7 @@ import { ListGroup, ListRow } from '../components/commons/ListRow';
 import { OfflineReason } from '../components/commons/OfflineReason';
 import { Page, PageBody } from '../components/commons/Page';
 import { LoadedPage } from '../components/commons/States';
+import { EquipmentList } from '../components/equipment/EquipmentList';
 import { ParameterList } from '../components/parameters/ParameterList';
 import { PlantAdministration } from '../components/plants/PlantAdministration';
 import { useCan, usePlant } from '../hooks/data';
@@ -27,6 +28,7 @@ export function PlantSetupPage({ navigation, route }: PlantsPageProps<'PlantSetu
               />
             </ListGroup>
             <ParameterList plantId={plantId} />
+            <EquipmentList plantId={plantId} />
             {mayEdit && <PlantAdministration plant={plant} onDeleted={() => navigation.popTo('Plants')} />}
           </PageBody>
         </Page>

@@ -1,12 +1,15 @@
 import Factory from 'lucide-react-native/icons/factory';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { BandPage } from '../components/commons/BandPage';
 import { Button } from '../components/commons/Button';
 import { IconButton } from '../components/commons/IconButton';
 import { OfflineReason } from '../components/commons/OfflineReason';
 import { Section } from '../components/commons/Section';
 import { EmptyState, Loaded } from '../components/commons/States';
+import { PlantMap } from '../components/map/PlantMap';
 import { AttentionRow } from '../components/plants/AttentionRow';
 import { DeletionBanner } from '../components/plants/DeletionBanner';
 import { PlantCard } from '../components/plants/PlantCard';
@@ -29,6 +32,18 @@ export function PlantsPage({ navigation }: PlantsPageProps<'Plants'>): ReactElem
     onPress: () => navigation.navigate('PlantEditor'),
   };
   const hasPlants = Boolean(plants.data?.length);
+  const [onMap, setOnMap] = useState(false);
+  const actions = (
+    <>
+      <IconButton
+        filled
+        icon={onMap ? List : MapIcon}
+        label={onMap ? 'Show list' : 'Show map'}
+        onPress={() => setOnMap(!onMap)}
+      />
+      {mayAdd && <IconButton filled {...add} />}
+    </>
+  );
   return (
     <BandPage
       title={`Hello, ${me?.user.name ?? ''}`}
@@ -40,10 +55,12 @@ export function PlantsPage({ navigation }: PlantsPageProps<'Plants'>): ReactElem
       }
     >
       <DeletionBanner />
-      <Section title="Plants" action={mayAdd && hasPlants && <IconButton filled {...add} />}>
+      <Section title="Plants" action={hasPlants && actions}>
         <Loaded resource={plants}>
           {(list) =>
-            hasPlants ? (
+            hasPlants && onMap ? (
+              <PlantMap plants={list} onOpen={(plantId) => navigation.navigate('Plant', { plantId })} />
+            ) : hasPlants ? (
               <Grid columns={columns}>
                 {list.map((plant) => (
                   <PlantCard

@@ -7,6 +7,7 @@ import { Button } from '../components/commons/Button';
 import { TextField } from '../components/forms/fields';
 import { useSignInForm } from '../hooks/auth/useAuthForms';
 import type { RootPageProps } from '../navigation/routes';
+import { tw } from '../utils/theme';
 
 export function SignInPage({ navigation }: RootPageProps<'SignIn'>): ReactElement {
   const { form, signUp, askServer } = useSignInForm();
@@ -29,6 +30,15 @@ export function SignInPage({ navigation }: RootPageProps<'SignIn'>): ReactElemen
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={form.submit}
+      />
+      <Button
+        compact
+        variant="quiet"
+        label="Forgot password?"
+        onPress={() =>
+          navigation.navigate('ResetPassword', { server: form.getValues('server'), email: form.getValues('email') })
+        }
+        style={tw`-my-3 -mr-3 self-end`}
       />
       <AuthSubmit form={form} label="Sign in" />
       <Button

@@ -4,6 +4,8 @@ import { locate, request, route } from './apiClient';
 export const reportService = {
   list: (plantId: string | undefined, signal?: AbortSignal): Promise<Report[]> =>
     request(reportSchema.array(), 'GET', '/reports', { params: { plantId }, signal }),
+  read: (id: string, signal?: AbortSignal): Promise<Report> =>
+    request(reportSchema, 'GET', route`/reports/${id}`, { signal }),
   create: (data: ReportInput): Promise<Report> => request(reportSchema, 'POST', '/reports', { data }),
   retry: (id: string): Promise<Report> => request(reportSchema, 'POST', route`/reports/${id}/retry`),
   /** Where to download a report from, and the headers to send. */

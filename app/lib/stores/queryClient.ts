@@ -41,6 +41,7 @@ export const keys = {
   alertTimeline: (alertId: string) => ['alerts', 'timeline', alertId] as const,
   reports: ['reports'],
   reportList: (plantId?: string) => ['reports', plantId ?? 'all'] as const,
+  report: (reportId: string) => ['reports', 'one', reportId] as const,
   members: ['members'],
   invites: ['invites'],
   signUpStatus: (server: string) => ['signUpStatus', server] as const,

@@ -2,7 +2,16 @@ import { type Bounds, type HistoryPoint, SECOND, splitAtGaps } from '@biogas/cor
 import { clamp, type Domain, linearScale, paddedDomain, type Scale } from './scales';
 import type { Colour } from './theme';
 
-export const SERIES_COLOURS = ['forest', 'lake', 'plum', 'teal'] as const satisfies Colour[];
+export const SERIES_COLOURS = [
+  'forest',
+  'lake',
+  'plum',
+  'olive',
+  'teal',
+  'rose',
+  'navy',
+  'stone',
+] as const satisfies Colour[];
 
 export interface ChartSeries {
   /** Names the series in the legend and the read-out, so it is unique in a chart. */

@@ -7,6 +7,7 @@ import { clamp } from '../../utils/scales';
 import { tw } from '../../utils/theme';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
+import { Swatch } from './Swatch';
 
 function describePoint(point: PlotPoint | undefined, { unit, shiftMs = 0 }: ChartSeries): string {
   if (!point) return 'No reading here';
@@ -42,10 +43,7 @@ export function ChartReadOut({ plot, touchX }: { plot: Plot; touchX: number | nu
       <View style={tw`gap-1`}>
         {entries.map(({ series, point }) => (
           <Row key={series.label} style={tw`items-start`}>
-            <View style={tw`mt-2 w-4 flex-row gap-1`}>
-              <View style={tw`h-[3px] flex-1 rounded-full bg-${series.colour}`} />
-              {series.dashed && <View style={tw`h-[3px] flex-1 rounded-full bg-${series.colour}`} />}
-            </View>
+            <Swatch series={series} />
             <View style={tw`flex-1`}>
               <Text variant="caption" colour="ink">
                 {series.axis === 'right' ? `${series.label} (right axis)` : series.label}

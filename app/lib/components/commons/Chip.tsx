@@ -34,15 +34,16 @@ export function Chip({ label, icon, dark, ...props }: Props): ReactElement {
 export function SelectChip<Value>({
   dark = true,
   text,
+  icon = ChevronDown,
   ...choice
-}: Choice<Value> & { dark?: boolean; text?: string }): ReactElement {
+}: Choice<Value> & { dark?: boolean; text?: string; icon?: LucideIcon }): ReactElement {
   const [open, setOpen] = useState(false);
   const shown = text ?? choice.options.find(({ value }) => value === choice.value)?.label ?? choice.label;
   return (
     <>
       <Chip
         dark={dark}
-        icon={ChevronDown}
+        icon={icon}
         label={shown}
         aria-label={shown === choice.label ? shown : `${choice.label}: ${shown}`}
         onPress={() => setOpen(true)}

@@ -13,11 +13,11 @@ import { Section } from '../commons/Section';
 import { Segments } from '../commons/Segments';
 import { Unloaded } from '../commons/States';
 import { ToneLabel } from '../commons/ToneLabel';
+import { EquipmentButton } from '../equipment/EquipmentButton';
 import { ReadingState } from '../live/ReadingState';
 import { ReportingBanner } from '../plants/ReportingBanner';
 import { Grid } from '../primitives/Grid';
 import { Text } from '../primitives/Text';
-import { EquipmentTile } from './EquipmentTile';
 import { FigureTile } from './FigureTile';
 
 const PERIODS = [
@@ -148,7 +148,7 @@ export function PlantDashboard({ plant }: { plant: LivePlant }): ReactElement {
             ) : (
               <Grid columns={columns}>
                 {figures.equipment.map((equipment) => (
-                  <EquipmentTile
+                  <EquipmentButton
                     key={equipment.id}
                     equipment={equipment}
                     current={plant.status === 'online' && !saved}

@@ -50,7 +50,7 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
             <SelectChip
               dark={false}
               label="Second parameter"
-              {...(!second && { text: 'Second', icon: Plus })}
+              {...(!second && { text: 'Add', icon: Plus })}
               options={[{ value: null, label: 'None' }, ...options.filter(({ value }) => value !== first.id)]}
               value={second?.id ?? null}
               onChange={setSecondId}

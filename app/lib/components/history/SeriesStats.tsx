@@ -1,9 +1,8 @@
-import { formatValue, withUnit } from '@biogas/core';
+import { formatShare, formatValue, withUnit } from '@biogas/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ComparedSeries } from '../../hooks/history/useComparison';
 import { tw } from '../../utils/theme';
-import { formatShare } from '../../utils/words';
 import { Swatch } from '../charts/Swatch';
 import { Card } from '../primitives/Card';
 import { Row } from '../primitives/Row';
@@ -13,12 +12,11 @@ export function SeriesStats({ series }: { series: ComparedSeries }): ReactElemen
   const { label, unit, stats, parameter } = series;
   const limits = [parameter.optMin, parameter.optMax, parameter.alarmMin, parameter.alarmMax];
   const measured = (value: number | null): string => (value === null ? '—' : formatValue(value, limits));
-  const inRange = formatShare(stats.inOptimalPct);
   const figures = {
     Min: measured(stats.min),
     Max: measured(stats.max),
     Mean: measured(stats.mean),
-    'Time in range': inRange === null ? '—' : withUnit(inRange, '%'),
+    'Time in range': stats.inOptimalPct === null ? '—' : withUnit(formatShare(stats.inOptimalPct), '%'),
   };
   return (
     <Card role="group" aria-label={label} style={tw`grow gap-2 px-3.5 py-3`}>
@@ -42,7 +40,7 @@ export function SeriesStats({ series }: { series: ComparedSeries }): ReactElemen
         </Row>
       )}
       <Text variant="caption">
-        {stats.count > 0 ? `Data for ${formatShare(stats.coveragePct)} % of the time` : 'No readings in this period'}
+        {stats.count > 0 ? `${formatShare(stats.coveragePct)} % data coverage` : 'No readings in this period'}
       </Text>
     </Card>
   );

@@ -1,5 +1,4 @@
 import { latLngBounds, type LatLng, map as createMap, type Map as LeafletMap, marker, polygon } from 'leaflet';
-import 'leaflet/dist/leaflet.css';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
@@ -8,6 +7,7 @@ import { EUROPE, type Pin, type PinMapProps } from '../../utils/map';
 import { COLOURS, tw } from '../../utils/theme';
 import { IconButton } from '../commons/IconButton';
 import { countryOutlines } from './countries';
+import './outlineMap.css';
 import { pinIcon } from './pinIcon';
 
 const OUTLINES = countryOutlines();

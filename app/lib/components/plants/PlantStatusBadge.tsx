@@ -12,6 +12,10 @@ export function statusTone({ status, statusKnown, hasReported }: LivePlant): Ton
   return statusKnown && hasReported ? TONES[status] : 'idle';
 }
 
+export function statusLabel({ status, statusKnown }: LivePlant): string {
+  return statusKnown ? capitalised(status) : 'Status unknown';
+}
+
 export function PlantStatusBadge({ plant }: { plant: LivePlant }): ReactElement {
-  return <Badge label={plant.statusKnown ? capitalised(plant.status) : 'Status unknown'} tone={statusTone(plant)} />;
+  return <Badge label={statusLabel(plant)} tone={statusTone(plant)} />;
 }

@@ -1,8 +1,8 @@
-import { formatDuration, type ReportSummary, type ReportType } from '@biogas/core';
+import { formatDuration, formatShare, needsSensorCheck, type ReportSummary, type ReportType } from '@biogas/core';
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatSpanIn } from '../../utils/calendar';
-import { formatShare, formatWhole } from '../../utils/words';
+import { formatWhole } from '../../utils/words';
 import { ListGroup, ListRow } from '../commons/ListRow';
 import { Section } from '../commons/Section';
 import { ToneLabel } from '../commons/ToneLabel';
@@ -48,12 +48,12 @@ export function ReportFigures({ type, summary }: { type: ReportType; summary: Re
             text={efficiencyPct === null ? null : Math.min(100, efficiencyPct).toFixed(1)}
             unit="%"
           >
-            {efficiencyPct !== null && efficiencyPct > 100 && <ToneLabel tone="warn" text="Check sensors" />}
+            {needsSensorCheck(efficiencyPct) && <ToneLabel tone="warn" text="Check sensors" />}
           </FigureTile>
         )}
         <FigureTile
           label="Purity"
-          text={formatShare(aboveThresholdPct)}
+          text={aboveThresholdPct === null ? null : formatShare(aboveThresholdPct)}
           unit="%"
           caption="of covered time at or above the threshold"
         />

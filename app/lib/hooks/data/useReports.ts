@@ -1,6 +1,6 @@
 import type { Report, ReportInput } from '@biogas/core';
 import { reportService } from '../../services/reportService';
-import { KEPT_OFFLINE, keys } from '../../stores/queryClient';
+import { KEPT_OFFLINE, keys, queryClient } from '../../stores/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
 
 /** One plant's reports, or every plant's. The socket says when one is ready. */
@@ -9,6 +9,20 @@ export function useReports(plantId?: string): Resource<Report[]> {
     ...KEPT_OFFLINE,
     queryKey: keys.reportList(plantId),
     queryFn: ({ signal }) => reportService.list(plantId, signal),
+  });
+}
+
+/** Opens on what a list holds of it, so that it also shows offline. */
+export function useReport(reportId: string): Resource<Report> {
+  return useResource({
+    queryKey: keys.report(reportId),
+    queryFn: ({ signal }) => reportService.read(reportId, signal),
+    initialData: () =>
+      queryClient
+        .getQueriesData<Report | Report[]>({ queryKey: keys.reports })
+        .flatMap(([, held]) => held ?? [])
+        .find(({ id }) => id === reportId),
+    initialDataUpdatedAt: 0,
   });
 }
 
