@@ -6,36 +6,34 @@ import { ApiError, invalid, unauthorised } from '../http/errors';
 import { hashCode } from '../secrets';
 import type { Services } from '../services';
 import { signUpMode } from './firstAccount';
-import { CODE_NOT_VALID, findInvite, redeemInvite } from './invites';
-import { findByPassword, hashPassword, isPasswordCurrent, replacePassword } from './passwords';
-import { findResetCodeHolder } from './resetCodes';
+import { checkInvite, redeemInvite } from './invites';
+import { checkPassword, hashPassword, isPasswordCurrent, replacePassword } from './passwords';
+import { checkResetCode } from './resetCodes';
 import { startSession } from './sessions';
 
-const WRONG_PASSWORD = 'Wrong e-mail or password';
+const wrongPassword = (): Error => unauthorised('Wrong e-mail or password');
+const codeNeeded = (message: string): Error => new ApiError(403, 'invite_needed', message);
 
 export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAccountCode }: Services): void {
-  /** What lets this address sign up, or undefined if its code is wrong. */
-  async function findAdmission(
+  /** Refuses anyone who may not sign up, and returns the invite of someone who has one. */
+  async function admit(
     queries: Queries,
     email: string,
     code: string | null | undefined,
-  ): Promise<{ invite?: InviteRow } | undefined> {
+  ): Promise<InviteRow | undefined> {
     const mode = await signUpMode(queries, config);
     if (mode === 'first_account_with_code') {
-      if (!code) throw new ApiError(403, 'invite_needed', 'Enter the code that the server printed when it started');
-      return firstAccountCode && hashCode(code) === hashCode(firstAccountCode) ? {} : undefined;
+      if (!code) throw codeNeeded('Enter the code that the server printed when it started');
+      if (firstAccountCode && hashCode(code) === hashCode(firstAccountCode)) return undefined;
+      throw invalid({ inviteCode: 'This is not the code that the server printed when it last started' });
     }
-    if (!code && mode === 'invite') throw new ApiError(403, 'invite_needed', 'Ask an administrator for an invite code');
-    if (!code) return {};
-    const invite = await findInvite(queries, email, code, clock.now());
-    return invite && { invite };
-  }
-
-  /** Whether an address has an account is told only to someone who may sign up with it. */
-  async function refuseTakenAddress(queries: Queries, email: string): Promise<void> {
+    if (!code && mode === 'invite') throw codeNeeded('Ask an administrator for an invite code');
+    const invite = code ? await checkInvite(queries, { email, code, field: 'inviteCode' }, clock.now()) : undefined;
+    // Last, so that only someone who may sign up with an address learns whether it has an account.
     if (await queries.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) {
       throw invalid({ email: 'This address already has an account. Sign in instead.' });
     }
+    return invite;
   }
 
   api.get(
@@ -51,24 +49,20 @@ export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAc
       schema: { summary: 'Create an account', body: signUpSchema, response: { 201: tokenSchema } },
     },
     async ({ ip, body: { email, name, password, inviteCode } }, reply) => {
-      const admitted = await throttle.attempt(ip, 'code', email, () => findAdmission(db.read, email, inviteCode));
-      if (!admitted) throw invalid({ inviteCode: CODE_NOT_VALID });
-      await refuseTakenAddress(db.read, email);
+      await throttle.attempt(ip, 'invite', email, () => admit(db.read, email, inviteCode));
       const user = { id: randomUUID(), email, name, passwordHash: await hashPassword(password) };
 
       // Hashing takes a while, so what was checked before it is checked again.
-      const { token, invite } = await db.write(async (trx) => {
-        const admission = await findAdmission(trx, email, inviteCode);
-        if (!admission) throw invalid({ inviteCode: CODE_NOT_VALID });
-        await refuseTakenAddress(trx, email);
+      const { token, orgId } = await db.write(async (trx) => {
+        const invite = await admit(trx, email, inviteCode);
         await trx
           .insertInto('users')
           .values({ ...user, createdAt: clock.now() })
           .execute();
-        if (admission.invite) await redeemInvite(trx, admission.invite, user.id);
-        return { ...admission, token: await startSession(trx, user.id, clock.now()) };
+        if (invite) await redeemInvite(trx, invite, user.id);
+        return { orgId: invite?.orgId, token: await startSession(trx, user.id, clock.now()) };
       });
-      if (invite) hub.announceOrganisation(invite.orgId);
+      if (orgId) hub.announceOrganisation(orgId);
       return reply.code(201).send({ token });
     },
   );
@@ -77,10 +71,11 @@ export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAc
     '/auth/sign-in',
     { config: access('anyone'), schema: { summary: 'Sign in', body: signInSchema, response: { 200: tokenSchema } } },
     async ({ ip, body: { email, password } }) => {
-      const user = await throttle.attempt(ip, 'password', email, () => findByPassword(db.read, email, password));
-      if (!user) throw unauthorised(WRONG_PASSWORD);
+      const user = await throttle.attempt(ip, 'password', email, () =>
+        checkPassword(db.read, email, password, wrongPassword),
+      );
       return db.write(async (trx) => {
-        if (!(await isPasswordCurrent(trx, user))) throw unauthorised(WRONG_PASSWORD);
+        if (!(await isPasswordCurrent(trx, user))) throw wrongPassword();
         return { token: await startSession(trx, user.id, clock.now()) };
       });
     },
@@ -93,13 +88,10 @@ export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAc
       schema: { summary: 'Set a new password with a reset code', body: resetSchema, response: { 200: tokenSchema } },
     },
     async ({ ip, body }) => {
-      const findHolder = (queries: Queries): Promise<string | undefined> =>
-        findResetCodeHolder(queries, body, clock.now());
-      const userId = await throttle.attempt(ip, 'code', body.email, () => findHolder(db.read));
-      if (!userId) throw invalid({ code: CODE_NOT_VALID });
+      const userId = await throttle.attempt(ip, 'reset', body.email, () => checkResetCode(db.read, body, clock.now()));
       const passwordHash = await hashPassword(body.password);
       const token = await db.write(async (trx) => {
-        if (!(await findHolder(trx))) throw invalid({ code: CODE_NOT_VALID });
+        await checkResetCode(trx, body, clock.now());
         await replacePassword(trx, userId, passwordHash);
         return startSession(trx, userId, clock.now());
       });

@@ -12,7 +12,7 @@ import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid, notFound } from '../http/errors';
 import { hashCode, newCode } from '../secrets';
 import type { Services } from '../services';
-import { CODE_NOT_VALID, findInvite, redeemInvite, toInvite } from './invites';
+import { checkInvite, redeemInvite, toInvite } from './invites';
 import { inviteMail, sendMail } from './mail';
 import {
   checkPlantIds,
@@ -117,15 +117,14 @@ export function inviteRoutes(api: Api, services: Services): void {
       schema: { summary: 'Join by invite', body: inviteAcceptSchema, response: { 200: meSchema } },
     },
     async ({ ip, caller: { user }, body }) => {
-      const accepted = await throttle.attempt(ip, 'code', user.email, () =>
+      const accepted = await throttle.attempt(ip, 'invite', user.email, () =>
         db.write(async (trx) => {
           await refuseSecondOrganisation(trx, user.id, 'code');
-          const invite = await findInvite(trx, user.email, body.code, clock.now());
-          if (invite) await redeemInvite(trx, invite, user.id);
+          const invite = await checkInvite(trx, { ...body, email: user.email, field: 'code' }, clock.now());
+          await redeemInvite(trx, invite, user.id);
           return invite;
         }),
       );
-      if (!accepted) throw invalid({ code: CODE_NOT_VALID });
       hub.announceOrganisation(accepted.orgId);
       return findMe(db.read, user.id);
     },

@@ -1,22 +1,29 @@
 import { type Invite, toIso } from '@biogas/core';
 import type { InviteRow, Queries } from '../db/tables';
+import { type ApiError, invalid } from '../http/errors';
 import { hashCode } from '../secrets';
 import { addMember, readPlantIds } from './members';
 
-export const CODE_NOT_VALID = 'This code is not valid for this e-mail address, or has expired or been used';
+export const codeNotValid = (field: string): ApiError =>
+  invalid({ [field]: 'This code is not valid for this e-mail address, or has expired or been used' });
 
 export function toInvite({ id, email, role, plantIds, expiresAt }: InviteRow): Invite {
   return { id, email, role, plantIds: readPlantIds(plantIds), expiresAt: toIso(expiresAt) };
 }
 
-export function findInvite(db: Queries, email: string, code: string, now: number): Promise<InviteRow | undefined> {
+/** `field` is where the request carried the code. */
+export function checkInvite(
+  db: Queries,
+  { email, code, field }: { email: string; code: string; field: string },
+  now: number,
+): Promise<InviteRow> {
   return db
     .selectFrom('invites')
     .selectAll()
     .where('codeHash', '=', hashCode(code))
     .where('email', '=', email)
     .where('expiresAt', '>', now)
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow(() => codeNotValid(field));
 }
 
 /** Joins the inviting organisation, and uses the code up. */

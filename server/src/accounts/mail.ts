@@ -7,7 +7,7 @@ const PRODUCT = 'Biogas Plant Monitoring';
 const AS_ROLE: Record<Role, string> = { admin: 'an administrator', operator: 'an operator', viewer: 'a viewer' };
 
 // An administrator is waiting for the answer, and the app gives up after 15 s.
-const STEP_TIMEOUT_MS = 5 * SECOND;
+const STEP_TIMEOUT_MS = 10 * SECOND;
 
 export interface Mail {
   to: string;

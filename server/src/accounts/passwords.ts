@@ -8,11 +8,16 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** The account that has this address and password. An unknown address costs the same time as a wrong password. */
-export async function findByPassword(db: Queries, email: string, password: string): Promise<UserRow | undefined> {
+export async function checkPassword(
+  db: Queries,
+  email: string,
+  password: string,
+  refusal: () => Error,
+): Promise<UserRow> {
   const user = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
-  if (user) return (await verify(user.passwordHash, password.normalize('NFKC'))) ? user : undefined;
-  await hashPassword(password);
-  return undefined;
+  if (!user) await hashPassword(password);
+  else if (await verify(user.passwordHash, password.normalize('NFKC'))) return user;
+  throw refusal();
 }
 
 /** Argon2id runs outside the transaction, so the password that it checked may have been replaced since. */

@@ -4,9 +4,10 @@ import { invalid } from '../http/errors';
 import type { Services } from '../services';
 import { deleteAccounts, editMember, refuseLastAdministrator } from './memberChanges';
 import { findMe } from './members';
-import { findByPassword, hashPassword, isPasswordCurrent, replacePassword } from './passwords';
+import { checkPassword, hashPassword, isPasswordCurrent, replacePassword } from './passwords';
 
-const WRONG_PASSWORD = { currentPassword: 'This is not your current password' };
+// Not a 401, which would sign the app out.
+const wrongPassword = (): Error => invalid({ currentPassword: 'This is not your current password' });
 
 function checkQuietHours({ quietStart, quietEnd }: Pick<Member, 'quietStart' | 'quietEnd'>): void {
   if (quietStart === null && quietEnd === null) return;
@@ -60,13 +61,11 @@ export function profileRoutes(api: Api, services: Services): void {
     async ({ ip, caller, body }, reply) => {
       const { email } = caller.user;
       const user = await throttle.attempt(ip, 'password', email, () =>
-        findByPassword(db.read, email, body.currentPassword),
+        checkPassword(db.read, email, body.currentPassword, wrongPassword),
       );
-      // Not a 401, which would sign the app out.
-      if (!user) throw invalid(WRONG_PASSWORD);
       const passwordHash = await hashPassword(body.password);
       await db.write(async (trx) => {
-        if (!(await isPasswordCurrent(trx, user))) throw invalid(WRONG_PASSWORD);
+        if (!(await isPasswordCurrent(trx, user))) throw wrongPassword();
         await replacePassword(trx, user.id, passwordHash, caller.sessionId);
       });
       await hub.recheckUser(user.id);

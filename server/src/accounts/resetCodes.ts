@@ -1,6 +1,7 @@
 import { HOUR } from '@biogas/core';
 import type { Queries } from '../db/tables';
 import { hashCode, newCode } from '../secrets';
+import { codeNotValid } from './invites';
 
 const RESET_CODE_VALID_MS = HOUR;
 
@@ -35,11 +36,11 @@ export async function issueResetCode(trx: Queries, email: string, now: number): 
 }
 
 /** The id of the account that this code may reset. */
-export async function findResetCodeHolder(
+export async function checkResetCode(
   db: Queries,
   { email, code }: { email: string; code: string },
   now: number,
-): Promise<string | undefined> {
+): Promise<string> {
   const holder = await db
     .selectFrom('resetCodes')
     .innerJoin('users', 'users.id', 'resetCodes.userId')
@@ -47,6 +48,6 @@ export async function findResetCodeHolder(
     .where('codeHash', '=', hashCode(code))
     .where('email', '=', email)
     .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  return holder?.userId;
+    .executeTakeFirstOrThrow(() => codeNotValid('code'));
+  return holder.userId;
 }

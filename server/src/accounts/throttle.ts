@@ -4,9 +4,9 @@ import type { Clock } from '../clock';
 import { ApiError } from '../http/errors';
 
 const WINDOW_MS = 15 * MINUTE;
-const MAX_KEYS = 50_000;
+export const MAX_KEYS = 50_000;
 
-export const FAILURES_ALLOWED = {
+const FAILURES_ALLOWED = {
   /** From one address, at one account's password or codes. */
   perPair: 10,
   /** From one address, at any accounts. */
@@ -31,8 +31,9 @@ export class Tally {
   add(key: string): void {
     const count = this.count(key) + 1;
     this.entries.set(key, { count, endsAt: this.entries.get(key)?.endsAt ?? this.clock.now() + WINDOW_MS });
-    const [oldest] = this.entries.keys();
-    if (oldest !== undefined && this.entries.size > MAX_KEYS) this.entries.delete(oldest);
+    if (this.entries.size <= MAX_KEYS) return;
+    const [oldest = key] = this.entries.keys();
+    this.entries.delete(oldest);
   }
 
   clear(key: string): void {
@@ -68,10 +69,10 @@ export class Throttle {
     this.failures = new Tally(clock);
   }
 
-  /** Runs `check`, and counts a falsy result as a failure. An address's attempts take turns, so a burst gains nothing. */
+  /** Runs `check`, and counts an ApiError from it as a failure. An address's attempts take turns, so a burst gains nothing. */
   attempt<Result>(
     ip: string,
-    secret: 'password' | 'code',
+    secret: 'password' | 'invite' | 'reset',
     email: string,
     check: () => Promise<Result>,
   ): Promise<Result> {
@@ -91,9 +92,13 @@ export class Throttle {
     failures.refuseAt(failures.count(target) < perTarget ? perPair : perPairUnderAttack, pair);
     failures.refuseAt(perAddress, address);
 
-    const result = await check();
-    if (result) failures.clear(pair);
-    else for (const key of [pair, address, target]) failures.add(key);
-    return result;
+    try {
+      const result = await check();
+      failures.clear(pair);
+      return result;
+    } catch (error) {
+      if (error instanceof ApiError) for (const key of [pair, address, target]) failures.add(key);
+      throw error;
+    }
   }
 }

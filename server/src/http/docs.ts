@@ -20,9 +20,9 @@ export async function describeApi(api: Api): Promise<void> {
     transform(input) {
       const needs = input.route.config?.access?.needs;
       const schema = {
-        hide: needs === undefined,
         security: needs === 'anyone' ? [] : [{ session: [] }],
         ...input.schema,
+        hide: needs === undefined,
         response: { ...(input.schema?.response as object), default: errorSchema },
       };
       return jsonSchemaTransform({ ...input, schema });

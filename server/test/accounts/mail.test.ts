@@ -1,0 +1,70 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { newMember, newOrganisation, ownServer } from '../support';
+import { startMailServer } from '../support/mailServer';
+import { newEmail, tryReset, trySignUp } from './helpers';
+
+const codeIn = ({ text }) => /^[0-9A-Z]{4}(-[0-9A-Z]{4}){3}$/m.exec(text)[0];
+
+async function withMail({ name = 'Test Gas', env = (url) => ({ SMTP_URL: url }) } = {}) {
+  const mail = await startMailServer();
+  onTestFinished(() => mail.stop());
+  const server = await ownServer({ env: { PUBLIC_URL: 'https://monitor.example.test', ...env(mail.url) } });
+  return { mail, server, admin: await newOrganisation(server, { name }) };
+}
+
+const invite = (admin) => admin.post('/invites', { email: newEmail(), role: 'operator' });
+
+test('an invite is mailed as well as shown', async () => {
+  const { mail, admin } = await withMail();
+  const { email, code, mailed } = await invite(admin);
+  const [message] = mail.received;
+  expect([mailed, message.recipients, codeIn(message)]).toEqual([true, [email], code]);
+  expect(message.from.address).toBe('biogas-monitor@monitor.example.test');
+  expect(message.text).toContain('Ada Admin has invited you to Test Gas as an operator');
+  expect(message.text).toContain('https://monitor.example.test/app/');
+});
+
+test.each([
+  [undefined, 'plant@example.test'],
+  ['alerts@example.test', 'alerts@example.test'],
+])('with MAIL_FROM %s and a login, mail comes from %s', async (MAIL_FROM, sender) => {
+  const env = (url) => ({ MAIL_FROM, SMTP_URL: url.replace('//', '//plant%40example.test:secret@') });
+  const { mail, admin } = await withMail({ env });
+  await invite(admin);
+  expect(mail.received[0].from.address).toBe(sender);
+});
+
+test('names stay text in the headers and the body', async () => {
+  const { mail, admin } = await withMail({ name: 'Gärgas <b>\r\nBcc: other@example.test' });
+  const { email } = await invite(admin);
+  const [message] = mail.received;
+  expect(message.recipients).toEqual([email]);
+  expect(message.headers.map(({ key }) => key)).not.toContain('bcc');
+  expect(message.subject).toMatch(/^Join Gärgas <b> +Bcc: other@example.test on/);
+  expect(message.html).toBeUndefined();
+});
+
+test('an invite that could not be mailed says so, and its code works', async () => {
+  const { mail, server, admin } = await withMail();
+  mail.refusing = true;
+  const { email, code, mailed } = await invite(admin);
+  expect(mailed).toBe(false);
+  expect((await trySignUp(server, { email, inviteCode: code })).status).toBe(201);
+});
+
+test('nothing is sent in the clear where TLS is required', async () => {
+  const { mail, admin } = await withMail({ env: (url) => ({ SMTP_URL: `${url}?requireTLS=true` }) });
+  expect([(await invite(admin)).mailed, mail.received]).toEqual([false, []]);
+});
+
+test('a reset code goes only by mail, and a failure to mail another leaves it working', async () => {
+  const { mail, admin } = await withMail();
+  const operator = await newMember(admin, 'operator');
+  expect(await admin.post(`/members/${operator.id}/reset-code`)).toEqual({ code: null });
+  const message = mail.received.at(-1);
+  expect(message.recipients).toEqual([operator.email]);
+
+  mail.refusing = true;
+  expect((await admin.try('POST', `/members/${operator.id}/reset-code`)).status).toBe(503);
+  expect((await tryReset(operator, codeIn(message))).status).toBe(200);
+});
