@@ -29,14 +29,15 @@ export async function acknowledge(
     .insertInto('acknowledgements')
     .values({ alertId, position: earlier.length, actionId, at: now, byId: by.id, byName: by.name, note })
     .execute();
-  if (earlier.length > 0) return commit.announceAlert(alertId, 'updated');
+  commit.announceAlert(alertId, 'acknowledged');
+  if (earlier.length > 0) return;
+
   const state = alert.state === 'open' ? 'acknowledged' : alert.state;
   await trx
     .updateTable('alerts')
     .set({ state, ackBy: by.id, ackByName: by.name, ackAt: now, ackNote: note })
     .where('id', '=', alertId)
     .execute();
-  commit.announceAlert(alertId, 'acknowledged');
 }
 
 /** The monitor re-arms the rule when it finds the alert gone. */
