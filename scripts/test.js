@@ -1,11 +1,17 @@
 // Runs every suite, and names any whose program is missing.
 import { join } from 'node:path';
 import { ROOT, run } from './lib.js';
-import { findChromium } from './programs.js';
+import { findChromium, findPostgres, GET_POSTGRES } from './programs.js';
 
 /** @type {{ name: string, command: string, cwd?: string, env?: Record<string, string>, missing?: string | false }[]} */
 const SUITES = [
-  { name: 'Core and server on SQLite', command: 'npx vitest run' },
+  { name: 'Core and server on SQLite', command: 'npx vitest run', env: { TEST_ENGINE: 'sqlite' } },
+  {
+    name: 'Server on PostgreSQL',
+    command: 'npx vitest run server/',
+    env: { TEST_ENGINE: 'postgres' },
+    missing: !findPostgres() && GET_POSTGRES,
+  },
   { name: 'App under the iOS and Android presets', command: 'npx jest', cwd: 'app' },
   {
     name: 'Browser',

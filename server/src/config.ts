@@ -15,34 +15,48 @@ function isAddressRange(text: string): boolean {
   return family > 0 && Number(prefix) > 0 && Number(prefix) <= (family === 4 ? 32 : 128);
 }
 
-const settings = z.object({
-  PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
-  HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z
-    .string()
-    .default('./data')
-    .transform((path) => resolve(path)),
-  DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
-  SIGN_UP: z.enum(['invite', 'open'], 'must be "invite" or "open"').default('invite'),
-  PUSH_URL: url(/^https?$/, 'https://exp.host')
-    .default('https://exp.host')
-    .transform(withoutEndSlash),
-  PUSH_ACCESS_TOKEN: z.string().regex(/^[!-~]+$/, 'must be the access token alone, with no spaces').optional(),
-  MAIL_FROM: z.email('must be an e-mail address like monitor@example.com').optional(),
-  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
-  PUBLIC_URL: url(/^https?$/, 'https://monitor.example.com')
-    .transform(withoutEndSlash)
-    .optional(),
-  TLS_CERT: z.string().optional(),
-  TLS_KEY: z.string().optional(),
-  TRUST_PROXY: z
-    .string()
-    .transform((list) => list.replace(/\b(loopback|localhost)\b/g, '127.0.0.0/8,::1').split(/[\s,]+/))
-    .refine((list) => list.every(isAddressRange), 'must list the proxy’s IP addresses or ranges, like 127.0.0.1 or 10.0.0.0/8')
-    .optional(),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info').default('info'),
-  WEB_DIR: z.string().default(WEB_BUILD_DIR).transform((path) => resolve(path)),
-}).refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, { path: ['TLS_CERT'], error: 'and TLS_KEY must be set together' });
+const settings = z
+  .object({
+    PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z
+      .string()
+      .default('./data')
+      .transform((path) => resolve(path)),
+    DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
+    SIGN_UP: z.enum(['invite', 'open'], 'must be "invite" or "open"').default('invite'),
+    PUSH_URL: url(/^https?$/, 'https://exp.host')
+      .default('https://exp.host')
+      .transform(withoutEndSlash),
+    PUSH_ACCESS_TOKEN: z
+      .string()
+      .regex(/^[!-~]+$/, 'must be the access token alone, with no spaces')
+      .optional(),
+    MAIL_FROM: z.email('must be an e-mail address like monitor@example.com').optional(),
+    SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+    PUBLIC_URL: url(/^https?$/, 'https://monitor.example.com')
+      .transform(withoutEndSlash)
+      .optional(),
+    TLS_CERT: z.string().optional(),
+    TLS_KEY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.replace(/\b(loopback|localhost)\b/g, '127.0.0.0/8,::1').split(/[\s,]+/))
+      .refine(
+        (list) => list.every(isAddressRange),
+        'must list the proxy’s IP addresses or ranges, like 127.0.0.1 or 10.0.0.0/8',
+      )
+      .optional(),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info').default('info'),
+    WEB_DIR: z
+      .string()
+      .default(WEB_BUILD_DIR)
+      .transform((path) => resolve(path)),
+  })
+  .refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, {
+    path: ['TLS_CERT'],
+    error: 'and TLS_KEY must be set together',
+  });
 
 export type Config = z.infer<typeof settings>;
 

@@ -1,11 +1,13 @@
+import { SECOND } from '@biogas/core';
 import { newFirstAccountCode } from './accounts/firstAccount';
 import { Throttle } from './accounts/throttle';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
-import { openDatabase } from './db/database';
+import { type Database, openDatabase } from './db/database';
 import { addRoutes, backgroundJobs } from './features';
 import { createApi } from './http/app';
 import { describeApi } from './http/docs';
+import { drain, listen } from './http/listen';
 import { serveWebApp } from './http/web';
 import { JobRunner } from './jobs';
 import { Hub } from './live/hub';
@@ -13,46 +15,60 @@ import { acceptSockets } from './live/routes';
 import { Monitor } from './monitor/monitor';
 import type { Services } from './services';
 
+const DRAIN_MS = 10 * SECOND;
+
 export interface RunningServer {
   url: string;
   services: Services;
   jobs: JobRunner;
-  /** Finishes the requests under way, then lets go of the database. */
-  stop(): Promise<void>;
+  /** Finishes the requests under way, for at most `graceMs`, then lets go of the database. */
+  stop(graceMs?: number): Promise<void>;
 }
 
 export async function startServer(config: Config, clock: Clock = systemClock): Promise<RunningServer> {
-  const api = await createApi(config);
-  const db = await openDatabase(config);
-  const hub = new Hub(db, clock);
-  const monitor = new Monitor(db, clock, (messages) => hub.publish(messages));
-  const services: Services = {
-    config,
-    clock,
-    log: api.log,
-    db,
-    monitor,
-    hub,
-    throttle: new Throttle(clock),
-    firstAccountCode: await newFirstAccountCode(db.read, config),
-  };
-  const jobs = new JobRunner(backgroundJobs(services), api.log);
+  return startServerOn(await openDatabase(config, clock), config, clock);
+}
 
-  await monitor.start();
-  await acceptSockets(api);
-  await describeApi(api);
-  await addRoutes(api, services);
-  await serveWebApp(api, config.WEB_DIR);
-  const url = await api.listen({ port: config.PORT, host: config.HOST });
-  jobs.start();
+/** Takes charge of `db`, and closes it if it cannot start. `vacatePort` runs just before it listens. */
+export async function startServerOn(
+  db: Database,
+  config: Config,
+  clock: Clock,
+  vacatePort?: () => Promise<void>,
+): Promise<RunningServer> {
+  try {
+    const api = await createApi(config);
+    const hub = new Hub(db, clock);
+    const monitor = new Monitor(db, clock, (messages) => hub.publish(messages));
+    const services: Services = {
+      config,
+      clock,
+      log: api.log,
+      db,
+      monitor,
+      hub,
+      throttle: new Throttle(clock),
+      firstAccountCode: await newFirstAccountCode(db.read, config),
+    };
+    const jobs = new JobRunner(backgroundJobs(services), api.log);
 
-  return {
-    url,
-    services,
-    jobs,
-    async stop() {
-      await Promise.all([api.close(), jobs.stop()]);
+    await monitor.start();
+    await acceptSockets(api);
+    await describeApi(api);
+    await addRoutes(api, services);
+    await serveWebApp(api, config.WEB_DIR);
+    await api.ready();
+    await vacatePort?.();
+    const url = await listen(api, config);
+    jobs.start();
+
+    const stop = async (graceMs = DRAIN_MS): Promise<void> => {
+      await Promise.all([drain(api, graceMs), jobs.stop()]);
       await db.close();
-    },
-  };
+    };
+    return { url, services, jobs, stop };
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
 }

@@ -1,10 +1,22 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { type Clock, systemClock } from '../clock';
 import type { Config } from '../config';
-import { migrate } from './migrate';
-import { connectPostgres } from './postgres';
+import { cannotOpen, isStorageFault } from './faults';
+import { claimPostgres, connectPostgres } from './postgres';
 import { connectSqlite } from './sqlite';
+import { claimSqlite, sqliteFile } from './sqliteFolder';
 import type { Queries } from './tables';
+
+const POSTGRES_READERS = 8;
+
+export type DatabaseLocation = Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>;
+
+/** The connection of the one server that may write, on a database that is up to date. */
+export interface Writer {
+  queries: Queries;
+  /** Settles when it can never write again. */
+  lost: Promise<void>;
+  release(): Promise<void>;
+}
 
 /** Lets a write keep memory in step with the disk. These run before the next write starts. */
 export interface WriteOutcome {
@@ -14,12 +26,20 @@ export interface WriteOutcome {
 
 /** Many readers and one writer. Writes take turns on both engines, so a check inside one holds until it commits. */
 export class Database {
+  /** When a write last failed through the storage's fault, such as a full disk. */
+  failedAt: number | undefined;
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   constructor(
     readonly read: Queries,
-    private readonly writer: Queries,
+    private readonly writer: Writer,
+    private readonly clock: Clock,
   ) {}
+
+  /** Settles when this server has lost its lock. Every write fails from then on. */
+  get lost(): Promise<void> {
+    return this.writer.lost;
+  }
 
   /** Runs `work` in a transaction, and settles once that is on disk. Never call it from inside another. */
   write<Result>(work: (trx: Queries, outcome: WriteOutcome) => Promise<Result>): Promise<Result> {
@@ -31,7 +51,7 @@ export class Database {
   async close(): Promise<void> {
     await this.lastWrite;
     await this.read.destroy();
-    await this.writer.destroy();
+    await this.writer.release();
   }
 
   private async transact<Result>(work: (trx: Queries, outcome: WriteOutcome) => Promise<Result>): Promise<Result> {
@@ -41,10 +61,11 @@ export class Database {
       onCommit: (action) => onCommit.push(action),
       onFailure: (action) => onFailure.push(action),
     };
-    const result = await this.writer
+    const result = await this.writer.queries
       .transaction()
       .execute((trx) => work(trx, outcome))
       .catch((error: unknown) => {
+        if (isStorageFault(error)) this.failedAt = this.clock.now();
         for (const action of onFailure) action();
         throw error;
       });
@@ -53,15 +74,19 @@ export class Database {
   }
 }
 
-export async function openDatabase({ DATABASE_URL, DATA_DIR }: Config): Promise<Database> {
-  if (DATABASE_URL) {
-    const writer = connectPostgres(DATABASE_URL, 1);
-    await migrate(writer, 'postgres');
-    return new Database(connectPostgres(DATABASE_URL, 8), writer);
+/** A connection for reading alone, as for a worker thread. End it with `destroy()`. */
+export function connectReader({ DATABASE_URL, DATA_DIR }: DatabaseLocation, connections = 1): Queries {
+  return DATABASE_URL
+    ? connectPostgres(DATABASE_URL, connections)
+    : connectSqlite({ file: sqliteFile(DATA_DIR), readonly: true });
+}
+
+/** Throws `DatabaseInUse` while another server has it. */
+export async function openDatabase(where: DatabaseLocation, clock: Clock = systemClock): Promise<Database> {
+  try {
+    const writer = await (where.DATABASE_URL ? claimPostgres(where.DATABASE_URL) : claimSqlite(where.DATA_DIR));
+    return new Database(connectReader(where, POSTGRES_READERS), writer, clock);
+  } catch (error) {
+    throw cannotOpen(error, where);
   }
-  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-  const file = join(DATA_DIR, 'biogas-monitor.sqlite');
-  const writer = connectSqlite({ file, readonly: false });
-  await migrate(writer, 'sqlite');
-  return new Database(connectSqlite({ file, readonly: true }), writer);
 }

@@ -17,7 +17,7 @@ export interface SqliteOptions {
   readonly: boolean;
 }
 export type SqliteQuery = Pick<CompiledQuery, 'sql' | 'parameters'>;
-export type SqliteAnswer = QueryResult<unknown> | { error: string };
+export type SqliteAnswer = QueryResult<unknown> | { error: string; code?: string };
 
 /** One SQLite connection on a thread of its own, so that neither a sync nor a long read stalls the sockets. */
 class SqliteThread implements Driver, DatabaseConnection {
@@ -29,7 +29,7 @@ class SqliteThread implements Driver, DatabaseConnection {
   constructor(options: SqliteOptions) {
     this.worker = new Worker(workerPath('sqlite'), { workerData: options, execArgv: [] });
     this.worker.on('message', (answer: SqliteAnswer) => this.waiting.shift()?.(answer));
-    this.worker.on('error', (error) => (this.failure = `Cannot open ${options.file}: ${error.message ?? error}`));
+    this.worker.on('error', (error) => (this.failure = error.message));
     this.exited = new Promise((resolve) => {
       this.worker.on('exit', () => {
         const error = (this.failure ??= 'The database is closed');
@@ -45,7 +45,7 @@ class SqliteThread implements Driver, DatabaseConnection {
       this.worker.postMessage({ sql, parameters });
       this.waiting.push(resolve);
     });
-    if ('error' in answer) throw new Error(answer.error);
+    if ('error' in answer) throw Object.assign(new Error(answer.error), { code: answer.code });
     return answer as QueryResult<Row>;
   }
 

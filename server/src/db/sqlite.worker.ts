@@ -4,14 +4,18 @@ import type { SqliteAnswer, SqliteOptions, SqliteQuery } from './sqlite';
 
 const MAX_CACHED_STATEMENTS = 500;
 
-const { file, readonly } = workerData as SqliteOptions;
-const sqlite = new Sqlite(file, { readonly });
-if (!readonly) {
-  sqlite.pragma('journal_mode = WAL');
-  sqlite.pragma('synchronous = FULL');
-  sqlite.pragma('foreign_keys = ON');
+function open({ file, readonly }: SqliteOptions): Sqlite.Database {
+  try {
+    const database = new Sqlite(file, { readonly });
+    if (!readonly) database.exec('pragma journal_mode = WAL; pragma synchronous = FULL; pragma foreign_keys = ON');
+    return database;
+  } catch (error) {
+    // SQLite's own kind of error loses its message on the way out of a thread.
+    throw new Error((error as Error).message, { cause: error });
+  }
 }
 
+const sqlite = open(workerData as SqliteOptions);
 const statements = new Map<string, Sqlite.Statement>();
 
 function execute({ sql, parameters }: SqliteQuery): SqliteAnswer {
@@ -33,6 +37,6 @@ parentPort?.on('message', (query: SqliteQuery | 'close') => {
   try {
     parentPort?.postMessage(execute(query));
   } catch (error) {
-    parentPort?.postMessage({ error: String(error) });
+    parentPort?.postMessage({ error: String(error), code: (error as { code?: string }).code });
   }
 });

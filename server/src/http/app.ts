@@ -1,24 +1,48 @@
 import { LIMITS } from '@biogas/core';
 import cors from '@fastify/cors';
-import Fastify, { type FastifyError } from 'fastify';
+import Fastify, { type FastifyError, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Config } from '../config';
 import type { Api } from './api';
 import { invalidInput, sendError, toApiError } from './errors';
+import { addSecurityHeaders } from './headers';
 import { parseJsonBody } from './json';
+import { shedOverload } from './overload';
+import { readCertificate, refuseRequestsAroundProxy } from './transport';
 
 // Expo's development server has a port of its own.
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
+/** Leaves out an error's other fields, in which drivers put the values that they were given. */
+function describeError({ name, message, code, stack = '' }: FastifyError): {
+  type: string;
+  message: string;
+  code: string;
+  stack: string;
+} {
+  return { type: name, message, code, stack };
+}
+
 /** The HTTP server, with no routes yet. */
 export async function createApi(config: Config): Promise<Api> {
   const api = Fastify({
-    logger: { level: config.LOG_LEVEL },
-    disableRequestLogging: true,
+    https: readCertificate(config),
+    trustProxy: config.TRUST_PROXY,
+    logger: { level: config.LOG_LEVEL, stream: process.stdout, serializers: { err: describeError } },
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
+    connectionTimeout: LIMITS.stalledRequestMs,
+    requestTimeout: LIMITS.wholeRequestMs,
+    // A request that has reached a draining server can still be stored.
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) => void sendError(reply, toApiError(error, request)),
   }).withTypeProvider<ZodTypeProvider>();
+  api.server.maxConnections = LIMITS.connections;
 
+  refuseRequestsAroundProxy(api, config);
+  addSecurityHeaders(api, config);
+  shedOverload(api);
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('application/json', { parseAs: 'buffer' }, parseJsonBody);
   api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {

@@ -48,7 +48,7 @@ export function toApiError(error: FastifyError | ApiError, request: FastifyReque
   }
   if (error.statusCode === 415) return new ApiError(400, 'not_json', 'Send JSON, as application/json');
   if (error.statusCode && error.statusCode < 500) return new ApiError(error.statusCode, 'bad_request', error.message);
-  request.log.error({ err: error }, 'Request failed');
+  request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, 'Request failed');
   return unavailable('The server could not do this just now. Try again.');
 }
 

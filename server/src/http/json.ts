@@ -1,11 +1,30 @@
+import { LIMITS } from '@biogas/core';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './errors';
 
 // Drops a byte-order mark.
 const utf8 = new TextDecoder();
+const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\[]{}');
+
+/** Judged on the bytes, since parsing megabytes of brackets takes a second and hundreds of megabytes. */
+function isTooDeep(json: Buffer): boolean {
+  let depth = 0;
+  for (let at = 0; at < json.length; at++) {
+    const byte = json[at];
+    if (byte === QUOTE) {
+      for (at++; at < json.length && json[at] !== QUOTE; at++) if (json[at] === BACKSLASH) at++;
+    } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
+      if (++depth > LIMITS.jsonDepth) return true;
+    } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
+      depth--;
+    }
+  }
+  return false;
+}
 
 export async function parseJsonBody(_request: FastifyRequest, body: Buffer): Promise<unknown> {
   if (body.length === 0) return undefined;
+  if (isTooDeep(body)) throw new ApiError(413, 'too_deep', `Nest JSON at most ${LIMITS.jsonDepth} levels deep`);
   try {
     return JSON.parse(utf8.decode(body));
   } catch (error) {

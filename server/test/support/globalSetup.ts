@@ -1,4 +1,12 @@
 import { bundleServer } from '../../../scripts/bundleServer.js';
+import { startPostgresCluster } from '../../../scripts/postgresCluster.js';
+import { ENGINE } from './storage';
 
-// Worker threads, and the tests that kill a real process, run from the bundle.
-export const setup = bundleServer;
+export default async function setUp() {
+  // Worker threads, and the tests that kill a real process, run from the bundle.
+  await bundleServer();
+  if (ENGINE === 'sqlite') return undefined;
+  const cluster = await startPostgresCluster({ fsync: false });
+  process.env.TEST_CLUSTER_URL = cluster.url;
+  return cluster.stop;
+}

@@ -1,0 +1,39 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import type { Writer } from './database';
+import { DatabaseInUse } from './faults';
+import { migrate } from './migrate';
+import { connectSqlite } from './sqlite';
+
+export function sqliteFile(folder: string): string {
+  return join(folder, 'biogas-monitor.sqlite');
+}
+
+/** Returns how to unlock. The lock is the operating system's, so it ends with the process, however that dies. */
+export function lockFolder(folder: string): () => void {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const lock = new Sqlite(join(folder, 'server.lock'), { timeout: 0 });
+  try {
+    lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    lock.close();
+    if (!(error instanceof Sqlite.SqliteError) || error.code !== 'SQLITE_BUSY') throw error;
+    throw new DatabaseInUse(`Another server is using ${folder}. Stop it first, or set another DATA_DIR.`);
+  }
+  return () => void lock.close();
+}
+
+/** Becomes the folder's one writer. */
+export async function claimSqlite(folder: string): Promise<Writer> {
+  const unlock = lockFolder(folder);
+  const queries = connectSqlite({ file: sqliteFile(folder), readonly: false });
+  const release = (): Promise<void> => queries.destroy().finally(unlock);
+  try {
+    await migrate(queries, 'sqlite');
+  } catch (error) {
+    await release();
+    throw error;
+  }
+  return { queries, lost: new Promise(() => {}), release };
+}
