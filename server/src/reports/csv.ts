@@ -23,7 +23,7 @@ const FORMAT: Options = {
   cast: {
     string: (text) => text.replace(INNER_FORMULA, "$1'"),
     // Drops the noise of binary arithmetic, and keeps more digits than any instrument gives.
-    number: (value) => String(Number(value.toPrecision(12))),
+    number: (value) => String(Number.isInteger(value) ? value : Number(value.toPrecision(12))),
   },
 };
 

@@ -20,6 +20,12 @@ export function reading(value: number | null, limits: (number | null)[] = []): s
   return value === null ? NONE : formatValue(value, limits);
 }
 
+/** A methane content, padded to two decimals so that a column of them lines up. */
+export function purityText(value: number | null, threshold: number): string {
+  const text = reading(value, [threshold]);
+  return /^\d+(\.\d)?$/.test(text) ? Number(text).toFixed(2) : text;
+}
+
 // What adding up floats can leave between a whole and the sum of its parts.
 const NOISE_PCT = 1e-9;
 
@@ -40,6 +46,6 @@ export function duration(ms: number): string {
   const rounded = Math.round(ms / SECOND) * SECOND;
   const parts = { h: rounded / HOUR, min: (rounded % HOUR) / MINUTE, s: (rounded % MINUTE) / SECOND };
   return Object.entries(parts)
-    .flatMap(([unit, amount]) => (amount >= 1 ? `${Math.floor(amount)} ${unit}` : []))
+    .flatMap(([unit, amount]) => (amount >= 1 ? withUnit(String(Math.floor(amount)), unit) : []))
     .join(' ');
 }

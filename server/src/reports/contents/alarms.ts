@@ -8,8 +8,8 @@ import type { Sheet } from '../pdf/sheet';
 import { COLOURS } from '../pdf/style';
 import { drawListing, type Table } from '../pdf/table';
 import type { Period } from '../period';
-import { count, NONE } from '../wording';
-import { type Contents, coverageTile, drawGaps, HOLD_NOTE, NO_PURITY, numberColumn, USABLE_NOTE } from './shared';
+import { count } from '../wording';
+import { type Contents, coverageTile, drawGaps, HOLD_NOTE, NO_PURITY, USABLE_NOTE } from './shared';
 
 // Room for the longest note and the words round it. Notes from many people can add up to more.
 const LONGEST_REMARKS = LIMITS.noteLength + 400;
@@ -55,7 +55,9 @@ function alertRow(alert: LoggedAlert, period: Period): CsvRow {
 
 function remarks(alert: LoggedAlert, period: Period, sheet: Sheet): string {
   const { resolution, resolvedByName } = alert;
+  const peak = alertPeak(alert);
   const text = [
+    peak && `Peak ${peak}`,
     alert.late ? 'Late alert' : null,
     alert.ownerId && 'Personal rule',
     resolution && `${RESOLUTION_TEXT[resolution]}${resolvedByName ? `: ${resolvedByName}` : ''}`,
@@ -72,19 +74,18 @@ function remarks(alert: LoggedAlert, period: Period, sheet: Sheet): string {
 function alertTable(period: Period, sheet: Sheet): Table<LoggedAlert> {
   return {
     columns: [
-      { heading: 'Started', width: 93, text: ({ startedAt }) => period.unambiguous(startedAt) },
-      { heading: 'Alert', width: 128, text: alertTitle },
+      { heading: 'Started', width: 99, text: ({ startedAt }) => period.unambiguous(startedAt) },
+      { heading: 'Alert', width: 156, text: alertTitle },
       {
         heading: 'Severity',
-        width: 44,
+        width: 46,
         text: ({ severity }) => (severity === 'critical' ? 'Critical' : 'Warning'),
         colour: ({ severity }) => (severity === 'critical' ? COLOURS.alarm : COLOURS.warn),
       },
-      numberColumn('Peak', 48, (alert) => alertPeak(alert)?.replace('\u00a0', ' ') ?? NONE),
-      { heading: 'Acknowledged', width: 93, text: ({ ackAt }) => (ackAt === null ? 'No' : period.unambiguous(ackAt)) },
+      { heading: 'Acknowledged', width: 99, text: ({ ackAt }) => (ackAt === null ? 'No' : period.unambiguous(ackAt)) },
       {
         heading: 'Resolved',
-        width: 93,
+        width: 99,
         text: ({ resolvedAt }) => (resolvedAt === null ? 'Not yet' : period.unambiguous(resolvedAt)),
       },
     ],

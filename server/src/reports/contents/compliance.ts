@@ -4,7 +4,7 @@ import type { Figures } from '../figures';
 import { drawTrend } from '../pdf/charts';
 import { COLOURS } from '../pdf/style';
 import { type Column, drawListing } from '../pdf/table';
-import { count, duration, ENDING_TEXT, labelled, NONE, percent, reading } from '../wording';
+import { count, duration, ENDING_TEXT, labelled, NONE, percent, purityText } from '../wording';
 import {
   type Contents,
   coverageColumn,
@@ -27,25 +27,24 @@ const NOTES = [
   'This log records what the plant’s collector sent. Whether a standard is met is for its reader to judge.',
 ];
 
+const unbroken = (ms: number): string => duration(ms).replaceAll(' ', '\u00a0');
+
 function drawSummary({ sheet, findings }: Draft, threshold: number): void {
   const { whole, excursions, longestExcursionMs } = findings;
   const { min, mean, max } = statistics(whole.purity);
   const isCovered = whole.purity.heldMs > 0;
-  const purity = (value: number | null): string => labelled(reading(value, [threshold]), '%');
+  const purity = (value: number | null): string => labelled(purityText(value, threshold), '%');
   sheet.tiles([
     {
       label: 'At or above threshold',
       value: labelled(percent(whole.aboveThresholdPct), '%'),
-      detail: isCovered
-        ? `of covered time: ${duration(whole.aboveMs).replaceAll(' ', '\u00a0')}`
-        : 'No time is covered',
+      detail: isCovered ? `${unbroken(whole.aboveMs)} of the ${unbroken(whole.purity.heldMs)} covered` : '',
     },
     coverageTile('Coverage', findings),
     {
       label: 'Excursions',
       value: isCovered ? count(excursions.count) : NONE,
-      detail:
-        excursions.count > 0 ? `The longest lasted ${duration(longestExcursionMs).replaceAll(' ', '\u00a0')}` : '',
+      detail: excursions.count > 0 ? `The longest lasted ${unbroken(longestExcursionMs)}` : '',
     },
     { label: 'Mean CH₄', value: purity(mean), detail: min === null ? '' : `${purity(min)} to ${purity(max)}` },
   ]);
@@ -54,8 +53,8 @@ function drawSummary({ sheet, findings }: Draft, threshold: number): void {
 function drawExcursions({ sheet, findings, making }: Draft, threshold: number): void {
   const columns: Column<Excursion>[] = [
     ...spanColumns(making.period),
-    numberColumn('Lowest CH₄ (%)', 95, ({ lowest }) => reading(lowest, [threshold])),
-    { heading: 'Ended by', width: 80, text: ({ endedBy }) => ENDING_TEXT[endedBy] },
+    numberColumn('Lowest CH₄ (%)', 95, ({ lowest }) => purityText(lowest, threshold)),
+    { heading: 'Ended by', width: 80, align: 'right', text: ({ endedBy }) => ENDING_TEXT[endedBy] },
   ];
   const words = {
     heading: 'Excursions',
@@ -70,7 +69,7 @@ function dayColumns(threshold: number): Column<Figures>[] {
     purity.heldMs > 0 ? duration(belowMs) : NONE,
   );
   const statistic = (heading: string, name: 'min' | 'mean' | 'max'): Column<Figures> =>
-    numberColumn(heading, 52, ({ purity }) => reading(statistics(purity)[name], [threshold]));
+    numberColumn(heading, 52, ({ purity }) => purityText(statistics(purity)[name], threshold));
   return [
     numberColumn('At or above (%)', 78, ({ aboveThresholdPct }) => percent(aboveThresholdPct)),
     { ...below, colour: ({ belowMs }) => (belowMs > 0 ? COLOURS.alarm : undefined) },

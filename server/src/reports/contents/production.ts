@@ -7,7 +7,7 @@ import { COLOURS } from '../pdf/style';
 import { type Column, drawTable } from '../pdf/table';
 import type { Period } from '../period';
 import type { Totals } from '../totals';
-import { labelled, NONE, percent, reading, volume } from '../wording';
+import { labelled, NONE, percent, purityText, reading, volume } from '../wording';
 import {
   type Contents,
   coverageColumn,
@@ -29,7 +29,8 @@ const FULL_DAY_PCT = 99;
 const NOTES = [
   USABLE_NOTE,
   'Volume is the time integral of biomethane flow by the trapezoid rule, with negative flow as 0. A pause of over ' +
-    '10 minutes is not interpolated and adds nothing. Flow coverage is the share of the period that was integrated.',
+    '10 minutes is not interpolated and adds nothing. Flow coverage is the share of the period that was integrated, which ' +
+    'leaves out the time since the newest reading.',
   'Efficiency is methane out over methane in, totalled over the time in which both flows and both methane contents ' +
     'held a value. A result above 100 % is printed as 100 with an asterisk; the CSV has it uncapped.',
   'Min, mean and max are over readings. For shares of time, a value holds until the next reading, for at most ' +
@@ -52,7 +53,7 @@ function drawSummary({ sheet, findings, making }: Draft): void {
     {
       label: 'Biomethane produced',
       value: labelled(volume(whole.volumeNm3), 'Nm³'),
-      detail: findings.gaps.count > 0 ? 'Gaps add nothing' : '',
+      detail: whole.volumeNm3 !== null && whole.uncoveredMs > 0 ? 'in the covered time' : '',
     },
     coverageTile('Flow coverage', findings),
     {
@@ -65,7 +66,7 @@ function drawSummary({ sheet, findings, making }: Draft): void {
     },
     {
       label: 'Mean CH₄',
-      value: labelled(reading(meanOf(whole.purity), [threshold]), '%'),
+      value: labelled(purityText(meanOf(whole.purity), threshold), '%'),
       detail:
         whole.aboveThresholdPct === null
           ? ''
@@ -102,8 +103,8 @@ function parameterColumns(period: Period): Column<Measured>[] {
       reading(statistics(total)[name], Object.values(optimalBounds(series))),
     );
   return [
-    { heading: 'Parameter', width: 122, text: ({ series }) => series.name },
-    { heading: 'Unit', width: 44, text: ({ series }) => series.unit || NONE },
+    { heading: 'Parameter', width: 116, text: ({ series }) => series.name },
+    { heading: 'Unit', width: 50, text: ({ series }) => series.unit || NONE },
     statistic('Min', 'min'),
     statistic('Mean', 'mean'),
     statistic('Max', 'max'),
@@ -118,7 +119,7 @@ function dayColumns(threshold: number): Column<Figures>[] {
     numberColumn('Volume (Nm³)', 80, ({ volumeNm3 }) => volume(volumeNm3)),
     { ...coverageColumn('Flow coverage (%)'), width: 92 },
     numberColumn('Efficiency (%)', 80, ({ efficiencyPct }) => efficiency(efficiencyPct)),
-    numberColumn('Mean CH₄ (%)', 80, ({ purity }) => reading(meanOf(purity), [threshold])),
+    numberColumn('Mean CH₄ (%)', 80, ({ purity }) => purityText(meanOf(purity), threshold)),
     numberColumn('At or above (%)', 85, ({ aboveThresholdPct }) => percent(aboveThresholdPct)),
   ];
 }
@@ -160,12 +161,12 @@ export const productionSummary: Contents = {
       'Each over the whole period. “In range” is the share of its covered time in the optimal range.',
     );
     drawTable(sheet, { columns: parameterColumns(period) }, findings.parameters);
+    drawGaps(draft, 'biomethane flow');
     drawDays(
       draft,
       `“At or above” is the share of its covered time with product CH₄ ≥ ${threshold} %.`,
       dayColumns(threshold),
     );
-    drawGaps(draft, 'biomethane flow');
     sheet.close(NOTES);
 
     await csv.finish([

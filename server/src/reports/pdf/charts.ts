@@ -1,7 +1,7 @@
 import { Buckets, chartStep, splitAtGaps, type Summary, SUMMARY_MS } from '@biogas/core';
 import type { Period } from '../period';
 import { foldInto } from '../totals';
-import { drawPlot, type Key, shortDate, spaced, timeTicks } from './plot';
+import { drawPlot, type Key, labelledDays, shortDate, timeTicks } from './plot';
 import type { Sheet } from './sheet';
 import { COLOURS } from './style';
 
@@ -28,7 +28,7 @@ export function drawTrend(sheet: Sheet, period: Period, { heading, quarters, lim
   const values = [...points.flatMap(({ min, max }) => [min, max]), ...(limit ? [limit.value] : [])];
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const margin = Math.max((high - low) / 20, Math.abs(high) / 500) || 1;
-  const empty = all.filter(({ count, heldMs }) => count + heldMs === 0);
+  const empty = all.filter(({ count, heldMs, from, to }) => count + heldMs === 0 && to > from);
   const keys: Key[] = [
     { label: 'Mean', colour: COLOURS.forest, isLine: true },
     { label: 'Min to max', colour: COLOURS.pale },
@@ -69,7 +69,7 @@ export function drawDailyBars(sheet: Sheet, { days }: Period, { heading, layers,
     layers.slice(0, layer).reduce((sum, { values }) => sum + (values[day] ?? 0), 0);
   const middle = (day: number): number => (day + 0.5) / days.length;
   const range: [number, number] = [0, Math.max(...days.map((_, day) => heightBelow(layers.length, day))) || 1];
-  const ticks = spaced(days.map(({ date }, day) => ({ at: middle(day), label: shortDate(date) })));
+  const ticks = labelledDays(days).map((day) => ({ at: middle(days.indexOf(day)), label: shortDate(day.date) }));
 
   drawPlot(sheet, { heading, range, wholeNumbers, ticks, keys: layers }, ({ x, y }) => {
     const width = Math.min(WIDEST_BAR, (0.75 * (x(1) - x(0))) / days.length);

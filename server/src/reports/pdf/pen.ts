@@ -1,5 +1,6 @@
 import PDFDocument from 'pdfkit';
-import { COLOURS, FONT_FILES, PAGE, type TextStyle } from './style';
+import { registerFonts } from './fonts';
+import { COLOURS, PAGE, type TextStyle } from './style';
 
 export type Align = 'left' | 'right' | 'center';
 
@@ -20,7 +21,7 @@ export class Pen {
 
   constructor(info: PDFKit.DocumentInfo) {
     this.doc = new PDFDocument({ size: 'A4', margin: 0, bufferPages: true, lang: 'en-GB', displayTitle: true, info });
-    for (const [name, file] of Object.entries(FONT_FILES)) this.doc.registerFont(name, file);
+    registerFonts(this.doc);
   }
 
   /** Starts a page unless `height` fits on this one, and says whether it did. */
@@ -51,6 +52,12 @@ export class Pen {
       parts.forEach((part, index) => put(part, index === 0 ? ' ' : ''));
     }
     return { lines, style, width, height: lines.length * style.size * LINE_SPACING };
+  }
+
+  /** The style, made smaller if need be for each of `texts` to fit on one line. */
+  fitted(texts: string[], style: TextStyle, width: number): TextStyle {
+    const widest = Math.max(...texts.map((text) => this.widthOf(text, style)));
+    return widest < width ? style : { ...style, size: (style.size * (width - 0.1)) / widest };
   }
 
   draw({ lines, style, width }: Block, x: number, y: number, align: Align = 'left'): void {

@@ -1,6 +1,6 @@
 import { HOUR } from '@biogas/core';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { type Period, pieces } from '../period';
+import { type Day, type Period, pieces } from '../period';
 import type { Sheet } from './sheet';
 import { PAGE, TEXT } from './style';
 
@@ -27,7 +27,7 @@ export interface Frame {
   keys: Key[];
 }
 
-const PLOT_HEIGHT = 132;
+const PLOT_HEIGHT = 120;
 const BELOW_PLOT = 36;
 const VALUE_TICKS = 4;
 const TIME_TICKS = 8;
@@ -36,16 +36,22 @@ const DATE = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', 
 export const shortDate = (date: string): string => DATE.format(Date.parse(date));
 
 /** Every so many of `items`, few enough for their labels to fit across a chart. */
-export function spaced<Item>(items: Item[]): Item[] {
+function spaced<Item>(items: Item[]): Item[] {
   const every = Math.ceil(items.length / TIME_TICKS);
   return items.filter((_, index) => index % every === 0);
+}
+
+/** The days that get a label: the firsts of the months, where there are enough of those. */
+export function labelledDays(days: Day[]): Day[] {
+  const firsts = days.filter(({ date }) => date.endsWith('-01'));
+  return firsts.length >= 3 ? firsts : spaced(days);
 }
 
 /** Dates, or hours for a period of one day. */
 export function timeTicks(period: Period): Frame['ticks'] {
   const at = (ts: number): number => (ts - period.from) / (period.to - period.from || 1);
   if (period.days.length > 1)
-    return spaced(period.days).map(({ from, date }) => ({ at: at(from), label: shortDate(date) }));
+    return labelledDays(period.days).map(({ from, date }) => ({ at: at(from), label: shortDate(date) }));
   const hours = [...pieces({ from: 0, to: period.to - period.from }, HOUR)].map(({ from }) => period.from + from);
   return spaced(hours).map((ts) => ({ at: at(ts), label: period.local(ts).slice(11, 16) }));
 }

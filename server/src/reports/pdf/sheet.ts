@@ -14,7 +14,8 @@ const BAND_HEIGHT = 92;
 const GUTTER = 8;
 const PADDING = 9;
 const LABEL_WIDTH = 86;
-const SIGNATURE_HEIGHT = 56;
+const SIGNATURE_HEIGHT = 46;
+const FOOTER_NAME_WIDTH = 430;
 // A table's headings and first rows, which must not be parted from the heading above them.
 const SECTION_START_HEIGHT = 70;
 
@@ -22,6 +23,7 @@ const SECTION_START_HEIGHT = 70;
 export class Sheet extends Pen {
   /** Set once something has been left to the CSV. */
   refersToCsv = false;
+  private sectionHeading = '';
 
   constructor(private readonly subject: Subject) {
     super({
@@ -74,9 +76,11 @@ export class Sheet extends Pen {
   tiles(tiles: Tile[]): void {
     const width = (PAGE.contentWidth + GUTTER) / tiles.length - GUTTER;
     const inner = width - 2 * PADDING;
-    // Every value takes the size at which the widest fits.
-    const widest = Math.max(...tiles.map(({ value }) => this.widthOf(value, TEXT.name)));
-    const valueStyle = { ...TEXT.name, size: TEXT.name.size * Math.min(1, (inner - 1) / widest) };
+    const valueStyle = this.fitted(
+      tiles.map(({ value }) => value),
+      TEXT.name,
+      inner,
+    );
     const stacks = tiles.map(({ label, value, detail }) => [
       this.block(label, TEXT.caption, inner),
       this.block(value, valueStyle, inner),
@@ -97,10 +101,16 @@ export class Sheet extends Pen {
 
   section(heading: string, caption: string, firstHeight = SECTION_START_HEIGHT): void {
     const blocks = [this.block(heading, TEXT.heading), this.block(caption, TEXT.caption)];
+    this.sectionHeading = heading;
     this.y += 10;
     this.makeRoom(blocks.reduce((sum, block) => sum + block.height, firstHeight + 8));
     for (const block of blocks) this.write(block, 3);
     this.y += 2;
+  }
+
+  /** At the top of a page that a section has run on to. */
+  continueSection(): void {
+    this.write(this.block(`${this.sectionHeading}, continued`, TEXT.caption), 4);
   }
 
   /** How the figures were worked out, and the lines to sign on, kept on one page. */
@@ -109,7 +119,7 @@ export class Sheet extends Pen {
     const height = blocks.reduce((sum, block) => sum + block.height + 3, SIGNATURE_HEIGHT);
     this.section('How the figures are worked out', '', height);
     for (const block of blocks) this.write(block, 3);
-    const y = this.y + SIGNATURE_HEIGHT - 16;
+    const y = this.y + SIGNATURE_HEIGHT - 14;
     const width = (PAGE.contentWidth - 4 * GUTTER) / 3;
     ['Checked by', 'Date', 'Signature'].forEach((label, index) => {
       const x = PAGE.left + index * (width + 2 * GUTTER);
@@ -127,13 +137,14 @@ export class Sheet extends Pen {
     const { report, plant } = this.subject;
     const { count } = this.doc.bufferedPageRange();
     const small = { ...TEXT.caption, size: 7 };
-    const name = this.block(`${plant.name} · ${REPORT_TITLES[report.type]} · ${this.dates}`, small, 430);
+    const name = this.block(plant.name, this.fitted([plant.name], small, FOOTER_NAME_WIDTH));
+    const source = this.block(`${REPORT_TITLES[report.type]} · ${this.dates} · Report ${report.id}`, small);
     const y = PAGE.bottom + 16;
     for (let page = 0; page < count; page += 1) {
       this.doc.switchToPage(page);
       this.rule(y - 5);
       this.draw(name, PAGE.left, y);
-      this.draw(this.block(`Report ${report.id}`, small), PAGE.left, y + name.height);
+      this.draw(source, PAGE.left, y + 10);
       this.draw(this.block(`Page ${page + 1} of ${count}`, small), PAGE.left, y, 'right');
     }
     this.doc.end();

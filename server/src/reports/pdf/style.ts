@@ -1,4 +1,4 @@
-import { createRequire } from 'node:module';
+import type { FontName } from './fonts';
 
 /** The app's colours. */
 export const COLOURS = {
@@ -17,19 +17,11 @@ export const COLOURS = {
   idleSoft: '#E8E9EC',
 } as const;
 
-const { resolve } = createRequire(import.meta.url);
-
-// Inter has Latin, Greek and Cyrillic, and "₄", "≥" and "³". The fonts built into PDF have not.
-export const FONT_FILES = {
-  regular: resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  strong: resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-};
-
 /** A4, in points. */
 export const PAGE = { width: 595.28, height: 841.89, left: 48, top: 48, bottom: 780, contentWidth: 499 } as const;
 
 export interface TextStyle {
-  font: keyof typeof FONT_FILES;
+  font: FontName;
   size: number;
   colour: string;
 }

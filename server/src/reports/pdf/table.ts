@@ -1,8 +1,8 @@
 import type { Listing } from '../listing';
 import { count } from '../wording';
-import type { Align, Block, Pen } from './pen';
+import type { Align, Block } from './pen';
 import type { Sheet } from './sheet';
-import { COLOURS, PAGE, TEXT, type TextStyle } from './style';
+import { COLOURS, PAGE, TEXT } from './style';
 
 export interface Column<Item> {
   heading: string;
@@ -22,42 +22,49 @@ export interface Table<Item> {
 }
 
 const PAD_X = 5;
-const PAD_Y = 3;
+const PAD_Y = 2.2;
 
 const heightOf = (cells: Block[]): number => Math.max(...cells.map(({ height }) => height)) + 2 * PAD_Y;
 
 /** A row is never split, and each page that the table reaches starts with its headings. */
-export function drawTable<Item>(pen: Pen, { columns, note, isTotal }: Table<Item>, items: Item[]): void {
+export function drawTable<Item>(sheet: Sheet, { columns, note, isTotal }: Table<Item>, items: Item[]): void {
   const unit = PAGE.contentWidth / columns.reduce((sum, { width }) => sum + width, 0);
-  const layOut = (textOf: (column: Column<Item>) => [string, TextStyle]): Block[] =>
-    columns.map((column) => pen.block(...textOf(column), column.width * unit - 2 * PAD_X));
+  const innerWidth = ({ width }: Column<Item>): number => width * unit - 2 * PAD_X;
   const drawCells = (cells: Block[]): void => {
     let x = PAGE.left;
     cells.forEach((cell, index) => {
-      pen.draw(cell, x + PAD_X, pen.y + PAD_Y + 0.5, columns[index]?.align);
+      sheet.draw(cell, x + PAD_X, sheet.y + PAD_Y + 0.5, columns[index]?.align);
       x += cell.width + 2 * PAD_X;
     });
-    pen.y += heightOf(cells);
+    sheet.y += heightOf(cells);
   };
-  const headings = layOut(({ heading }) => [heading, TEXT.strongCell]);
+  const headings = columns.map((column) => sheet.block(column.heading, TEXT.strongCell, innerWidth(column)));
   const drawHeadings = (): void => {
-    pen.doc.rect(PAGE.left, pen.y, PAGE.contentWidth, heightOf(headings)).fill(COLOURS.tint);
+    sheet.doc.rect(PAGE.left, sheet.y, PAGE.contentWidth, heightOf(headings)).fill(COLOURS.tint);
     drawCells(headings);
   };
   const indent = (columns[0]?.width ?? 0) * unit + PAD_X;
 
   items.forEach((item, index) => {
     const style = isTotal?.(item) ? TEXT.strongCell : TEXT.cell;
-    const cells = layOut(({ text, colour }) => [text(item), { ...style, colour: colour?.(item) ?? style.colour }]);
-    const below = pen.block(note?.(item) ?? '', TEXT.caption, PAGE.contentWidth - indent - PAD_X);
+    const cells = columns.map((column) => {
+      const text = column.text(item);
+      const coloured = { ...style, colour: column.colour?.(item) ?? style.colour };
+      // A number split over two lines would read as two, so it shrinks instead.
+      const numbers = column.align === 'right' ? text.split(' ') : [];
+      return sheet.block(text, sheet.fitted(numbers, coloured, innerWidth(column)), innerWidth(column));
+    });
+    const below = sheet.block(note?.(item) ?? '', TEXT.caption, PAGE.contentWidth - indent - PAD_X);
     const isFirst = index === 0;
-    if (pen.makeRoom(heightOf(cells) + below.height + (isFirst ? heightOf(headings) : 0)) || isFirst) drawHeadings();
+    const isOnNewPage = sheet.makeRoom(heightOf(cells) + below.height + (isFirst ? heightOf(headings) : 0));
+    if (isOnNewPage) sheet.continueSection();
+    if (isOnNewPage || isFirst) drawHeadings();
     drawCells(cells);
-    pen.draw(below, PAGE.left + indent, pen.y - PAD_Y + 0.5);
-    pen.y += below.height;
-    pen.rule(pen.y);
+    sheet.draw(below, PAGE.left + indent, sheet.y - PAD_Y + 0.5);
+    sheet.y += below.height;
+    sheet.rule(sheet.y);
   });
-  pen.y += 8;
+  sheet.y += 6;
 }
 
 /** A section for a list that may be empty, or longer than a PDF prints. */
@@ -68,8 +75,8 @@ export function drawListing<Item>(
   { first, count: total }: Listing<Item>,
 ): void {
   if (total === 0) return sheet.section(words.heading, words.empty, 0);
-  sheet.section(`${words.heading} (${count(total)})`, words.caption, 90);
   const isCut = total > first.length;
+  sheet.section(`${words.heading} (${count(total)})`, words.caption, isCut ? 90 : 50);
   sheet.refersToCsv ||= isCut;
   if (isCut)
     sheet.notice(

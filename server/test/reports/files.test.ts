@@ -1,0 +1,128 @@
+import { DAY, HOUR, LIMITS, MINUTE, SECOND } from '@biogas/core';
+import { expect, test } from 'vitest';
+import { contentDisposition } from '../../src/reports/download';
+import { iso, newMember, ownServer, sharedServer } from '../support';
+import { at, DECEMBER, every, reportingPlant } from './helpers';
+
+const server = sharedServer({ at: DECEMBER });
+const JUNE_1 = at('2026-06-01T00:00:00Z');
+
+test('the PDF prints Latin, Greek and Cyrillic names in an embedded font', async () => {
+  const name = 'Łódź Győr Țăndărei Βιομεθάνιο Щёлково Їжак (a) -> <b> \\';
+  const { plant, make, pagesOf, download } = await reportingPlant(server(), { name });
+  await plant.send({ CH4: 97, FLOW: 1 }, JUNE_1);
+  const report = await make('production', '2026-06-01');
+
+  const [first] = await pagesOf(report);
+  for (const text of [name, 'Product CH₄ ≥ 96 %', '700 Nm³/h']) expect(first).toContain(text);
+  const { headers, body } = await download(report, 'pdf');
+  expect(headers.get('content-type')).toBe('application/pdf');
+  expect(headers.get('content-disposition')).toContain('filename="odz-Gyor-Tandarei-a-production-2026-06-01');
+  expect(new Set(body.match(/(?<=\/BaseFont \/)(\w+\+)?\w+/g).map((font) => font.split('+')[1]))).toEqual(
+    new Set(['Inter']),
+  );
+});
+
+test.each([
+  ['Nord', 'Nord-', 'Nord-'],
+  ['../a"; b\r\nc\\%', 'a-b-c-', 'a-b-c-'],
+  ["Müller's Щука", 'Muller-s-', 'Müller-s-Щука-'],
+  ['🌱\ud800', '', ''],
+])('the plant %j downloads under a safe name', (plantName, ascii, unicode) => {
+  const report = { plantName, type: 'alarms', periodStart: '2026-06-01', periodEnd: '2026-06-30' };
+  const rest = 'alarms-2026-06-01-to-2026-06-30.csv';
+  expect(contentDisposition(report, 'csv')).toBe(
+    `attachment; filename="${ascii}${rest}"; filename*=UTF-8''${encodeURIComponent(unicode)}${rest}`,
+  );
+});
+
+test('in a CSV, users’ text cannot be a formula and negative numbers stay numbers', async () => {
+  const { plant, make, download, rowsOf } = await reportingPlant(server(), { name: '=1+1', siteCode: '-5' });
+  await plant.parameter('+DP', { name: '@SUM(A1), "dry";=2+2\nline', unit: '°C', optMin: null, optMax: -15 });
+  await plant.send({ '+DP': -32.5 }, JUNE_1);
+  const report = await make('production', '2026-06-01');
+
+  expect((await rowsOf(report, 'parameter')).at(-1)).toMatchObject({
+    Plant: "'=1+1",
+    'Site code': "'-5",
+    Parameter: `'@SUM(A1), "dry";'=2+2\nline`,
+    Tag: "'+DP",
+    Unit: '°C',
+    Min: '-32.5',
+    'Optimal max': '-15',
+  });
+  const { headers, body } = await download(report, 'csv');
+  expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
+  expect(body).toMatch(/^\ufeffPlant,Site code,Record,[^\n]*\r\n/);
+});
+
+test('a list too long for the PDF says so, and brings a CSV with all of it', async () => {
+  const { plant, make, pagesOf, rowsOf } = await reportingPlant(server());
+  await plant.sendAll(every(10 * SECOND, JUNE_1, JUNE_1 + 12 * HOUR, (_, index) => ({ CH4: index % 2 ? 95 : 97 })));
+  await plant.sendAll(every(15 * MINUTE, JUNE_1 + DAY, JUNE_1 + 3 * DAY, { CH4: 97 }));
+  const report = await make('compliance', '2026-06-01', '2026-06-03', { csv: false });
+
+  expect(report).toMatchObject({ csv: true, summary: { gapCount: 193 } });
+  expect(report.summary.gaps).toHaveLength(LIMITS.reportSummaryGaps);
+  const starts = (await rowsOf(report, 'excursion')).map((row) => row['From (UTC)']);
+  expect(starts).toEqual(Array.from({ length: 2160 }, (_, index) => iso(JUNE_1 + (2 * index + 1) * 10 * SECOND)));
+
+  const pages = await pagesOf(report);
+  expect(pages[0]).toContain('Only the first 500 of 2,160 are listed');
+  expect(pages.join(' ').match(/Recovery/g)).toHaveLength(LIMITS.reportListRows);
+  pages.forEach((page, index) => {
+    expect(page).toContain(`Page ${index + 1} of ${pages.length}`);
+    if (page.includes('Recovery')) expect(page).toContain('From To Length Lowest CH₄ (%) Ended by');
+  });
+});
+
+test('the alarm log has each alert that was live in the period, and who did what', async () => {
+  const own = await ownServer({ at: JUNE_1 - 2 * HOUR });
+  const { admin, plant, ch4, make, pagesOf, rowsOf } = await reportingPlant(own);
+  const operator = await newMember(admin, 'operator', { name: 'Ólafur Þór' });
+  await plant.rule(ch4, { severity: 'critical' });
+  const raise = async (value) => {
+    await plant.send({ CH4: value });
+    return (await plant.alerts()).findLast(({ kind }) => kind === 'threshold').id;
+  };
+  await admin.post(`/alerts/${await raise(91)}/resolve`);
+  await own.advance(MINUTE);
+  const carriedIn = await raise(92);
+  await own.advance(MINUTE);
+  await plant.send({ CH4: 95 });
+  await own.advance(3 * HOUR - MINUTE);
+  await operator.post(`/alerts/${carriedIn}/acknowledge`, { note: '=Bypass\nclosed' });
+  await admin.post(`/alerts/${carriedIn}/acknowledge`, { note: 'Seen' });
+  await operator.post(`/alerts/${carriedIn}/resolve`);
+  await own.advance(MINUTE);
+  await raise(93.5);
+  const report = await make('alarms', '2026-06-01');
+
+  expect(await rowsOf(report, 'alert')).toMatchObject([
+    {
+      Peak: '92',
+      'From (UTC)': iso(JUNE_1 - 119 * MINUTE),
+      'Acknowledged by': 'Ólafur Þór',
+      Note: "'=Bypass\nclosed",
+      'Later acknowledgements': 'Ada Admin, 2026-06-01 01:01:00: “Seen”',
+      Resolution: 'Resolved by hand',
+    },
+    { Alert: 'Data loss: the plant stopped reporting', Resolution: 'Data returned' },
+    { Peak: '93.5', State: 'open', 'To (UTC)': '' },
+  ]);
+  const text = (await pagesOf(report)).join(' ');
+  expect(text).toContain('Alerts 3 3 critical Not acknowledged 2 2 critical Not resolved 1');
+  expect(text).toContain('2 started before the period');
+  expect(text).toContain('Methane (CH₄) below 96 % Critical No Not yet Peak 93.5 %');
+  expect(text).toContain('Acknowledged by Ólafur Þór: “=Bypass closed” · Also by Ada Admin');
+});
+
+test('the alarm log loses no alert between pages, even of those that started together', async () => {
+  const { plant, ch4, make, rowsOf } = await reportingPlant(server());
+  for (const low of [94, 95, 96]) await plant.rule(ch4, { low });
+  await plant.sendAll(
+    every(6 * MINUTE, JUNE_1, JUNE_1 + 399 * 6 * MINUTE, (_, index) => ({ CH4: index % 2 ? 97 : 90 })),
+  );
+  const ids = (await rowsOf(await make('alarms', '2026-06-01', '2026-06-02'), 'alert')).map((row) => row['Alert id']);
+  expect([ids.length, new Set(ids).size]).toEqual([600, 600]);
+});
