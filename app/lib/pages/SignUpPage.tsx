@@ -19,7 +19,9 @@ export function SignUpPage({ navigation, route }: RootPageProps<'SignUp'>): Reac
     <AuthPage
       title="Create an account"
       subtitle={
-        signUp.startsWith('first_account') ? 'It will be this server’s first.' : 'Use the address that was invited.'
+        signUp.startsWith('first_account')
+          ? 'It will be this server’s first.'
+          : 'With an invite, use the address it is for.'
       }
     >
       <ServerField control={control} name="server" onBlur={askServer} />

@@ -1,6 +1,6 @@
 import { levelOf, MINUTE, rangeErrors, toIso } from '@biogas/core';
 import { execFileSync } from 'node:child_process';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { layOutChart, pointNear } from '../../lib/utils/chart';
 import { curlLine, testReading } from '../../lib/utils/curl';
 import { limitSpread, positionOf, zonesOf } from '../../lib/utils/rangeBar';
