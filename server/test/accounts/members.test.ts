@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { CLOSE_CODES, SECOND } from '@biogas/core';
 import { describe, expect, test } from 'vitest';
 import { newMember, newOrganisation, newPlant, newWatchedPlant, sharedServer, subscribe } from '../support';
@@ -49,6 +51,23 @@ test('a member whose plants were all deleted sees none, and their list can be sa
   expect(refusedField(await admin.try('PATCH', path, { plantIds: [gone.id, foreign.id] }))).toBe('plantIds');
   await admin.patch(path, { plantIds: [] });
   expect(await plantIdsOf(viewer)).toEqual([other.id]);
+});
+
+test('a request that began before its sender was demoted cannot undo that', async () => {
+  const admin = await newOrganisation(server());
+  const demoted = await newMember(admin, 'admin');
+  const slow = request(`${server().url}/members/${demoted.id}`, {
+    method: 'PATCH',
+    headers: { authorization: `Bearer ${demoted.token}`, 'content-type': 'application/json' },
+    agent: false,
+  });
+  const answered = once(slow, 'response');
+  await new Promise((resolve) => slow.write('{"role":', resolve));
+  await demoted.get('/me');
+  await admin.patch(`/members/${demoted.id}`, { role: 'viewer' });
+  slow.end('"admin"}');
+  expect((await answered)[0].resume().statusCode).toBe(403);
+  expect((await demoted.get('/me')).member.role).toBe('viewer');
 });
 
 describe('the last administrator', () => {

@@ -105,6 +105,16 @@ test('a queued push is dropped for whoever loses access before it is sent', asyn
   expect(counts(admin, removed, moved, signedOut)).toEqual([1, 0, 0, 0]);
 });
 
+test('a deleted plant’s queued pushes and reminders are dropped', async () => {
+  const { admin, plant, push, server, post } = await pushScene(CRITICAL);
+  push.outage = 503;
+  await post(95.5);
+  await admin.delete(`${plant.base}?confirmName=${plant.name}`);
+  push.outage = null;
+  await server.advance(15 * MINUTE);
+  expect(push.sent).toEqual([]);
+});
+
 describe('reminders', () => {
   test('repeat every 10 minutes to the administrators and operators first notified', async () => {
     const { admin, server, join, post } = await pushScene(CRITICAL);
