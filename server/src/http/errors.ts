@@ -54,6 +54,9 @@ export function toApiError(error: FastifyError | ApiError, request: FastifyReque
 
 export function sendError(reply: FastifyReply, { statusCode, code, message, details }: ApiError): FastifyReply {
   if (details.retryAfterSec) reply.header('retry-after', details.retryAfterSec);
+  // Hanging up on a sender that is still writing would lose this answer. The rest of its body is read and dropped.
+  if (reply.getHeader('connection') === 'close' && !reply.request.raw.complete)
+    reply.header('connection', 'keep-alive');
   const body: ErrorBody = { error: { code, message, fields: details.fields } };
   return reply.code(statusCode).type('application/json').send(JSON.stringify(body));
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@biogas/core';
-import type { FastifyRequest, RouteOptions } from 'fastify';
+import type { FastifyContextConfig, FastifyRequest, RouteOptions } from 'fastify';
 import type { Api } from './api';
 import { type ApiError, unavailable } from './errors';
 
@@ -44,7 +44,7 @@ function countWhileArriving(request: FastifyRequest, budget: Budget): void {
   const count = ({ length }: Buffer): void => {
     if (budget.take(length, held + length)) return void (held += length);
     release();
-    // Fastify's body reader then lets go of what it has, answers, and closes the connection.
+    // Fastify's body reader then lets go of what it has, and answers.
     if (raw.listenerCount('error') > 0) raw.emit('error', overloaded());
   };
   raw.on('data', count).on('end', release).on('close', release);
@@ -63,19 +63,23 @@ function countWhileHandled(handler: RouteOptions['handler'], budget: Budget): Ro
   };
 }
 
-/** Bounds the memory that requests hold. Collectors have a budget of their own, which other callers cannot use up. */
+/** Bounds the memory that requests hold. Collectors, people signed in and strangers cannot use up each other's share. */
 export function shedOverload(api: Api): void {
   const ingest = new Budget(LIMITS.ingestBytesInFlight);
-  const other = new Budget(LIMITS.otherBytesInFlight);
-  const budgetOf = (url: string | undefined): Budget => (url === '/ingest' ? ingest : other);
+  const signedIn = new Budget(LIMITS.otherBytesInFlight);
+  const strangers = new Budget(LIMITS.otherBytesInFlight);
+  function budgetOf({ url, config }: { url?: string; config?: FastifyContextConfig }): Budget {
+    if (url === '/ingest') return ingest;
+    return (config?.access?.needs ?? 'anyone') === 'anyone' ? strangers : signedIn;
+  }
 
   api.addHook('preParsing', (request, _reply, _payload, done) => {
-    if (declaredBytes(request) > SMALL_BYTES) countWhileArriving(request, budgetOf(request.routeOptions.url));
+    if (declaredBytes(request) > SMALL_BYTES) countWhileArriving(request, budgetOf(request.routeOptions));
     done();
   });
   api.addHook('onRoute', (route) => {
     // A busy server is still the one to send requests to, so /health is never shed.
     if (!route.config?.access || route.websocket || route.url === '/health') return;
-    route.handler = countWhileHandled(route.handler, budgetOf(route.url));
+    route.handler = countWhileHandled(route.handler, budgetOf(route));
   });
 }
