@@ -10,10 +10,10 @@ export interface LoggedAlert extends AlertRow {
 }
 
 /** Every alert that was live at some time in the period, oldest first, a page at a time. */
-export async function* readAlerts({ db, plant, period, stopping }: Making): AsyncGenerator<LoggedAlert[]> {
+export async function* readAlerts({ db, plant, period, checkpoint }: Making): AsyncGenerator<LoggedAlert[]> {
   let after = { startedAt: -1, id: '' };
   for (;;) {
-    stopping.throwIfAborted();
+    await checkpoint();
     const alerts = await db
       .selectFrom('alerts')
       .selectAll()

@@ -36,11 +36,11 @@ function doubtfulRuns({ quarters }: Track, span: Span, { threshold }: StretchRul
 
 /** A parameter's gaps and excursions in the period, in time order and at most a day's at a time. */
 export async function* findStretches(making: Making, track: Track, rules: StretchRules): AsyncGenerator<Stretch[]> {
-  const { db, period, stopping } = making;
+  const { db, period, checkpoint } = making;
   for (const run of doubtfulRuns(track, period, rules)) {
     const finder = new StretchFinder(run, rules, period.now);
     for (const piece of pieces({ from: run.from - MAX_HOLD_MS, to: run.to + MAX_HOLD_MS }, DAY)) {
-      stopping.throwIfAborted();
+      await checkpoint();
       const [samples] = await loadSamples(db, track.series ? [track.series] : [], piece);
       samples?.ts.forEach((ts, index) => finder.take(ts, samples.values[index] as number));
       yield finder.drain();

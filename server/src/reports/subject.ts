@@ -22,7 +22,8 @@ export interface FilePart {
 export interface Making extends Subject {
   db: Queries;
   save(part: FilePart): Promise<void>;
-  stopping: AbortSignal;
+  /** Await it between long steps. It rejects once the server is stopping. */
+  checkpoint(): Promise<void>;
 }
 
 export async function loadSubject(db: Queries, report: ReportRow, now: number): Promise<Subject> {

@@ -46,14 +46,14 @@ export async function hasReadings({ db, series, period }: Making): Promise<boole
 
 /** Measures the inputs of volume and efficiency, and with `everyParameter` the rest too. */
 export async function measurePeriod(making: Making, everyParameter: boolean): Promise<Totals> {
-  const { db, period, stopping } = making;
+  const { db, period, checkpoint } = making;
   const inputs = making.series.filter(({ kind }) => EFFICIENCY_KINDS.some((input) => input === kind));
   const measured = everyParameter ? making.series : inputs;
   const whole = new Measures(inputs, { ...period.readingSpan, step: SUMMARY_MS });
   const parameters = measured.map((series) => ({ series, total: emptySummary() }));
 
   for (const span of pieces(whole.grid, PIECE_MS)) {
-    stopping.throwIfAborted();
+    await checkpoint();
     const piece = await measure(db, measured, { ...span, step: SUMMARY_MS }, period.now);
     for (const { series, total } of parameters) addSummary(total, piece.of(series).total());
     for (const [slot, buckets] of piece.bySlot) {
