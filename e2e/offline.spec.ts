@@ -67,7 +67,10 @@ async function acknowledgements({ admin, plant }) {
   return (await admin.get(`/alerts/${id}`)).timeline.filter(({ type }) => type === 'acknowledged');
 }
 
-test('check 10: with no network, a plant viewed earlier opens on its cached dashboard', async ({ page, network }) => {
+test('check 10: with no network, a viewed plant opens on its cached dashboard, and Generate is disabled', async ({
+  page,
+  network,
+}) => {
   await plantCard(page).click();
   await page.getByRole('tab', { name: 'Dashboard' }).click();
   await expect(page.getByText('98.8')).toBeVisible();
@@ -85,6 +88,11 @@ test('check 10: with no network, a plant viewed earlier opens on its cached dash
   await page.getByRole('tab', { name: 'Live' }).click();
   await expect(methaneRow(page)).toHaveAccessibleName(/97\s%, .*6 min/);
   await expect(page.getByText('This plant is not reporting')).toBeHidden();
+
+  await openTab(page, 'Reports');
+  await expect(page.getByRole('button', { name: 'Generate' })).toBeDisabled();
+  await reconnect(page, network);
+  await expect(page.getByRole('button', { name: 'Generate' })).toBeEnabled();
 });
 
 test('an acknowledgement made offline survives a reload, and a colleague sees it once', async ({

@@ -8,15 +8,15 @@ async function keep(usedFiles) {
   const cache = await caches.open(CACHE);
   const page = await fetch(HOME);
   const html = await page.clone().text();
-  const scripts = [...html.matchAll(/(?:src|href)="([^"]+)"/g)]
+  const linked = [...html.matchAll(/(?:src|href)="([^"]+)"/g)]
     .map(([, path]) => new URL(path, HOME).href)
     .filter((url) => url.startsWith(HOME));
-  if (!page.ok || scripts.length === 0) return;
+  if (!page.ok || linked.length === 0) return;
 
   if (html !== (await (await cache.match(HOME))?.text())) {
-    await cache.addAll(scripts);
+    await cache.addAll([...new Set(linked)]);
     await cache.put(HOME, page);
-    const outdated = (await cache.keys()).filter(({ url }) => url !== HOME && !scripts.includes(url));
+    const outdated = (await cache.keys()).filter(({ url }) => url !== HOME && !linked.includes(url));
     await Promise.all(outdated.map((request) => cache.delete(request)));
   }
   await Promise.all(usedFiles.map(async (url) => (await cache.match(url)) ?? cache.add(url)));
@@ -40,8 +40,13 @@ async function openFile(request) {
 
 self.addEventListener('install', () => self.skipWaiting());
 
-// With no network there is nothing new to keep.
-self.addEventListener('message', (event) => event.waitUntil(keep(event.data).catch(() => {})));
+// One at a time, so that clearing out an old build cannot remove what a later message has just stored.
+let keeping = Promise.resolve();
+self.addEventListener('message', (event) => {
+  // With no network there is nothing new to keep.
+  keeping = keeping.then(() => keep(event.data)).catch(() => {});
+  event.waitUntil(keeping);
+});
 
 self.addEventListener('fetch', (event) => {
   const { request } = event;

@@ -12,7 +12,7 @@ export async function startProxy(serverUrl: string) {
 
   function join(browser: Socket) {
     const server = connect(Number(new URL(serverUrl).port), '127.0.0.1');
-    let request = '';
+    let losesReply = false;
     for (const socket of [browser, server]) {
       sockets.add(socket);
       socket.on('error', () => socket.destroy());
@@ -21,12 +21,13 @@ export async function startProxy(serverUrl: string) {
     browser.on('close', () => server.destroy());
     server.on('close', () => dead.has(browser) || browser.end());
     browser.on('data', (bytes) => {
-      request = /^[A-Z]+ \S+(?= HTTP)/.exec(bytes.toString('latin1'))?.[0] ?? request;
+      const request = /^[A-Z]+ \S+(?= HTTP)/.exec(bytes.toString('latin1'))?.[0] ?? '';
+      if (muted?.test(request)) losesReply = true;
       if (link === 'silent' || stalled?.test(request)) dead.add(browser);
       if (!dead.has(browser)) server.write(bytes);
     });
     server.on('data', (bytes) => {
-      if (link === 'silent' || muted?.test(request)) dead.add(browser);
+      if (link === 'silent' || losesReply) dead.add(browser);
       if (!dead.has(browser)) browser.write(bytes);
     });
   }

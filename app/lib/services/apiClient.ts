@@ -1,6 +1,6 @@
 import { SECOND } from '@biogas/core';
 import { type AxiosRequestConfig, create } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ApiError, FOREIGN_ANSWER, toApiError } from './apiError';
 
 /** A server, with the token that it issued. The two travel together, so no other server is ever sent the token. */
@@ -15,6 +15,9 @@ interface Call extends Pick<AxiosRequestConfig, 'data' | 'params' | 'signal'> {
 }
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+// zod would otherwise try to compile its checks with eval, which the web app's content policy forbids.
+z.config({ jitless: true });
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 

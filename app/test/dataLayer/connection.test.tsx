@@ -190,6 +190,12 @@ describe('the phone’s clock', () => {
     expect(result.current).toMatchObject({ status: 'online', value: { current: 97.4 } });
   });
 
+  test('yields to a heartbeat that says it is later', async () => {
+    const { result } = await renderData(useApp, 'operator');
+    await happen(() => server.live.emit({ type: 'heartbeat', ts: toIso(server.now() + 6 * MINUTE) }));
+    expect(result.current.value).toMatchObject({ current: null, age: '6 min' });
+  });
+
   test('is not turned back by a heartbeat that sat in a buffer', async () => {
     const sentAt = server.now();
     const { result } = await renderData(useApp, 'operator');
