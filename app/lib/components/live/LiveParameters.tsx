@@ -3,7 +3,6 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { type LivePlant, useCan, useParameters } from '../../hooks/data';
-import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Button } from '../commons/Button';
 import { CardList } from '../commons/CardList';
@@ -22,7 +21,6 @@ export function LiveParameters({ plant, onOpen }: Props): ReactElement {
   const parameters = useParameters(plant.id);
   const mayAdd = useCan('administer');
   const offline = useIsOffline();
-  const wide = useColumns() > 1;
   const add = (tag?: string): void => navigation.navigate('ParameterEditor', { plantId: plant.id, tag });
   const empty = (
     <EmptyState
@@ -42,9 +40,9 @@ export function LiveParameters({ plant, onOpen }: Props): ReactElement {
       items={parameters.data ?? []}
       renderCard={(parameter) => <ParameterRow parameter={parameter} onOpen={onOpen} />}
       // Every mounted row redraws with its readings, so few are kept off screen.
-      windowSize={wide ? 2 : 3}
+      windowSize={3}
       initialNumToRender={7}
-      maxToRenderPerBatch={wide ? 1 : 3}
+      maxToRenderPerBatch={3}
       ListHeaderComponent={<ReportingBanner plant={plant} />}
       ListEmptyComponent={parameters.data ? empty : <Unloaded resource={parameters} />}
       ListFooterComponent={mayAdd && !offline ? <UnmappedTags plantId={plant.id} onPick={add} /> : null}
