@@ -63,8 +63,10 @@ export async function startServerOn(
     jobs.start();
 
     const stop = async (graceMs = DRAIN_MS): Promise<void> => {
-      await Promise.all([drain(api, graceMs), jobs.stop()]);
-      await db.close();
+      const drained = drain(api, graceMs);
+      const closed = Promise.all([drained, jobs.stop()]).then(() => db.close());
+      // Once the lock has gone nothing more can be written, and reads that hang on a dead network can end later.
+      await Promise.all([drained, Promise.race([closed, db.lost])]);
     };
     return { url, services, jobs, stop };
   } catch (error) {

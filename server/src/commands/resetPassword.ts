@@ -12,5 +12,5 @@ export async function resetPassword(where: DatabaseLocation, email: string): Pro
   });
   if (!code) throw new StartupError(`No account has the address ${email}`);
   console.log(`Reset code: ${code}`);
-  console.log('It works once, within an hour. Enter it from the app’s Sign-in screen, with a new password.');
+  console.log('It works once, within an hour. Enter it under “Forgot password?” at sign-in.');
 }

@@ -38,7 +38,11 @@ export async function createApi(config: Config): Promise<Api> {
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => void sendError(reply, toApiError(error, request)),
   }).withTypeProvider<ZodTypeProvider>();
-  api.server.maxConnections = LIMITS.connections;
+  Object.assign(api.server, {
+    maxConnections: LIMITS.connections,
+    headersTimeout: LIMITS.stalledRequestMs,
+    connectionsCheckingInterval: LIMITS.stalledRequestMs / 10,
+  });
 
   refuseRequestsAroundProxy(api, config);
   addSecurityHeaders(api, config);
