@@ -33,3 +33,5 @@ export async function signIn(page, account, url = account.server.url) {
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeHidden();
 }
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });

@@ -6,6 +6,7 @@ import { SelectChip } from '../components/commons/Chip';
 import { Page } from '../components/commons/Page';
 import { Section } from '../components/commons/Section';
 import { EmptyState, Unloaded } from '../components/commons/States';
+import { Text } from '../components/primitives/Text';
 import { ReportCard } from '../components/reports/ReportCard';
 import { ReportForm } from '../components/reports/ReportForm';
 import { useCan, usePlants, useReports } from '../hooks/data';
@@ -18,7 +19,20 @@ export function ReportsPage(): ReactElement {
   const reports = useReports(plantId);
   const mayGenerate = useCan('operate');
   const [first] = plants;
-  const nextStep = mayGenerate ? 'Generate one above.' : 'Ask an operator or an administrator to generate one.';
+  const empty =
+    mayGenerate && first ? (
+      <Text colour="moss">No reports yet. Generate one above.</Text>
+    ) : (
+      <EmptyState
+        icon={FileText}
+        title="No reports yet"
+        message={
+          first
+            ? 'Ask an operator or an administrator to generate one.'
+            : 'A report needs a plant, which an administrator adds under Plants.'
+        }
+      />
+    );
   const header = (
     <View style={tw`gap-2 pb-2`}>
       {mayGenerate && first && <ReportForm plants={plants} firstId={first.id} />}
@@ -50,17 +64,7 @@ export function ReportsPage(): ReactElement {
         renderCard={(report) => <ReportCard report={report} />}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          reports.data ? (
-            <EmptyState
-              icon={FileText}
-              title="No reports yet"
-              message={first ? nextStep : 'A report needs a plant, which an administrator adds under Plants.'}
-            />
-          ) : (
-            <Unloaded resource={reports} />
-          )
-        }
+        ListEmptyComponent={reports.data ? empty : <Unloaded resource={reports} />}
       />
     </Page>
   );

@@ -31,7 +31,7 @@ export function SettingsPage(): ReactElement | null {
     <BandPage title="Settings" subtitle={organisation.name} ground="pale" width="reading">
       <ProfileHeader user={user} role={member.role} />
       <DeletionBanner />
-      <OfflineReason />
+      <OfflineReason text="Changing settings needs a connection." />
       <NotificationSettings member={member} />
       <Section title="Organisation">
         <ListGroup>

@@ -58,7 +58,7 @@ export function formatCalendarDate(date: string): string {
 }
 
 /** "3 Feb 2026, 14:05" */
-export function formatMomentIn(at: number | string, timeZone: string): string {
+function formatMomentIn(at: number | string, timeZone: string): string {
   const clock = toIso(wallClock(new Date(at).getTime(), timeZone));
   return `${formatCalendarDate(clock.slice(0, 10))}, ${clock.slice(11, 16)}`;
 }
@@ -67,5 +67,6 @@ export function formatMomentIn(at: number | string, timeZone: string): string {
 export function formatSpanIn(from: number | string, to: number | string, timeZone: string): string {
   const start = formatMomentIn(from, timeZone);
   const end = formatMomentIn(to, timeZone);
-  return `${start} to ${end.replace(start.slice(0, -'00:00'.length), '')}`;
+  const sameDay = start.slice(0, -'00:00'.length);
+  return `${start} to ${end.startsWith(sameDay) ? end.slice(sameDay.length) : end}`;
 }

@@ -5,7 +5,10 @@ import {
   type FieldErrors,
   KINDS,
   matchKey,
+  MINUTE,
   type Parameter,
+  SECOND,
+  type Span,
   withUnit,
 } from '@biogas/core';
 import { SERIES_COLOURS } from './chart';
@@ -73,6 +76,15 @@ export function planTracks(chosen: Measured[], plants: ComparedPlant[]): { track
     }
   }
   return { tracks, missing };
+}
+
+// About as many points as a phone's chart is wide. Each keeps its minimum and maximum, so no spike is lost.
+const MOST_POINTS = 400;
+const BUCKETS = [5, 15, 30, 60, 120, 360, 720].map((minutes) => minutes * MINUTE);
+
+/** In seconds. */
+export function bucketFor({ from, to }: Span): number {
+  return (BUCKETS.find((length) => (to - from) / length <= MOST_POINTS) ?? DAY) / SECOND;
 }
 
 export function dateRangeErrors({ first, last }: { first: string; last: string }): FieldErrors {

@@ -40,9 +40,9 @@ export function EquipmentTile({ equipment, current }: { equipment: Equipment; cu
       {manual && (
         <Text variant="caption" numberOfLines={4}>
           Set by hand{note ? `: ${note}` : ''}
-          {`\nCollector: ${collectorStatus}`}
         </Text>
       )}
+      {manual && <Text variant="caption">{`Collector: ${current ? '' : 'was '}${collectorStatus}`}</Text>}
     </Card>
   );
 }

@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { type ComparisonRequest, useComparison } from '../../hooks/history/useComparison';
 import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useTimeZone } from '../../hooks/useTimeZone';
-import { formatSpanIn, isDeviceZone } from '../../utils/calendar';
+import { formatClock, formatDate } from '../../utils/dates';
 import { describeBounds } from '../../utils/history';
 import { tw } from '../../utils/theme';
 import { TimeChart } from '../charts/TimeChart';
@@ -21,7 +20,6 @@ import { SeriesStats } from './SeriesStats';
 export function HistoryResult(request: ComparisonRequest): ReactElement {
   const comparison = useComparison(request);
   const columns = useColumns();
-  const timeZone = useTimeZone();
   const saved = useIsOffline() || comparison.error !== null;
   if (!comparison.data) return <Unloaded resource={comparison} />;
   const { series, missing } = comparison.data;
@@ -31,16 +29,12 @@ export function HistoryResult(request: ComparisonRequest): ReactElement {
   }
   const { from, to } = request.span;
   const band = optimalBounds(first.parameter);
-  const zoneNote = isDeviceZone(to, timeZone) ? '' : `, ${timeZone} time. The chart shows this device’s time.`;
   return (
     <>
       {saved && <ToneLabel tone="idle" text="Saved history: the newest readings may be missing" />}
       {missing.length > 0 && <Banner tone="idle" icon={Info} title={missing.join('\n')} />}
       <Card style={tw`gap-1 p-2.5`}>
-        <Text variant="caption">
-          {formatSpanIn(from, to, timeZone)}
-          {zoneNote}
-        </Text>
+        <Text variant="caption">{[from, to].map((at) => `${formatDate(at)}, ${formatClock(at)}`).join(' to ')}</Text>
         <TimeChart
           label={`Chart of ${series.map(({ label }) => label).join(' and ')}`}
           height={columns === 1 ? 220 : 340}

@@ -4,6 +4,7 @@ import { MOST_DAYS } from '../../utils/history';
 import { type Segment, Segments } from '../commons/Segments';
 import { DateTimeInput } from '../forms/DateTimeInput';
 import { FieldPair } from '../forms/Field';
+import { Text } from '../primitives/Text';
 
 const LENGTHS: Segment<PeriodLength>[] = [
   { value: 1, label: '24 h' },
@@ -12,7 +13,7 @@ const LENGTHS: Segment<PeriodLength>[] = [
 ];
 
 export function PeriodPicker({ period }: { period: HistoryPeriod }): ReactElement {
-  const { length, setLength, dates, setDates, errors } = period;
+  const { length, setLength, dates, setDates, errors, otherZone } = period;
   const input = (end: keyof typeof dates, label: string): ReactElement => (
     <DateTimeInput
       mode="date"
@@ -30,6 +31,9 @@ export function PeriodPicker({ period }: { period: HistoryPeriod }): ReactElemen
           {input('first', 'First day')}
           {input('last', 'Last day')}
         </FieldPair>
+      )}
+      {length === 'custom' && otherZone && (
+        <Text variant="caption">Days are in {otherZone} time. The chart shows this device’s time.</Text>
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -6,10 +7,9 @@ import { type LivePlant, useParameters, usePlants } from '../../hooks/data';
 import { useHistoryPeriod } from '../../hooks/history/useHistoryPeriod';
 import { distinctName } from '../../utils/history';
 import { tw } from '../../utils/theme';
-import { SelectChip } from '../commons/Chip';
+import { Chip, SelectChip } from '../commons/Chip';
 import { PageBody } from '../commons/Page';
 import { EmptyState, Unloaded } from '../commons/States';
-import { Switch } from '../forms/Switch';
 import { Row } from '../primitives/Row';
 import { HistoryResult } from './HistoryResult';
 import { PeriodPicker } from './PeriodPicker';
@@ -42,7 +42,7 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
   const options = all.map(({ id, name, tag }) => ({ value: id, label: distinctName(name, tag, all) }));
   return (
     <PageBody>
-      <View style={tw`w-full max-w-form gap-2`}>
+      <View style={tw`w-full max-w-reading gap-2`}>
         <PeriodPicker period={period} />
         <Row style={tw`flex-wrap gap-x-1.5 gap-y-0`}>
           <SelectChip dark={false} label="Parameter" options={options} value={first.id} onChange={onChoose} />
@@ -50,7 +50,7 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
             <SelectChip
               dark={false}
               label="Second parameter"
-              {...(!second && { text: 'Add', icon: Plus })}
+              {...(!second && { text: 'Parameter', icon: Plus })}
               options={[{ value: null, label: 'None' }, ...options.filter(({ value }) => value !== first.id)]}
               value={second?.id ?? null}
               onChange={setSecondId}
@@ -59,8 +59,15 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
           {others.length > 0 && (
             <PlantsChip others={others} value={compared.map(({ id }) => id)} onChange={setComparedIds} />
           )}
+          <Chip
+            role="switch"
+            aria-checked={withPrevious}
+            dark={withPrevious}
+            icon={withPrevious ? Check : Plus}
+            label="Previous period"
+            onPress={() => setWithPrevious(!withPrevious)}
+          />
         </Row>
-        <Switch label="Compare with the previous period" value={withPrevious} onChange={setWithPrevious} />
       </View>
       {period.span && (
         <HistoryResult

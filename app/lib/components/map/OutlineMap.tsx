@@ -13,8 +13,11 @@ import { pinIcon } from './pinIcon';
 const OUTLINES = countryOutlines();
 const LAND = { color: COLOURS.sage, weight: 1, fillColor: COLOURS.tint, fillOpacity: 1, interactive: false };
 
-// Any closer, and a pin would have no border in sight.
-const CLOSEST_START = 6;
+// Where pins overlap, trouble is on top.
+const RAISED = { ok: 0, idle: 0, warn: 1000, alarm: 2000 };
+
+// Any closer, and a lone pin would have no border in sight.
+const CLOSEST_START = 5;
 
 /** The web's map: country outlines that come with the app, so that it calls no tile host. */
 export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): ReactElement {
@@ -25,7 +28,7 @@ export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): React
   const frame = useEffectEvent((shown: LeafletMap) =>
     shown.fitBounds(latLngBounds(pins.length > 0 ? [...pins] : EUROPE), {
       padding: pins.length > 0 ? [72, 80] : [0, 0],
-      maxZoom: CLOSEST_START,
+      maxZoom: pins.length > 1 ? undefined : CLOSEST_START,
     }),
   );
 
@@ -33,7 +36,8 @@ export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): React
     if (!host.current) return;
     const shown = createMap(host.current, {
       minZoom: 1,
-      maxZoom: 12,
+      maxZoom: 10,
+      zoomSnap: 0.25,
       zoomControl: false,
       attributionControl: false,
       scrollWheelZoom: false,
@@ -61,7 +65,12 @@ export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): React
     const shown = map.current;
     if (!shown) return;
     const markers = (JSON.parse(pinsText) as Pin[]).map((pin) => {
-      const drawn = marker(pin, { icon: pinIcon(pin), draggable: placing, keyboard: !placing, riseOnHover: true })
+      const drawn = marker(pin, {
+        icon: pinIcon(pin),
+        draggable: placing,
+        keyboard: !placing,
+        zIndexOffset: RAISED[pin.tone ?? 'idle'],
+      })
         .on('click', () => open(pin.id))
         .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && open(pin.id))
         .on('dragend', () => place(drawn.getLatLng()))

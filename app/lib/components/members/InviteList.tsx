@@ -1,12 +1,12 @@
 import type { Invite } from '@biogas/core';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { showNotice, useInvites, usePlants, useRevokeInvite } from '../../hooks/data';
+import { showNotice, useInvites, useNow, usePlants, useRevokeInvite } from '../../hooks/data';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useTimeZone } from '../../hooks/useTimeZone';
-import { formatMomentIn } from '../../utils/calendar';
+import { formatMoment } from '../../utils/dates';
 import { describeAccess } from '../../utils/members';
-import { Button } from '../commons/Button';
 import { ConfirmDialog } from '../commons/ConfirmDialog';
+import { IconButton } from '../commons/IconButton';
 import { ListGroup, ListRow } from '../commons/ListRow';
 import { Section } from '../commons/Section';
 import { Loaded } from '../commons/States';
@@ -17,7 +17,7 @@ export function InviteList(): ReactElement {
   const invites = useInvites();
   const plants = usePlants().data ?? [];
   const revocation = useRevokeInvite();
-  const timeZone = useTimeZone();
+  const now = useNow();
   const offline = useIsOffline();
   return (
     <Section title="Invited">
@@ -31,13 +31,12 @@ export function InviteList(): ReactElement {
                 <ListRow
                   key={invite.id}
                   title={invite.email}
-                  detail={`${describeAccess(invite, plants)}\nValid until ${formatMomentIn(invite.expiresAt, timeZone)}`}
+                  detail={`${describeAccess(invite, plants)}\nValid until ${formatMoment(invite.expiresAt, now)}`}
                   trailing={
-                    <Button
-                      compact
-                      variant="outline"
-                      label="Revoke"
-                      spokenLabel={`Revoke the invite for ${invite.email}`}
+                    <IconButton
+                      icon={Trash}
+                      colour="alarm"
+                      label={`Revoke the invite for ${invite.email}`}
                       disabled={offline}
                       onPress={() => setRevoking(invite)}
                     />

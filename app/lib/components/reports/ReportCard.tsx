@@ -1,7 +1,6 @@
 import { type Report, REPORT_TITLES } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { periodName } from '../../utils/reports';
 import { tw } from '../../utils/theme';
 import { Card } from '../primitives/Card';
@@ -25,11 +24,9 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
       </Touchable>
       {report.status === 'failed' && (
         <Row style={tw`mx-3.5 min-h-11 border-t border-chalk py-2`}>
-          <View style={tw`flex-1`}>
-            <Text variant="label" colour="alarm">
-              {report.error}
-            </Text>
-          </View>
+          <Text variant="label" colour="alarm" style={tw`flex-1`}>
+            {report.error}
+          </Text>
           <RetryButton compact report={report} />
         </Row>
       )}

@@ -52,10 +52,10 @@ export function ReportFigures({ type, summary }: { type: ReportType; summary: Re
           </FigureTile>
         )}
         <FigureTile
-          label="Purity"
+          label="Above threshold"
           text={aboveThresholdPct === null ? null : formatShare(aboveThresholdPct)}
           unit="%"
-          caption="of covered time at or above the threshold"
+          caption="of covered time at or above the purity threshold"
         />
         <FigureTile
           label="Coverage"

@@ -1,8 +1,8 @@
 import { type Report, REPORT_TITLES } from '@biogas/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTimeZone } from '../../hooks/useTimeZone';
-import { formatMomentIn } from '../../utils/calendar';
+import { useNow } from '../../hooks/data';
+import { formatMoment } from '../../utils/dates';
 import { periodName } from '../../utils/reports';
 import { tw } from '../../utils/theme';
 import { capitalised } from '../../utils/words';
@@ -14,6 +14,7 @@ const TONES = { generating: 'idle', ready: 'ok', failed: 'alarm' } as const;
 
 export function ReportHeading({ report }: { report: Report }): ReactElement {
   const { type, status, plantName, csv, createdAt } = report;
+  const now = useNow();
   return (
     <View style={tw`gap-0.5`}>
       <Row style={tw`items-start`}>
@@ -22,12 +23,13 @@ export function ReportHeading({ report }: { report: Report }): ReactElement {
         </Text>
         <Badge label={capitalised(status)} tone={TONES[status]} />
       </Row>
-      <Text>
-        {plantName} · {periodName(report)}
-      </Text>
-      <Text variant="caption">
-        {csv ? 'PDF and CSV' : 'PDF'} · {formatMomentIn(createdAt, useTimeZone())}
-      </Text>
+      <Text numberOfLines={2}>{plantName}</Text>
+      <Row style={tw`flex-wrap justify-between gap-y-0`}>
+        <Text variant="label">{periodName(report)}</Text>
+        <Text variant="caption">
+          {csv ? 'PDF, CSV' : 'PDF'} · {formatMoment(createdAt, now)}
+        </Text>
+      </Row>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { History, Span } from '@biogas/core';
 import type { ChartSeries } from '../../utils/chart';
-import { planTracks } from '../../utils/history';
+import { bucketFor, planTracks } from '../../utils/history';
 import { type LivePlant, type ParameterInfo, type Resource, useHistories, useParametersOfPlants } from '../data';
 
 export interface ComparisonRequest {
@@ -37,6 +37,7 @@ export function useComparison({ plants, parameters, span, withPrevious }: Compar
       parameterId: id,
       from: span.from - shiftMs,
       to: span.to - shiftMs,
+      bucket: bucketFor(span),
     })),
   );
   const series = lines.flatMap((line, index) => {

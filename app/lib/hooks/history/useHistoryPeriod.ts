@@ -1,6 +1,6 @@
 import { DAY, type FieldErrors, type Span, SUMMARY_MS } from '@biogas/core';
 import { useState } from 'react';
-import { addDays, startOfDate } from '../../utils/calendar';
+import { addDays, isDeviceZone, startOfDate } from '../../utils/calendar';
 import { dateRangeErrors } from '../../utils/history';
 import { useNow } from '../data';
 import { useTimeZone, useToday } from '../useTimeZone';
@@ -14,6 +14,8 @@ export interface HistoryPeriod {
   dates: { first: string; last: string };
   setDates: (dates: HistoryPeriod['dates']) => void;
   errors: FieldErrors;
+  /** The zone that the dates are in, where that is not the device's. */
+  otherZone: string | null;
   /** Null while the dates are wrong. */
   span: Span | null;
 }
@@ -33,5 +35,13 @@ export function useHistoryPeriod(): HistoryPeriod {
     return { from: startOfDate(dates.first, timeZone), to: startOfDate(addDays(dates.last, 1), timeZone) };
   }
 
-  return { length, setLength, dates, setDates, errors, span: spanOf() };
+  return {
+    length,
+    setLength,
+    dates,
+    setDates,
+    errors,
+    otherZone: isDeviceZone(end, timeZone) ? null : timeZone,
+    span: spanOf(),
+  };
 }

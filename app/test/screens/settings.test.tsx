@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import { requestForegroundPermissionsAsync } from 'expo-location';
+import { Linking, Share } from 'react-native';
+import { device, happen, newId, refusal, renderApp, server, setAppState } from '../support';
+import { button, tap, type } from './controls';
+import { pick } from './pickers';
+
+async function openSettings(user = 'operator') {
+  await renderApp(user);
+  await tap('Settings', 'tab');
+}
+
+const lastBody = (route) => server.callsTo(route).at(-1)?.body;
+
+test('quiet hours are set with the phone’s picker, must differ, and can be turned off', async () => {
+  await openSettings();
+  await tap(/^Quiet hours/);
+  await tap('Keep quiet hours', 'switch');
+  const picker = await pick('Until: 07:00', '2026-01-15T22:00');
+  expect([picker.mode, picker.value.getHours()]).toEqual(['time', 7]);
+  await tap('Save');
+  expect(screen.getByText('Must differ from the start')).toBeOnTheScreen();
+  await pick('Until: 22:00', '2026-01-15T06:30');
+  await tap('Save');
+  expect(lastBody('PATCH /me')).toEqual({ quietStart: '22:00', quietEnd: '06:30' });
+
+  await tap(/^22:00 to 06:30/);
+  await tap('Keep quiet hours', 'switch');
+  await tap('Save');
+  expect(lastBody('PATCH /me')).toEqual({ quietStart: null, quietEnd: null });
+});
+
+test('a level that could not be saved says so, and is not shown as chosen', async () => {
+  server.on('PATCH /me', () => Promise.reject(refusal(503, 'The database is busy')));
+  await openSettings();
+  await tap('Critical only', 'radio');
+  expect(screen.getByText('The database is busy')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'All alerts' })).toBeChecked();
+});
+
+test('denied push links to the system’s settings, and a test can be sent once it is allowed', async () => {
+  device.notificationPermission = 'denied';
+  await openSettings();
+  expect(button(/^Send a test notification/)).toBeDisabled();
+  await tap('Open system settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+
+  device.notificationPermission = 'granted';
+  await happen(() => setAppState('active'));
+  await tap('Send a test notification');
+  expect(server.callsTo('POST /me/test-notification')).toHaveLength(1);
+});
+
+test('the location permission is shown without asking for it, and follows the system', async () => {
+  device.locationPermission = 'denied';
+  await openSettings();
+  expect(button('Denied')).toBeOnTheScreen();
+  device.locationPermission = 'granted';
+  await happen(() => setAppState('active'));
+  expect(button('Allowed')).toBeOnTheScreen();
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('offline, changes are disabled, and signing out asks about a waiting acknowledgement', async () => {
+  server.openAlert(server.addParameter(server.addPlant()));
+  await renderApp('operator');
+  await happen(() => server.setLink('cut'));
+  await tap(/^Acknowledge /);
+  await tap('Settings', 'tab');
+  for (const name of [/^Quiet hours/, 'Change password', /^Delete my account/]) expect(button(name)).toBeDisabled();
+
+  await tap('Sign out');
+  expect(screen.getByText(/^1 acknowledgement waiting to send will be lost/)).toBeOnTheScreen();
+  await tap('Stay');
+  await tap('Sign out');
+  await tap('Sign out anyway');
+  expect(button('Sign in')).toBeOnTheScreen();
+});
+
+test('the name and the password are changed', async () => {
+  server.on('POST /me/password', () => {});
+  await openSettings();
+  await tap('Edit profile');
+  await type('Your name', ' Otto Ørsted ');
+  await tap('Save');
+  expect(screen.getByText('Otto Ørsted')).toBeOnTheScreen();
+  await tap('Change password');
+  await type('Current password', 'the old secret');
+  await type('New password', 'the new secret');
+  await tap('Save');
+  expect(lastBody('POST /me/password')).toEqual({ currentPassword: 'the old secret', password: 'the new secret' });
+});
+
+test('a reset code signs in, with the address that was typed at Sign-in', async () => {
+  server.on('POST /auth/reset', () => ({ token: server.issueToken('operator') }));
+  await renderApp();
+  await type('Server address', 'monitor.example.test');
+  await type('E-mail', 'operator@example.test');
+  await tap('Forgot password?');
+  await type('Reset code', 'ABCD');
+  await type('New password', 'the new secret');
+  await tap('Set password and sign in');
+  expect(lastBody('POST /auth/reset')).toEqual({
+    email: 'operator@example.test',
+    code: 'ABCD',
+    password: 'the new secret',
+  });
+  expect(screen.getByText('Hello, Otto Operator')).toBeOnTheScreen();
+});
+
+test('an invite’s code goes to the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const expiresAt = '2026-02-10T10:15:00Z';
+  server.on('POST /invites', ({ body }) => ({ ...body, id: newId(), expiresAt, code: 'JOIN-123', mailed: false }));
+  await openSettings('admin');
+  await tap(/^Members/);
+  await tap('Invite a member');
+  await type('E-mail', 'new@example.test');
+  await tap('Viewer', 'radio');
+  await tap('Create invite');
+  expect(lastBody('POST /invites')).toEqual({ email: 'new@example.test', role: 'viewer', plantIds: [] });
+  await tap('Share invite code');
+  expect(share).toHaveBeenCalledWith({ message: 'JOIN-123' });
+});
+
+test('a member whose plants were all deleted gains none by a change of role', async () => {
+  const { member } = server.users.operator;
+  const deletedPlantId = newId();
+  member.plantIds = [deletedPlantId];
+  server.addPlant();
+  server.on('PATCH /members/:id', ({ body }) => Object.assign(member, body));
+  server.on('POST /members/:id/reset-code', () => ({ code: null }));
+  await openSettings('admin');
+  await tap(/^Members/);
+  await tap(/Operator · No plants/);
+  await tap('Make reset code');
+  expect(screen.getByText('A code was mailed to operator@example.test')).toBeOnTheScreen();
+  await tap('Viewer', 'radio');
+  await tap('Save');
+  expect(member).toMatchObject({ role: 'viewer', plantIds: [deletedPlantId] });
+});
