@@ -10,6 +10,7 @@ import {
   idParams,
   meanOf,
   methaneFlows,
+  needsSensorCheck,
   type Parameter,
   type Span,
   toIso,
@@ -25,9 +26,6 @@ import { findPlant } from '../plants/plantQueries';
 import type { Services } from '../services';
 import { measureTotals } from './figures';
 import { loadSeries } from './series';
-
-// Keeps a true 100 %, off by a rounding error, from raising the hint.
-const ROUNDING_PCT = 1e-9;
 
 /** The ratio of the current values, for a first set of readings that has yet to hold for any time. */
 function currentEfficiency(parameters: Parameter[], now: number): number | null {
@@ -80,7 +78,7 @@ export function dashboardRoutes(api: Api, { db, clock }: Services): void {
       const monthFlow = inMonth.of(flow).total();
       return {
         efficiencyPct: efficiency,
-        checkSensors: efficiency !== null && efficiency > 100 + ROUNDING_PCT,
+        checkSensors: needsSensorCheck(efficiency),
         producedTodayNm3: volumeOf(todayFlow),
         todayCoveragePct: coveragePct(todayFlow.integratedMs, today, now),
         producedMonthNm3: volumeOf(monthFlow),
