@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { FlatList, type FlatListProps, View } from 'react-native';
+import { FlatList, type FlatListProps, InteractionManager, Platform, View } from 'react-native';
 import { useColumns } from '../../hooks/useColumns';
 import { tw } from '../../utils/theme';
 import { containerStyle } from '../primitives/Container';
+
+// Without a deadline a browser draws further rows only when it is idle, so a list seems to end while it is scrolled.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
 
 interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   items: readonly Item[];
