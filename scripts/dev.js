@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { join } from 'node:path';
 import { ROOT, run } from './lib.js';
 
+console.log('The app that reloads is at Expo’s address, below. The server’s own /app/ is the last build, if any.');
 const server = spawn('npx tsx watch --clear-screen=false server/src/cli.ts', {
   cwd: ROOT,
   shell: true,

@@ -5,6 +5,7 @@ export const LIMITS = {
   ingestListEntries: 100,
   bodyBytes: 64 * 1024,
   jsonDepth: 16,
+  jsonObjectsAndLists: 300_000,
   ingestBytesInFlight: 32 * 1024 * 1024,
   otherBytesInFlight: 8 * 1024 * 1024,
   connections: 10_000,

@@ -38,6 +38,13 @@ describe('a body', () => {
     expect(error).toBeFalsy();
   });
 
+  it('may hold only so many objects and lists', async () => {
+    const { plant } = await scene();
+    const post = (count) => plant.collector.try('POST', '/ingest', { readings: [], extra: Array(count - 3).fill({}) });
+    expect((await post(LIMITS.jsonObjectsAndLists)).status).toBe(200);
+    expect((await post(LIMITS.jsonObjectsAndLists + 1)).status).toBe(413);
+  });
+
   it('may be nested 16 deep, and brackets in text do not count', async () => {
     const { plant } = await scene();
     const nested = (depth) => `{"readings": [], "extra": ${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`;
