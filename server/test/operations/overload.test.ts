@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { LIMITS } from '@biogas/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../../src/config';
 import { startServer } from '../../src/server';
