@@ -3,6 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { type LivePlant, useCan, useParameters } from '../../hooks/data';
+import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Button } from '../commons/Button';
 import { CardList } from '../commons/CardList';
@@ -21,6 +22,7 @@ export function LiveParameters({ plant, onOpen }: Props): ReactElement {
   const parameters = useParameters(plant.id);
   const mayAdd = useCan('administer');
   const offline = useIsOffline();
+  const columns = useColumns();
   const add = (tag?: string): void => navigation.navigate('ParameterEditor', { plantId: plant.id, tag });
   const empty = (
     <EmptyState
@@ -42,7 +44,7 @@ export function LiveParameters({ plant, onOpen }: Props): ReactElement {
       // Every mounted row redraws with its readings, so few are kept off screen.
       windowSize={3}
       initialNumToRender={7}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={columns === 1 ? 2 : 1}
       ListHeaderComponent={<ReportingBanner plant={plant} />}
       ListEmptyComponent={parameters.data ? empty : <Unloaded resource={parameters} />}
       ListFooterComponent={mayAdd && !offline ? <UnmappedTags plantId={plant.id} onPick={add} /> : null}

@@ -1,7 +1,7 @@
 import { MINUTE, type Ranges, splitAtGaps } from '@biogas/core';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
-import { type ParameterInfo, useSparkline } from '../../hooks/data';
+import { type ParameterInfo, type Trail, useSparkline } from '../../hooks/data';
 import { svgPath } from '../../utils/chart';
 import { limitSpread } from '../../utils/rangeBar';
 import { type Domain, linearScale, paddedDomain } from '../../utils/scales';
@@ -17,9 +17,12 @@ function calmDomain(values: number[], ranges: Ranges): Domain {
   return [min - shortfall / 2, max + shortfall / 2];
 }
 
-/** The last hour. It is drawn through each minute's lowest and highest value, so a short spike shows. */
-export const Sparkline = memo(function Sparkline({ parameter, colour }: { parameter: ParameterInfo; colour: Colour }) {
-  const { minutes } = useSparkline(parameter);
+interface Props {
+  parameter: ParameterInfo;
+  colour: Colour;
+}
+
+const Drawing = memo(function Drawing({ parameter, colour, trail: { minutes } }: Props & { trail: Trail }) {
   const points = minutes.flatMap((range, minute) => (range ? [{ ts: minute * MINUTE, range }] : []));
   const x = linearScale([0, (minutes.length - 1) * MINUTE], [2, WIDTH - 2]);
   const y = linearScale(
@@ -46,4 +49,11 @@ export const Sparkline = memo(function Sparkline({ parameter, colour }: { parame
       />
     </Svg>
   );
+});
+
+/** The last hour. It is drawn through each minute's lowest and highest value, so a short spike shows. */
+export const Sparkline = memo(function Sparkline({ parameter, colour }: Props) {
+  // The costliest part of a row follows its value, in slices that leave scrolling smooth.
+  const trail = useDeferredValue(useSparkline(parameter));
+  return <Drawing parameter={parameter} colour={useDeferredValue(colour)} trail={trail} />;
 });
