@@ -10,6 +10,7 @@ import { addSecurityHeaders } from './headers';
 import { parseJsonBody } from './json';
 import { shedOverload } from './overload';
 import { readCertificate, refuseRequestsAroundProxy } from './transport';
+import { WebSocketOnlyRequest } from './upgrades';
 
 // Expo's development server has a port of its own.
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
@@ -26,8 +27,9 @@ function describeError({ name, message, code, stack = '' }: FastifyError): {
 
 /** The HTTP server, with no routes yet. */
 export async function createApi(config: Config): Promise<Api> {
+  const certificate = readCertificate(config);
   const api = Fastify({
-    https: readCertificate(config),
+    ...(certificate ? { https: certificate } : { http: { IncomingMessage: WebSocketOnlyRequest } }),
     trustProxy: config.TRUST_PROXY,
     logger: { level: config.LOG_LEVEL, stream: process.stdout, serializers: { err: describeError } },
     logController: new LogController({ disableRequestLogging: true }),

@@ -11,6 +11,7 @@ import { createApi } from '../../src/http/app';
 import { refusePlainHttpBeyondLoopback } from '../../src/http/transport';
 import { client, newOrganisation, newWatchedPlant, ownServer } from '../support';
 import { scratchFolder } from './command';
+import { startUpload } from './upload';
 
 function newCertificate() {
   const folder = scratchFolder();
@@ -41,6 +42,16 @@ test('with a certificate, readings come over HTTPS and sockets over WSS, and pla
 test('a key that is not the certificate’s stops the server', async () => {
   const env = { ...newCertificate(), TLS_KEY: newCertificate().TLS_KEY };
   await expect(createApi(readConfig(env))).rejects.toThrow('Cannot use TLS_CERT and TLS_KEY');
+});
+
+test('a collector that offers an upgrade to HTTP/2, as Java does, is answered as usual', async () => {
+  const server = await ownServer();
+  const { plant, ch4 } = await newWatchedPlant(await newOrganisation(server));
+  const offer = { connection: 'Upgrade, HTTP2-Settings', upgrade: 'h2c', 'http2-settings': '' };
+  const upload = startUpload(server, '/ingest', { 'x-ingest-key': plant.ingestKey, ...offer });
+  upload.end(JSON.stringify(plant.message(server.now(), { CH4: 97 })));
+  expect((await upload.answer).status).toBe(200);
+  expect(await plant.latest(ch4)).toMatchObject({ value: 97 });
 });
 
 describe('plain HTTP', () => {
