@@ -9,6 +9,7 @@ import { alertRoutes } from './alerts/alertRoutes';
 import { lateAlertsJob } from './alerts/lateAlerts';
 import { ruleRoutes } from './alerts/ruleRoutes';
 import type { Api } from './http/api';
+import { allowDevelopmentOrigins } from './http/app';
 import { healthRoutes } from './http/health';
 import { ingestRoutes } from './ingest/routes';
 import type { Job } from './jobs';
@@ -49,6 +50,7 @@ const ROUTES = [
 export async function addRoutes(api: Api, services: Services): Promise<void> {
   await api.register(async (scope: Api) => ingestRoutes(scope, services));
   await api.register(async (scope: Api) => {
+    await allowDevelopmentOrigins(scope);
     enforceAccess(scope, services);
     for (const routes of ROUTES) routes(scope, services);
   });

@@ -37,7 +37,7 @@ export async function startServerOn(
   vacatePort?: () => Promise<void>,
 ): Promise<RunningServer> {
   try {
-    const api = await createApi(config);
+    const api = createApi(config);
     const hub = new Hub(db, clock);
     const monitor = new Monitor(db, clock, (messages) => hub.publish(messages));
     const services: Services = {

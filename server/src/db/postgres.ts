@@ -1,7 +1,8 @@
 import { Socket } from 'node:net';
 import { SECOND } from '@biogas/core';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
 import pg from 'pg';
+import { BatchingDriver, type Link } from './batchingDriver';
 import type { Writer } from './database';
 import { DatabaseInUse } from './faults';
 import { migrate } from './migrate';
@@ -13,6 +14,8 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 const READ_SILENCE_MS = 30 * SECOND;
 const WRITE_SILENCE_MS = 10 * SECOND;
 const KEEP_ALIVE_MS = SECOND;
+const MOST_PREPARED = 500;
+const LONGEST_PREPARED = 2000;
 // "biogas" in ASCII. Advisory locks belong to one database, so others in the cluster are not affected.
 const ACTIVE_SERVER_LOCK = 0x62696f676173;
 
@@ -29,17 +32,40 @@ function socketThatGivesUp(afterMs: number): Socket {
   return socket.setTimeout(afterMs, () => socket.destroy(new Error('PostgreSQL did not answer')));
 }
 
-function newPool(options: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ application_name: 'biogas-monitor', ...options });
-  // The query that meets a broken connection reports it. Unheard, these events would end the process.
-  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
-  return pool;
-}
+const APPLICATION = { application_name: 'biogas-monitor' };
 
-const queriesOn = (pool: pg.Pool): Queries => new Kysely({ dialect: new PostgresDialect({ pool }) });
+// The query that meets a broken connection reports it. Unheard, an error event would end the process.
+const ignore = (): void => {};
 
 export function connectPostgres(connectionString: string, connections: number): Queries {
-  return queriesOn(newPool({ connectionString, max: connections, stream: () => socketThatGivesUp(READ_SILENCE_MS) }));
+  const stream = (): Socket => socketThatGivesUp(READ_SILENCE_MS);
+  const pool = new pg.Pool({ ...APPLICATION, connectionString, max: connections, stream });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+function pipelinedLink(client: pg.Client, socket: Socket): Link {
+  const names = new Map<string, string>();
+  // Only inserts are prepared: the best plan for any other statement can depend on its values.
+  function nameOf(sql: string): string | undefined {
+    const isWorthIt = sql.startsWith('insert') && sql.length < LONGEST_PREPARED && names.size < MOST_PREPARED;
+    if (isWorthIt && !names.has(sql)) names.set(sql, `insert${names.size}`);
+    return names.get(sql);
+  }
+  return {
+    async send(statements) {
+      socket.cork();
+      const answers = statements.map(({ sql, parameters }) =>
+        client.query({ name: nameOf(sql), text: sql, values: [...parameters] }),
+      );
+      socket.uncork();
+      const { command, rows = [], rowCount } = (await Promise.all(answers)).at(-1) ?? {};
+      // This is how PostgreSQL answers a commit after a statement that failed.
+      if (command === 'ROLLBACK' && statements.at(-1)?.sql === 'commit') throw new Error('The commit was rolled back');
+      return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+    },
+    close: () => client.end(),
+  };
 }
 
 /**
@@ -47,34 +73,31 @@ export function connectPostgres(connectionString: string, connections: number): 
  * never replaced, so nothing can be written once the lock has gone.
  */
 export async function claimPostgres(connectionString: string): Promise<Writer> {
-  let socket: Socket | undefined;
-  let hasConnected = false;
-  const pool = newPool({
-    connectionString,
-    max: 1,
-    idleTimeoutMillis: 0,
-    stream: () => (socket = socketThatGivesUp(WRITE_SILENCE_MS)),
-    async onConnect(client) {
-      if (hasConnected) throw new Error('This server has lost its lock on the database');
-      hasConnected = true;
-      await client.query(WRITER_SETTINGS);
-      const { rows } = await client.query('select pg_try_advisory_lock($1) as taken', [ACTIVE_SERVER_LOCK]);
-      if (!rows[0].taken) throw new DatabaseInUse('Another server is active on this PostgreSQL database.');
+  const socket = socketThatGivesUp(WRITE_SILENCE_MS);
+  const client = new pg.Client({ ...APPLICATION, connectionString, pipeline: true, stream: () => socket });
+  const lost = new Promise<void>((resolve) => client.on('error', ignore).once('end', resolve));
+  const queries: Queries = new Kysely({
+    dialect: {
+      createDriver: () => new BatchingDriver(pipelinedLink(client, socket), 'begin'),
+      createAdapter: () => new PostgresAdapter(),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+      createIntrospector: (db) => new PostgresIntrospector(db),
     },
   });
-  const lost = new Promise<void>((resolve) => pool.once('connect', (client) => client.once('end', resolve)));
-  const queries = queriesOn(pool);
   try {
-    await pool.query('select 1');
+    await client.connect();
+    await client.query(WRITER_SETTINGS);
+    const { rows } = await client.query('select pg_try_advisory_lock($1) as taken', [ACTIVE_SERVER_LOCK]);
+    if (!rows[0].taken) throw new DatabaseInUse('Another server is active on this PostgreSQL database.');
     // A migration may rightly take long.
-    socket?.setTimeout(0);
+    socket.setTimeout(0);
     await migrate(queries, 'postgres');
-    socket?.setTimeout(WRITE_SILENCE_MS);
+    socket.setTimeout(WRITE_SILENCE_MS);
   } catch (error) {
-    await pool.end();
+    await client.end();
     throw error;
   }
-  const keepAlive = setInterval(() => pool.idleCount > 0 && pool.query('select 1').catch(() => {}), KEEP_ALIVE_MS);
+  const keepAlive = startKeepAlive(client);
   return {
     queries,
     lost,
@@ -84,4 +107,14 @@ export async function claimPostgres(connectionString: string): Promise<Writer> {
       await lost;
     },
   };
+}
+
+/** One query at a time, since further traffic would hold off the limit on silence. */
+function startKeepAlive(client: pg.Client): NodeJS.Timeout {
+  let isWaiting = false;
+  return setInterval(() => {
+    if (isWaiting) return;
+    isWaiting = true;
+    client.query('select 1').then(() => (isWaiting = false), ignore);
+  }, KEEP_ALIVE_MS);
 }

@@ -1,26 +1,17 @@
 import { Worker } from 'node:worker_threads';
-import {
-  CompiledQuery,
-  type DatabaseConnection,
-  type Driver,
-  Kysely,
-  type QueryResult,
-  SqliteAdapter,
-  SqliteIntrospector,
-  SqliteQueryCompiler,
-} from 'kysely';
+import { Kysely, type QueryResult, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { workerPath } from '../paths';
+import { BatchingDriver, type Link, type Statement } from './batchingDriver';
 import type { Queries } from './tables';
 
 export interface SqliteOptions {
   file: string;
   readonly: boolean;
 }
-export type SqliteQuery = Pick<CompiledQuery, 'sql' | 'parameters'>;
 export type SqliteAnswer = QueryResult<unknown> | { error: string; code?: string };
 
 /** One SQLite connection on a thread of its own, so that neither a sync nor a long read stalls the sockets. */
-class SqliteThread implements Driver, DatabaseConnection {
+class SqliteThread implements Link {
   private readonly worker: Worker;
   private readonly exited: Promise<void>;
   private readonly waiting: ((answer: SqliteAnswer) => void)[] = [];
@@ -39,40 +30,17 @@ class SqliteThread implements Driver, DatabaseConnection {
     });
   }
 
-  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+  async send(statements: Statement[]): Promise<QueryResult<unknown>> {
     if (this.failure) throw new Error(this.failure);
     const answer = await new Promise<SqliteAnswer>((resolve) => {
-      this.worker.postMessage({ sql, parameters });
+      this.worker.postMessage(statements);
       this.waiting.push(resolve);
     });
     if ('error' in answer) throw Object.assign(new Error(answer.error), { code: answer.code });
-    return answer as QueryResult<Row>;
+    return answer;
   }
 
-  streamQuery(): never {
-    throw new Error('Read in pages, not streams');
-  }
-
-  async init(): Promise<void> {}
-  async releaseConnection(): Promise<void> {}
-
-  async acquireConnection(): Promise<DatabaseConnection> {
-    return this;
-  }
-
-  async beginTransaction(): Promise<void> {
-    await this.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-
-  async commitTransaction(): Promise<void> {
-    await this.executeQuery(CompiledQuery.raw('commit'));
-  }
-
-  async rollbackTransaction(): Promise<void> {
-    await this.executeQuery(CompiledQuery.raw('rollback'));
-  }
-
-  destroy(): Promise<void> {
+  close(): Promise<void> {
     this.worker.postMessage('close');
     return this.exited;
   }
@@ -85,11 +53,10 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/** Callers share the one connection, so they must not overlap transactions. */
 export function connectSqlite(options: SqliteOptions): Queries {
   return new Kysely({
     dialect: {
-      createDriver: () => new SqliteThread(options),
+      createDriver: () => new BatchingDriver(new SqliteThread(options), 'begin immediate'),
       createAdapter: () => new TransactionalAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),

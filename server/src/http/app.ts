@@ -26,7 +26,7 @@ function describeError({ name, message, code, stack = '' }: FastifyError): {
 }
 
 /** The HTTP server, with no routes yet. */
-export async function createApi(config: Config): Promise<Api> {
+export function createApi(config: Config): Api {
   const certificate = readCertificate(config);
   const api = Fastify({
     ...(certificate ? { https: certificate } : { http: { IncomingMessage: WebSocketOnlyRequest } }),
@@ -57,10 +57,13 @@ export async function createApi(config: Config): Promise<Api> {
   });
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler<FastifyError>((error, request, reply) => sendError(reply, toApiError(error, request)));
+  return api;
+}
+
+export async function allowDevelopmentOrigins(api: Api): Promise<void> {
   await api.register(cors, {
     origin: LOOPBACK_ORIGIN,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['retry-after', 'date', 'content-disposition'],
   });
-  return api;
 }

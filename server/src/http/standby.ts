@@ -13,7 +13,7 @@ export interface Standby {
 
 /** Holds the port while this server has no database. The web app still loads, and shows what it has cached. */
 export async function startStandby(config: Config): Promise<Standby> {
-  const api = await createApi(config);
+  const api = createApi(config);
   api.addHook('onRequest', async ({ url }) => {
     if (!/^\/($|app\b)/.test(url)) throw unavailable('This server is standing by, or cannot reach its database.');
   });

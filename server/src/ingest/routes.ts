@@ -33,9 +33,9 @@ function toRefusal(error: FastifyError, request: FastifyRequest): ApiError {
 
 /** Needs a scope of its own, since it reads JSON under any content type. */
 export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
-  function collectorOf({ headers }: FastifyRequest): Collector | undefined {
-    return monitor.collectorOf(hashSecret(String(headers['x-ingest-key'] ?? '')));
-  }
+  api.decorateRequest('keyHash', '');
+  const collectorOf = (request: FastifyRequest): Collector | undefined =>
+    monitor.collectorOf(request.getDecorator<string>('keyHash'));
 
   api.addContentTypeParser('*', { parseAs: 'buffer' }, parseJsonBody);
   api.setErrorHandler<FastifyError>(async (error, request, reply) => {
@@ -62,6 +62,7 @@ export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
       onRequest(request, _reply, done) {
         // Fastify refuses a malformed content type before any parser sees the body.
         request.raw.headers['content-type'] = undefined;
+        request.setDecorator('keyHash', hashSecret(String(request.headers['x-ingest-key'] ?? '')));
         done(collectorOf(request) ? undefined : unknownKey());
       },
     },

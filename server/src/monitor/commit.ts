@@ -3,10 +3,14 @@ import type { AlertChange, ChangeTopic, EquipmentStatus, LiveMessage, Resolution
 import { type AlertOpening, newAlertRow } from '../alerts/alertRows';
 import { findAlerts } from '../alerts/alertQueries';
 import { batches } from '../db/batches';
+import { executeWithNext } from '../db/batchingDriver';
 import type { AlertRow, ChannelRow, Queries, Tables } from '../db/tables';
+import { Upsert } from '../db/upsert';
 import { queuePushes } from '../notifications/outbox';
 import { RowWriter } from '../readings/rowWriter';
 import { type PlantState, toStateRow } from './plantState';
+
+const SAVE_STATES = new Upsert('plantStates', ['plantSeq'], ['memory', 'signals']);
 
 export type PlantMessage = Extract<LiveMessage, { plantId: unknown }> & { plantId: string };
 
@@ -71,23 +75,13 @@ export class Commit {
   async save(): Promise<void> {
     const { trx } = this;
     await this.rows.save(this.now);
-    for (const batch of batches([...this.plants].map(toStateRow))) {
-      await trx
-        .insertInto('plantStates')
-        .values(batch)
-        .onConflict((row) =>
-          row
-            .column('plantSeq')
-            .doUpdateSet((eb) => ({ memory: eb.ref('excluded.memory'), signals: eb.ref('excluded.signals') })),
-        )
-        .execute();
-    }
-    for (const batch of batches(this.channels)) await trx.insertInto('channels').values(batch).execute();
+    await SAVE_STATES.execute(trx, [...this.plants].map(toStateRow));
+    for (const batch of batches(this.channels)) await executeWithNext(trx, trx.insertInto('channels').values(batch));
     for (const batch of batches(this.lateSpans.map((span) => ({ ...span, id: randomUUID() })))) {
-      await trx.insertInto('lateSpans').values(batch).execute();
+      await executeWithNext(trx, trx.insertInto('lateSpans').values(batch));
     }
     for (const [id, collectorStatus] of this.equipmentStatuses) {
-      await trx.updateTable('equipment').set({ collectorStatus }).where('id', '=', id).execute();
+      await executeWithNext(trx, trx.updateTable('equipment').set({ collectorStatus }).where('id', '=', id));
     }
     await this.saveAlerts();
   }
@@ -96,10 +90,11 @@ export class Commit {
     const { trx } = this;
     // Updates go first, since a subject's last alert must be resolved before its next can be live.
     for (const [id, update] of this.alertUpdates) {
-      await trx.updateTable('alerts').set(update).where('id', '=', id).execute();
+      await executeWithNext(trx, trx.updateTable('alerts').set(update).where('id', '=', id));
     }
     const opened = [...this.opened.values()];
-    for (const batch of batches(opened.map(({ row }) => row))) await trx.insertInto('alerts').values(batch).execute();
+    for (const batch of batches(opened.map(({ row }) => row)))
+      await executeWithNext(trx, trx.insertInto('alerts').values(batch));
     if (opened.length > 0) await queuePushes(trx, opened, this.now);
 
     for (const batch of batches([...this.alertChanges.keys()])) {

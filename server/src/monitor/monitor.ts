@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { CollectorRequest, IngestResult } from '@biogas/core';
 import type { Clock } from '../clock';
 import type { Database, WriteOutcome } from '../db/database';
@@ -108,23 +109,30 @@ export class Monitor {
   private enqueue(task: Task): Promise<void> {
     if (!this.next) {
       const tasks: Task[] = [];
-      const close = (): void => {
-        if (this.next?.tasks === tasks) this.next = undefined;
-      };
-      const committed = this.db
-        .write((trx, outcome) => {
-          close();
-          return this.runTasks(tasks, trx, outcome);
-        })
-        .catch((error: unknown) => {
-          close();
-          this.listeningSince = null;
-          throw error;
-        });
-      this.next = { tasks, committed };
+      this.next = { tasks, committed: this.commitGroup(tasks) };
     }
     this.next.tasks.push(task);
     return this.next.committed;
+  }
+
+  private async commitGroup(tasks: Task[]): Promise<void> {
+    const close = (): void => {
+      if (this.next?.tasks === tasks) this.next = undefined;
+    };
+    // Requests that have already arrived get to join.
+    await setImmediate();
+    try {
+      await this.db.write((trx, outcome) => {
+        close();
+        return this.runTasks(tasks, trx, outcome);
+      });
+    } catch (error) {
+      close();
+      this.listeningSince = null;
+      throw error;
+    }
+    // The next group goes to the disk first, and is synced while this one's answers are written.
+    await setImmediate();
   }
 
   private async runTasks(tasks: Task[], trx: Queries, outcome: WriteOutcome): Promise<void> {

@@ -110,8 +110,12 @@ export async function loadPlantState(db: Queries, plantId: string): Promise<Plan
   ]);
 
   const memory = readMemory(stored?.memory);
+  // Not `{ ...row, more }`, which gives each object a hidden class of its own and halves the speed of ingest.
   const watched = new Map<string | null, WatchedParameter>(
-    parameters.map((one) => [one.id, { ...one, signal: decodeSignal(stored?.signals, one.slot), rules: [] }]),
+    parameters.map((one) => [
+      one.id,
+      Object.assign(one, { signal: decodeSignal(stored?.signals, one.slot), rules: [] }),
+    ]),
   );
   const plant: PlantState = {
     row,
@@ -120,7 +124,7 @@ export async function loadPlantState(db: Queries, plantId: string): Promise<Plan
     channels: [],
     channelsByTag: new Map(),
     parameters: [...watched.values()],
-    rules: new Map(rules.map((rule) => [rule.id, { ...rule, state: memory.ruleStates[rule.id] ?? IDLE }])),
+    rules: new Map(rules.map((rule) => [rule.id, Object.assign(rule, { state: memory.ruleStates[rule.id] ?? IDLE })])),
     equipment: new Map(equipment.map((item) => [matchKey(item.name), item])),
     liveAlertIds: new Map(liveAlerts.map(({ subjectId, id }) => [subjectId, id])),
   };

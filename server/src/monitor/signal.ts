@@ -32,8 +32,12 @@ export function hasReported(signal: Signal): boolean {
   return signal.ts !== -Infinity;
 }
 
+// A message's readings share their time, and writing it out costs more than the rest of a reading's work.
+let lastStamp = { ts: NaN, text: '' };
+
 export function toLatest({ ts, value, quality }: Signal): Latest {
-  return { ts: toIso(ts), value, quality };
+  if (ts !== lastStamp.ts) lastStamp = { ts, text: toIso(ts) };
+  return { ts: lastStamp.text, value, quality };
 }
 
 /** The newest usable timestamp, plus the time since that reading arrived. */

@@ -32,16 +32,17 @@ class Intake {
     const { channels, cursor } = this.plant;
     const entries = this.commit.rows.entriesAt(cursor, ts);
     // A parameter has one reading for each timestamp, under whichever of its tags.
-    const taken = new Set(entries.map(({ slot }) => channels[slot]?.parameter?.slot ?? slot));
+    const taken: boolean[] = [];
+    for (const { slot } of entries) taken[channels[slot]?.parameter?.slot ?? slot] = true;
     for (const reading of readings) {
       const channel = this.channelOf(reading.tag);
       if (!channel?.parameter) this.unmapped.add(channel?.tag ?? reading.tag);
       if (!channel) continue;
-      if (taken.has(channel.slot)) {
+      if (taken[channel.slot]) {
         if (channel.parameter) this.duplicates += 1;
         continue;
       }
-      taken.add(channel.slot);
+      taken[channel.slot] = true;
       entries.push({ slot: channel.slot, value: reading.value, quality: reading.quality });
       if (channel.parameter) this.accepted += 1;
       this.moveSignal(channel, ts, reading);
@@ -135,7 +136,8 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
   }
 
   for (const { id, signal } of intake.movedTiles) {
-    commit.messages.push({ type: 'reading', plantId, parameterId: id, ...toLatest(signal) });
+    const { ts, value, quality } = toLatest(signal);
+    commit.messages.push({ type: 'reading', plantId, parameterId: id, ts, value, quality });
   }
   const { parameterIds, fromTs, toTs } = intake.late;
   if (parameterIds.size > 0)

@@ -27,6 +27,7 @@ export function evaluateRule(commit: Commit, plant: PlantState, parameter: Watch
 }
 
 export function hasRuleTimerDue(plant: PlantState, now: number): boolean {
+  if (Object.keys(plant.memory.ruleStates).length === 0) return false;
   return plant.parameters.some(({ rules, signal }) =>
     rules.some((rule) => ruleDeadline(rule.state, rule) <= parameterClock(signal, now)),
   );

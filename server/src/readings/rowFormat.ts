@@ -20,9 +20,10 @@ export function viewOf(bytes: Uint8Array): DataView {
 
 export function encodeRow(entries: readonly RowEntry[]): Uint8Array {
   const bytes = Buffer.allocUnsafe(entries.length * ENTRY_BYTES);
+  const view = viewOf(bytes);
   entries.forEach(({ slot, value, quality }, index) => {
-    bytes.writeUInt16LE(slot * 4 + QUALITY_CODES.indexOf(quality), index * ENTRY_BYTES);
-    bytes.writeDoubleLE(value ?? NaN, index * ENTRY_BYTES + 2);
+    view.setUint16(index * ENTRY_BYTES, slot * 4 + QUALITY_CODES.indexOf(quality), true);
+    view.setFloat64(index * ENTRY_BYTES + 2, value ?? NaN, true);
   });
   return bytes;
 }

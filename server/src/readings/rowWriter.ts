@@ -1,7 +1,11 @@
 import { HOUR, MAX_HOLD_MS } from '@biogas/core';
 import { batches } from '../db/batches';
 import type { Queries, Tables } from '../db/tables';
+import { Upsert } from '../db/upsert';
 import { encodeRow, forEachEntry, type RowEntry } from './rowFormat';
+
+const SAVE_ROWS = new Upsert('readings', ['plantSeq', 'ts'], ['data']);
+const MARK_HOURS = new Upsert('readingHours', ['plantSeq', 'hour'], ['pending'], 'add');
 
 /** What the writer remembers of a plant between commits, to spare itself queries. */
 export interface RowCursor {
@@ -76,22 +80,8 @@ export class RowWriter {
       for (const hour of hoursToMark(cursor, hours, now)) pendingHours.push({ plantSeq, hour, pending: 1 });
     }
 
-    for (const batch of batches(changed)) {
-      await this.trx
-        .insertInto('readings')
-        .values(batch)
-        .onConflict((row) => row.columns(['plantSeq', 'ts']).doUpdateSet((eb) => ({ data: eb.ref('excluded.data') })))
-        .execute();
-    }
-    for (const batch of batches(pendingHours)) {
-      await this.trx
-        .insertInto('readingHours')
-        .values(batch)
-        .onConflict((row) =>
-          row.columns(['plantSeq', 'hour']).doUpdateSet((eb) => ({ pending: eb('readingHours.pending', '+', 1) })),
-        )
-        .execute();
-    }
+    await SAVE_ROWS.execute(this.trx, changed);
+    await MARK_HOURS.execute(this.trx, pendingHours);
   }
 
   private rowsOf(cursor: RowCursor): Map<number, Row> {

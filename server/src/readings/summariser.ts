@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND, SUMMARY_MS } from '@biogas/core';
 import { sql } from 'kysely';
 import type { Clock } from '../clock';
@@ -13,6 +14,9 @@ import { encodeHour } from './summaryFormat';
 const HOURS_PER_COMMIT = 24;
 // Leaves time for a commit that still took the hour to be open.
 const SETTLE_MS = 5 * MINUTE;
+const PAUSE_MS = 10;
+const LONGEST_PAUSE_MS = SECOND;
+const BUSY_SHARE = 0.25;
 
 /** After a change of ranges, kinds or tags. Readings answer for each hour until it has been redone. */
 export async function invalidateSummaries(trx: Queries, plantSeq: number): Promise<void> {
@@ -96,12 +100,21 @@ async function summariseNext(db: Database, now: number): Promise<boolean> {
   return true;
 }
 
+/** Summaries only make figures quicker, so a server that is busy taking readings makes them slowly. */
+async function giveWay(): Promise<void> {
+  for (let waited = 0; waited < LONGEST_PAUSE_MS; waited += PAUSE_MS) {
+    const before = performance.eventLoopUtilization();
+    await sleep(PAUSE_MS);
+    if (performance.eventLoopUtilization(before).utilization < BUSY_SHARE) return;
+  }
+}
+
 export function summariserJob(db: Database, clock: Clock): Job {
   return {
     name: 'summaries',
     everyMs: 2 * SECOND,
     async run(stopping) {
-      while (!stopping.aborted && (await summariseNext(db, clock.now())));
+      while (!stopping.aborted && (await summariseNext(db, clock.now()))) await giveWay();
     },
   };
 }
