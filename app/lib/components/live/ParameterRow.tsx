@@ -1,12 +1,11 @@
 import { withUnit } from '@biogas/core';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import type { ParameterInfo } from '../../hooks/data';
-import { useReading } from '../../hooks/live/useReading';
+import { type Reading, useReading } from '../../hooks/live/useReading';
 import { tw } from '../../utils/theme';
 import { Quantity } from '../commons/Quantity';
-import { ToneLabel } from '../commons/ToneLabel';
+import { UNWATCHED, Unwatched } from '../parameters/Unwatched';
 import { cardStyle } from '../primitives/Card';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
@@ -15,16 +14,12 @@ import { RangeBar } from './RangeBar';
 import { ReadingState } from './ReadingState';
 import { Sparkline } from './Sparkline';
 
-const UNWATCHED = 'No rule watches this';
-
 interface Props {
   parameter: ParameterInfo;
   onOpen: (parameterId: string) => void;
 }
 
-/** Each row listens for its own readings, so one reading redraws one row. */
-export const ParameterRow = memo(function ParameterRow({ parameter, onOpen }: Props) {
-  const reading = useReading(parameter);
+const Tile = memo(function Tile({ parameter, onOpen, reading }: Props & { reading: Reading }) {
   const { text, tone, state, suspect, current } = reading;
   const { id, name, unit, watched } = parameter;
   const spoken = [name, text !== '—' && withUnit(text, unit), state, suspect && 'Suspect', !watched && UNWATCHED];
@@ -40,13 +35,13 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOpen }: Pr
           <Text variant="strong" numberOfLines={2} style={tw`flex-1`}>
             {name}
           </Text>
-          <View style={tw`-mb-1.5 max-w-[60%]`}>
+          <View style={tw`-mb-0.5 -mt-1 max-w-[60%]`}>
             <Quantity text={text} unit={unit} colour={tone} />
           </View>
         </Row>
         <Row style={tw`flex-wrap gap-x-2.5 gap-y-0`}>
           <ReadingState reading={reading} />
-          {!watched && <ToneLabel tone="idle" icon={BellOff} text={UNWATCHED} />}
+          {!watched && <Unwatched />}
         </Row>
       </Touchable>
       {/* Laid over the button, so that the limits do not become part of its name. */}
@@ -60,4 +55,12 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOpen }: Pr
       </Row>
     </View>
   );
+});
+
+/** Each row listens for its own readings, so one reading redraws one row. */
+export const ParameterRow = memo(function ParameterRow(props: Props) {
+  const reading = useReading(props.parameter);
+  // New digits are drawn in slices, so that a screenful does not stall scrolling. A change of colour never waits.
+  const deferred = useDeferredValue(reading);
+  return <Tile {...props} reading={deferred.tone === reading.tone ? deferred : reading} />;
 });
