@@ -28,7 +28,7 @@ export function LocationFields({ form }: { form: PlantForm }): ReactElement {
           onPlace={place}
         />
       )}
-      <Row>
+      <Row style={tw`flex-wrap`}>
         <Button {...button} icon={LocateFixed} label="Use my location" busy={locating} onPress={locate} />
         {position && <Button {...button} label="Remove pin" onPress={() => place(null)} />}
       </Row>

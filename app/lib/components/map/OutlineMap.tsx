@@ -16,6 +16,9 @@ const LAND = { color: COLOURS.sage, weight: 1, fillColor: COLOURS.tint, fillOpac
 // Where pins overlap, trouble is on top.
 const RAISED = { ok: 0, idle: 0, warn: 1000, alarm: 2000 };
 
+// Among more pins than this, only those in trouble are named.
+const MOST_CAPTIONS = 8;
+
 // Any closer, and a lone pin would have no border in sight.
 const CLOSEST_START = 5;
 
@@ -36,7 +39,7 @@ export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): React
     if (!host.current) return;
     const shown = createMap(host.current, {
       minZoom: 1,
-      maxZoom: 10,
+      maxZoom: 9,
       zoomSnap: 0.25,
       zoomControl: false,
       attributionControl: false,
@@ -64,12 +67,15 @@ export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): React
   useEffect(() => {
     const shown = map.current;
     if (!shown) return;
-    const markers = (JSON.parse(pinsText) as Pin[]).map((pin) => {
+    const all = JSON.parse(pinsText) as Pin[];
+    const markers = all.map((pin) => {
+      const raised = RAISED[pin.tone ?? 'idle'];
       const drawn = marker(pin, {
-        icon: pinIcon(pin),
+        icon: pinIcon(pin, all.length <= MOST_CAPTIONS || raised > 0),
+        title: pin.name,
         draggable: placing,
         keyboard: !placing,
-        zIndexOffset: RAISED[pin.tone ?? 'idle'],
+        zIndexOffset: raised,
       })
         .on('click', () => open(pin.id))
         .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && open(pin.id))

@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 import type { LatLngTuple } from 'leaflet';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-import atlas from 'world-atlas/countries-50m.json';
+import atlas from 'world-atlas/countries-110m.json';
 
 /** A ring that crosses the date line runs on past it, or else it would be drawn across the world. */
 function unbroken(ring: Position[]): LatLngTuple[] {

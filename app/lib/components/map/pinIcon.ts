@@ -12,8 +12,8 @@ function element(style: Partial<CSSStyleDeclaration>, ...children: (Node | strin
   return made;
 }
 
-/** A dot in a thumb-sized target, over its name and state. Built as nodes, so that a name stays text. */
-export function pinIcon({ name, state, tone }: Pin): DivIcon {
+/** A dot in a thumb-sized target, over its name and state if `captioned`. Built as nodes, so that a name stays text. */
+export function pinIcon({ name, state, tone }: Pin, captioned: boolean): DivIcon {
   const colour = COLOURS[tone ?? 'forest'];
   const dot = element({
     position: 'absolute',
@@ -41,5 +41,9 @@ export function pinIcon({ name, state, tone }: Pin): DivIcon {
     element({ color: COLOURS.ink, overflow: 'hidden', textOverflow: 'ellipsis' }, name),
     element({ color: colour }, state ?? ''),
   );
-  return divIcon({ className: '', iconSize: [TARGET, TARGET], html: state ? element({}, dot, caption) : dot });
+  return divIcon({
+    className: '',
+    iconSize: [TARGET, TARGET],
+    html: captioned && state ? element({}, dot, caption) : dot,
+  });
 }
