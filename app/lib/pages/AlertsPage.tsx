@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AlertCard } from '../components/alerts/AlertCard';
+import { InboxCard } from '../components/alerts/InboxCard';
 import { EmptyInbox } from '../components/alerts/EmptyInbox';
 import { InboxFilters } from '../components/alerts/InboxFilters';
 import { PushBanner } from '../components/alerts/PushBanner';
@@ -15,7 +15,7 @@ export function AlertsPage(): ReactElement {
     <Page title="Alerts" toolbar={<InboxFilters inbox={inbox} />}>
       <CardList
         items={inbox.alerts}
-        renderCard={(alert) => <AlertCard alert={alert} />}
+        renderCard={(alert) => <InboxCard alert={alert} />}
         onEndReached={loadMore}
         ListHeaderComponent={<PushBanner />}
         ListEmptyComponent={<EmptyInbox inbox={inbox} />}

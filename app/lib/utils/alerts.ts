@@ -1,4 +1,4 @@
-import { type Alert, brokenBounds, type Severity } from '@biogas/core';
+import { type Alert, brokenBounds, type Severity, type TimelineEntry } from '@biogas/core';
 
 export const SEVERITIES = {
   warning: { label: 'Warning', tone: 'warn' },
@@ -27,4 +27,12 @@ export function criticalFirst(alerts: readonly Alert[]): Alert[] {
 /** Whether the peak is the lowest value or the highest. */
 export function peakLabel(alert: Alert): string {
   return brokenBounds(alert).low === null ? 'Highest' : 'Lowest';
+}
+
+/** What the alert itself records, for when its timeline has not been fetched. */
+export function knownEntries({ startedAt, ackAt, ackByName, ackNote, resolvedAt }: Alert): TimelineEntry[] {
+  const entries: TimelineEntry[] = [{ type: 'opened', at: startedAt, byName: null, note: null }];
+  if (ackAt) entries.push({ type: 'acknowledged', at: ackAt, byName: ackByName, note: ackNote });
+  if (resolvedAt) entries.push({ type: 'resolved', at: resolvedAt, byName: null, note: null });
+  return entries.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }

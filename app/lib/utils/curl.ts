@@ -6,7 +6,7 @@ export interface TestReading {
 }
 
 /** One word for a POSIX shell, whatever the text holds. */
-export function shellQuote(text: string): string {
+function shellQuote(text: string): string {
   return `'${text.replaceAll("'", `'\\''`)}'`;
 }
 

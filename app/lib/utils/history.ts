@@ -96,7 +96,7 @@ export function dateRangeErrors({ first, last }: { first: string; last: string }
 }
 
 /** "96 to 100 %", "96 % and above" or "up to 2 ppm" */
-export function describeBounds({ low, high }: Bounds, unit: string): string {
+export function describeBand({ low, high }: Bounds, unit: string): string {
   if (high === null) return `${withUnit(String(low), unit)} and above`;
   return withUnit(low === null ? `up to ${high}` : `${low} to ${high}`, unit);
 }

@@ -1,4 +1,5 @@
 import type { Report, ReportFormat, ReportInput } from '@biogas/core';
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { formatCalendarDate, utcDate } from './calendar';
 
@@ -23,14 +24,14 @@ export function periodName({ periodStart, periodEnd }: ReportPeriod): string {
     return whole.periodStart === periodStart && whole.periodEnd === periodEnd;
   };
   const start = parseISO(periodStart);
-  if (isWhole('month')) return start.toLocaleDateString('en-GB', { month: 'long', year: 'numeric' });
-  if (isWhole('quarter')) return `Q${start.getMonth() / 3 + 1} ${start.getFullYear()}`;
+  if (isWhole('month')) return format(start, 'MMMM yyyy');
+  if (isWhole('quarter')) return format(start, 'QQQ yyyy');
   return [...new Set([periodStart, periodEnd])].map(formatCalendarDate).join(' to ');
 }
 
 // Digits, and Latin, Greek and Cyrillic letters: nothing that names a folder or means something in an address.
 const NAME_WORD = /[\w\u00c0-\u052f]+/g;
 
-export function reportFileName({ plantName, type, periodStart, periodEnd }: Report, format: ReportFormat): string {
-  return `${[...(plantName.match(NAME_WORD) ?? []), type, periodStart, 'to', periodEnd].join('-')}.${format}`;
+export function reportFileName({ plantName, type, periodStart, periodEnd }: Report, extension: ReportFormat): string {
+  return `${[...(plantName.match(NAME_WORD) ?? []), type, periodStart, 'to', periodEnd].join('-')}.${extension}`;
 }

@@ -11,3 +11,8 @@ export function capitalised(text: string): string {
 export function formatWhole(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, '\u00a0');
 }
+
+/** Capped at 100, since more can only be a sensor's fault. */
+export function formatEfficiency(pct: number): string {
+  return Math.min(100, pct).toFixed(1);
+}

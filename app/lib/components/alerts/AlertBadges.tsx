@@ -9,7 +9,7 @@ import { Badge } from '../commons/Badge';
 import { TONE_ICONS } from '../commons/ToneLabel';
 import { Row } from '../primitives/Row';
 
-/** An alert's severity and state.  */
+/** An alert's severity and state. */
 export function AlertBadges({ alert }: { alert: Alert }): ReactElement {
   const waiting = useWaitingAcknowledgement(alert.id);
   const { label, tone } = SEVERITIES[alert.severity];

@@ -2,16 +2,16 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAlertCounts } from '../../hooks/data';
-import { type Colour, tw } from '../../utils/theme';
+import { tw } from '../../utils/theme';
 import { CountBadge } from '../commons/Badge';
 import { Icon } from '../primitives/Icon';
 
 /** A bell with the number of alerts that need attention: red if any is critical, else amber. */
-export function AlertBell({ size, colour = 'white' }: { size: number; colour?: Colour }): ReactElement {
+export function AlertBell({ size }: { size: number }): ReactElement {
   const { needsAttention = 0, critical = 0 } = useAlertCounts().data ?? {};
   return (
     <View>
-      <Icon glyph={Bell} colour={colour} size={size} />
+      <Icon glyph={Bell} colour="white" size={size} />
       {needsAttention > 0 && (
         <View style={tw`absolute -top-2.5 left-3 w-12 items-start`}>
           <View style={tw`rounded-full border border-white`}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Inbox } from '../../hooks/alerts/useInbox';
 import { SEVERITY_OPTIONS } from '../../utils/alerts';
+import { tw } from '../../utils/theme';
 import { SelectChip } from '../commons/Chip';
 import type { Choice } from '../commons/OptionDialog';
 import { Segments } from '../commons/Segments';
@@ -38,7 +39,7 @@ export function InboxFilters({ inbox }: { inbox: Inbox }): ReactElement {
         value={filter.view}
         onChange={(view) => change({ view, state: undefined })}
       />
-      <Row>
+      <Row style={tw`flex-wrap gap-y-0`}>
         <FilterChip
           label="Plant"
           all="All plants"

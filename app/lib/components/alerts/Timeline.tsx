@@ -1,4 +1,4 @@
-import { type Alert, RESOLUTION_TEXT, type TimelineEntry } from '@biogas/core';
+import { RESOLUTION_TEXT } from '@biogas/core';
 import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -7,7 +7,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type AlertWithTimeline, useNow, useWaitingAcknowledgement } from '../../hooks/data';
-import { SEVERITIES } from '../../utils/alerts';
+import { knownEntries, SEVERITIES } from '../../utils/alerts';
 import { formatMoment } from '../../utils/dates';
 import { type Colour, tw } from '../../utils/theme';
 import { capitalised } from '../../utils/words';
@@ -24,14 +24,6 @@ interface Step {
 }
 
 const ICONS = { opened: BellRing, acknowledged: Check, resolved: CheckCheck };
-
-/** What the alert itself records, for when its timeline has not been fetched. */
-function knownEntries({ startedAt, ackAt, ackByName, ackNote, resolvedAt }: Alert): TimelineEntry[] {
-  const entries: TimelineEntry[] = [{ type: 'opened', at: startedAt, byName: null, note: null }];
-  if (ackAt) entries.push({ type: 'acknowledged', at: ackAt, byName: ackByName, note: ackNote });
-  if (resolvedAt) entries.push({ type: 'resolved', at: resolvedAt, byName: null, note: null });
-  return entries.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-}
 
 export function Timeline({ alert }: { alert: AlertWithTimeline }): ReactElement {
   const now = useNow();

@@ -10,31 +10,26 @@ interface Props {
   subtitle?: string;
   ground?: 'leaf' | 'pale';
   width?: ContentWidth;
-  /** An icon button at the right of the title. */
-  action?: ReactNode;
   /** More of the band, from edge to edge. */
   band?: ReactNode;
   children: ReactNode;
 }
 
 /** A green header band over a rounded white sheet. They scroll as one. */
-export function BandPage({ title, subtitle, ground = 'leaf', width, action, band, children }: Props): ReactElement {
+export function BandPage({ title, subtitle, ground = 'leaf', width, band, children }: Props): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[tw`flex-1 bg-${ground}`, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`grow`}>
-        <Container width={width} style={tw`flex-row items-center gap-2 pt-6`}>
-          <View style={tw`flex-1`}>
-            <Text variant="title" colour="ink" numberOfLines={2}>
-              {title}
+        <Container width={width} style={tw`pt-6`}>
+          <Text variant="title" colour="ink" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text colour="ink" numberOfLines={1}>
+              {subtitle}
             </Text>
-            {subtitle ? (
-              <Text colour="ink" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {action}
+          ) : null}
         </Container>
         {band}
         <View style={tw`mt-5 grow rounded-t-sheet bg-white`}>

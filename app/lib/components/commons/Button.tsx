@@ -24,11 +24,24 @@ interface Props {
   disabled?: boolean;
   /** A fuller name for screen readers, where several buttons share a label. */
   spokenLabel?: string;
+  /** Caps large text, where the button shares a narrow row. */
+  largestScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Button(props: Props): ReactElement {
-  const { label, onPress, variant = 'primary', icon, compact, busy, disabled, spokenLabel, style } = props;
+  const {
+    label,
+    onPress,
+    variant = 'primary',
+    icon,
+    compact,
+    busy,
+    disabled,
+    spokenLabel,
+    largestScale = 2,
+    style,
+  } = props;
   const { box, colour } = VARIANTS[variant];
   return (
     <Touchable
@@ -47,7 +60,12 @@ export function Button(props: Props): ReactElement {
       ) : (
         icon && <Icon glyph={icon} colour={colour} size={18} />
       )}
-      <Text variant={compact ? 'label' : 'strong'} colour={colour} style={tw`shrink text-center`}>
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        colour={colour}
+        maxFontSizeMultiplier={largestScale}
+        style={tw`shrink text-center`}
+      >
         {label}
       </Text>
     </Touchable>

@@ -21,7 +21,7 @@ export function Chip({ label, icon, dark, ...props }: Props): ReactElement {
       <View
         style={tw`min-h-9 flex-row items-center gap-1 rounded-control border px-2.5 ${dark ? 'border-forest bg-forest' : 'border-line bg-white'}`}
       >
-        <Text variant="label" colour={colour} numberOfLines={1} style={tw`shrink`}>
+        <Text variant="label" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.3} style={tw`shrink`}>
           {label}
         </Text>
         {icon && <Icon glyph={icon} colour={colour} size={16} />}

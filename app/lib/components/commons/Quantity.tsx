@@ -14,11 +14,11 @@ interface Props {
 export function Quantity({ text, unit, colour = 'forest', large }: Props): ReactElement {
   return (
     <View style={tw`flex-row flex-wrap items-baseline gap-x-1`}>
-      <Text variant={large ? 'figure' : 'value'} colour={colour} maxFontSizeMultiplier={1.4}>
+      <Text variant={large ? 'figure' : 'value'} colour={colour} maxFontSizeMultiplier={1.3}>
         {text}
       </Text>
       {unit && text !== '—' ? (
-        <Text variant="label" colour={colour} maxFontSizeMultiplier={1.4}>
+        <Text variant="label" colour={colour} maxFontSizeMultiplier={1.3}>
           {unit}
         </Text>
       ) : null}

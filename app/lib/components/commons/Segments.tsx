@@ -48,7 +48,7 @@ export function Segments<Value>({
             style={tw`shrink grow rounded-full p-1`}
           >
             <View
-              style={[tw`grow flex-row items-center justify-center gap-1.5 rounded-full px-2`, chosen && tw`bg-sage`]}
+              style={[tw`grow flex-row items-center justify-center gap-1.5 rounded-full px-1`, chosen && tw`bg-sage`]}
             >
               <Text
                 variant="label"

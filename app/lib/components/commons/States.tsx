@@ -40,7 +40,7 @@ export function LoadingState(): ReactElement {
   return <ActivityIndicator aria-label="Loading" size="large" color={COLOURS.forest} style={tw`py-16`} />;
 }
 
-export function ErrorState({ error, onRetry }: { error: ApiError; onRetry: () => void }): ReactElement {
+function ErrorState({ error, onRetry }: { error: ApiError; onRetry: () => void }): ReactElement {
   const offline = useIsOffline();
   if (error.isDenied) return <EmptyState icon={SearchX} title="Not available" message={error.message} />;
   return (

@@ -17,7 +17,7 @@ interface Props {
 
 export function FigureTile({ label, text, unit, colour, caption, large, children }: Props): ReactElement {
   return (
-    <Card role="group" aria-label={label} tone={large ? 'tint' : 'plain'} style={tw`grow gap-1 p-3`}>
+    <Card role="group" aria-label={label} tone={large ? 'tint' : 'plain'} style={tw`grow gap-1 px-2.5 py-3`}>
       <Text variant="label" colour="ink" style={!large && tw`text-[13px]`}>
         {label}
       </Text>

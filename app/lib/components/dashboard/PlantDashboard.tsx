@@ -7,7 +7,7 @@ import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatMoment } from '../../utils/dates';
 import { type Colour, tw } from '../../utils/theme';
-import { formatWhole } from '../../utils/words';
+import { formatEfficiency, formatWhole } from '../../utils/words';
 import { PageBody } from '../commons/Page';
 import { Section } from '../commons/Section';
 import { Segments } from '../commons/Segments';
@@ -61,7 +61,7 @@ function EfficiencyTile({
     <FigureTile
       large
       label="Conversion efficiency"
-      text={efficiencyPct === null ? null : Math.min(100, efficiencyPct).toFixed(1)}
+      text={efficiencyPct === null ? null : formatEfficiency(efficiencyPct)}
       unit="%"
       colour={colour}
       caption={

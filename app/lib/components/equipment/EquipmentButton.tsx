@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useCan } from '../../hooks/data';
 import { tw } from '../../utils/theme';
-import { EquipmentTile } from '../dashboard/EquipmentTile';
 import { Touchable } from '../primitives/Touchable';
+import { EquipmentTile } from './EquipmentTile';
 
 /** A tile that opens its editor, for those who may set a status. */
 export function EquipmentButton(props: ComponentProps<typeof EquipmentTile>): ReactElement {

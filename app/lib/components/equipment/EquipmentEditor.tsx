@@ -10,9 +10,9 @@ import { tw } from '../../utils/theme';
 import { capitalised } from '../../utils/words';
 import { Button } from '../commons/Button';
 import { Section } from '../commons/Section';
-import { EquipmentTile } from '../dashboard/EquipmentTile';
 import { SelectField, TextField } from '../forms/fields';
 import { FormPage } from '../forms/FormPage';
+import { EquipmentTile } from './EquipmentTile';
 
 const TYPES = EQUIPMENT_TYPES.map((value) => ({
   value,

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
@@ -28,7 +28,7 @@ export function DateTimeInput({ mode, value, onChange, ...text }: PickerProps): 
   const picker = {
     mode,
     value: parseISO(toIso(value)),
-    onValueChange: (_event: unknown, picked: Date) => onChange(lightFormat(picked, pattern)),
+    onValueChange: (_event: unknown, picked: Date) => onChange(format(picked, pattern)),
   };
   const close = (): void => setOpen(false);
   return (

@@ -6,7 +6,7 @@ import { type ComparisonRequest, useComparison } from '../../hooks/history/useCo
 import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatClock, formatDate } from '../../utils/dates';
-import { describeBounds } from '../../utils/history';
+import { describeBand } from '../../utils/history';
 import { tw } from '../../utils/theme';
 import { TimeChart } from '../charts/TimeChart';
 import { Banner } from '../commons/Banner';
@@ -44,7 +44,7 @@ export function HistoryResult(request: ComparisonRequest): ReactElement {
           band={band}
         />
         <Text variant="caption">
-          Shaded: the optimal range{series.length > 1 && ` of ${first.label}`}, {describeBounds(band, first.unit)}.
+          Shaded: the optimal range{series.length > 1 && ` of ${first.label}`}, {describeBand(band, first.unit)}.
         </Text>
       </Card>
       <Grid columns={Math.min(2, columns)}>

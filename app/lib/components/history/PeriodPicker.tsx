@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { HistoryPeriod, PeriodLength } from '../../hooks/history/useHistoryPeriod';
 import { MOST_DAYS } from '../../utils/history';
+import { tw } from '../../utils/theme';
 import { type Segment, Segments } from '../commons/Segments';
 import { DateTimeInput } from '../forms/DateTimeInput';
 import { FieldPair } from '../forms/Field';
@@ -24,7 +26,7 @@ export function PeriodPicker({ period }: { period: HistoryPeriod }): ReactElemen
     />
   );
   return (
-    <>
+    <View style={tw`w-full max-w-form gap-2 self-center`}>
       <Segments kind="radio" label="Period" options={LENGTHS} value={length} onChange={setLength} />
       {length === 'custom' && (
         <FieldPair>
@@ -35,6 +37,6 @@ export function PeriodPicker({ period }: { period: HistoryPeriod }): ReactElemen
       {length === 'custom' && otherZone && (
         <Text variant="caption">Days are in {otherZone} time. The chart shows this device’s time.</Text>
       )}
-    </>
+    </View>
   );
 }

@@ -42,7 +42,7 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
   const options = all.map(({ id, name, tag }) => ({ value: id, label: distinctName(name, tag, all) }));
   return (
     <PageBody>
-      <View style={tw`w-full max-w-reading gap-2`}>
+      <View style={tw`gap-2`}>
         <PeriodPicker period={period} />
         <Row style={tw`flex-wrap gap-x-1.5 gap-y-0`}>
           <SelectChip dark={false} label="Parameter" options={options} value={first.id} onChange={onChoose} />

@@ -24,7 +24,7 @@ export function ResetCode({ member: { id, email } }: { member: Member }): ReactE
     >
       {code && <CopyBox name="reset code" text={code} />}
       {code === null && <Banner tone="ok" icon={MailCheck} title={`A code was mailed to ${email}`} />}
-      <Row>
+      <Row style={tw`flex-wrap`}>
         <Button
           compact
           variant="outline"

@@ -9,6 +9,7 @@ import { Section } from '../commons/Section';
 import { Loaded } from '../commons/States';
 import { Text } from '../primitives/Text';
 import { UnmappedTags } from './UnmappedTags';
+import { UNWATCHED } from './Unwatched';
 
 /** A plant's parameters as they are set up, which an administrator can add to and open. */
 export function ParameterList({ plantId }: { plantId: string }): ReactElement {
@@ -34,7 +35,7 @@ export function ParameterList({ plantId }: { plantId: string }): ReactElement {
                   <ListRow
                     key={id}
                     title={name}
-                    detail={[tag, unit, !watched && 'No rule watches this'].filter(Boolean).join(' · ')}
+                    detail={[tag, unit, !watched && UNWATCHED].filter(Boolean).join(' · ')}
                     onPress={mayEdit ? () => open({ parameterId: id }) : undefined}
                   />
                 ))}

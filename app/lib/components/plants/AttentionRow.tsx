@@ -7,7 +7,7 @@ import { type Resource, useAlertCounts } from '../../hooks/data';
 import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { tw } from '../../utils/theme';
-import { AlertCard } from '../alerts/AlertCard';
+import { InboxCard } from '../alerts/InboxCard';
 import { CountBadge } from '../commons/Badge';
 import { Container } from '../primitives/Container';
 import { Grid } from '../primitives/Grid';
@@ -48,7 +48,7 @@ function SidewaysCards({ alerts }: { alerts: Alert[] }): ReactElement {
     >
       {alerts.slice(0, MOST_CARDS).map((alert) => (
         <View key={alert.id} style={{ width }}>
-          <AlertCard alert={alert} />
+          <InboxCard alert={alert} />
         </View>
       ))}
     </ScrollView>
@@ -69,7 +69,7 @@ export function AttentionRow({
   return (
     <Container style={tw`px-0 pt-2`}>
       <Row style={tw`px-4`}>
-        <Text variant="heading" colour="ink" style={tw`shrink`}>
+        <Text variant="heading" colour="ink" maxFontSizeMultiplier={1.3} style={tw`shrink`}>
           Needs attention
         </Text>
         {count ? <CountBadge count={count} /> : null}
@@ -86,7 +86,7 @@ export function AttentionRow({
         <View style={tw`px-4`}>
           <Grid columns={columns}>
             {alerts.slice(0, 2 * columns).map((alert) => (
-              <AlertCard key={alert.id} alert={alert} />
+              <InboxCard key={alert.id} alert={alert} />
             ))}
           </Grid>
         </View>

@@ -28,8 +28,13 @@ function Purity({ parameter }: { parameter: ParameterInfo | null }): ReactElemen
 }
 
 export function PlantCard({ plant, onPress }: { plant: RankedPlant; onPress: () => void }): ReactElement {
+  const alerting = plant.openAlerts > 0;
+  const tone = plant.critical ? 'alarm' : 'warn';
   return (
-    <Touchable onPress={onPress} style={[cardStyle(), tw`grow flex-row gap-3 px-3.5 py-3`]}>
+    <Touchable
+      onPress={onPress}
+      style={[cardStyle(), tw`grow flex-row gap-3 px-3.5 py-3`, alerting && tw`border-${tone}-band`]}
+    >
       <View style={tw`flex-1 justify-between gap-2`}>
         <View>
           <Text variant="strong" numberOfLines={2} style={tw`text-[16px]`}>
@@ -41,14 +46,7 @@ export function PlantCard({ plant, onPress }: { plant: RankedPlant; onPress: () 
         </View>
         <Row style={tw`flex-wrap gap-1.5`}>
           <PlantStatusBadge plant={plant} />
-          {plant.openAlerts > 0 && (
-            <Badge
-              solid
-              icon={Bell}
-              tone={plant.critical ? 'alarm' : 'warn'}
-              label={counted(plant.openAlerts, 'alert')}
-            />
-          )}
+          {alerting && <Badge solid icon={Bell} tone={tone} label={counted(plant.openAlerts, 'alert')} />}
         </Row>
       </View>
       <Purity parameter={plant.purityParameter} />

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type LivePlant, useLastReadingAt, usePlants } from '../../hooks/data';
 import { tw } from '../../utils/theme';
-import { capitalised } from '../../utils/words';
 import { Ago } from '../commons/Ago';
 import { SelectChip } from '../commons/Chip';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
-import { PlantStatusBadge } from './PlantStatusBadge';
+import { PlantStatusBadge, statusLabel } from './PlantStatusBadge';
 
 function LastUpdate({ plantId }: { plantId: string }): ReactElement {
   const at = useLastReadingAt(plantId);
   return (
-    <Text variant="caption" style={tw`flex-1 text-right`}>
+    <Text variant="caption" maxFontSizeMultiplier={1.2} style={tw`flex-1 text-right`}>
       {at === null ? (
         'No readings'
       ) : (
@@ -32,10 +31,10 @@ export function PlantSwitcher({
   plant: LivePlant;
   onSwitch: (plantId: string) => void;
 }): ReactElement {
-  const options = (usePlants().data ?? []).map(({ id, name, siteCode, status, statusKnown }) => ({
-    value: id,
-    label: name,
-    detail: statusKnown ? `${siteCode} · ${capitalised(status)}` : siteCode,
+  const options = (usePlants().data ?? []).map((option) => ({
+    value: option.id,
+    label: option.name,
+    detail: `${option.siteCode} · ${statusLabel(option)}`,
   }));
   return (
     <Row>

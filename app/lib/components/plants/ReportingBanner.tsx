@@ -6,7 +6,7 @@ import { type LivePlant, useLastReadingAt, useNow } from '../../hooks/data';
 import { formatAge } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { Banner } from '../commons/Banner';
-import { statusTone } from './PlantStatusBadge';
+import { statusLabel, statusTone } from './PlantStatusBadge';
 
 function NotReporting({
   plant,
@@ -18,11 +18,16 @@ function NotReporting({
   refusal: string | null;
 }): ReactElement {
   const lastReadingAt = useLastReadingAt(plant.id);
+  const contactAt = Date.parse(plant.lastContactAt ?? '');
+  const isInTouch = now - contactAt < STALE_AFTER_MS && contactAt - (lastReadingAt ?? 0) >= STALE_AFTER_MS;
   const lines = [
-    lastReadingAt !== null && `Stale: the last reading was ${formatAge(lastReadingAt, now)}.`,
+    lastReadingAt !== null && `${statusLabel(plant)}: the last reading was ${formatAge(lastReadingAt, now)}.`,
     plant.lastContactAt
       ? `The collector last made contact ${formatAge(plant.lastContactAt, now)}.`
       : 'The collector has not made contact.',
+    isInTouch &&
+      plant.lastRefusal?.at !== plant.lastContactAt &&
+      'It sends nothing current: check its clock, and that its tags match the parameters.',
     refusal,
   ];
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { FONTS, MONO_FONT } from '../../utils/fonts';
 import { type Colour, COLOURS } from '../../utils/theme';
 
 const TABULAR: TextStyle = { fontFamily: FONTS.strong, fontVariant: ['tabular-nums'] };
 
-const VARIANTS = {
+const VARIANTS = StyleSheet.create({
   title: { fontFamily: FONTS.heading, fontSize: 22, lineHeight: 28, color: COLOURS.forest },
   heading: { fontFamily: FONTS.heading, fontSize: 18, lineHeight: 24, color: COLOURS.forest },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22, color: COLOURS.ink },
@@ -16,7 +16,10 @@ const VARIANTS = {
   value: { ...TABULAR, fontSize: 24, lineHeight: 28, color: COLOURS.forest },
   figure: { ...TABULAR, fontSize: 34, lineHeight: 40, color: COLOURS.forest },
   code: { fontFamily: MONO_FONT, fontSize: 12, lineHeight: 18, color: COLOURS.ink },
-} satisfies Record<string, TextStyle>;
+});
+
+// As on a phone, a long word breaks. A browser would let it push its neighbours out of the row.
+const { breakable } = StyleSheet.create({ breakable: { minWidth: 0 } });
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -31,7 +34,7 @@ export function Text({ variant = 'body', colour, style, ...props }: Props): Reac
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={2}
-      style={[VARIANTS[variant], colour && { color: COLOURS[colour] }, style]}
+      style={[breakable, VARIANTS[variant], colour && { color: COLOURS[colour] }, style]}
       {...props}
     />
   );

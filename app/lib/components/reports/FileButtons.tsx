@@ -23,7 +23,7 @@ export function FileButtons({ report }: { report: Report }): ReactElement {
   return (
     <>
       <OfflineReason text="Fetching the file needs a connection." />
-      <Row>
+      <Row style={tw`flex-wrap`}>
         <Button {...secondary} icon={Eye} label="Preview" {...does('preview')} />
         {report.csv && <Button {...secondary} icon={icon} label={`${handOverBy} CSV`} {...does('csv')} />}
       </Row>

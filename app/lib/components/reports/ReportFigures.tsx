@@ -2,7 +2,7 @@ import { formatDuration, formatShare, needsSensorCheck, type ReportSummary, type
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatSpanIn } from '../../utils/calendar';
-import { formatWhole } from '../../utils/words';
+import { formatEfficiency, formatWhole } from '../../utils/words';
 import { ListGroup, ListRow } from '../commons/ListRow';
 import { Section } from '../commons/Section';
 import { ToneLabel } from '../commons/ToneLabel';
@@ -45,7 +45,7 @@ export function ReportFigures({ type, summary }: { type: ReportType; summary: Re
         {type === 'production' && (
           <FigureTile
             label="Efficiency"
-            text={efficiencyPct === null ? null : Math.min(100, efficiencyPct).toFixed(1)}
+            text={efficiencyPct === null ? null : formatEfficiency(efficiencyPct)}
             unit="%"
           >
             {needsSensorCheck(efficiencyPct) && <ToneLabel tone="warn" text="Check sensors" />}

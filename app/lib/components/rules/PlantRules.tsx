@@ -1,6 +1,5 @@
 import { type AlertRule, canChangeRule } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -16,7 +15,7 @@ import { CardList } from '../commons/CardList';
 import { ListGroup, ListRow } from '../commons/ListRow';
 import { OfflineReason } from '../commons/OfflineReason';
 import { EmptyState, Unloaded } from '../commons/States';
-import { ToneLabel } from '../commons/ToneLabel';
+import { Unwatched } from '../parameters/Unwatched';
 import { Text } from '../primitives/Text';
 
 function ParameterRules({ parameter, rules }: { parameter: ParameterInfo; rules: AlertRule[] }): ReactElement {
@@ -27,7 +26,7 @@ function ParameterRules({ parameter, rules }: { parameter: ParameterInfo; rules:
     <ListGroup>
       <View style={tw`gap-0.5 py-2.5`}>
         <Text variant="label">{name}</Text>
-        {!watched && <ToneLabel tone="idle" icon={BellOff} text="No rule watches this" />}
+        {!watched && <Unwatched />}
         {watched && rules.length === 0 && <Text variant="caption">Only a colleague’s own rule watches this.</Text>}
       </View>
       {rules.map((rule) => (

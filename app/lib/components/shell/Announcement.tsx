@@ -32,22 +32,23 @@ export function Announcement({ alert, others, onDismiss }: Props): ReactElement 
   return (
     <View role="alert" style={tw`bg-${tone}`}>
       <Container style={tw`pb-2 pr-1 pt-1.5`}>
-        <Text variant="caption" colour="white" numberOfLines={1}>
+        <Text variant="caption" colour="white" numberOfLines={1} maxFontSizeMultiplier={1.2} style={tw`pr-3`}>
           {others > 0 ? `${others + 1} new alerts · ${label} at ${alert.plantName}` : heading}
         </Text>
         <Row style={tw`gap-1 pt-0.5`}>
           <Touchable
             aria-label={spoken}
-            onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
+            onPress={() => navigation.navigate('Alert', { alertId: alert.id, focus: 'note' })}
             style={tw`flex-1 justify-center pr-1`}
           >
-            <Text variant="label" colour="white" numberOfLines={2}>
+            <Text variant="label" colour="white" numberOfLines={3} maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
           </Touchable>
           {offered && (
             <Button
               compact
+              largestScale={1.2}
               variant="outline"
               label="Acknowledge"
               spokenLabel="Acknowledge the new alert"

@@ -18,15 +18,15 @@ export function OfflineStrip(): ReactElement {
     <Container style={tw`flex-row items-center gap-3 py-1.5`}>
       <Icon glyph={WifiOff} colour="white" />
       <View role="status" style={tw`flex-1`}>
-        <Text variant="label" colour="white">
+        <Text variant="label" colour="white" maxFontSizeMultiplier={1.2}>
           You are offline since {formatMoment(offlineSince ?? now, now)}
         </Text>
-        <Text variant="caption" colour="white">
+        <Text variant="caption" colour="white" maxFontSizeMultiplier={1.2}>
           {waiting > 0 ? `${counted(waiting, 'acknowledgement')} to send` : 'Showing saved data'}
         </Text>
       </View>
       <Touchable aria-busy={reconnecting} onPress={reconnect} style={tw`justify-center`}>
-        <Text variant="badge" colour="white" style={!reconnecting && tw`underline`}>
+        <Text variant="badge" colour="white" maxFontSizeMultiplier={1.2} style={!reconnecting && tw`underline`}>
           {reconnecting ? 'Reconnecting…' : 'Reconnect'}
         </Text>
       </Touchable>

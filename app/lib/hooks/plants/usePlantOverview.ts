@@ -33,6 +33,6 @@ export function usePlantOverview(): { plants: Resource<RankedPlant[]>; attention
   );
   const data = plants.data
     ?.map((plant) => ({ ...plant, critical: critical.has(plant.id) }))
-    .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
+    .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, undefined, { numeric: true }));
   return { plants: { ...plants, data }, attention };
 }

@@ -19,7 +19,7 @@ function handling({ ackByName, ackAt, ackNote, needsAttention, state }: Alert): 
   return needsAttention && state === 'resolved' ? 'It ended with nobody acknowledging it.' : null;
 }
 
-export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }) {
+export const InboxCard = memo(function InboxCard({ alert }: { alert: Alert }) {
   const navigation = useNavigation();
   const { offered, paused, waiting, acknowledge } = useAcknowledgement(alert);
   const title = alertTitle(alert);
@@ -41,11 +41,11 @@ export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }) {
           </Text>
         </Row>
         <View style={tw`gap-0.5`}>
-          <Text variant="strong" numberOfLines={3} style={tw`text-[16px]`}>
+          <Text variant="strong" style={tw`text-[16px]`}>
             {title}
           </Text>
           <Text variant="caption" numberOfLines={2}>
-            {peak ? `${alert.plantName} · ${peakLabel(alert)} ${peak}` : alert.plantName}
+            {peak ? `${peakLabel(alert)} ${peak} · ${alert.plantName}` : alert.plantName}
           </Text>
           {footnote && (
             <Text variant="caption" colour="ink" numberOfLines={2}>
@@ -55,14 +55,14 @@ export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }) {
         </View>
       </Touchable>
       {offered && (
-        <Row style={tw`px-3.5 pb-3.5`}>
+        <Row style={tw`flex-wrap px-3.5 pb-3.5`}>
           <Button
             compact
             label="Acknowledge"
             spokenLabel={`Acknowledge ${subject}`}
             disabled={paused}
             onPress={acknowledge}
-            style={tw`shrink grow`}
+            style={{ flexGrow: 4 }}
           />
           <Button
             compact
@@ -71,7 +71,7 @@ export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }) {
             label="With note"
             spokenLabel={`With note: ${subject}`}
             onPress={() => navigation.navigate('Alert', { alertId: alert.id, focus: 'note' })}
-            style={tw`shrink`}
+            style={tw`grow`}
           />
         </Row>
       )}

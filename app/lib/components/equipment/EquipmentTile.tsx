@@ -12,7 +12,7 @@ import { ToneLabel } from '../commons/ToneLabel';
 import { Card } from '../primitives/Card';
 import { Text } from '../primitives/Text';
 
-export const EQUIPMENT_LOOKS: Record<EquipmentStatus, { tone: Tone; icon: LucideIcon }> = {
+const LOOKS: Record<EquipmentStatus, { tone: Tone; icon: LucideIcon }> = {
   running: { tone: 'ok', icon: CirclePlay },
   standby: { tone: 'idle', icon: CirclePause },
   fault: { tone: 'alarm', icon: OctagonAlert },
@@ -25,13 +25,13 @@ export function EquipmentTile({ equipment, current }: { equipment: Equipment; cu
   const { name, status, statusSource, collectorStatus, note } = equipment;
   const manual = statusSource === 'manual';
   const old = !current && !manual && status !== 'unknown';
-  const { icon, tone } = EQUIPMENT_LOOKS[status];
+  const { icon, tone } = LOOKS[status];
   return (
     <Card
       role="group"
       aria-label={name}
       tone={old ? 'idle' : tone === 'idle' ? 'plain' : tone}
-      style={tw`grow gap-1 p-3`}
+      style={tw`grow gap-1 px-2.5 py-3`}
     >
       <Text variant="label" colour="ink" numberOfLines={2}>
         {name}
