@@ -2,7 +2,7 @@ import { exec } from 'node:child_process';
 import { promisify } from 'node:util';
 import { MINUTE } from '@biogas/core';
 import { registerDevice, startPushService } from '../server/test/support/pushService';
-import { test as base, expect, newMember, newOrganisation, newPlant, signIn, signUp } from './support/fixtures';
+import { test as base, button, expect, newMember, newOrganisation, newPlant, signIn, signUp } from './support/fixtures';
 
 const GREEN = 'rgb(46, 125, 50)';
 const AMBER = 'rgb(154, 91, 0)';
@@ -19,7 +19,6 @@ const test = base.extend({
   plant: async ({ admin }, use) => use(await newPlant(admin, { name: 'Northfield' })),
 });
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const methaneRow = (page) => button(page, /^Methane,/);

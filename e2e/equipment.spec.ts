@@ -13,7 +13,7 @@ async function newSite(server) {
 
 async function openPlant(page, account) {
   await signIn(page, account);
-  await page.getByRole('button', { name: /^Northfield/ }).click();
+  await button(page, /^Northfield/).click();
 }
 
 test('an administrator adds equipment, which follows the collector, then renames and deletes it', async ({
@@ -27,7 +27,7 @@ test('an administrator adds equipment, which follows the collector, then renames
   await page.getByLabel('Name', { exact: true }).fill('Compressor 1');
   await button(page, 'Save').click();
   await expect(page.getByText('Choose a type')).toBeVisible();
-  await page.getByRole('button', { name: /^Type/ }).click();
+  await button(page, /^Type/).click();
   await page.getByRole('radio', { name: 'Compressor' }).click();
   await button(page, 'Save').click();
   await expect(tile(page)).toContainText('Unknown');
@@ -51,7 +51,7 @@ test('an operator’s override shows beside the collector’s status until it is
   await openPlant(page, await newMember(admin, 'operator'));
   await page.getByRole('tab', { name: 'Dashboard' }).click();
   await tile(page).click();
-  await page.getByRole('button', { name: /^Status/ }).click();
+  await button(page, /^Status/).click();
   await page.getByRole('radio', { name: 'Maintenance' }).click();
   await expect(page.getByLabel('Name', { exact: true })).toBeHidden();
   await page.getByLabel('Note').fill('Oil change');

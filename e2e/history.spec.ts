@@ -12,7 +12,7 @@ function everyTenMinutes(server, days, valuesAt) {
 
 async function openPlant(page, admin) {
   await signIn(page, admin);
-  await page.getByRole('button', { name: /^Northfield/ }).click();
+  await button(page, /^Northfield/).click();
 }
 
 test('check 12: two plants overlay their CH4 over 7 d, with a legend and statistics for each', async ({
@@ -57,11 +57,11 @@ test('a tapped live value opens its history, which takes a second axis and the p
   await plant.send({ CH4: 97.4, PT: 8.2 });
 
   await openPlant(page, admin);
-  await page.getByRole('button', { name: /^Pressure,/ }).click();
+  await button(page, /^Pressure,/).click();
   await expect(stats(page, 'Pressure')).toContainText('Mean8.2');
   await expect(page.getByText('Shaded: the optimal range, 7 to 9 bar.')).toBeVisible();
 
-  await page.getByRole('button', { name: /^Second parameter/ }).click();
+  await button(page, /^Second parameter/).click();
   await page.getByRole('radio', { name: 'Methane' }).click();
   await expect(page.getByText('Methane (right axis)')).toBeVisible();
   await page.getByRole('switch', { name: /^Previous period/ }).click();

@@ -25,7 +25,7 @@ test('the map shows each plant by its name as typed, follows its status and open
   await button(page, 'Show map').click();
 
   await expect(button(page, `${name}, Offline`)).toContainText(name);
-  await expect(page.getByRole('button', { name: /^Nowhere/ })).toContainText('No location');
+  await expect(button(page, /^Nowhere/)).toContainText('No location');
   await plant.send({ CH4: 97 });
   await button(page, `${name}, Online`).click();
   await expect(page.getByRole('heading', { name })).toBeVisible();

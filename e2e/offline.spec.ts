@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@biogas/core';
-import { test as base, expect, newMember, newOrganisation, newPlant, signIn } from './support/fixtures';
+import { test as base, button, expect, newMember, newOrganisation, newPlant, signIn } from './support/fixtures';
 import { startProxy } from './support/proxy';
 
 /** Each test starts with an operator signed in through the proxy, and a plant that is reporting well. */
@@ -28,8 +28,8 @@ const test = base.extend({
   ],
 });
 
-const plantCard = (page) => page.getByRole('button', { name: /^Northfield/ });
-const methaneRow = (page) => page.getByRole('button', { name: /^Methane,/ });
+const plantCard = (page) => button(page, /^Northfield/);
+const methaneRow = (page) => button(page, /^Methane,/);
 const alertCard = (page) => page.getByRole('article', { name: /^Methane below 96/ });
 const offlineBanner = (page) => page.getByText(/^You are offline since/);
 const openTab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
@@ -57,9 +57,9 @@ async function reconnect(page, network) {
 }
 
 async function acknowledgeWithNote(page, note) {
-  await page.getByRole('button', { name: /^With note/ }).click();
+  await button(page, /^With note/).click();
   await page.getByLabel('Note (optional)').fill(note);
-  await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+  await button(page, 'Acknowledge').click();
 }
 
 async function acknowledgements({ admin, plant }) {
@@ -90,9 +90,9 @@ test('check 10: with no network, a viewed plant opens on its cached dashboard, a
   await expect(page.getByText('This plant is not reporting')).toBeHidden();
 
   await openTab(page, 'Reports');
-  await expect(page.getByRole('button', { name: 'Generate' })).toBeDisabled();
+  await expect(button(page, 'Generate')).toBeDisabled();
   await reconnect(page, network);
-  await expect(page.getByRole('button', { name: 'Generate' })).toBeEnabled();
+  await expect(button(page, 'Generate')).toBeEnabled();
 });
 
 test('an acknowledgement made offline survives a reload, and a colleague sees it once', async ({
@@ -188,7 +188,7 @@ test('an alert that opened while the socket was down is announced and sounded', 
   await site.plant.send({ CH4: 95.5 });
 
   await reconnect(page, network);
-  await expect(page.getByRole('button', { name: /^New warning alert at Northfield: Methane below 96/ })).toBeVisible();
+  await expect(button(page, /^New warning alert at Northfield: Methane below 96/)).toBeVisible();
   await expect(methaneRow(page)).toHaveAccessibleName(/95.5\s%/);
   expect(await page.evaluate(() => window.hasSounded)).toBe(true);
   await openTab(page, 'Alerts');
@@ -204,6 +204,6 @@ test('a slow call shows a spinner, then Retry', async ({ page, network }) => {
   await expect(offlineBanner(page)).toBeHidden();
 
   network.restore();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await button(page, 'Retry').click();
   await expect(methaneRow(page)).toHaveAccessibleName(/97\s%/);
 });

@@ -1,6 +1,6 @@
 import { button, client, expect, newMember, newOrganisation, newPlant, signIn, signUp, test } from './support/fixtures';
 
-const row = (page, start) => page.getByRole('button', { name: new RegExp(`^${start}`) });
+const row = (page, start) => button(page, new RegExp(`^${start}`));
 const codeIn = (page, name) => page.getByRole('group', { name }).locator('> :first-child').innerText();
 
 async function openSettings(page, account) {

@@ -14,6 +14,14 @@ export function findChromium() {
   return process.env.CHROMIUM ?? findOnPath(['chromium', 'chromium-browser', 'google-chrome']);
 }
 
+/** How Playwright launches it. */
+export function chromiumOptions() {
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', '--disable-background-networking', '--disable-component-update'],
+  };
+}
+
 export const GET_POSTGRES = 'PostgreSQL 14 or later: run "apt-get install postgresql", or put its initdb on the PATH';
 
 /** The folder of PostgreSQL's server programs, which Debian keeps off the PATH. */

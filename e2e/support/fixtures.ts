@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { signInAt } from '../../scripts/signIn';
 import { startTestServer } from '../../server/test/support/server';
 
 export * from '../../server/test/support/builders';
@@ -26,12 +27,6 @@ export const test = base.extend({
 });
 
 /** `url` is where the browser finds the server, if that is through a proxy. */
-export async function signIn(page, account, url = account.server.url) {
-  await page.goto(`${url}/app/`);
-  await page.getByLabel('E-mail').fill(account.email);
-  await page.getByLabel('Password', { exact: true }).fill(account.password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeHidden();
-}
+export const signIn = (page, account, url = account.server.url) => signInAt(page, url, account);
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
