@@ -16,6 +16,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // Lets a critical alert's push through a Focus, such as Sleep.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {

@@ -7,10 +7,13 @@ import type { PushAbility, PushDevice } from './pushTypes';
 
 const VIBRATIONS: Record<Severity, number[]> = { critical: [0, 600, 200, 600, 200, 600], warning: [0, 300] };
 
-/** An alert's push follows its socket message closely, and need not sound a second time. */
+/**
+ * A warning's push follows its socket message closely, and need not sound a second time. A critical one
+ * always does: on Android the app's own sound follows the ringer, and only the push has the alarm volume.
+ */
 const ECHO_MS = 10 * SECOND;
 
-let lastSignalAt = -Infinity;
+let lastWarningAt = -Infinity;
 
 async function createChannels(): Promise<void> {
   await Notifications.setNotificationChannelAsync('critical', {
@@ -55,7 +58,7 @@ async function checkAbility(mayAsk: boolean): Promise<PushAbility> {
 
 async function presentInOpenApp({ request }: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
   const { soundOnly, alertId } = request.content.data ?? {};
-  const isEcho = alertId !== undefined && performance.now() - lastSignalAt < ECHO_MS;
+  const isEcho = alertId !== undefined && performance.now() - lastWarningAt < ECHO_MS;
   return { shouldShowBanner: !soundOnly, shouldShowList: !soundOnly, shouldPlaySound: !isEcho, shouldSetBadge: false };
 }
 
@@ -77,7 +80,7 @@ function listen(onTap: (alertId: string) => void): () => void {
 
 async function signal(severity: Severity): Promise<void> {
   if (AppState.currentState !== 'active') return;
-  lastSignalAt = performance.now();
+  lastWarningAt = severity === 'warning' ? performance.now() : -Infinity;
   Vibration.vibrate(VIBRATIONS[severity]);
   await Notifications.scheduleNotificationAsync({
     content: { title: 'New alert', sound: true, data: { soundOnly: true } },
@@ -90,4 +93,6 @@ export const pushDevice: PushDevice = {
   fetchToken: async () => (await Notifications.getExpoPushTokenAsync()).data,
   listen,
   signal,
+  isSoundLocked: () => false,
+  watchSoundLock: () => () => undefined,
 };

@@ -13,4 +13,8 @@ export interface PushDevice {
   listen: (onTap: (alertId: string) => void) => () => void;
   /** Draws attention to the open app. */
   signal: (severity: Severity) => Promise<void>;
+  /** Whether `signal` stays silent until the user next clicks or types. */
+  isSoundLocked: () => boolean;
+  /** Gives the function that stops watching. */
+  watchSoundLock: (onChange: () => void) => () => void;
 }

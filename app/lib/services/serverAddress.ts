@@ -6,6 +6,9 @@ const ADDRESS =
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' };
 
+/** The server's content policy lets the web app that it serves call no other server. */
+export const IS_SERVER_FIXED = Platform.OS === 'web' && !__DEV__;
+
 function refuse(message: string): never {
   throw new ApiError(message, 422, { server: message });
 }
@@ -29,7 +32,7 @@ export function parseServerAddress(typed: string): string {
   return `${scheme}://${host}${portPart}${path.replace(/\/(app|ingest)(\/.*)?$|\/+$/i, '')}`;
 }
 
-/** What Sign-in offers before any server has been used. */
-export function defaultServerAddress(): string {
-  return process.env.EXPO_PUBLIC_SERVER_URL ?? (Platform.OS === 'web' ? window.location.origin : '');
+/** The address that Sign-in starts with. */
+export function firstServerAddress(lastUsed: string | null): string {
+  return IS_SERVER_FIXED ? window.location.origin : (lastUsed ?? process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 }

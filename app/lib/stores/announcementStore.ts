@@ -1,10 +1,14 @@
-import { type Alert, SECOND, type Severity, STALE_AFTER_MS } from '@biogas/core';
+import { type Alert, can, SECOND, type Severity, STALE_AFTER_MS } from '@biogas/core';
 import { create } from 'zustand';
+import type { QueuedAcknowledgement } from '../services/acknowledgementStorage';
 import { pushDevice } from '../services/pushDevice';
-import { type AlertIdPage, reachOf, useAlertStore } from './alertStore';
+import { useAcknowledgementStore } from './acknowledgementStore';
+import { type AlertIdPage, type KnownAlerts, reachOf, useAlertStore } from './alertStore';
 import { serverNow } from './clockStore';
 import { useLiveStore } from './liveStore';
 import { usePushStore } from './pushStore';
+import { nextSequence } from './sequence';
+import { useSessionStore } from './sessionStore';
 
 /** The new alerts that the open app is pointing out, newest first. */
 export const useAnnouncementStore = create<{ alertIds: string[] }>(() => ({ alertIds: [] }));
@@ -13,14 +17,32 @@ export function dismissAnnouncement(): void {
   useAnnouncementStore.setState({ alertIds: [] });
 }
 
+/** Those of the announced alerts that nobody has acknowledged or resolved, here or on the server. */
+export function unanswered(alertIds: string[], known: KnownAlerts, waiting: QueuedAcknowledgement[]): Alert[] {
+  return alertIds
+    .flatMap((id) => known[id]?.alert ?? [])
+    .filter(({ id, state }) => state === 'open' && !waiting.some(({ alertId }) => alertId === id));
+}
+
 /** Alerts that one reading opens together make one sound. */
 const GATHER_MS = SECOND / 5;
 const QUIET_AFTER_SOUND_MS = 5 * SECOND;
+const REPEAT_MS = 20 * SECOND;
 /** The next request of a backlog often resolves the alert that this one opened. */
 const BACKLOG_WAIT_MS = 30 * SECOND;
 
+function unansweredNow(alertIds: string[]): Alert[] {
+  return unanswered(alertIds, useAlertStore.getState().known, useAcknowledgementStore.getState().waiting);
+}
+
 function heldAlert(alertId: string): Alert | undefined {
   return useAlertStore.getState().known[alertId]?.alert;
+}
+
+/** An open critical alert that this member can acknowledge. It sounds until it is answered, and again after a restart. */
+function isAlarm(alert: Alert | undefined): boolean {
+  const role = useSessionStore.getState().session?.me.member?.role;
+  return alert?.severity === 'critical' && alert.state === 'open' && !!role && can(role, 'operate');
 }
 
 function isFromBacklog({ kind, plantId, parameterId, startedAt }: Alert): boolean {
@@ -28,9 +50,11 @@ function isFromBacklog({ kind, plantId, parameterId, startedAt }: Alert): boolea
   return kind === 'threshold' && serverNow() - Math.max(Date.parse(newest), Date.parse(startedAt)) > STALE_AFTER_MS;
 }
 
-/** Decides which alerts are news to one member, and points each out once. */
+/** Decides which alerts are news to one member, and points them out. */
 export class Announcer {
-  private readonly seen = new Set(Object.keys(useAlertStore.getState().known));
+  private readonly seen = new Set(Object.keys(useAlertStore.getState().known).filter((id) => !isAlarm(heldAlert(id))));
+  private readonly firstSequence = nextSequence();
+  private readonly repeater = setInterval(() => this.repeatAlarm(), REPEAT_MS);
   private readonly timers = new Set<ReturnType<typeof setTimeout>>();
   private gathered: string[] = [];
   private sounding: Severity | null = null;
@@ -51,16 +75,20 @@ export class Announcer {
     if (this.gathered.push(alertId) === 1) this.after(GATHER_MS, () => this.announceGathered());
   }
 
-  /** Finds what opened while the socket was down. The first list ever is no news. */
+  /** Finds what opened while the socket was down. Of the first list ever, only alarms are news. */
   listed(page: AlertIdPage): void {
     const backTo = this.listedBackTo;
+    this.listedBackTo = reachOf(useAlertStore.getState().known, page);
+    // The cache's list may hold an alarm that has since been answered.
+    if (page.sequence < this.firstSequence) return;
     const unseen = page.ids.filter((id) => !this.seen.has(id));
     unseen.forEach((id) => this.seen.add(id));
-    this.listedBackTo = reachOf(useAlertStore.getState().known, page);
-    if (backTo !== null) this.announce(unseen.filter((id) => (heldAlert(id)?.startedAt ?? '') > backTo));
+    const isNew = (id: string): boolean => backTo !== null && (heldAlert(id)?.startedAt ?? '') > backTo;
+    this.announce(unseen.filter((id) => isNew(id) || isAlarm(heldAlert(id))));
   }
 
   stop(): void {
+    clearInterval(this.repeater);
     this.timers.forEach((timer) => clearTimeout(timer));
     this.stopWatchingTaps();
     dismissAnnouncement();
@@ -75,14 +103,18 @@ export class Announcer {
   }
 
   private announce(alertIds: string[]): void {
-    const alerts = alertIds
-      .flatMap((id) => heldAlert(id) ?? [])
-      .filter(({ state, late, ownerId }) => state === 'open' && !late && (ownerId ?? this.memberId) === this.memberId);
+    const alerts = unansweredNow(alertIds).filter(
+      ({ late, ownerId }) => !late && (ownerId ?? this.memberId) === this.memberId,
+    );
     if (alerts.length === 0) return;
     useAnnouncementStore.setState(({ alertIds: shown }) => ({
       alertIds: [...new Set([...alerts.map(({ id }) => id), ...shown.filter((id) => heldAlert(id)?.state === 'open')])],
     }));
     this.sound(alerts.some(({ severity }) => severity === 'critical') ? 'critical' : 'warning');
+  }
+
+  private repeatAlarm(): void {
+    if (unansweredNow(useAnnouncementStore.getState().alertIds).some(isAlarm)) this.sound('critical');
   }
 
   private sound(severity: Severity): void {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type NoticeTone = 'success' | 'info' | 'error';
+type NoticeTone = 'success' | 'info' | 'error';
 
 export interface Notice {
   id: number;

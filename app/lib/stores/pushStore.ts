@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { accountService } from '../services/accountService';
+import { ApiError } from '../services/apiError';
 import { onAppState } from '../services/appState';
 import { pushDevice } from '../services/pushDevice';
 import { useConnectionStore } from './connectionStore';
@@ -19,6 +20,22 @@ const NOT_REGISTERED = 'This device could not be registered for push. The app ke
 
 export function listenForTaps(): () => void {
   return pushDevice.listen((tappedAlertId) => usePushStore.setState({ tappedAlertId }));
+}
+
+/** The server drops a token that the push service has disowned, so a refused test registers again and is sent once more. */
+export async function sendTestNotification(): Promise<void> {
+  try {
+    return await accountService.sendTestNotification();
+  } catch (error) {
+    if (!(error instanceof ApiError && error.status === 422)) throw error;
+  }
+  try {
+    await accountService.savePushToken(await pushDevice.fetchToken());
+  } catch {
+    usePushStore.setState({ state: 'failed', reason: NOT_REGISTERED });
+    throw new ApiError(NOT_REGISTERED);
+  }
+  await accountService.sendTestNotification();
 }
 
 /** Keeps this device registered for the session. Nothing waits for it, so it can never hold up signing in. */

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { accountService } from '../services/accountService';
 import { setApiSession } from '../services/apiClient';
 import type { ApiError } from '../services/apiError';
-import { defaultServerAddress, parseServerAddress } from '../services/serverAddress';
+import { firstServerAddress, parseServerAddress } from '../services/serverAddress';
 import {
   deleteSession,
   loadLastServer,
@@ -45,7 +45,7 @@ function enter(session: Session): void {
 
 export async function restoreSession(): Promise<Session | null> {
   const [session, server] = await Promise.all([loadSession().catch(() => null), loadLastServer().catch(() => null)]);
-  useSessionStore.setState({ server: server ?? defaultServerAddress() });
+  useSessionStore.setState({ server: firstServerAddress(server) });
   if (session) enter(session);
   return session;
 }
@@ -66,7 +66,7 @@ export function endSession(): void {
 }
 
 /** The server no longer accepts the token. */
-export function expireSession(): void {
+function expireSession(): void {
   endSession();
   showNotice('Your session has ended. Sign in again.', 'info');
 }

@@ -1,9 +1,9 @@
 import { floorTo, MINUTE } from '@biogas/core';
 
-export const TRAIL_MINUTES = 61;
+const TRAIL_MINUTES = 61;
 
 /** The lowest and highest value of a minute, or null where it had no usable reading. */
-export type MinuteRange = [min: number, max: number] | null;
+type MinuteRange = [min: number, max: number] | null;
 
 /** A parameter's recent past: one entry for each minute after `from`. */
 export interface Trail {

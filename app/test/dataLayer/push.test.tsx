@@ -2,11 +2,18 @@ import { SECOND } from '@biogas/core';
 import { screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { useNotificationTap, usePushStatus, useSessionStage, useSignIn } from '../../lib/hooks/data';
+import {
+  useNotificationTap,
+  usePushStatus,
+  useSendTestNotification,
+  useSessionStage,
+  useSignIn,
+} from '../../lib/hooks/data';
 import {
   device,
   happen,
   pass,
+  refusal,
   renderApp,
   renderData,
   server,
@@ -116,13 +123,51 @@ describe('a tap opens its alert once', () => {
   });
 });
 
+describe('a test notification that finds the token gone', () => {
+  async function loseToken() {
+    const { result } = await renderData(() => ({ test: useSendTestNotification(), push: usePushStatus() }), 'operator');
+    server.users.operator.member.pushToken = null;
+    server.on('POST /me/test-notification', () => {
+      if (!savedToken()) throw refusal(422);
+    });
+    return result;
+  }
+
+  test('registers the device again, and is sent', async () => {
+    const result = await loseToken();
+    device.fetchPushToken = async () => 'ExponentPushToken[new]';
+    await happen(() => result.current.test.mutateAsync());
+    expect(savedToken()).toBe('ExponentPushToken[new]');
+  });
+
+  test('shows push as off until the device can register', async () => {
+    const result = await loseToken();
+    device.fetchPushToken = () => Promise.reject(new Error('No network'));
+    await expect(happen(() => result.current.test.mutateAsync())).rejects.toThrow('could not be registered');
+    expect(result.current.push.state).toBe('failed');
+    device.fetchPushToken = async () => 'ExponentPushToken[new]';
+    await pass(20 * SECOND);
+    expect(result.current.push.state).toBe('on');
+  });
+});
+
+test('a critical alert’s push sounds in the open app too, since only it has the alarm volume', async () => {
+  const methane = server.addParameter(server.addPlant());
+  await renderData(useApp, 'operator');
+  await happen(() => server.openAlert(methane));
+  const { id } = await happen(() => server.openAlert(methane, { severity: 'critical' }));
+  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+  const push = { request: { content: { data: { alertId: id } } } };
+  expect(await handleNotification(push)).toMatchObject({ shouldPlaySound: true });
+});
+
 test('a tap on the test notification opens nothing', async () => {
   await renderData(useApp, 'operator');
   await happen(() => tapNotification(undefined));
   expect(openAlert).not.toHaveBeenCalled();
 });
 
-test('in the open app, a push does not sound over its own announcement, and a reminder does sound', async () => {
+test('in the open app, a warning’s push does not sound over its own announcement, and a later push does', async () => {
   const methane = server.addParameter(server.addPlant());
   await renderData(useApp, 'operator');
   const { id } = await happen(() => server.openAlert(methane));

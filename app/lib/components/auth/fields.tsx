@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { IS_SERVER_FIXED } from '../../hooks/data';
 import { type Binding, TextField } from '../forms/fields';
 
 export function ServerField<Values extends FieldValues>(
   props: Binding<Values> & { onBlur?: () => void },
-): ReactElement {
+): ReactElement | null {
+  if (IS_SERVER_FIXED) return null;
   return <TextField verbatim label="Server address" placeholder="monitor.example.com" inputMode="url" {...props} />;
 }
 

@@ -2,13 +2,14 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/data';
+import { useAnnouncement, useIsSoundLocked } from '../../hooks/data';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { SEVERITIES } from '../../utils/alerts';
 import { tw } from '../../utils/theme';
 import { Announcement } from './Announcement';
 import { OfflineStrip } from './OfflineStrip';
 import { Snackbar } from './Snackbar';
+import { SoundStrip } from './SoundStrip';
 
 interface Props {
   signedIn: boolean;
@@ -21,6 +22,7 @@ interface Props {
 export function Shell({ signedIn, shownAlertId, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const offline = useIsOffline() && signedIn;
+  const soundLocked = useIsSoundLocked() && signedIn;
   const { alerts, dismiss } = useAnnouncement();
   const [first, ...others] = signedIn ? alerts.filter(({ id }) => id !== shownAlertId) : [];
   const ground = offline ? 'slate' : first && SEVERITIES[first.severity].tone;
@@ -28,6 +30,7 @@ export function Shell({ signedIn, shownAlertId, children }: Props): ReactElement
   return (
     <View style={tw`flex-1 bg-white`}>
       <StatusBar style={ground ? 'light' : 'dark'} />
+      {soundLocked && <SoundStrip />}
       {ground && (
         <View
           style={[tw`bg-${ground}`, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}

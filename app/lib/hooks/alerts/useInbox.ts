@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { criticalFirst } from '../../utils/alerts';
 import { type AlertList, type LivePlant, useAlertCounts, useAlerts, usePlants } from '../data';
 
-export interface InboxFilter {
+interface InboxFilter {
   view: 'attention' | 'all';
   plantId?: string;
   state?: AlertState;

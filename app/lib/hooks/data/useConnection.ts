@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { OFFLINE_REASON, useConnectionStore } from '../../stores/connectionStore';
 import { reconnectNow } from '../../stores/liveSync';
 
-export interface Connection {
+interface Connection {
   status: 'connecting' | 'online' | 'offline';
   /** The server's time when it was last heard; null unless offline. */
   offlineSince: number | null;

@@ -6,7 +6,7 @@ import { useLiveStore } from '../../stores/liveStore';
 import { type ParameterInfo, sparklinesQuery } from '../../stores/queries';
 import { hourOf, lastMinuteOf, type Trail } from '../../stores/trail';
 
-export interface LiveValue {
+interface LiveValue {
   /** The newest reading, however old or bad. Unless `current` is set, show it only in grey with its `age`. */
   latest: Latest | null;
   /** The value that may be shown as live. */

@@ -2,9 +2,9 @@ import { canShareText, copyText, shareText } from '../../services/textSharing';
 import { dismissNotice, type Notice, showNotice, useNoticeStore } from '../../stores/noticeStore';
 
 /** For the one snackbar, which calls `dismiss` when the notice has had its time. Anyone may call `showNotice`. */
-export function useNotice(): { notice: Notice | null; show: typeof showNotice; dismiss: () => void } {
+export function useNotice(): { notice: Notice | null; dismiss: () => void } {
   const notice = useNoticeStore(({ notices }) => notices[0] ?? null);
-  return { notice, show: showNotice, dismiss: dismissNotice };
+  return { notice, dismiss: dismissNotice };
 }
 
 const textSharing = {

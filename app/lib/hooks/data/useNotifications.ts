@@ -1,16 +1,17 @@
 import type { Alert } from '@biogas/core';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { Linking } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { accountService } from '../../services/accountService';
+import { pushDevice } from '../../services/pushDevice';
 import { useAcknowledgementStore } from '../../stores/acknowledgementStore';
 import { useAlertStore } from '../../stores/alertStore';
-import { dismissAnnouncement, useAnnouncementStore } from '../../stores/announcementStore';
-import { type PushState, usePushStore } from '../../stores/pushStore';
+import { dismissAnnouncement, unanswered, useAnnouncementStore } from '../../stores/announcementStore';
+import { type PushState, sendTestNotification, usePushStore } from '../../stores/pushStore';
+import { criticalFirst } from '../../utils/alerts';
 import { type Change, useChange } from './resource';
 import { useSessionStage } from './useSession';
 
-export interface PushStatus {
+interface PushStatus {
   /** `denied` calls for the banner that links to the system's settings. */
   state: PushState;
   /** Why push is off, as a sentence; null when it is on or being checked. */
@@ -27,7 +28,12 @@ export function usePushStatus(): PushStatus {
 }
 
 export function useSendTestNotification(): Change {
-  return useChange(accountService.sendTestNotification);
+  return useChange(sendTestNotification);
+}
+
+/** Whether the browser is keeping the page silent until it is clicked. */
+export function useIsSoundLocked(): boolean {
+  return useSyncExternalStore(pushDevice.watchSoundLock, pushDevice.isSoundLocked);
 }
 
 /** Calls `open` once for each tapped notification. A tap waits until someone is signed in and `navigationReady`. */
@@ -42,19 +48,12 @@ export function useNotificationTap(open: (alertId: string) => void, navigationRe
 }
 
 /**
- * The new alerts to point out over any screen, critical ones first and then the newest. They have
- * already sounded, and each leaves by itself once it is acknowledged or resolved.
+ * The new alerts to point out over any screen, critical ones first and then the newest. Each
+ * leaves by itself once it is acknowledged or resolved.
  */
 export function useAnnouncement(): { alerts: Alert[]; dismiss: () => void } {
   const alertIds = useAnnouncementStore((state) => state.alertIds);
   const waiting = useAcknowledgementStore((state) => state.waiting);
-  const alerts = useAlertStore(
-    useShallow(({ known }) =>
-      alertIds
-        .flatMap((id) => known[id]?.alert ?? [])
-        .filter(({ id, state }) => state === 'open' && !waiting.some(({ alertId }) => alertId === id))
-        .sort((a, b) => Number(b.severity === 'critical') - Number(a.severity === 'critical')),
-    ),
-  );
+  const alerts = useAlertStore(useShallow(({ known }) => criticalFirst(unanswered(alertIds, known, waiting))));
   return { alerts, dismiss: dismissAnnouncement };
 }

@@ -7,7 +7,9 @@ import {
   type PlantInput,
   type PlantStatus,
   plantStatusAt,
+  SECOND,
 } from '@biogas/core';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { plantService } from '../../services/plantService';
 import { useClockStore } from '../../stores/clockStore';
@@ -74,11 +76,16 @@ export function usePlants(): Resource<LivePlant[]> {
   return { ...plants, data };
 }
 
+/** The socket says nothing of a collector's contact that brings no current reading. */
+const CONTACT_REFRESH_MS = 10 * SECOND;
+
 /** Viewing a plant also fetches what its Live and Dashboard segments need, so that both open offline. */
 export function usePlant(plantId: string): Resource<LivePlant> {
   const plant = itemOf(usePlants(), plantId, 'This plant was deleted, or you no longer have access to it.');
   const isListed = plant.data !== undefined;
   const isOnline = useConnectionStore(({ status }) => status === 'online');
+  const isSilent = isListed && isOnline && plant.data?.status !== 'online';
+  useQuery({ ...plantsQuery, enabled: isSilent, refetchInterval: CONTACT_REFRESH_MS, notifyOnChangeProps: [] });
   useEffect(() => {
     if (!isListed || !isOnline) return;
     void queryClient.prefetchQuery(parametersQuery(plantId));

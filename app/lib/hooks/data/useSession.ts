@@ -6,7 +6,7 @@ import { beginSession, useSessionStore } from '../../stores/sessionStore';
 import { signOut } from '../../stores/signOut';
 import { type Change, type Resource, useAction, useResource } from './resource';
 
-export type SessionStage = 'starting' | 'signedOut' | 'noOrganisation' | 'ready';
+type SessionStage = 'starting' | 'signedOut' | 'noOrganisation' | 'ready';
 
 /** The address as typed. A wrong one fails with `fields.server`. */
 type AtServer<Input> = Input & { server: string };

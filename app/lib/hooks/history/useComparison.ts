@@ -16,7 +16,7 @@ export interface ComparedSeries extends ChartSeries {
   stats: History['stats'];
 }
 
-export interface Comparison {
+interface Comparison {
   series: ComparedSeries[];
   /** What could not be compared, in sentences. */
   missing: string[];

@@ -16,10 +16,11 @@ export interface ParameterStart {
   /** The parameter to change; a new one otherwise. */
   parameter?: ParameterInfo;
   kind?: ParameterKind;
+  /** An unmapped tag for it to take. */
   tag?: string;
 }
 
-export interface ParameterEditing {
+interface ParameterEditing {
   form: SchemaForm<z.input<typeof parameterInputSchema>>;
   kind: ParameterKind | undefined;
   unit: string;
@@ -28,14 +29,15 @@ export interface ParameterEditing {
   remove: (id: string) => Promise<void>;
 }
 
-export function useParameterForm({ plantId, parameter, kind: firstKind, tag = '' }: ParameterStart): ParameterEditing {
+export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: ParameterStart): ParameterEditing {
   const navigation = useNavigation();
   const create = useCreateParameter(plantId);
   const update = useUpdateParameter(plantId);
   const deletion = useDeleteParameter(plantId);
-  const start = parameter ?? { tag, unit: firstKind && KINDS[firstKind].unit, ...suggestedLimits(firstKind) };
+  const start = parameter ?? { unit: firstKind && KINDS[firstKind].unit, ...suggestedLimits(firstKind) };
   const defaults = {
-    ...asTyped(start, ['tag', 'unit', 'name', 'intervalMin', ...LIMIT_FIELDS]),
+    ...asTyped(start, ['unit', 'name', 'intervalMin', ...LIMIT_FIELDS]),
+    tag: tag ?? parameter?.tag ?? '',
     kind: parameter?.kind ?? firstKind,
     equipmentId: parameter?.equipmentId ?? null,
     rangeAlerts: parameter?.rangeAlerts ?? true,
