@@ -51,7 +51,10 @@ export function RootNavigator(): ReactElement {
       theme={THEME}
       linking={linking}
       documentTitle={{ formatter: () => 'Biogas Monitor' }}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        noteShownAlert();
+      }}
       onStateChange={noteShownAlert}
     >
       <Shell signedIn={stage === 'ready'} shownAlertId={shownAlertId}>

@@ -19,7 +19,8 @@ export const linking: LinkingOptions<RootRoutes> = {
           PlantsTab: {
             initialRouteName: 'Plants',
             screens: {
-              Plants: '',
+              // Not empty: that would give /app, which is outside the service worker's scope and cannot load offline.
+              Plants: 'plants',
               Plant: 'plants/:plantId',
               PlantSetup: 'plants/:plantId/set-up',
             },

@@ -43,6 +43,7 @@ export function CreateOrganisationPage(): ReactElement {
             label="Organisation name"
             hint="You will be its administrator."
             autoCapitalize="words"
+            onSubmitEditing={create.submit}
           />
           <TextField
             verbatim

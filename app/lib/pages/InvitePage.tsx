@@ -40,10 +40,14 @@ export function InvitePage({ navigation }: RootPageProps<'Invite'>): ReactElemen
           No mail was sent, so pass it on to {invite.email} yourself.
         </Banner>
       )}
-      <CopyBox name="invite code" text={invite.code} />
+      <CopyBox
+        name="invite code"
+        text={invite.code}
+        message={`Open ${server}/app/ or the Biogas Monitor app, and create an account with ${invite.email} and this invite code: ${invite.code}`}
+      />
       <Text selectable colour="moss">
-        They choose “Create an account”, then give the server address {server}, that e-mail address and the code. It
-        works once, within 7 days.
+        They open {server} in a browser or give it to the phone app, choose “Create an account”, and use that e-mail
+        address and the code. It works once, within 7 days.
       </Text>
     </FooterPage>
   );

@@ -14,35 +14,43 @@ export function SignInPage({ navigation }: RootPageProps<'SignIn'>): ReactElemen
   const { control } = form;
   const isNewServer = signUp?.startsWith('first_account');
   return (
-    <AuthPage title="Biogas Monitor" subtitle="Sign in with your organisation’s account.">
-      {isNewServer && (
-        <Banner tone="ok" icon={Info} title="This server has no accounts yet">
-          Create the first one below to set up your organisation.
-        </Banner>
-      )}
+    <AuthPage
+      title="Biogas Monitor"
+      subtitle={
+        isNewServer ? 'Live readings and alerts for biomethane plants.' : 'Sign in with your organisation’s account.'
+      }
+    >
       <ServerField control={control} name="server" onBlur={askServer} />
-      <EmailField control={control} name="email" />
-      <TextField
-        secret
-        control={control}
-        name="password"
-        label="Password"
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={form.submit}
-      />
+      {isNewServer ? (
+        <Banner tone="ok" icon={Info} title="This server has no accounts yet">
+          Create the first one to set up your organisation.
+        </Banner>
+      ) : (
+        <>
+          <EmailField control={control} name="email" />
+          <TextField
+            secret
+            control={control}
+            name="password"
+            label="Password"
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={form.submit}
+          />
+          <Button
+            compact
+            variant="quiet"
+            label="Forgot password?"
+            onPress={() =>
+              navigation.navigate('ResetPassword', { server: form.getValues('server'), email: form.getValues('email') })
+            }
+            style={tw`-my-3 -mr-3 self-end`}
+          />
+          <AuthSubmit form={form} label="Sign in" />
+        </>
+      )}
       <Button
-        compact
-        variant="quiet"
-        label="Forgot password?"
-        onPress={() =>
-          navigation.navigate('ResetPassword', { server: form.getValues('server'), email: form.getValues('email') })
-        }
-        style={tw`-my-3 -mr-3 self-end`}
-      />
-      <AuthSubmit form={form} label="Sign in" />
-      <Button
-        variant={isNewServer ? 'outline' : 'quiet'}
+        variant={isNewServer ? 'primary' : 'quiet'}
         label="Create an account"
         onPress={() => navigation.navigate('SignUp', { server: form.getValues('server') })}
       />

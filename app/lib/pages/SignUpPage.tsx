@@ -34,9 +34,16 @@ export function SignUpPage({ navigation, route }: RootPageProps<'SignUp'>): Reac
         label="Password"
         hint="At least 10 characters."
         autoComplete="new-password"
+        onSubmitEditing={signUp === 'first_account' ? form.submit : undefined}
       />
       {signUp !== 'first_account' && (
-        <TextField verbatim control={control} name="inviteCode" {...CODE_FIELDS[signUp]} />
+        <TextField
+          verbatim
+          control={control}
+          name="inviteCode"
+          onSubmitEditing={form.submit}
+          {...CODE_FIELDS[signUp]}
+        />
       )}
       <AuthSubmit form={form} label="Create account" />
       <Button variant="quiet" label="Back to sign-in" onPress={() => navigation.popTo('SignIn')} />

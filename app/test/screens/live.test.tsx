@@ -93,3 +93,14 @@ test('the dashboard caps efficiency, and marks its figures as saved when offline
   expect(screen.getByText(/^Saved figures/)).toBeOnTheScreen();
   expect(screen.queryByText('This plant is not reporting')).toBeNull();
 });
+
+test('a silent plant says so when its collector is in touch, though the socket does not', async () => {
+  const plant = server.addPlant();
+  server.addParameter(plant);
+  await openPlant();
+  expect(screen.getByText(/The collector has not made contact/)).toBeOnTheScreen();
+
+  plant.lastContactAt = new Date(server.now()).toISOString();
+  await pass(MINUTE / 5);
+  expect(screen.getByText(/made contact just now.*check its clock/s)).toBeOnTheScreen();
+});

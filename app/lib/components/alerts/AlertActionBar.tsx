@@ -24,7 +24,8 @@ export function AlertActionBar({ actions, focusNote }: { actions: AlertActions; 
           placeholder="What you found, or will do"
           maxLength={LIMITS.noteLength}
           autoFocus={focusNote}
-          returnKeyType="done"
+          returnKeyType="send"
+          onSubmitEditing={form.submit}
         />
       )}
       <FormFailure form={form} />

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ParameterInfo, useNow } from '../../hooks/data';
 import { useReading } from '../../hooks/live/useReading';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { isActive, peakLabel, SEVERITIES } from '../../utils/alerts';
 import { formatMoment } from '../../utils/dates';
 import { tw } from '../../utils/theme';
@@ -25,8 +26,9 @@ function Fact({ label, children }: { label: string; children: ReactNode }): Reac
 function ValueNow({ parameter }: { parameter: ParameterInfo }): ReactElement {
   const reading = useReading(parameter);
   const { text, tone, current } = reading;
+  const offline = useIsOffline();
   return (
-    <Fact label={current === null ? 'Last value' : 'Now'}>
+    <Fact label={current === null || offline ? 'Last value' : 'Now'}>
       <Quantity text={text} unit={parameter.unit} colour={tone} />
       <ReadingState reading={reading} />
     </Fact>

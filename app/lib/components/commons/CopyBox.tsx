@@ -8,8 +8,16 @@ import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Button } from './Button';
 
-/** A key, code or command with Copy and Share. `name` is what it is, as in "Copy ingest key". */
-export function CopyBox({ name, text }: { name: string; text: string }): ReactElement {
+interface Props {
+  /** What it is, as in "Copy ingest key". */
+  name: string;
+  text: string;
+  /** What Share sends, where the text alone would tell its reader too little. */
+  message?: string;
+}
+
+/** A key, code or command with Copy and Share. */
+export function CopyBox({ name, text, message = text }: Props): ReactElement {
   const { copy, share, canShare } = useTextSharing();
   return (
     <Card role="group" aria-label={name} tone="tint" style={tw`gap-3 p-3`}>
@@ -33,7 +41,7 @@ export function CopyBox({ name, text }: { name: string; text: string }): ReactEl
             icon={Share2}
             label="Share"
             spokenLabel={`Share ${name}`}
-            onPress={() => share(text)}
+            onPress={() => share(message)}
             style={tw`flex-1`}
           />
         )}

@@ -6,6 +6,7 @@ import { Section } from '../commons/Section';
 import { FieldPair } from '../forms/Field';
 import { NumberField, SelectField, SwitchField, TextField } from '../forms/fields';
 import { FormPage } from '../forms/FormPage';
+import { RetagChoice } from './RetagChoice';
 import { TagChoices } from './TagChoices';
 
 const KIND_OPTIONS = PARAMETER_KINDS.map((value) => ({ value, label: KINDS[value].label }));
@@ -35,6 +36,7 @@ export function ParameterEditor(start: ParameterStart): ReactElement {
         }
       }
     >
+      {!parameter && start.tag && <RetagChoice plantId={plantId} tag={start.tag} />}
       <SelectField control={control} name="kind" label="Kind" options={KIND_OPTIONS} onChange={chooseKind} />
       <TextField
         verbatim

@@ -50,7 +50,9 @@ export function NotificationSettings({ member }: { member: Member }): ReactEleme
             onChange={(level) => noticeOutcome(update.mutateAsync({ notifyLevel: level }), 'Notifications saved')}
           />
           <Text variant="caption">
-            {notifyLevel === 'all' ? 'Warnings and critical alerts notify you.' : 'Warnings wait in the inbox.'}
+            {notifyLevel === 'all'
+              ? 'Warnings and critical alerts notify you.'
+              : 'Warnings are not pushed. An open app still shows them.'}
           </Text>
         </View>
         <ListRow
