@@ -24,7 +24,7 @@ export interface AlertScope {
   plantIds: string[];
 }
 
-export function selectAlerts(db: Queries): SelectQueryBuilder<Tables, 'alerts', NamedAlertRow> {
+function selectAlerts(db: Queries): SelectQueryBuilder<Tables, 'alerts', NamedAlertRow> {
   return db
     .selectFrom('alerts')
     .selectAll('alerts')
@@ -33,7 +33,7 @@ export function selectAlerts(db: Queries): SelectQueryBuilder<Tables, 'alerts', 
     );
 }
 
-export function toAlert(row: NamedAlertRow): Alert {
+function toAlert(row: NamedAlertRow): Alert {
   const { orgId, subjectId, openedAt, resolvedBy, resolvedByName, ...shown } = row;
   return {
     ...shown,

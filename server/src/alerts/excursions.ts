@@ -1,4 +1,4 @@
-import { IDLE, ruleDeadline, type RuleLimits, type RuleState, stepRule } from '@biogas/core';
+import { AUTO_RESOLVE_MS, excess, IDLE, ruleDeadline, type RuleLimits, type RuleState, stepRule } from '@biogas/core';
 
 export interface Excursion {
   startedAt: number;
@@ -13,6 +13,8 @@ export class ExcursionFinder {
   private readonly excursions: Excursion[] = [];
   private state: RuleState = IDLE;
   private lastTs = -Infinity;
+  private inRangeSince = Infinity;
+  private firstCalmAt = Infinity;
 
   /** It goes on past `until` only to see the end of an excursion. */
   constructor(
@@ -24,8 +26,17 @@ export class ExcursionFinder {
     return this.lastTs > this.until && this.state.phase === 'idle';
   }
 
+  /** Whether the value had by then been in range long enough to end any excursion from before the replay. */
+  wasCalmBefore(ts: number): boolean {
+    return this.firstCalmAt < ts;
+  }
+
   take(ts: number, value: number): void {
     if (this.isDone) return;
+    const calmAt = this.inRangeSince + AUTO_RESOLVE_MS;
+    if (calmAt < ts) this.firstCalmAt = Math.min(this.firstCalmAt, calmAt);
+    this.inRangeSince = excess(value, this.rule) > 0 ? Infinity : Math.min(this.inRangeSince, ts);
+
     const { state, events } = stepRule(this.state, this.rule, ts, value);
     for (const event of events) {
       const current = this.excursions.at(-1);
@@ -41,7 +52,8 @@ export class ExcursionFinder {
   finish(now: number): Excursion[] {
     const last = this.excursions.at(-1);
     if (last?.resolvedAt === Infinity) {
-      last.resolvedAt = Math.max(last.at, Math.min(ruleDeadline(this.state, this.rule), now));
+      // A gateway's clock can be ahead of the server's.
+      last.resolvedAt = Math.min(ruleDeadline(this.state, this.rule), Math.max(now, this.lastTs));
     }
     return this.excursions;
   }

@@ -1,4 +1,4 @@
-import { AUTO_RESOLVE_MS, MINUTE, sameBounds, SECOND, type Span } from '@biogas/core';
+import { AUTO_RESOLVE_MS, DAY, MINUTE, sameBounds, SECOND, type Span } from '@biogas/core';
 import { batches } from '../db/batches';
 import type { AlertRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
 import type { Job } from '../jobs';
@@ -10,6 +10,7 @@ import { type Excursion, ExcursionFinder } from './excursions';
 
 // The longest delay and the time to auto-resolve: how far a reading's effect on a rule can reach.
 const REACH_MS = 60 * MINUTE + AUTO_RESOLVE_MS;
+const LONGEST_LOOK_BACK_MS = DAY;
 const SPANS_PER_RUN = 1000;
 
 interface LateWork extends Span {
@@ -50,7 +51,7 @@ function loggedAlerts(db: Queries, ruleIds: string[], { from, to }: Span): Promi
     .execute();
 }
 
-async function replay(db: Queries, work: LateWork): Promise<Replay[]> {
+async function replay(db: Queries, work: LateWork, lookBackMs = REACH_MS): Promise<Replay[]> {
   const series = (await loadSeries(db, work.plantId)).filter(({ id }) => work.parameterIds.has(id));
   const rules = await db
     .selectFrom('rules')
@@ -62,8 +63,9 @@ async function replay(db: Queries, work: LateWork): Promise<Replay[]> {
   if (ruleIds.length === 0) return [];
 
   // A late alert that this backlog may move or split is replayed from its start to its end.
-  const reach = { from: work.from - REACH_MS, to: work.to };
-  const affected = (await loggedAlerts(db, ruleIds, reach)).filter(({ late }) => late);
+  const reach = { from: work.from - lookBackMs, to: work.to };
+  const logged = await loggedAlerts(db, ruleIds, reach);
+  const affected = logged.filter(({ late }) => late);
   const from = Math.min(reach.from, affected[0]?.startedAt ?? Infinity);
   const until = affected.reduce((end, { resolvedAt }) => Math.max(end, resolvedAt ?? end), reach.to);
   const bySeries = series.map((parameter) =>
@@ -81,11 +83,17 @@ async function replay(db: Queries, work: LateWork): Promise<Replay[]> {
     },
     () => replays.every(({ finder }) => finder.isDone),
   );
-  return replays;
+
+  // An excursion that ran on into a live alert is not in the log until this backlog shows where it ended.
+  const mayHaveBegunEarlier = ({ rule, finder }: Replay): boolean =>
+    !finder.wasCalmBefore(work.from) &&
+    !logged.some(({ subjectId, startedAt }) => subjectId === rule.id && startedAt <= work.from);
+  const looksFurther = lookBackMs < LONGEST_LOOK_BACK_MS && replays.some(mayHaveBegunEarlier);
+  return looksFurther ? replay(db, work, LONGEST_LOOK_BACK_MS) : replays;
 }
 
 const overlaps = (alert: AlertRow, { startedAt, resolvedAt }: Excursion): boolean =>
-  alert.startedAt < resolvedAt && (alert.resolvedAt ?? Infinity) > startedAt;
+  alert.startedAt <= resolvedAt && (alert.resolvedAt ?? Infinity) > startedAt;
 
 /** A backlog can come in pieces, so a late alert is corrected as more of its readings arrive. */
 async function logExcursions(
