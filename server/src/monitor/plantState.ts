@@ -13,8 +13,8 @@ export interface PlantMemory {
   refusal: { at: number; reason: string } | null;
   /** Has been online or stale since its last data-loss alert, so going offline raises one. */
   lossArmed: boolean;
-  /** Went offline and has not been online since. */
-  inLoss: boolean;
+  /** When it went offline, if it has not been online since. A backlog that trickles in leaves this as it is. */
+  lostAt: number | null;
   recoveredAt: number | null;
   /** The rules that are not idle. */
   ruleStates: Record<string, RuleState>;
@@ -67,7 +67,7 @@ export function readMemory(json: string | null | undefined): PlantMemory {
     lastContactAt: null,
     refusal: null,
     lossArmed: false,
-    inLoss: false,
+    lostAt: null,
     recoveredAt: null,
     ruleStates: {},
     silentParameterIds: [],

@@ -15,13 +15,13 @@ export function updateStatus(commit: Commit, plant: PlantState): void {
 
   const status = plantStatusAt(memory.lastReadingAt, commit.now);
   if (status !== memory.status) {
-    if (status === 'offline') memory.inLoss = true;
+    if (status === 'offline') memory.lostAt ??= (memory.lastReadingAt ?? commit.now) + OFFLINE_AFTER_MS;
     memory.status = status;
     commit.messages.push({ type: 'status', plantId: plant.row.id, status, lastReadingAt: toIso(memory.lastReadingAt) });
   }
   if (status !== 'offline') memory.lossArmed = true;
-  if (status === 'online' && memory.inLoss) {
-    memory.inLoss = false;
+  if (status === 'online' && memory.lostAt !== null) {
+    memory.lostAt = null;
     memory.recoveredAt = commit.now;
     commit.resolveAlert(plant, plant.row.id, commit.now, 'data_returned');
   }
@@ -30,7 +30,7 @@ export function updateStatus(commit: Commit, plant: PlantState): void {
 /** `listeningSince` is when the server last became able to take readings. */
 function isDataLossDue({ memory }: PlantState, now: number, listeningSince: number): boolean {
   if (memory.status !== 'offline' || !memory.lossArmed || memory.lastReadingAt === null) return false;
-  const lapsedWhileDown = memory.lastReadingAt + OFFLINE_AFTER_MS <= listeningSince;
+  const lapsedWhileDown = memory.lostAt !== null && memory.lostAt <= listeningSince;
   return !lapsedWhileDown || now - listeningSince >= STARTUP_GRACE_MS;
 }
 
@@ -64,7 +64,8 @@ function endSilences(commit: Commit, plant: PlantState): void {
     const parameter = plant.parameters.find((candidate) => candidate.id === id);
     const watched = parameter !== undefined && parameter.rules.length > 0;
     if (watched && commit.now - parameter.signal.usableTs >= staleAfterMs(parameter.intervalMin)) return true;
-    commit.resolveAlert(plant, id, commit.now, watched ? 'data_returned' : 'rule_deleted');
+    const hasRule = [...plant.rules.values()].some(({ parameterId }) => parameterId === id);
+    commit.resolveAlert(plant, id, commit.now, watched ? 'data_returned' : hasRule ? 'rule_disabled' : 'rule_deleted');
     return false;
   });
 }

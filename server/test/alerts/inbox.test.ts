@@ -72,6 +72,13 @@ describe('acknowledging', () => {
   });
 });
 
+it('keeps the first resolution when someone resolves an alert again', async () => {
+  const { admin, operator, path } = await withOpenAlert();
+  const first = await operator.post(`${path}/resolve`);
+  await server().advance(MINUTE);
+  expect(await admin.post(`${path}/resolve`)).toEqual(first);
+});
+
 describe('the inbox', () => {
   it('filters, and pages newest first without losing alerts that started together', async () => {
     const admin = await newOrganisation(server());

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@biogas/core';
 import { describe, expect, it } from 'vitest';
-import { newOrganisation, newWatchedPlant, sharedServer, subscribe } from '../support';
+import { newOrganisation, newWatchedPlant, ownServer, sharedServer, subscribe } from '../support';
 
 const server = sharedServer();
 async function setUp(rule?) {
@@ -59,6 +59,17 @@ describe('data loss', () => {
     expect(await plant.alerts()).toEqual([]);
   });
 
+  it('is not raised while they work through that outage’s backlog, oldest first', async () => {
+    const { plant } = await setUp();
+    await plant.send({ CH4: 97 });
+    await server().restart(40 * MINUTE);
+    await server().advance(20 * SECOND);
+    for (const age of [35 * MINUTE, 30 * MINUTE + 10 * SECOND, 10 * MINUTE, 0]) {
+      await plant.send({ CH4: 97 }, server().now() - age);
+    }
+    expect(await plant.alerts()).toEqual([]);
+  });
+
   it('is raised two minutes after that outage if they do not', async () => {
     const { plant } = await setUp();
     await plant.send({ CH4: 97 });
@@ -66,6 +77,29 @@ describe('data loss', () => {
     await server().advance(2 * MINUTE - 1);
     expect(await plant.alerts()).toEqual([]);
     await server().advance(1);
+    expect(await plant.alerts()).toMatchObject([{ kind: 'data_loss' }]);
+  });
+
+  it('gets no grace where the 30 minutes pass after the restart', async () => {
+    const { plant } = await setUp();
+    await plant.send({ CH4: 97 });
+    await server().restart(29 * MINUTE);
+    await server().advance(MINUTE + 1);
+    expect(await plant.alerts()).toMatchObject([{ kind: 'data_loss' }]);
+  });
+
+  it('gets the same two minutes after an outage of the database', async () => {
+    const own = await ownServer({ env: { LOG_LEVEL: 'silent' } });
+    const { plant } = await newWatchedPlant(await newOrganisation(own));
+    const rename = (from, to) => own.db.write((trx) => trx.schema.alterTable(from).renameTo(to).execute());
+    await plant.send({ CH4: 97 });
+    await rename('plantStates', 'away');
+    await own.advance(40 * MINUTE);
+    await rename('away', 'plantStates');
+    await own.advance();
+    await own.advance(2 * MINUTE - 1);
+    expect(await plant.alerts()).toEqual([]);
+    await own.advance(1);
     expect(await plant.alerts()).toMatchObject([{ kind: 'data_loss' }]);
   });
 
@@ -110,6 +144,14 @@ describe('a silent sensor', () => {
     await plant.send({ CH4: null, UNWATCHED: 1, P: 14 });
     await keepPosting(plant, { P: 14 }, 31);
     expect(await plant.alerts()).toMatchObject([{ kind: 'sensor_silent', parameterName: 'Methane (CH₄)' }]);
+  });
+
+  it('ends when its last rule is switched off, and says so', async () => {
+    const { admin, plant, rule } = await setUp();
+    await plant.send({ CH4: 97 }, server().now() - 31 * MINUTE);
+    await plant.send({ P: 14 });
+    await admin.patch(`/rules/${rule.id}`, { enabled: false });
+    expect(await plant.alerts()).toMatchObject([{ kind: 'sensor_silent', resolution: 'rule_disabled' }]);
   });
 
   it('gives a slow analyser three of its intervals', async () => {
