@@ -1,6 +1,7 @@
 export type ParsedNumber = { ok: true; value: number } | { ok: false; reason: string };
 
-const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+// No digit can match in two ways, so refusing a long run of them takes one pass.
+const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const THOUSANDS_OR_DECIMAL_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 
 /** Reads a number as people and gateways write it, with a point or a comma. */

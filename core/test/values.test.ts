@@ -13,7 +13,9 @@ import {
   plantStatusAt,
   rangeErrors,
   rangeRules,
+  SECOND,
   splitAtGaps,
+  supersedes,
 } from '../src';
 
 const ranges = (limits) => ({ optMin: null, optMax: null, alarmMin: null, alarmMax: null, ...limits });
@@ -38,6 +40,8 @@ describe('numbers', () => {
   it.each(['', '1.234,5', '0x10', '12 bar', 'Infinity', '1e999', '-'])('refuses %j', (text) => {
     expect(parseDecimal(text).ok).toBe(false);
   });
+
+  it('refuses megabytes of digits', () => expect(parseDecimal(`${'1'.repeat(4_000_000)} bar`).ok).toBe(false));
 
   it.each([
     [97.4, '97.4'],
@@ -109,6 +113,15 @@ describe('freshness', () => {
   });
 });
 
+it.each([
+  ['a current one', 0, true],
+  ['one a minute old', -MINUTE, true],
+  ['an older one', -MINUTE - 1, false],
+  ['an earlier one from the same fast clock', 4 * MINUTE - SECOND, false],
+])('after a stamp four minutes ahead, %s (%d ms) takes over: %s', (_, ts, expected) => {
+  expect(supersedes(ts, 4 * MINUTE, 0)).toBe(expected);
+});
+
 describe('charts', () => {
   it('never has more than 1,000 buckets, nor any shorter than asked', () => {
     const cases = fc.tuple(fc.nat(400 * DAY), fc.integer({ min: 1, max: 366 * DAY }), fc.nat(100_000));
@@ -120,6 +133,11 @@ describe('charts', () => {
       }),
       { seed: 1, numRuns: 500 },
     );
+  });
+
+  it('keeps to the bucket asked for, unless a long span needs whole summaries', () => {
+    const step = (days) => chartStep({ from: 0, to: days * DAY }, 20 * MINUTE) / MINUTE;
+    expect([step(1), step(12)]).toEqual([20, 30]);
   });
 
   it('breaks the line at a gap, but not between a slow analyser’s readings', () => {

@@ -17,6 +17,8 @@ export interface RefusedReading {
 // Keeps sums and products of stored values finite. It lies above every 32-bit float.
 const LARGEST_VALUE = 1e39;
 
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
 const QUALITIES = new Map<unknown, Quality>([
   [undefined, 'good'],
   [null, 'good'],
@@ -32,7 +34,9 @@ const QUALITIES = new Map<unknown, Quality>([
 
 /** The form in which tags, site codes and equipment names are matched. A no-break space is a space. */
 export function matchKey(text: string): string {
-  return text.normalize('NFKC').trim().toLowerCase();
+  // Longer text matches nothing, and normalising a long run of accents takes minutes.
+  const start = text.trim().slice(0, LIMITS.tagLength + 1);
+  return start.normalize('NFKC').trim().toLowerCase();
 }
 
 export function isRecord(input: unknown): input is Record<string, unknown> {
@@ -53,15 +57,15 @@ function readValue(input: unknown): number | null | string {
   if (input === null) return null;
   if (typeof input !== 'string')
     return input === undefined ? 'value is missing' : `value ${quote(input)} is not a number`;
-  if (/^\s*(nan)?\s*$/i.test(input)) return null;
-  const parsed = parseDecimal(input.replaceAll('\0', '\ufffd'));
+  if (/^(nan)?$/i.test(input.trim())) return null;
+  const parsed = parseDecimal(input);
   return parsed.ok ? readValue(parsed.value) : `value ${parsed.reason}`;
 }
 
 export function parseReading(input: unknown, warnings: Set<string>): CollectorReading | RefusedReading {
   if (!isRecord(input)) return { tag: null, reason: 'a reading must be an object with a tag and a value' };
   const tag = typeof input.tag === 'string' ? input.tag.trim() : '';
-  if (!tag || tag.length > LIMITS.tagLength || tag.includes('\0')) {
+  if (!tag || tag.length > LIMITS.tagLength || UNSTORABLE.test(tag)) {
     return { tag: null, reason: `tag ${quote(input.tag)} must be text of 1 to ${LIMITS.tagLength} characters` };
   }
   const value = readValue(input.value);

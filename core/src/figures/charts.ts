@@ -12,7 +12,9 @@ const SHORT_STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 300].map((seconds) => seconds
 export function chartStep(span: Span, requestedMs = 0): number {
   const fits = (step: number): boolean =>
     Math.ceil(span.to / step) - Math.floor(span.from / step) <= LIMITS.chartPoints;
-  if (requestedMs > 0 && requestedMs < SUMMARY_MS && fits(requestedMs)) return requestedMs;
+  // Over a longer span, buckets must be made of whole summaries to be quick.
+  const allowsAnyStep = span.to - span.from <= LIMITS.chartPoints * SUMMARY_MS;
+  if (requestedMs > 0 && allowsAnyStep && fits(requestedMs)) return requestedMs;
   const short = SHORT_STEPS.find((step) => step >= requestedMs && fits(step));
   if (short) return short;
   let step = ceilTo(Math.max(requestedMs, (span.to - span.from) / LIMITS.chartPoints), SUMMARY_MS);

@@ -18,9 +18,10 @@ export function methaneFlows([rawFlow = 0, rawCh4 = 0, flow = 0, ch4 = 0]: reado
   };
 }
 
-/** Uncapped; null when nothing went in. */
+/** Uncapped; null when nothing went in, or too little to divide by. */
 export function efficiencyPct(methane: Methane<number>): number | null {
-  return methane.in > 0 ? (100 * methane.out) / methane.in : null;
+  const pct = (100 * methane.out) / methane.in;
+  return Number.isFinite(pct) ? pct : null;
 }
 
 // Keeps a true 100 %, off by a rounding error, from raising the hint.

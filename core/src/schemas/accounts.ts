@@ -6,7 +6,7 @@ export const ROLES = ['admin', 'operator', 'viewer'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
-export const notifyLevelSchema = z.enum(['critical', 'all']);
+const notifyLevelSchema = z.enum(['critical', 'all']);
 export type NotifyLevel = z.infer<typeof notifyLevelSchema>;
 
 const email = text(1, 254)
@@ -24,7 +24,8 @@ const plantIds = z.array(id).max(LIMITS.plantsPerOrganisation);
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    // Newer runtimes also take a bare offset, which would ignore summer time.
+    return /^[a-z]/i.test(timeZone);
   } catch {
     return false;
   }

@@ -3,11 +3,11 @@ import { LIMITS } from '../limits';
 import { id, instant, note } from './fields';
 import { conditionSchema, severitySchema } from './rules';
 
-export const alertStateSchema = z.enum(['open', 'acknowledged', 'resolved']);
+const alertStateSchema = z.enum(['open', 'acknowledged', 'resolved']);
 export type AlertState = z.infer<typeof alertStateSchema>;
-export const alertKindSchema = z.enum(['threshold', 'data_loss', 'sensor_silent']);
+const alertKindSchema = z.enum(['threshold', 'data_loss', 'sensor_silent']);
 export type AlertKind = z.infer<typeof alertKindSchema>;
-export const resolutionSchema = z.enum([
+const resolutionSchema = z.enum([
   'back_in_range',
   'data_returned',
   'by_hand',
@@ -17,7 +17,7 @@ export const resolutionSchema = z.enum([
 ]);
 export type Resolution = z.infer<typeof resolutionSchema>;
 
-export const alertSchema = z.object({
+const alertSchema = z.object({
   id,
   kind: alertKindSchema,
   plantId: id,
@@ -46,7 +46,7 @@ export const alertSchema = z.object({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
-export const timelineEntrySchema = z.object({
+const timelineEntrySchema = z.object({
   type: z.enum(['opened', 'acknowledged', 'resolved']),
   at: instant,
   byName: z.string().nullable(),

@@ -7,12 +7,16 @@ export const instant = z.iso.datetime({ offset: true, error: 'Give a time like 2
 export const calendarDate = z.iso.date('Give a date like 2026-02-03');
 
 export function text(min: number, max: number): z.ZodString {
-  return z
-    .string('Required')
-    .trim()
-    .min(min, min === 1 ? 'Required' : `Use at least ${min} characters`)
-    .max(max, `Use at most ${max} characters`)
-    .regex(/^[^\0]*$/, 'Contains a character that cannot be stored');
+  return (
+    z
+      .string('Required')
+      .trim()
+      // Half an emoji, as a length limit can leave, is not valid UTF-8.
+      .overwrite((value) => value.replace(/[\ud800-\udfff]/gu, '\ufffd'))
+      .min(min, min === 1 ? 'Required' : `Use at least ${min} characters`)
+      .max(max, `Use at most ${max} characters`)
+      .regex(/^[^\0]*$/, 'Contains a character that cannot be stored')
+  );
 }
 
 export const name = text(1, LIMITS.nameLength);

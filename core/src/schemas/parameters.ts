@@ -4,10 +4,10 @@ import { KINDS, PARAMETER_KINDS } from '../readings/kinds';
 import { rangeErrors } from '../readings/ranges';
 import { between, id, instant, optionalDecimal, optionalText, reportFields, text } from './fields';
 
-export const qualitySchema = z.enum(['good', 'suspect', 'bad']);
+const qualitySchema = z.enum(['good', 'suspect', 'bad']);
 export type Quality = z.infer<typeof qualitySchema>;
 
-export const latestSchema = z.object({
+const latestSchema = z.object({
   ts: instant,
   value: z.number().nullable(),
   quality: qualitySchema,

@@ -14,7 +14,7 @@ import {
 } from './fields';
 import { parameterSchema } from './parameters';
 
-export const plantStatusSchema = z.enum(['online', 'stale', 'offline']);
+const plantStatusSchema = z.enum(['online', 'stale', 'offline']);
 export type PlantStatus = z.infer<typeof plantStatusSchema>;
 
 const plantFields = {

@@ -31,7 +31,7 @@ export const historyQuerySchema = z
     error: 'Choose at most a year',
   });
 
-export const historyPointSchema = z.object({ ts: instant, min: z.number(), max: z.number(), mean: z.number() });
+const historyPointSchema = z.object({ ts: instant, min: z.number(), max: z.number(), mean: z.number() });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 
 export const historySchema = z.object({

@@ -29,7 +29,7 @@ export const reportInputSchema = z
   });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
-export const reportSummarySchema = z.object({
+const reportSummarySchema = z.object({
   volumeNm3: z.number().nullable(),
   efficiencyPct: z.number().nullable(),
   aboveThresholdPct: z.number().nullable(),

@@ -1,4 +1,4 @@
-import { CollectorError, ingestResultSchema, LIMITS, parseCollectorRequest } from '@biogas/core';
+import { CollectorError, ingestResultSchema, LIMITS, MINUTE, parseCollectorRequest } from '@biogas/core';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { access, type Api } from '../http/api';
@@ -71,8 +71,9 @@ export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
       if (!collector) throw unknownKey();
       if (request.body === null) throw new ApiError(400, 'not_json', 'The body is empty');
       // Two requests with no stamp in one millisecond must not be taken for one sent twice.
+      // A lead of over a minute means that the server's clock was set back.
       const now = clock.now();
-      const stamp = Math.abs(collector.lastStamp - now) < 1000 ? Math.max(now, collector.lastStamp + 1) : now;
+      const stamp = collector.lastStamp - now < MINUTE ? Math.max(now, collector.lastStamp + 1) : now;
       const parsed = parseCollectorRequest(request.body, collector.siteCode, stamp);
       if (parsed.messages.some(({ stamped }) => !stamped)) collector.lastStamp = stamp;
       const result = await monitor.ingest(collector.plantId, parsed);

@@ -1,4 +1,4 @@
-import { type Excursion, formatValue, HOUR, MINUTE, SECOND, withUnit } from '@biogas/core';
+import { type Excursion, formatShare, formatValue, HOUR, MINUTE, SECOND, withUnit } from '@biogas/core';
 
 export const NONE = '—';
 
@@ -26,15 +26,7 @@ export function purityText(value: number | null, threshold: number): string {
   return /^\d+(\.\d)?$/.test(text) ? Number(text).toFixed(2) : text;
 }
 
-// What adding up floats can leave between a whole and the sum of its parts.
-const NOISE_PCT = 1e-9;
-
-/** Reads 0 or 100 only when it is: rounding must not hide a short excursion or gap. */
-export function percent(pct: number | null): string {
-  if (pct === null) return NONE;
-  const isPartial = pct > NOISE_PCT && pct < 100 - NOISE_PCT;
-  return (isPartial ? Math.min(99.99, Math.max(0.01, pct)) : pct).toFixed(2);
-}
+export const percent = (pct: number | null): string => (pct === null ? NONE : formatShare(pct));
 
 export function labelled(text: string, unit: string): string {
   return text === NONE ? NONE : withUnit(text, unit);

@@ -60,10 +60,42 @@ it('keeps the first reading of a timestamp, and merges different tags', async ()
   expect(await plant.alerts()).toEqual([]);
 });
 
+it('keeps the first of two in one request, and one that came under the parameter’s former tag', async () => {
+  const { admin, plant, ch4, now } = await setUp();
+  const twice = [97, 90].map((CH4) => plant.message(now, { CH4 }));
+  twice[0].readings.push({ tag: 'ch4', value: 91 });
+  expect(await plant.collector.post('/ingest', twice)).toMatchObject({ accepted: 1, duplicates: 2 });
+  await admin.patch(`/parameters/${ch4.id}`, { tag: 'AT101' });
+  expect(await plant.send({ AT101: 90 })).toMatchObject({ accepted: 0, duplicates: 1 });
+  expect(await plant.alerts()).toEqual([]);
+});
+
 it('does not take two unstamped requests in one millisecond for a repeat', async () => {
   const { plant, ch4 } = await setUp();
   for (const value of [97, 95]) await plant.collector.post('/ingest', { readings: [{ tag: 'CH4', value }] });
   expect((await plant.latest(ch4)).value).toBe(95);
+});
+
+it('loses none of over a thousand unstamped requests in a second', async () => {
+  const { plant } = await setUp();
+  const post = () => plant.collector.post('/ingest', { readings: [{ tag: 'CH4', value: 97 }] });
+  for (let round = 0; round < 21; round += 1) {
+    expect(await Promise.all(Array.from({ length: 50 }, post))).toMatchObject(Array(50).fill({ accepted: 1 }));
+  }
+});
+
+it('refuses megabytes of text in any field without stalling', async () => {
+  const { plant } = await setUp();
+  const [spaces, digits, accents] = [' ', '1', '\u0301\u0316'].map((text) => `${text.repeat(250_000)}x`);
+  const answer = await plant.collector.post('/ingest', {
+    readings: [
+      ...[spaces, digits].map((value) => ({ tag: 'CH4', value })),
+      { tag: 'half \ud83d', value: 1 },
+      { tag: 'CH4', value: 97, quality: accents },
+    ],
+    equipment: [{ name: accents, status: accents }],
+  });
+  expect([answer.accepted, answer.rejected.length, answer.warnings.length]).toEqual([1, 3, 3]);
 });
 
 it('answers 200 to a wrong clock, and shows the reason on the plant', async () => {

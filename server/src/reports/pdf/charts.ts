@@ -27,7 +27,7 @@ export function drawTrend(sheet: Sheet, period: Period, { heading, quarters, lim
 
   const values = [...points.flatMap(({ min, max }) => [min, max]), ...(limit ? [limit.value] : [])];
   const [low, high] = [Math.min(...values), Math.max(...values)];
-  const margin = Math.max((high - low) / 20, Math.abs(high) / 500) || 1;
+  const margin = Math.max((high - low) / 20, Math.abs(high) / 500);
   const empty = all.filter(({ count, heldMs, from, to }) => count + heldMs === 0 && to > from);
   const keys: Key[] = [
     { label: 'Mean', colour: COLOURS.forest, isLine: true },
@@ -68,7 +68,7 @@ export function drawDailyBars(sheet: Sheet, { days }: Period, { heading, layers,
   const heightBelow = (layer: number, day: number): number =>
     layers.slice(0, layer).reduce((sum, { values }) => sum + (values[day] ?? 0), 0);
   const middle = (day: number): number => (day + 0.5) / days.length;
-  const range: [number, number] = [0, Math.max(...days.map((_, day) => heightBelow(layers.length, day))) || 1];
+  const range: [number, number] = [0, Math.max(...days.map((_, day) => heightBelow(layers.length, day)))];
   const ticks = labelledDays(days).map((day) => ({ at: middle(days.indexOf(day)), label: shortDate(day.date) }));
 
   drawPlot(sheet, { heading, range, wholeNumbers, ticks, keys: layers }, ({ x, y }) => {

@@ -29,6 +29,8 @@ export interface Frame {
 
 const PLOT_HEIGHT = 120;
 const BELOW_PLOT = 36;
+// Values closer together than this are drawn as level.
+const NARROWEST_RANGE = 1e-12;
 const VALUE_TICKS = 4;
 const TIME_TICKS = 8;
 const DATE = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', timeZone: 'UTC' });
@@ -61,7 +63,8 @@ export function drawPlot(sheet: Sheet, frame: Frame, paint: (plot: Plot) => void
   sheet.section(frame.heading, '', PLOT_HEIGHT + BELOW_PLOT);
   const top = sheet.y + 2;
   const bottom = top + PLOT_HEIGHT;
-  const y = scaleLinear(frame.range, [bottom, top]).nice(VALUE_TICKS);
+  const [low, high] = frame.range;
+  const y = scaleLinear([low, high - low < NARROWEST_RANGE ? low + 1 : high], [bottom, top]).nice(VALUE_TICKS);
   const values = y.ticks(VALUE_TICKS).filter((value) => !frame.wholeNumbers || Number.isInteger(value));
   const labelWidth = Math.max(...values.map((value) => sheet.widthOf(String(value), TEXT.caption))) + 1;
   const x = scaleLinear([0, 1], [PAGE.left + labelWidth + 6, PAGE.left + PAGE.contentWidth]);
