@@ -115,6 +115,8 @@ function startKeepAlive(client: pg.Client): NodeJS.Timeout {
   return setInterval(() => {
     if (isWaiting) return;
     isWaiting = true;
-    client.query('select 1').then(() => (isWaiting = false), ignore);
+    // It fails, and the connection is none the worse, if it falls within a transaction that has failed.
+    const done = (): void => void (isWaiting = false);
+    client.query('select 1').then(done, done);
   }, KEEP_ALIVE_MS);
 }

@@ -6,7 +6,7 @@ import { migrate } from '../../src/db/migrate';
 import { connectSqlite } from '../../src/db/sqlite';
 import { readEveryTable } from '../accounts/everyTable';
 import { client, ENGINE, newOrganisation, newWatchedPlant, ownServer, until } from '../support';
-import { ownStorage, run, scratchFolder, startProcess } from './command';
+import { ownStorage, run, scratchFolder, startProcess } from '../support/command';
 import { startGateway } from './gateway';
 
 async function succeed(env, ...args) {
@@ -20,6 +20,12 @@ async function contentsOf(storage) {
   const plain = (value) => (value instanceof Uint8Array ? Buffer.from(value).toString('base64') : value);
   const asText = (row) => JSON.stringify(Object.values(row).map(plain));
   return Object.fromEntries(Object.entries(tables).map(([name, rows]) => [name, rows.map(asText).sort()]));
+}
+
+function downloadReport(api, id) {
+  return Promise.all(
+    ['pdf', 'csv'].map(async (format) => (await api.try('GET', `/reports/${id}/file?format=${format}`)).bytes),
+  );
 }
 
 /** A stopped server's database with something of every kind in it, and its backup. */
@@ -37,10 +43,11 @@ async function backedUpPlant(engine = ENGINE) {
   );
   const { id } = await admin.post('/reports', { plantId: plant.id, type: 'alarms', periodStart, periodEnd, csv: true });
   await until(async () => (await admin.get(`/reports/${id}`)).status === 'ready');
+  const files = await downloadReport(admin, id);
   await server.kill('SIGTERM');
   const file = join(scratchFolder(), 'backup');
   await succeed(server.settings, 'backup', file);
-  return { storage: server.settings, file };
+  return { storage: server.settings, file, report: { id, files, token: admin.token } };
 }
 
 test('a backup taken under load restores whole, and its keys and sessions work', async () => {
@@ -76,13 +83,18 @@ const MOVES = {
   ],
 };
 
-test.each(MOVES[ENGINE])('a backup of %s restores every row into %s', async (from, to) => {
-  const { storage, file } = await backedUpPlant(from);
+test.each(MOVES[ENGINE])('a backup of %s restores every row and report into %s', async (from, to) => {
+  const { storage, file, report } = await backedUpPlant(from);
   const target = await ownStorage(to);
   await succeed(target, 'restore', file);
   const contents = await contentsOf(storage);
   expect(contents.readings).toHaveLength(12_000);
   expect(await contentsOf(target)).toEqual(contents);
+
+  const restored = await ownServer({ at: 'now', env: target });
+  const [pdf, csv] = await downloadReport(client(restored, { authorization: `Bearer ${report.token}` }), report.id);
+  expect([String(pdf).slice(0, 5), String(csv)]).toEqual(['%PDF-', expect.stringContaining('on site')]);
+  expect(Buffer.concat([pdf, csv]).equals(Buffer.concat(report.files))).toBe(true);
 });
 
 describe('nothing is overwritten silently', () => {

@@ -8,7 +8,7 @@ import { connectReader, openDatabase } from '../../src/db/database';
 import { asGuest } from '../../src/db/guest';
 import { VERSION } from '../../src/version';
 import { client, newOrganisation, newWatchedPlant, ownServer, subscribe } from '../support';
-import { ownStorage, run, scratchFolder, startProcess } from './command';
+import { ownStorage, run, scratchFolder, startProcess } from '../support/command';
 
 async function expectRefusal(env, args, remedy) {
   const { code, output } = await run(env, ...args);

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { expect, test } from 'vitest';
 import { connectReader } from '../../src/db/database';
 import { newOrganisation, newWatchedPlant, subscribe, until } from '../support';
-import { ownStorage, startProcess } from './command';
+import { ownStorage, startProcess } from '../support/command';
 import { startGateway } from './gateway';
 import { startUpload } from './upload';
 

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../../src/config';
 import { startServer } from '../../src/server';
 import { client, newOrganisation, newWatchedPlant, ownServer, TEST_SETTINGS, until } from '../support';
-import { ownStorage } from './command';
+import { ownStorage } from '../support/command';
 import { lowerLimit } from './lowerLimit';
 import { startUpload } from './upload';
 

@@ -6,7 +6,7 @@ import { describe, expect, it, onTestFinished, test } from 'vitest';
 import { startPostgresCluster } from '../../../scripts/postgresCluster.js';
 import { openDatabase } from '../../src/db/database';
 import { client, newOrganisation, newWatchedPlant, ownServer, runOnPostgres, subscribe, until } from '../support';
-import { launchServer, ownStorage, startProcess } from './command';
+import { launchServer, ownStorage, startProcess } from '../support/command';
 import { startGateway } from './gateway';
 
 const post = (server, plant, value) =>
@@ -46,6 +46,21 @@ test('the writer keeps synchronous_commit on, whatever the database’s default'
   const db = await openDatabase(storage);
   const { rows } = await db.write((trx) => sql`show synchronous_commit`.execute(trx)).finally(() => db.close());
   expect(rows).toEqual([{ synchronous_commit: 'on' }]);
+});
+
+test('the writer goes on keeping its connection alive after a transaction that failed', async () => {
+  const storage = await ownStorage();
+  const db = await openDatabase(storage);
+  onTestFinished(() => db.close());
+  const isKeptAlive = async (state) => {
+    const activity = `select 1 from pg_stat_activity where datname = current_database() and query = 'select 1'`;
+    return (await runOnPostgres(storage.DATABASE_URL, `${activity} and state = '${state}'`)).rowCount;
+  };
+  const failing = db.write(async (trx) => {
+    await sql`select 1 / 0`.execute(trx).finally(() => until(() => isKeptAlive('idle in transaction (aborted)')));
+  });
+  await expect(failing).rejects.toThrow('division by zero');
+  expect(await until(() => isKeptAlive('idle'), 6 * SECOND)).toBe(1);
 });
 
 test('once its lock has gone a server writes nothing, even though the lock is free', async () => {

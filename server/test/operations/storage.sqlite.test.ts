@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { sqliteFile } from '../../src/db/sqliteFolder';
 import { newOrganisation, newWatchedPlant, subscribe } from '../support';
-import { ownStorage, run, startProcess } from './command';
+import { ownStorage, run, startProcess } from '../support/command';
 
 test('a second server on one folder is refused, until the first has been killed', async () => {
   const storage = await ownStorage();

@@ -10,7 +10,7 @@ import { readConfig } from '../../src/config';
 import { createApi } from '../../src/http/app';
 import { refusePlainHttpBeyondLoopback } from '../../src/http/transport';
 import { client, newOrganisation, newWatchedPlant, ownServer } from '../support';
-import { scratchFolder } from './command';
+import { scratchFolder } from '../support/command';
 import { startUpload } from './upload';
 
 function newCertificate() {
@@ -39,9 +39,9 @@ test('with a certificate, readings come over HTTPS and sockets over WSS, and pla
   await expect(fetch(`${server.url.replace('https', 'http')}/health`)).rejects.toThrow();
 });
 
-test('a key that is not the certificate’s stops the server', async () => {
+test('a key that is not the certificate’s stops the server', () => {
   const env = { ...newCertificate(), TLS_KEY: newCertificate().TLS_KEY };
-  await expect(createApi(readConfig(env))).rejects.toThrow('Cannot use TLS_CERT and TLS_KEY');
+  expect(() => createApi(readConfig(env))).toThrow('Cannot use TLS_CERT and TLS_KEY');
 });
 
 test('a collector that offers an upgrade to HTTP/2, as Java does, is answered as usual', async () => {
@@ -82,7 +82,7 @@ test.each([
   ['this machine is served but not believed', '127.0.0.1', 200, '127.0.0.1'],
   ['a request that goes round the proxy is refused', '10.0.0.6', 403, 'not_encrypted'],
 ])('behind a proxy, %s', async (_name, remoteAddress, status, text) => {
-  const api = await createApi(readConfig({ HOST: '0.0.0.0', TRUST_PROXY: '10.0.0.5, 10.1.0.0/16' }));
+  const api = createApi(readConfig({ HOST: '0.0.0.0', TRUST_PROXY: '10.0.0.5, 10.1.0.0/16' }));
   api.get('/caller', async ({ ip }) => ip);
   const headers = { 'x-forwarded-for': '198.51.100.1, 203.0.113.9' };
   const answer = await api.inject({ url: '/caller', remoteAddress, headers });

@@ -2,7 +2,7 @@ import { readConfig } from '../../src/config';
 import { startServer } from '../../src/server';
 import { newStorage } from './storage';
 
-export const NOON = Date.parse('2026-02-03T12:00:00Z');
+const NOON = Date.parse('2026-02-03T12:00:00Z');
 
 export const TEST_SETTINGS = {
   PORT: '0',

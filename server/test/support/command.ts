@@ -5,7 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { freePort } from '../../../scripts/postgresCluster.js';
-import { newStorage, TEST_SETTINGS, until } from '../support';
+import { TEST_SETTINGS } from './server';
+import { until } from './socket';
+import { newStorage } from './storage';
 
 const CLI = join(import.meta.dirname, '../../dist/cli.js');
 
