@@ -7,6 +7,8 @@ export default defineConfig({
     include: ['{core,server}/test/**/*.test.ts'],
     exclude: [`**/*.${otherEngine}.test.ts`],
     globalSetup: ['server/test/support/globalSetup.ts'],
+    // By default a machine with two cores would run one file at a time.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

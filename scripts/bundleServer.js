@@ -16,7 +16,8 @@ export async function bundleServer() {
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    external: Object.keys(dependencies),
+    // Kysely is hundreds of files, and loading them one by one was nearly half of a report thread's start-up.
+    external: Object.keys(dependencies).filter((name) => name !== 'kysely'),
     write: false,
   });
   mkdirSync(outdir, { recursive: true });
