@@ -23,9 +23,9 @@ export class JobRunner {
     for (const job of this.jobs) void this.run(job);
   }
 
-  /** Runs every job afresh, in order, so that all that is due has happened. */
-  async runAll(): Promise<void> {
-    for (const job of this.jobs) {
+  /** Runs every job afresh, or those `named`, in order, so that all that is due has happened. */
+  async runAll(named?: string[]): Promise<void> {
+    for (const job of this.jobs.filter(({ name }) => named?.includes(name) ?? true)) {
       await this.running.get(job);
       await this.run(job);
     }

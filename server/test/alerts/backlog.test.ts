@@ -139,7 +139,7 @@ it('ends with the same log in whatever order the pieces of a late backlog arrive
         await shuffled.sendAll(live);
         for (const { rows } of requests.toSorted((a, b) => a.order - b.order)) {
           await shuffled.sendAll(rows);
-          await server().advance(0);
+          await server().settleAlerts();
         }
         const expected = await log(inOrder);
         alertsSeen += expected.length;

@@ -43,6 +43,8 @@ export async function startTestServer({ at = NOON as number | 'now', env = {} } 
       moved += ms;
       await running.jobs.runAll();
     },
+    /** Quicker than `advance(0)`, for a test that reads only alerts. */
+    settleAlerts: () => running.jobs.runAll(['alert timers', 'late alerts']),
     /** Stops the server, lets `downMs` pass, and starts it on the same port and database. */
     async restart(downMs = 0) {
       await running.stop();
