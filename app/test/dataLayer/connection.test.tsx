@@ -196,10 +196,10 @@ describe('the phone’s clock', () => {
     expect(result.current.value).toMatchObject({ current: null, age: '6 min' });
   });
 
-  test('is not turned back by a heartbeat that sat in a buffer', async () => {
-    const sentAt = server.now();
+  test.each([20, 300])('is not turned back by a heartbeat that sat in a buffer for %i s', async (seconds) => {
     const { result } = await renderData(useApp, 'operator');
-    await pass(6 * MINUTE);
+    await pass(5 * MINUTE + 2 * SECOND);
+    const sentAt = server.now() - seconds * SECOND;
     await happen(() => server.live.emit({ type: 'heartbeat', ts: toIso(sentAt) }));
     expect(result.current.value.current).toBeNull();
   });

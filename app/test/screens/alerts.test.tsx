@@ -1,6 +1,6 @@
-import { MINUTE } from '@biogas/core';
+import { MINUTE, SECOND } from '@biogas/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { device, happen, pass, renderApp, server, tapNotification } from '../support';
+import { device, happen, pass, refusal, renderApp, server, tapNotification } from '../support';
 import { button, tap, type } from './controls';
 
 let methane;
@@ -23,6 +23,21 @@ test('an alert is acknowledged in one tap, and the tab’s count follows', async
   expect(alert.ackByName).toBe('Otto Operator');
   expect(screen.getByText('Nothing needs attention')).toBeOnTheScreen();
   expect(screen.getByLabelText('Alerts')).toBeOnTheScreen();
+});
+
+test('an inbox that could not be refreshed says so, until Retry works', async () => {
+  server.openAlert(methane);
+  await openInbox();
+  let failing = true;
+  server.on('GET /alerts', ({ usual }) => (failing ? Promise.reject(refusal(500)) : usual()));
+  await happen(() => server.setLink('cut'));
+  await happen(() => server.setLink('up'));
+  await pass(5 * SECOND);
+  expect(screen.getByText('Alerts may be missing')).toBeOnTheScreen();
+  failing = false;
+  await tap('Retry');
+  await pass();
+  expect(screen.queryByText('Alerts may be missing')).toBeNull();
 });
 
 test('a double tap does not also acknowledge the alert that moves under the finger', async () => {
@@ -100,6 +115,7 @@ test('the inbox filters by severity and state', async () => {
   server.resolve(server.openAlert(methane));
   server.openAlert(methane, { severity: 'critical', low: 94, peakValue: 93 });
   await openInbox();
+  await tap('Dismiss');
   await tap('State');
   await tap('Resolved', 'radio');
   expect(screen.getByText('Methane below 96 %')).toBeOnTheScreen();

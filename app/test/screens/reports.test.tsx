@@ -78,7 +78,7 @@ test('a viewer previews and shares; closing the preview is no failure, and a fai
   addReport(READY);
   await openReports('viewer');
   expect(screen.queryByRole('button', { name: 'Generate' })).toBeNull();
-  await tap(/January 2026, ready$/);
+  await tap(/Ready.*January 2026/);
   printAsync.mockRejectedValueOnce(
     Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' }),
   );
@@ -102,7 +102,7 @@ test('offline, Generate, Retry and Share are disabled, and a listed report’s s
   expect(screen.getByText('No data in this period')).toBeOnTheScreen();
   expect(button('Generate')).toBeDisabled();
   expect(button('Retry')).toBeDisabled();
-  await tap(/ready$/);
+  await tap(/Ready/);
   expect(screen.getByText('98.50')).toBeOnTheScreen();
   expect(button('Share PDF')).toBeDisabled();
 });

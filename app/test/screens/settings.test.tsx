@@ -120,7 +120,9 @@ test('an invite’s code goes to the share sheet', async () => {
   await tap('Create invite');
   expect(lastBody('POST /invites')).toEqual({ email: 'new@example.test', role: 'viewer', plantIds: [] });
   await tap('Share invite code');
-  expect(share).toHaveBeenCalledWith({ message: 'JOIN-123' });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(/monitor.example.test.*new@example.test.*JOIN-123$/),
+  });
 });
 
 test('a member whose plants were all deleted gains none by a change of role', async () => {
