@@ -10,37 +10,31 @@ export async function measure(db: Queries, series: readonly Series[], grid: Grid
   const plantSeq = series[0]?.plantSeq;
   if (plantSeq === undefined) return measures;
 
-  const firstHour = Math.floor(grid.from / HOUR);
-  const endHour = Math.ceil(grid.to / HOUR);
-  const hours = await db
+  // Summaries can fill only the hours that lie wholly within the grid, and only buckets that they fit into.
+  const firstWhole = Math.ceil(grid.from / HOUR);
+  const lastWhole = grid.step % SUMMARY_MS === 0 ? Math.floor(grid.to / HOUR) - 1 : firstWhole - 1;
+  const unsummarised = await db
     .selectFrom('readingHours')
-    .select(['hour', 'pending'])
+    .select('hour')
     .where('plantSeq', '=', plantSeq)
-    .where('hour', '>=', firstHour)
-    .where('hour', '<', endHour)
+    .where((eb) => eb.between('hour', Math.floor(grid.from / HOUR), Math.ceil(grid.to / HOUR) - 1))
+    .where((eb) => eb.or([eb('pending', '>', 0), eb('hour', '<', firstWhole), eb('hour', '>', lastWhole)]))
     .orderBy('hour')
     .execute();
+  const fromReadings = new Set(unsummarised.map(({ hour }) => hour));
 
-  const summarised = new Set<number>();
-  const unsummarised: Span[] = [];
-  for (const { hour, pending } of hours) {
-    const { from, to } = spanOfHour(hour);
-    if (pending === 0 && grid.step % SUMMARY_MS === 0 && from >= grid.from && to <= grid.to) summarised.add(hour);
-    else unsummarised.push({ from: Math.max(from, grid.from), to: Math.min(to, grid.to) });
-  }
-
-  for (const [slot, buckets] of summarised.size > 0 ? measures.bySlot : []) {
+  for (const [slot, buckets] of firstWhole <= lastWhole ? measures.bySlot : []) {
     const rows = await db
       .selectFrom('summaries')
       .select(['hour', 'data'])
       .where('plantSeq', '=', plantSeq)
       .where('slot', '=', slot)
-      .where('hour', '>=', firstHour)
-      .where('hour', '<', endHour)
+      .where((eb) => eb.between('hour', firstWhole, lastWhole))
       .execute();
-    for (const { hour, data } of rows) if (summarised.has(hour)) addHour(buckets, hour, data);
+    for (const { hour, data } of rows) if (!fromReadings.has(hour)) addHour(buckets, hour, data);
   }
-  await measures.addReadings(db, unsummarised, now);
+  const withinGrid = ({ from, to }: Span): Span => ({ from: Math.max(from, grid.from), to: Math.min(to, grid.to) });
+  await measures.addReadings(db, [...fromReadings].map(spanOfHour).map(withinGrid), now);
   return measures;
 }
 
