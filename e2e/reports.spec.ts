@@ -107,7 +107,7 @@ test('a viewer sees a colleague’s report arrive and downloads it, but cannot m
     periodStart: '2025-01-01',
     periodEnd: '2025-03-31',
   });
-  await button(page, /^Alarm log, .*, Q1 2025, ready$/).click({ timeout: 30_000 });
+  await button(page, /^Alarm log Ready .* Q1 2025/).click({ timeout: 30_000 });
   await page.reload();
   expect((await download(page, 'Download PDF')).name).toBe('Müller-Söhne-alarms-2025-01-01-to-2025-03-31.pdf');
   await expect(button(page, 'Download CSV')).toBeHidden();

@@ -181,7 +181,7 @@ test('a viewer fetches last month’s compliance log', async ({ page, server }) 
   await page.getByRole('tab', { name: 'Reports' }).click();
   await expect(page.getByText('Ask an operator or an administrator to generate one.')).toBeVisible();
   await admin.post('/reports', { plantId: plant.id, type: 'compliance', periodStart, periodEnd });
-  await button(page, /^Gas-quality compliance log, Northfield, .*, ready$/).click({ timeout: 30 * SECOND });
+  await button(page, /^Gas-quality compliance log Ready Northfield/).click({ timeout: 30 * SECOND });
   await expect(page.getByRole('group', { name: 'Above threshold' })).toContainText('100');
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Download PDF').click()]);
   expect(file.suggestedFilename()).toBe(`Northfield-compliance-${periodStart}-to-${periodEnd}.pdf`);

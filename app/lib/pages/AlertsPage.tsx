@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { InboxCard } from '../components/alerts/InboxCard';
 import { EmptyInbox } from '../components/alerts/EmptyInbox';
+import { InboxCard } from '../components/alerts/InboxCard';
 import { InboxFilters } from '../components/alerts/InboxFilters';
 import { PushBanner } from '../components/alerts/PushBanner';
+import { RefreshBanner } from '../components/alerts/RefreshBanner';
 import { Button } from '../components/commons/Button';
 import { CardList } from '../components/commons/CardList';
 import { Page } from '../components/commons/Page';
@@ -17,7 +18,12 @@ export function AlertsPage(): ReactElement {
         items={inbox.alerts}
         renderCard={(alert) => <InboxCard alert={alert} />}
         onEndReached={loadMore}
-        ListHeaderComponent={<PushBanner />}
+        ListHeaderComponent={
+          <>
+            <RefreshBanner list={inbox.list} />
+            <PushBanner />
+          </>
+        }
         ListEmptyComponent={<EmptyInbox inbox={inbox} />}
         ListFooterComponent={
           hasMore ? <Button variant="quiet" label="Show older alerts" busy={isLoadingMore} onPress={loadMore} /> : null

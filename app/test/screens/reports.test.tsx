@@ -78,7 +78,7 @@ test('a viewer previews and shares; closing the preview is no failure, and a fai
   addReport(READY);
   await openReports('viewer');
   expect(screen.queryByRole('button', { name: 'Generate' })).toBeNull();
-  await tap(/Ready.*January 2026/);
+  await tap(/January 2026/);
   printAsync.mockRejectedValueOnce(
     Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' }),
   );

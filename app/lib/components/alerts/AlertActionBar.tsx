@@ -39,13 +39,20 @@ export function AlertActionBar({ actions, focusNote }: { actions: AlertActions; 
           <Button
             variant="outline"
             label="Resolve"
+            largestScale={1.3}
             disabled={offline}
             onPress={() => setResolving(true)}
             style={tw`shrink grow`}
           />
         )}
         {mayAcknowledge && (
-          <Button label="Acknowledge" busy={form.saving} onPress={form.submit} style={{ flexGrow: 3, flexShrink: 1 }} />
+          <Button
+            label="Acknowledge"
+            largestScale={1.3}
+            busy={form.saving}
+            onPress={form.submit}
+            style={{ flexGrow: 3, flexShrink: 1 }}
+          />
         )}
       </Row>
       {resolving && (

@@ -44,9 +44,12 @@ export const InboxCard = memo(function InboxCard({ alert }: { alert: Alert }) {
           <Text variant="strong" style={tw`text-[16px]`}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {peak ? `${peakLabel(alert)} ${peak} · ${alert.plantName}` : alert.plantName}
-          </Text>
+          <Row style={tw`flex-wrap items-baseline justify-between gap-y-0`}>
+            <Text variant="label" numberOfLines={2} style={tw`shrink`}>
+              {alert.plantName}
+            </Text>
+            {peak && <Text variant="caption">{`${peakLabel(alert)} ${peak}`}</Text>}
+          </Row>
           {footnote && (
             <Text variant="caption" colour="ink" numberOfLines={2}>
               {footnote}

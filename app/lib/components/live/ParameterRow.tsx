@@ -29,10 +29,10 @@ const Tile = memo(function Tile({ parameter, onOpen, reading }: Props & { readin
         aria-label={spoken.filter(Boolean).join(', ')}
         accessibilityHint="Opens its history"
         onPress={() => onOpen(id)}
-        style={[cardStyle(tone), tw`grow px-3.5 pb-13 pt-2.5`]}
+        style={[cardStyle(tone), tw`grow px-3.5 pb-13 pt-3`]}
       >
         <Row style={tw`items-start gap-3`}>
-          <Text variant="strong" numberOfLines={2} style={tw`flex-1`}>
+          <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.3} style={tw`flex-1`}>
             {name}
           </Text>
           <View style={tw`-mb-0.5 -mt-1 max-w-[60%]`}>

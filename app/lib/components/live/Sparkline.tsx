@@ -32,21 +32,24 @@ const Drawing = memo(function Drawing({ parameter, colour, trail: { minutes } }:
     ),
     [HEIGHT - 2, 0],
   );
-  const outline = splitAtGaps(points, MINUTE, parameter.intervalMin).map((stretch) => {
+  const stretches = splitAtGaps(points, MINUTE, parameter.intervalMin);
+  const outlineOf = (stretch: typeof points): string => {
     const edge = (side: 0 | 1): [number, number][] => stretch.map(({ ts, range }) => [x(ts), y(range[side])]);
     return `${svgPath([...edge(1), ...edge(0).reverse()])}Z`;
-  });
+  };
+  // A minute on its own, such as the first after an outage, would be a speck.
+  const lone = stretches.filter(({ length }) => length === 1);
+  const pen = {
+    fill: COLOURS[colour],
+    stroke: COLOURS[colour],
+    strokeLinejoin: 'round',
+    strokeLinecap: 'round',
+  } as const;
   return (
     <Svg width={WIDTH} height={HEIGHT} aria-hidden>
       <Line x1={0} x2={WIDTH} y1={HEIGHT - 0.5} y2={HEIGHT - 0.5} stroke={COLOURS.line} strokeDasharray="2 2" />
-      <Path
-        d={outline.join('')}
-        fill={COLOURS[colour]}
-        stroke={COLOURS[colour]}
-        strokeWidth={points.length > 1 ? 1.5 : 4}
-        strokeLinejoin="round"
-        strokeLinecap="round"
-      />
+      <Path {...pen} d={stretches.map(outlineOf).join('')} strokeWidth={1.5} />
+      {lone.length > 0 && <Path {...pen} d={lone.map(outlineOf).join('')} strokeWidth={4} />}
     </Svg>
   );
 });

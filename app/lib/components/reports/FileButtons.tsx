@@ -19,7 +19,7 @@ export function FileButtons({ report }: { report: Report }): ReactElement {
     disabled: offline || busy !== null,
     onPress: () => run(action),
   });
-  const secondary = { compact: true, variant: 'outline', style: tw`shrink grow` } as const;
+  const secondary = { compact: true, variant: 'outline', largestScale: 1.3, style: tw`shrink grow` } as const;
   return (
     <>
       <OfflineReason text="Fetching the file needs a connection." />

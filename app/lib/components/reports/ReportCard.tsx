@@ -15,11 +15,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
   const name = `${REPORT_TITLES[report.type]}, ${report.plantName}, ${periodName(report)}`;
   return (
     <Card role="article" aria-label={name} style={tw`grow p-0`}>
-      <Touchable
-        aria-label={`${name}, ${report.status}`}
-        onPress={() => navigation.navigate('Report', { reportId: report.id })}
-        style={tw`grow px-3.5 py-3`}
-      >
+      <Touchable onPress={() => navigation.navigate('Report', { reportId: report.id })} style={tw`grow px-3.5 py-3`}>
         <ReportHeading report={report} />
       </Touchable>
       {report.status === 'failed' && (

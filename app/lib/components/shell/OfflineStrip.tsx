@@ -15,7 +15,7 @@ export function OfflineStrip(): ReactElement {
   const waiting = useWaitingCount();
   const now = useNow();
   return (
-    <Container style={tw`flex-row items-center gap-3 py-1.5`}>
+    <Container style={tw`flex-row items-center gap-2 py-1.5`}>
       <Icon glyph={WifiOff} colour="white" />
       <View role="status" style={tw`flex-1`}>
         <Text variant="label" colour="white" maxFontSizeMultiplier={1.2}>
@@ -25,7 +25,8 @@ export function OfflineStrip(): ReactElement {
           {waiting > 0 ? `${counted(waiting, 'acknowledgement')} to send` : 'Showing saved data'}
         </Text>
       </View>
-      <Touchable aria-busy={reconnecting} onPress={reconnect} style={tw`justify-center`}>
+      {/* Wide enough for either word, so that the strip keeps its height between attempts. */}
+      <Touchable aria-busy={reconnecting} onPress={reconnect} style={tw`min-w-24 items-end justify-center`}>
         <Text variant="badge" colour="white" maxFontSizeMultiplier={1.2} style={!reconnecting && tw`underline`}>
           {reconnecting ? 'Reconnecting…' : 'Reconnect'}
         </Text>
