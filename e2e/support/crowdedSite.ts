@@ -13,7 +13,7 @@ const LONG = {
 
 /** An organisation with long names and something of everything, and the address of each screen with a text on it. */
 export async function newCrowdedSite(server) {
-  const admin = await newOrganisation(server, { name: LONG.organisation });
+  const admin = await newOrganisation(server, { name: LONG.organisation, timeZone: 'UTC' });
   const operator = await newMember(admin, 'operator', { name: LONG.person });
   await admin.post('/invites', { email: `${'long.address.'.repeat(4)}x@example.test`, role: 'viewer', plantIds: [] });
   const plant = await newPlant(admin, { name: LONG.plant, siteCode: LONG.siteCode, lat: 52.9, lng: 8.3 });
