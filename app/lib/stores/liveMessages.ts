@@ -6,13 +6,14 @@ import { keys, plantAndItsAlerts, refreshSoon } from './queryClient';
 import { nextSequence } from './sequence';
 import { refreshMe } from './sessionStore';
 
-/** How often at most a stream of readings refetches an open dashboard. */
-const DASHBOARD_REFRESH_MS = 3 * SECOND;
+/** How often at most a stream of readings refetches the figures on screen. */
+const FIGURES_REFRESH_MS = 3 * SECOND;
 
 const CHANGED_QUERIES: Record<ChangeTopic, (plantId: string) => QueryKey[]> = {
   plant: plantAndItsAlerts,
   equipment: (plantId) => [keys.equipment(plantId), keys.dashboards(plantId)],
   collector: (plantId) => [keys.unmappedTags(plantId), keys.plants],
+  backlog: (plantId) => [keys.sparklines(plantId), keys.dashboards(plantId)],
   reports: () => [keys.reports],
   organisation: () => [keys.plants, keys.alerts, keys.reports, keys.members, keys.invites],
 };
@@ -22,7 +23,7 @@ export function applyNews(message: LiveMessage): void {
   switch (message.type) {
     case 'reading':
       receivePlantMessage(message);
-      return refreshSoon(keys.dashboards(message.plantId), DASHBOARD_REFRESH_MS);
+      return refreshSoon(keys.dashboards(message.plantId), FIGURES_REFRESH_MS);
     case 'status':
       receivePlantMessage(message);
       return refreshSoon(keys.plants);
@@ -31,9 +32,11 @@ export function applyNews(message: LiveMessage): void {
       // A new peak can come with every reading, and changes no count or timeline.
       if (message.change === 'updated') return;
       return [keys.alertCounts, keys.alertTimeline(message.alertId), keys.plants].forEach((key) => refreshSoon(key));
-    case 'changed':
+    case 'changed': {
       if (message.topic === 'organisation') void refreshMe();
+      const delayMs = message.topic === 'backlog' ? FIGURES_REFRESH_MS : undefined;
       // A newer server may know more topics.
-      return CHANGED_QUERIES[message.topic]?.(message.plantId ?? '').forEach((key) => refreshSoon(key));
+      return CHANGED_QUERIES[message.topic]?.(message.plantId ?? '').forEach((key) => refreshSoon(key, delayMs));
+    }
   }
 }

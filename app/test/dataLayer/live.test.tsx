@@ -148,6 +148,15 @@ test('a sparkline joins the fetched hour to the readings since, and moves on wit
   expect(result.current.minutes.slice(-3)).toEqual([[95, 97], null, null]);
 });
 
+test('a sparkline fills in once a backlog has arrived', async () => {
+  const { result } = await renderData(() => useSparkline(methane), 'operator');
+  const from = new Date(floorTo(server.now(), MINUTE) - 10 * MINUTE).toISOString();
+  server.on('GET /plants/:id/sparklines', () => ({ from, series: [{ parameterId: methane.id, minutes: [[93, 94]] }] }));
+  await happen(() => server.live.emit({ type: 'changed', plantId: plant.id, topic: 'backlog' }));
+  await pass(4 * SECOND);
+  expect(result.current.minutes).toContainEqual([93, 94]);
+});
+
 test('among 200 rows, one reading redraws one, and the clock redraws none', async () => {
   const parameters = [methane, ...Array.from({ length: 199 }, () => server.addParameter(plant, { kind: 'custom' }))];
   parameters.forEach((parameter) => server.postReading(parameter, 97));

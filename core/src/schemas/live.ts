@@ -27,9 +27,10 @@ export type AlertChange = 'opened' | 'acknowledged' | 'resolved' | 'updated';
  * - `plant`: the plant, its parameters, rules, equipment, unmapped tags and alerts
  * - `equipment`, `reports`: those of the plant
  * - `collector`: the plant's last refusal and unmapped tags
+ * - `backlog`: the plant's sparklines and dashboard, since readings came that the socket did not carry
  * - `organisation`: the account, members and list of plants; `plantId` is null
  */
-export type ChangeTopic = 'plant' | 'equipment' | 'collector' | 'reports' | 'organisation';
+export type ChangeTopic = 'plant' | 'equipment' | 'collector' | 'backlog' | 'reports' | 'organisation';
 
 export type LiveMessage =
   | { type: 'heartbeat'; ts: string }

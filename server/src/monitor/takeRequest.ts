@@ -5,6 +5,7 @@ import {
   type IngestResult,
   LIMITS,
   matchKey,
+  MINUTE,
   supersedes,
 } from '@biogas/core';
 import { MAX_SLOT } from '../readings/rowFormat';
@@ -139,6 +140,8 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
     const { ts, value, quality } = toLatest(signal);
     commit.messages.push({ type: 'reading', plantId, parameterId: id, ts, value, quality });
   }
+  const reachesBack = commit.now - (messages[0]?.ts ?? commit.now) > MINUTE;
+  if (reachesBack && intake.accepted > intake.movedTiles.size) commit.announceChange(plantId, 'backlog');
   const { parameterIds, fromTs, toTs } = intake.late;
   if (parameterIds.size > 0)
     commit.lateSpans.push({ plantId, parameterIds: JSON.stringify([...parameterIds]), fromTs, toTs });

@@ -61,7 +61,7 @@ export function notificationRoutes(api: Api, { db, clock, config }: Services): v
         await db.write((trx) => noteDelivery(trx, { sessionId, sentAt }, delivery));
         if (delivery.status === 'unregistered') {
           throw invalid({
-            pushToken: 'The push service no longer knows this device. Restart the app to register again.',
+            pushToken: 'The push service no longer knows this device. Try again in a moment.',
           });
         }
         if ('reason' in delivery) throw unavailable(`The test was not sent. ${delivery.reason}`);
