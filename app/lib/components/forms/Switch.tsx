@@ -27,7 +27,7 @@ export function Switch({ label, hint, value, onChange, disabled }: SwitchProps):
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
-      <View style={tw`h-8 w-13 justify-center rounded-full px-1 ${value ? 'items-end bg-forest' : 'bg-edge'}`}>
+      <View style={tw`h-8 w-13 justify-center rounded-full px-1 ${value ? 'items-end bg-forest' : 'bg-idle'}`}>
         <View style={tw`h-6 w-6 rounded-full bg-white`} />
       </View>
     </Touchable>
