@@ -52,14 +52,20 @@ export async function createAlertTables({ schema }: Kysely<unknown>): Promise<vo
     .execute();
   const live = sql<boolean>`state <> 'resolved'`;
   await schema.createIndex('oneLiveAlert').unique().on('alerts').column('subjectId').where(live).execute();
-  await schema.createIndex('liveAlertsByPlant').on('alerts').column('plantId').where(live).execute();
+  // SQLite counts from a partial index alone only if it also holds the columns of its condition.
+  await schema
+    .createIndex('liveAlertsByPlant')
+    .on('alerts')
+    .columns(['plantId', 'state', 'subjectId', 'id'])
+    .where(live)
+    .execute();
   await schema.createIndex('alertsByOrganisation').on('alerts').columns(['orgId', 'startedAt', 'id']).execute();
   await schema.createIndex('alertsByPlant').on('alerts').columns(['plantId', 'startedAt', 'id']).execute();
   await schema.createIndex('alertsBySubject').on('alerts').columns(['subjectId', 'resolvedAt']).execute();
   await schema
     .createIndex('alertsNeedingAttention')
     .on('alerts')
-    .columns(['orgId', 'startedAt', 'id', 'plantId', 'severity'])
+    .columns(['orgId', 'startedAt', 'id', 'plantId', 'severity', 'state', 'ackAt'])
     .where(sql<boolean>`"ackAt" is null and (state = 'open' or severity = 'critical')`)
     .execute();
 
