@@ -5,7 +5,7 @@ import type { Api } from '../http/api';
 import { ApiError, forbidden, notFound, unauthorised } from '../http/errors';
 import { hashSecret } from '../secrets';
 import type { Services } from '../services';
-import { findCaller } from './sessions';
+import { type Caller, findCaller, readCaller } from './sessions';
 
 export type Membership = Pick<Member, 'id' | 'orgId' | 'role' | 'plantIds'>;
 
@@ -51,28 +51,45 @@ function tokenOf({ headers }: FastifyRequest): string | undefined {
   return match?.[1];
 }
 
-/** The one place that decides who may call a route. It runs before the body is read. */
-export function enforceAccess(api: Api, { db, clock }: Services): void {
-  for (const property of ['caller', 'member', 'plantId']) api.decorateRequest(property);
+/** Refuses the request unless `caller` may make it, and sets what they are and may reach on it. */
+async function admit(db: Queries, request: FastifyRequest, caller: Caller | undefined): Promise<void> {
+  const { needs = 'administer', on } = request.routeOptions.config.access ?? {};
+  if (!caller) throw unauthorised();
+  request.caller = caller;
+  if (needs === 'anyone' || needs === 'account') return;
+
+  const { member } = caller;
+  if (!member) throw on ? notFound() : new ApiError(403, 'no_organisation', 'Create or join an organisation first');
+  if (request.member && request.member.orgId !== member.orgId) throw forbidden();
+  // In place, since by the time of its write a handler already holds this object.
+  request.member = Object.assign(request.member ?? {}, member);
+  // What the caller may not see does not exist for them, whatever their role.
+  if (on) request.plantId = await visiblePlantOf(db, member, on, (request.params as { id: string }).id);
+  if (!can(member.role, needs)) throw forbidden();
+}
+
+/**
+ * The one place that decides who may call a route. It does so before the body is read, and again inside
+ * the request's `write` or `change`, since the caller may have lost their access in between.
+ */
+export function enforceAccess(api: Api, { db, clock, monitor }: Services): void {
+  for (const property of ['caller', 'member', 'plantId', 'write', 'change']) api.decorateRequest(property);
 
   api.addHook('onRoute', ({ url, config }) => {
     if (!config?.access) throw new Error(`${url} does not say who may call it`);
   });
 
   api.addHook('onRequest', async (request) => {
-    const { needs = 'administer', on } = request.routeOptions.config.access ?? {};
-    if (needs === 'anyone') return;
+    if (request.routeOptions.config.access?.needs === 'anyone') return;
     const token = tokenOf(request);
-    const caller = token && (await findCaller(db, hashSecret(token), clock.now()));
-    if (!caller) throw unauthorised();
-    request.caller = caller;
-    if (needs === 'account') return;
+    if (!token) throw unauthorised();
+    const sessionId = hashSecret(token);
+    await admit(db.read, request, await findCaller(db, sessionId, clock.now()));
 
-    const { member } = caller;
-    if (!member) throw on ? notFound() : new ApiError(403, 'no_organisation', 'Create or join an organisation first');
-    request.member = member;
-    // What the caller may not see does not exist for them, whatever their role.
-    if (on) request.plantId = await visiblePlantOf(db.read, member, on, (request.params as { id: string }).id);
-    if (!can(member.role, needs)) throw forbidden();
+    const admitAgain = async (trx: Queries): Promise<void> =>
+      admit(trx, request, await readCaller(trx, sessionId, clock.now()));
+    request.write = (work) => db.write((trx, outcome) => admitAgain(trx).then(() => work(trx, outcome)));
+    request.change = (plantIds, edit) =>
+      monitor.change(plantIds, (commit) => admitAgain(commit.trx).then(() => edit(commit)));
   });
 }

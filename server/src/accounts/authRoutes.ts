@@ -103,8 +103,8 @@ export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAc
   api.post(
     '/auth/sign-out',
     { config: access('account'), schema: { summary: 'End this session', response: NO_CONTENT } },
-    async ({ caller }, reply) => {
-      await db.write((trx) => trx.deleteFrom('sessions').where('id', '=', caller.sessionId).execute());
+    async ({ caller, write }, reply) => {
+      await write((trx) => trx.deleteFrom('sessions').where('id', '=', caller.sessionId).execute());
       await hub.recheckUser(caller.user.id);
       return reply.code(204).send();
     },

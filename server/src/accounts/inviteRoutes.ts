@@ -16,7 +16,6 @@ import { checkInvite, redeemInvite, toInvite } from './invites';
 import { inviteMail, sendMail } from './mail';
 import {
   checkPlantIds,
-  confirmAdministrator,
   findMe,
   findOrganisation,
   listMembers,
@@ -58,12 +57,11 @@ export function inviteRoutes(api: Api, services: Services): void {
         response: { 201: createdInviteSchema },
       },
     },
-    async ({ member, caller, body }, reply) => {
+    async ({ member, caller, body, write }, reply) => {
       const { orgId } = member;
       const code = newCode();
       const organisation = await findOrganisation(db.read, orgId);
-      const invite = await db.write(async (trx) => {
-        await confirmAdministrator(trx, member);
+      const invite = await write(async (trx) => {
         if ((await listMembers(trx, orgId)).some(({ email }) => email === body.email)) {
           throw invalid({ email: 'This address already belongs to a member' });
         }
@@ -96,8 +94,8 @@ export function inviteRoutes(api: Api, services: Services): void {
   api.delete(
     '/invites/:id',
     { config: access('administer'), schema: { summary: 'Revoke an invite', params: idParams, response: NO_CONTENT } },
-    async ({ member, params }, reply) => {
-      await db.write((trx) =>
+    async ({ member, params, write }, reply) => {
+      await write((trx) =>
         trx
           .deleteFrom('invites')
           .where('id', '=', params.id)
@@ -116,9 +114,9 @@ export function inviteRoutes(api: Api, services: Services): void {
       config: access('account'),
       schema: { summary: 'Join by invite', body: inviteAcceptSchema, response: { 200: meSchema } },
     },
-    async ({ ip, caller: { user }, body }) => {
+    async ({ ip, caller: { user }, body, write }) => {
       const accepted = await throttle.attempt(ip, 'invite', user.email, () =>
-        db.write(async (trx) => {
+        write(async (trx) => {
           await refuseSecondOrganisation(trx, user.id, 'code');
           const invite = await checkInvite(trx, { ...body, email: user.email, field: 'code' }, clock.now());
           await redeemInvite(trx, invite, user.id);

@@ -1,6 +1,7 @@
 import { can, type Member, ROLES, seesPlant } from '@biogas/core';
 import type { Queries } from '../db/tables';
 import { ApiError } from '../http/errors';
+import type { Monitor } from '../monitor/monitor';
 import type { Services } from '../services';
 import type { Membership } from './access';
 import { checkPlantIds } from './members';
@@ -16,17 +17,18 @@ async function plantsWithRulesOf(db: Queries, ownerId: string): Promise<string[]
 /** Runs `edit` through the monitor, so that the alerts of personal rules follow, then holds open sockets to it. */
 export async function editMember(
   services: Services,
+  change: Monitor['change'],
   { id, orgId }: { id: string; orgId: string | undefined },
   edit: (trx: Queries) => Promise<void>,
 ): Promise<void> {
-  const { db, monitor, hub } = services;
+  const { db, hub } = services;
   const plantIds = await plantsWithRulesOf(db.read, id);
-  const edited = await monitor.change(plantIds, async ({ trx }) => {
+  const edited = await change(plantIds, async ({ trx }) => {
     const addedRuleMeanwhile = (await plantsWithRulesOf(trx, id)).some((plantId) => !plantIds.includes(plantId));
     if (!addedRuleMeanwhile) await edit(trx);
     return !addedRuleMeanwhile;
   });
-  if (!edited) return editMember(services, { id, orgId }, edit);
+  if (!edited) return editMember(services, change, { id, orgId }, edit);
   await hub.recheckUser(id);
   if (orgId) hub.announceOrganisation(orgId);
 }

@@ -5,7 +5,7 @@ import { newCode } from '../secrets';
 import type { Services } from '../services';
 import { resetMail, sendMail } from './mail';
 import { changeAccess, editMember, removeMember } from './memberChanges';
-import { confirmAdministrator, findMe, findMember, listMembers } from './members';
+import { findMe, findMember, listMembers } from './members';
 import { revokeResetCode, storeResetCode } from './resetCodes';
 
 export function memberRoutes(api: Api, services: Services): void {
@@ -35,10 +35,9 @@ export function memberRoutes(api: Api, services: Services): void {
         response: { 200: memberSchema },
       },
     },
-    async ({ member, params: { id }, body }) => {
+    async ({ member, params: { id }, body, change }) => {
       const { orgId } = member;
-      await editMember(services, { id, orgId }, async (trx) => {
-        await confirmAdministrator(trx, member);
+      await editMember(services, change, { id, orgId }, async (trx) => {
         await changeAccess(trx, await findMember(trx, orgId, id), body);
       });
       return findMember(db.read, orgId, id);
@@ -48,10 +47,9 @@ export function memberRoutes(api: Api, services: Services): void {
   api.delete(
     '/members/:id',
     { config: access('administer'), schema: { summary: 'Remove a member', params: idParams, response: NO_CONTENT } },
-    async ({ member, params: { id } }, reply) => {
+    async ({ member, params: { id }, change }, reply) => {
       const { orgId } = member;
-      await editMember(services, { id, orgId }, async (trx) => {
-        await confirmAdministrator(trx, member);
+      await editMember(services, change, { id, orgId }, async (trx) => {
         await removeMember(trx, (await findMember(trx, orgId, id)).id);
       });
       return reply.code(204).send();
@@ -68,15 +66,14 @@ export function memberRoutes(api: Api, services: Services): void {
         response: { 201: resetCodeSchema },
       },
     },
-    async ({ member, caller, params }, reply) => {
+    async ({ member, caller, params, write }, reply) => {
       const holder = await findMember(db.read, member.orgId, params.id);
       const code = newCode();
       // The mail goes first, so that a failure leaves the member's earlier code working.
       if (config.SMTP_URL && !(await sendMail(services, resetMail(holder.email, caller.user.name, code)))) {
         throw unavailable('The mail server did not take the message, so no code was made. Try again.');
       }
-      await db.write(async (trx) => {
-        await confirmAdministrator(trx, member);
+      await write(async (trx) => {
         const { id: userId } = await findMember(trx, member.orgId, holder.id);
         await storeResetCode(trx, { userId, issuedBy: member.id, code }, clock.now());
       });
@@ -90,8 +87,8 @@ export function memberRoutes(api: Api, services: Services): void {
       config: access('administer'),
       schema: { summary: 'Revoke a member’s reset code', params: idParams, response: NO_CONTENT },
     },
-    async ({ member, params }, reply) => {
-      await db.write(async (trx) => revokeResetCode(trx, (await findMember(trx, member.orgId, params.id)).id));
+    async ({ member, params, write }, reply) => {
+      await write(async (trx) => revokeResetCode(trx, (await findMember(trx, member.orgId, params.id)).id));
       return reply.code(204).send();
     },
   );

@@ -1,7 +1,7 @@
-import { can, type Me, type Member, type Organisation, type Role, toIso } from '@biogas/core';
+import { type Me, type Member, type Organisation, type Role, toIso } from '@biogas/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { MemberRow, OrganisationRow, Queries, Tables } from '../db/tables';
-import { forbidden, invalid, notFound, unauthorised } from '../http/errors';
+import { invalid, notFound, unauthorised } from '../http/errors';
 
 export function readPlantIds(json: string): string[] {
   return JSON.parse(json) as string[];
@@ -73,12 +73,6 @@ export async function listMembers(db: Queries, orgId: string): Promise<Member[]>
 
 export async function findMember(db: Queries, orgId: string, id: string): Promise<Member> {
   return toMember(await selectMembers(db, orgId).where('members.id', '=', id).executeTakeFirstOrThrow(notFound));
-}
-
-/** For writes that grant or take access, whose caller may have lost their own since the request began. */
-export async function confirmAdministrator(trx: Queries, { id, orgId }: Pick<Member, 'id' | 'orgId'>): Promise<void> {
-  const member = await trx.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
-  if (member?.orgId !== orgId || !can(member.role, 'administer')) throw forbidden();
 }
 
 export async function refuseSecondOrganisation(trx: Queries, userId: string, field: string): Promise<void> {

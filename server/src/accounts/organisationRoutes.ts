@@ -3,7 +3,7 @@ import { confirmNameSchema, idParams, matchKey, organisationInputSchema, organis
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid, notFound } from '../http/errors';
 import type { Services } from '../services';
-import { addMember, confirmAdministrator, findOrganisation, refuseSecondOrganisation, toOrganisation } from './members';
+import { addMember, findOrganisation, refuseSecondOrganisation, toOrganisation } from './members';
 
 export function organisationRoutes(api: Api, { db, clock, hub }: Services): void {
   api.post(
@@ -16,9 +16,9 @@ export function organisationRoutes(api: Api, { db, clock, hub }: Services): void
         response: { 201: organisationSchema },
       },
     },
-    async ({ caller, body }, reply) => {
+    async ({ caller, body, write }, reply) => {
       const row = { ...body, id: randomUUID(), createdAt: clock.now(), deletionRequestedAt: null };
-      await db.write(async (trx) => {
+      await write(async (trx) => {
         await refuseSecondOrganisation(trx, caller.user.id, 'name');
         await trx.insertInto('organisations').values(row).execute();
         await addMember(trx, { id: caller.user.id, orgId: row.id, role: 'admin', plantIds: '[]' });
@@ -38,10 +38,9 @@ export function organisationRoutes(api: Api, { db, clock, hub }: Services): void
         response: { 201: organisationSchema },
       },
     },
-    async ({ member, params: { id }, body }, reply) => {
+    async ({ member, params: { id }, body, write }, reply) => {
       if (id !== member.orgId) throw notFound();
-      await db.write(async (trx) => {
-        await confirmAdministrator(trx, member);
+      await write(async (trx) => {
         const { name, deletionRequestedAt } = await findOrganisation(trx, id);
         if (matchKey(body.confirmName) !== matchKey(name)) {
           throw invalid({ confirmName: 'This is not the organisation’s name' });
@@ -61,10 +60,9 @@ export function organisationRoutes(api: Api, { db, clock, hub }: Services): void
       config: access('administer'),
       schema: { summary: 'Cancel the deletion', params: idParams, response: NO_CONTENT },
     },
-    async ({ member, params: { id } }, reply) => {
+    async ({ member, params: { id }, write }, reply) => {
       if (id !== member.orgId) throw notFound();
-      await db.write(async (trx) => {
-        await confirmAdministrator(trx, member);
+      await write(async (trx) => {
         await trx.updateTable('organisations').set({ deletionRequestedAt: null }).where('id', '=', id).execute();
       });
       hub.announceOrganisation(id);

@@ -31,8 +31,8 @@ export function profileRoutes(api: Api, services: Services): void {
       config: access('account'),
       schema: { summary: 'Change your name or notifications', body: mePatchSchema, response: { 200: meSchema } },
     },
-    async ({ caller: { user }, body: { name, ...preferences } }) => {
-      const me = await db.write(async (trx) => {
+    async ({ caller: { user }, body: { name, ...preferences }, write }) => {
+      const me = await write(async (trx) => {
         const [preference] = Object.keys(preferences);
         if (preference) {
           const { member } = await findMe(trx, user.id);
@@ -58,13 +58,13 @@ export function profileRoutes(api: Api, services: Services): void {
         response: NO_CONTENT,
       },
     },
-    async ({ ip, caller, body }, reply) => {
+    async ({ ip, caller, body, write }, reply) => {
       const { email } = caller.user;
       const user = await throttle.attempt(ip, 'password', email, () =>
         checkPassword(db.read, email, body.currentPassword, wrongPassword),
       );
       const passwordHash = await hashPassword(body.password);
-      await db.write(async (trx) => {
+      await write(async (trx) => {
         if (!(await isPasswordCurrent(trx, user))) throw wrongPassword();
         await replacePassword(trx, user.id, passwordHash, caller.sessionId);
       });
@@ -76,8 +76,8 @@ export function profileRoutes(api: Api, services: Services): void {
   api.delete(
     '/me',
     { config: access('account'), schema: { summary: 'Delete your account', response: NO_CONTENT } },
-    async ({ caller: { user, member } }, reply) => {
-      await editMember(services, { id: user.id, orgId: member?.orgId }, async (trx) => {
+    async ({ caller: { user, member }, change }, reply) => {
+      await editMember(services, change, { id: user.id, orgId: member?.orgId }, async (trx) => {
         await refuseLastAdministrator(trx, user.id);
         await deleteAccounts(trx, [user.id]);
       });

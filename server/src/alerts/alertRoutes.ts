@@ -12,7 +12,7 @@ import type { Services } from '../services';
 import { acknowledge, resolveByHand } from './alertActions';
 import { type AlertScope, countAlerts, findAlertDetail, listAlerts } from './alertQueries';
 
-export function alertRoutes(api: Api, { db, monitor }: Services): void {
+export function alertRoutes(api: Api, { db }: Services): void {
   const scopeOf = async (member: Membership): Promise<AlertScope> => ({
     orgId: member.orgId,
     plantIds: await visiblePlantIds(db.read, member),
@@ -46,8 +46,8 @@ export function alertRoutes(api: Api, { db, monitor }: Services): void {
   api.post(
     '/alerts/:id/acknowledge',
     { config: access('operate', 'alert'), schema: { summary: 'Acknowledge', body: acknowledgeSchema, ...oneAlert } },
-    async ({ params, body, caller }) => {
-      await monitor.change([], (commit) => acknowledge(commit, params.id, caller.user, body));
+    async ({ params, body, caller, change }) => {
+      await change([], (commit) => acknowledge(commit, params.id, caller.user, body));
       return findAlertDetail(db.read, params.id);
     },
   );
@@ -55,8 +55,8 @@ export function alertRoutes(api: Api, { db, monitor }: Services): void {
   api.post(
     '/alerts/:id/resolve',
     { config: access('operate', 'alert'), schema: { summary: 'Resolve by hand, which re-arms the rule', ...oneAlert } },
-    async ({ params, plantId, caller }) => {
-      await monitor.change([plantId], (commit) => resolveByHand(commit, params.id, caller.user));
+    async ({ params, plantId, caller, change }) => {
+      await change([plantId], (commit) => resolveByHand(commit, params.id, caller.user));
       return findAlertDetail(db.read, params.id);
     },
   );

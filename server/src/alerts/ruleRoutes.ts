@@ -16,7 +16,7 @@ async function findOwnRule(trx: Queries, id: string, member: Membership): Promis
   throw rule.ownerId === null ? forbidden() : notFound();
 }
 
-export function ruleRoutes(api: Api, { db, monitor }: Services): void {
+export function ruleRoutes(api: Api, { db }: Services): void {
   api.get(
     '/plants/:id/rules',
     {
@@ -43,10 +43,10 @@ export function ruleRoutes(api: Api, { db, monitor }: Services): void {
       config: access('operate', 'plant'),
       schema: { summary: 'Add a rule', params: idParams, body: ruleInputSchema, response: { 201: ruleSchema } },
     },
-    async ({ plantId, member, body: { plantWide, enabled, ...input } }, reply) => {
+    async ({ plantId, member, body: { plantWide, enabled, ...input }, change }, reply) => {
       const ownerId = plantWide ? null : member.id;
-      if (!canChangeRule(member, { ownerId })) throw forbidden();
-      const rule = await editPlant(monitor, plantId, async ({ trx, now }) => {
+      const rule = await editPlant(change, plantId, async ({ trx, now }) => {
+        if (!canChangeRule(member, { ownerId })) throw forbidden();
         const ofParameter = await trx
           .selectFrom('parameters')
           .leftJoin('rules', 'rules.parameterId', 'parameters.id')
@@ -80,8 +80,8 @@ export function ruleRoutes(api: Api, { db, monitor }: Services): void {
       config: access('operate', 'rule'),
       schema: { summary: 'Change a rule', params: idParams, body: rulePatchSchema, response: { 200: ruleSchema } },
     },
-    ({ params, plantId, member, body }) =>
-      editPlant(monitor, plantId, async ({ trx }) => {
+    ({ params, plantId, member, body, change }) =>
+      editPlant(change, plantId, async ({ trx }) => {
         const old = await findOwnRule(trx, params.id, member);
         const { parameterId, plantWide, enabled, ...limits } = parseOrRefuse(ruleInputSchema, {
           ...toRule(old),
@@ -98,8 +98,8 @@ export function ruleRoutes(api: Api, { db, monitor }: Services): void {
   api.delete(
     '/rules/:id',
     { config: access('operate', 'rule'), schema: { summary: 'Delete a rule', params: idParams, response: NO_CONTENT } },
-    async ({ params, plantId, member }, reply) => {
-      await editPlant(monitor, plantId, async ({ trx }) => {
+    async ({ params, plantId, member, change }, reply) => {
+      await editPlant(change, plantId, async ({ trx }) => {
         const rule = await findOwnRule(trx, params.id, member);
         if (rule.fromRange) throw invalid({ id: FOLLOWS_RANGES });
         await trx.deleteFrom('rules').where('id', '=', rule.id).execute();

@@ -10,6 +10,8 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Membership, PlantResource } from '../accounts/access';
 import type { Caller } from '../accounts/sessions';
+import type { Database } from '../db/database';
+import type { Monitor } from '../monitor/monitor';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -43,5 +45,8 @@ declare module 'fastify' {
     member: Membership;
     /** Set where the route is `on` something of a plant. */
     plantId: string;
+    /** A caller's writes go through these two, which first check their access again and bring `member` up to date. */
+    write: Database['write'];
+    change: Monitor['change'];
   }
 }

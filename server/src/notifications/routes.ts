@@ -19,8 +19,8 @@ export function notificationRoutes(api: Api, { db, clock, config }: Services): v
       config: access('account'),
       schema: { summary: 'Have alerts pushed to this device', body: pushTokenSchema, response: NO_CONTENT },
     },
-    async ({ caller, body: { pushToken } }, reply) => {
-      await db.write(async (trx) => {
+    async ({ caller, body: { pushToken }, write }, reply) => {
+      await write(async (trx) => {
         // A phone that changes hands must stop getting its last user's alerts.
         await trx.updateTable('sessions').set(NO_TOKEN).where('pushToken', '=', pushToken).execute();
         await trx
@@ -36,8 +36,8 @@ export function notificationRoutes(api: Api, { db, clock, config }: Services): v
   api.delete(
     '/me/push-token',
     { config: access('account'), schema: { summary: 'Stop pushes to this device', response: NO_CONTENT } },
-    async ({ caller }, reply) => {
-      await db.write((trx) => trx.updateTable('sessions').set(NO_TOKEN).where('id', '=', caller.sessionId).execute());
+    async ({ caller, write }, reply) => {
+      await write((trx) => trx.updateTable('sessions').set(NO_TOKEN).where('id', '=', caller.sessionId).execute());
       return reply.code(204).send();
     },
   );
@@ -45,7 +45,7 @@ export function notificationRoutes(api: Api, { db, clock, config }: Services): v
   api.post(
     '/me/test-notification',
     { config: access('account'), schema: { summary: 'Push a test to this device', response: NO_CONTENT } },
-    async ({ caller: { sessionId, user } }, reply) => {
+    async ({ caller: { sessionId, user }, write }, reply) => {
       const session = await db.read
         .selectFrom('sessions')
         .select('pushToken')
@@ -58,7 +58,7 @@ export function notificationRoutes(api: Api, { db, clock, config }: Services): v
       // Not through the outbox: whoever asked wants to know now whether it works.
       const sentAt = clock.now();
       for (const delivery of await sendMessages(config, [testMessage(session.pushToken)])) {
-        await db.write((trx) => noteDelivery(trx, { sessionId, sentAt }, delivery));
+        await write((trx) => noteDelivery(trx, { sessionId, sentAt }, delivery));
         if (delivery.status === 'unregistered') {
           throw invalid({
             pushToken: 'The push service no longer knows this device. Try again in a moment.',

@@ -5,11 +5,11 @@ import type { Monitor } from '../monitor/monitor';
 
 /** Changes a plant's set-up. Its rules and alerts follow in the same transaction, and its viewers refetch. */
 export function editPlant<Result>(
-  monitor: Monitor,
+  change: Monitor['change'],
   plantId: string,
   edit: (commit: Commit, plant: PlantRow) => Promise<Result>,
 ): Promise<Result> {
-  return monitor.change([plantId], async (commit) => {
+  return change([plantId], async (commit) => {
     const plant = await commit.trx
       .selectFrom('plants')
       .selectAll()

@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import { editPlant } from './editPlant';
 import { listEquipment, saveEquipment } from './equipment';
 
-export function equipmentRoutes(api: Api, { db, monitor }: Services): void {
+export function equipmentRoutes(api: Api, { db }: Services): void {
   api.get(
     '/plants/:id/equipment',
     {
@@ -27,8 +27,8 @@ export function equipmentRoutes(api: Api, { db, monitor }: Services): void {
         response: { 201: equipmentSchema },
       },
     },
-    async ({ plantId, body }, reply) => {
-      const item = await editPlant(monitor, plantId, ({ trx }) =>
+    async ({ plantId, body, change }, reply) => {
+      const item = await editPlant(change, plantId, ({ trx }) =>
         saveEquipment(trx, {
           ...body,
           id: randomUUID(),
@@ -53,8 +53,8 @@ export function equipmentRoutes(api: Api, { db, monitor }: Services): void {
         response: { 200: equipmentSchema },
       },
     },
-    ({ plantId, params, member, body }) =>
-      editPlant(monitor, plantId, async ({ trx }) => {
+    ({ plantId, params, member, body, change }) =>
+      editPlant(change, plantId, async ({ trx }) => {
         const old = await trx
           .selectFrom('equipment')
           .selectAll()
@@ -78,8 +78,8 @@ export function equipmentRoutes(api: Api, { db, monitor }: Services): void {
       config: access('administer', 'equipment'),
       schema: { summary: 'Delete equipment', params: idParams, response: NO_CONTENT },
     },
-    async ({ plantId, params }, reply) => {
-      await editPlant(monitor, plantId, ({ trx }) => trx.deleteFrom('equipment').where('id', '=', params.id).execute());
+    async ({ plantId, params, change }, reply) => {
+      await editPlant(change, plantId, ({ trx }) => trx.deleteFrom('equipment').where('id', '=', params.id).execute());
       return reply.code(204).send();
     },
   );

@@ -14,7 +14,7 @@ import { editPlant } from './editPlant';
 import { listParameters, listUnmappedTags } from './parameterQueries';
 import { deleteParameter, saveParameter } from './parameters';
 
-export function parameterRoutes(api: Api, { db, monitor }: Services): void {
+export function parameterRoutes(api: Api, { db }: Services): void {
   async function findParameter(plantId: string, id: string): Promise<Parameter> {
     const parameter = (await listParameters(db.read, [plantId])).find((candidate) => candidate.id === id);
     if (!parameter) throw notFound();
@@ -58,8 +58,8 @@ export function parameterRoutes(api: Api, { db, monitor }: Services): void {
         response: { 201: parameterSchema },
       },
     },
-    async ({ plantId, body }, reply) => {
-      const id = await editPlant(monitor, plantId, (commit, plant) => saveParameter(commit, plant, body));
+    async ({ plantId, body, change }, reply) => {
+      const id = await editPlant(change, plantId, (commit, plant) => saveParameter(commit, plant, body));
       return reply.code(201).send(await findParameter(plantId, id));
     },
   );
@@ -75,8 +75,8 @@ export function parameterRoutes(api: Api, { db, monitor }: Services): void {
         response: { 200: parameterSchema },
       },
     },
-    async ({ plantId, params, body }) => {
-      await editPlant(monitor, plantId, async (commit, plant) => {
+    async ({ plantId, params, body, change }) => {
+      await editPlant(change, plantId, async (commit, plant) => {
         const old = await commit.trx
           .selectFrom('parameters')
           .selectAll()
@@ -102,8 +102,8 @@ export function parameterRoutes(api: Api, { db, monitor }: Services): void {
       config: access('administer', 'parameter'),
       schema: { summary: 'Delete a parameter and its rules', params: idParams, response: NO_CONTENT },
     },
-    async ({ plantId, params }, reply) => {
-      await editPlant(monitor, plantId, ({ trx }, plant) => deleteParameter(trx, plant, params.id));
+    async ({ plantId, params, change }, reply) => {
+      await editPlant(change, plantId, ({ trx }, plant) => deleteParameter(trx, plant, params.id));
       return reply.code(204).send();
     },
   );

@@ -35,7 +35,7 @@ async function checkAgainstOthers(trx: Queries, plant: Pick<PlantRow, 'id' | 'or
   }
 }
 
-export function plantRoutes(api: Api, { db, clock, config, monitor, hub }: Services): void {
+export function plantRoutes(api: Api, { db, clock, config, hub }: Services): void {
   const newIngestKey = (): IngestKey => ({
     ingestKey: newSecret(),
     ingestUrl: config.PUBLIC_URL ? `${config.PUBLIC_URL}/ingest` : null,
@@ -60,10 +60,10 @@ export function plantRoutes(api: Api, { db, clock, config, monitor, hub }: Servi
         response: { 201: createdPlantSchema },
       },
     },
-    async ({ member, body }, reply) => {
+    async ({ member, body, change }, reply) => {
       const key = newIngestKey();
       const plant = { ...body, id: randomUUID(), orgId: member.orgId, ingestKeyHash: hashSecret(key.ingestKey) };
-      await monitor.change([plant.id], async ({ trx }) => {
+      await change([plant.id], async ({ trx }) => {
         await checkAgainstOthers(trx, plant);
         const last = await trx.selectFrom('plants').select('seq').orderBy('seq', 'desc').limit(1).executeTakeFirst();
         await trx
@@ -91,8 +91,8 @@ export function plantRoutes(api: Api, { db, clock, config, monitor, hub }: Servi
       config: access('administer', 'plant'),
       schema: { summary: 'Change a plant', params: idParams, body: plantPatchSchema, response: { 200: plantSchema } },
     },
-    async ({ plantId, body }) => {
-      await editPlant(monitor, plantId, async ({ trx }, plant) => {
+    async ({ plantId, body, change }) => {
+      await editPlant(change, plantId, async ({ trx }, plant) => {
         const update = parseOrRefuse(plantInputSchema, { ...plant, ...body });
         await checkAgainstOthers(trx, { ...plant, ...update });
         await trx.updateTable('plants').set(update).where('id', '=', plantId).execute();
@@ -111,9 +111,9 @@ export function plantRoutes(api: Api, { db, clock, config, monitor, hub }: Servi
         response: { 201: ingestKeySchema },
       },
     },
-    async ({ plantId }, reply) => {
+    async ({ plantId, change }, reply) => {
       const key = newIngestKey();
-      await editPlant(monitor, plantId, ({ trx }) =>
+      await editPlant(change, plantId, ({ trx }) =>
         trx
           .updateTable('plants')
           .set({ ingestKeyHash: hashSecret(key.ingestKey) })
@@ -135,8 +135,8 @@ export function plantRoutes(api: Api, { db, clock, config, monitor, hub }: Servi
         response: NO_CONTENT,
       },
     },
-    async ({ plantId, member, query }, reply) => {
-      await editPlant(monitor, plantId, async ({ trx, now }, plant) => {
+    async ({ plantId, member, query, change }, reply) => {
+      await editPlant(change, plantId, async ({ trx, now }, plant) => {
         if (matchKey(query.confirmName) !== matchKey(plant.name))
           throw invalid({ confirmName: 'This is not the plant’s name' });
         await trx.updateTable('plants').set({ deletedAt: now }).where('id', '=', plantId).execute();

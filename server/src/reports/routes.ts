@@ -53,8 +53,8 @@ export function reportRoutes(api: Api, { db, clock, hub }: Services): void {
         response: { 201: reportSchema },
       },
     },
-    async ({ member, body }, reply) => {
-      const report = await db.write(async (trx) => {
+    async ({ member, body, write }, reply) => {
+      const report = await write(async (trx) => {
         if (!(await visiblePlantIds(trx, member)).includes(body.plantId)) throw notFound();
         await checkRoom(trx, member.orgId);
         const plant = await trx
@@ -88,8 +88,8 @@ export function reportRoutes(api: Api, { db, clock, hub }: Services): void {
   api.post(
     '/reports/:id/retry',
     { config: access('operate', 'report'), schema: { summary: 'Try a failed report again', ...oneReport } },
-    async ({ params, member, plantId }) => {
-      const report = await db.write(async (trx) => {
+    async ({ params, member, plantId, write }) => {
+      const report = await write(async (trx) => {
         const row = await findReport(trx, params.id);
         if (row.status !== 'failed') throw new ApiError(409, 'not_failed', 'Only a failed report can be tried again');
         await checkRoom(trx, member.orgId);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { HOUR } from '@biogas/core';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   client,
   iso,
@@ -179,6 +179,21 @@ function tryHandshake({ token }) {
   });
 }
 
+/** Makes the call as one whose session ends while it waits for its turn to write. */
+async function withSessionEnding({ id }, call) {
+  const { db } = server();
+  const write = db.write.bind(db);
+  const setLastUse = (lastUsedAt) =>
+    write((trx) => trx.updateTable('sessions').set({ lastUsedAt }).where('userId', '=', id).execute());
+  const overtaken = vi.spyOn(db, 'write').mockImplementation((work) => {
+    void setLastUse(0);
+    return write(work);
+  });
+  const answer = await call().finally(() => overtaken.mockRestore());
+  await setLastUse(server().now());
+  return answer;
+}
+
 test('the table has every route of the API description', async () => {
   const { paths } = await client(server()).get('/openapi.json');
   const described = Object.entries(paths).flatMap(([path, methods]) =>
@@ -192,9 +207,10 @@ test.each(Object.entries(ROUTES))('%s', async (route, [statuses, prepare = () =>
   const world = await worldFor(method);
   const expected = Object.fromEntries(CALLERS.map((name, index) => [name, statuses[index]]));
   const actual = {};
-  async function callAs(name, { id, query, body }) {
-    const path = `${template.replace('{id}', id)}?${new URLSearchParams(query)}`;
-    const answer = await (route === 'GET /live' ? tryHandshake(world[name]) : world[name].try(method, path, body));
+  const send = (caller, { id, query, body }) =>
+    caller.try(method, `${template.replace('{id}', id)}?${new URLSearchParams(query)}`, body);
+  async function callAs(name, call) {
+    const answer = await (route === 'GET /live' ? tryHandshake(world[name]) : send(world[name], call));
     actual[name] = answer.status;
     if (name === 'otherAdmin') expect(String(answer.bytes)).not.toContain(world.admin.id);
     if (name === 'otherAdmin' || name === 'unassigned') expect(String(answer.bytes)).not.toContain(world.plant.id);
@@ -205,6 +221,11 @@ test.each(Object.entries(ROUTES))('%s', async (route, [statuses, prepare = () =>
   await server().advance();
   const before = await stored();
   for (const name of CALLERS) if (expected[name] >= 400) await callAs(name, refusedCall);
+  const writer = world[CALLERS.findLast((name) => expected[name] < 400)];
+  if (method !== 'GET' && expected.noToken === 401 && writer) {
+    const { status } = await withSessionEnding(writer, () => send(writer, refusedCall));
+    expect(status, 'Access is checked again inside the write').toBe(401);
+  }
   const after = await stored();
   for (const name of CALLERS) if (expected[name] < 400) await callAs(name, await prepare(world, world[name]));
 

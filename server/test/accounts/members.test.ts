@@ -53,21 +53,65 @@ test('a member whose plants were all deleted sees none, and their list can be sa
   expect(await plantIdsOf(viewer)).toEqual([other.id]);
 });
 
-test('a request that began before its sender was demoted cannot undo that', async () => {
-  const admin = await newOrganisation(server());
-  const demoted = await newMember(admin, 'admin');
-  const slow = request(`${server().url}/members/${demoted.id}`, {
-    method: 'PATCH',
-    headers: { authorization: `Bearer ${demoted.token}`, 'content-type': 'application/json' },
-    agent: false,
+describe('a request that began before its sender lost access', () => {
+  const RULE = { condition: 'above', high: 99, delayMin: 0, severity: 'warning' };
+  const REQUESTS = {
+    'undo that': ({ sender }) => ['PATCH', `/members/${sender.id}`, { role: 'admin' }],
+    acknowledge: ({ alert }) => ['POST', `/alerts/${alert.id}/acknowledge`, { note: 'Seen' }],
+    'add a rule': ({ plant, ch4 }) => ['POST', `${plant.base}/rules`, { ...RULE, parameterId: ch4.id }],
+    'add a plant-wide rule': ({ plant, ch4 }) => [
+      'POST',
+      `${plant.base}/rules`,
+      { ...RULE, parameterId: ch4.id, plantWide: true },
+    ],
+    'switch off a plant-wide rule': ({ rule }) => ['PATCH', `/rules/${rule.id}`, { enabled: false }],
+    'add a plant': () => ['POST', '/plants', { name: 'N', siteCode: 'N', capacityNm3h: 1, purityThresholdPct: 96 }],
+  };
+  const LOSSES = {
+    'made a viewer': ({ admin, path }) => admin.patch(path, { role: 'viewer' }),
+    'made an operator': ({ admin, path }) => admin.patch(path, { role: 'operator' }),
+    'moved to another plant': async ({ admin, path }) =>
+      admin.patch(path, { role: 'operator', plantIds: [(await newPlant(admin)).id] }),
+    removed: ({ admin, path }) => admin.delete(path),
+    'in another organisation': async ({ admin, path, sender }) => {
+      await admin.delete(path);
+      await sender.post('/orgs', { name: 'Other Gas', timeZone: 'UTC' });
+    },
+  };
+
+  test.each([
+    ['made a viewer', 'undo that', 403],
+    ['made a viewer', 'acknowledge', 403],
+    ['removed', 'acknowledge', 404],
+    ['moved to another plant', 'add a rule', 404],
+    ['made an operator', 'add a plant-wide rule', 403],
+    ['made an operator', 'switch off a plant-wide rule', 403],
+    ['in another organisation', 'add a plant', 403],
+  ])('%s, they cannot %s', async (loss, what, status) => {
+    const admin = await newOrganisation(server());
+    const watched = await newWatchedPlant(admin);
+    await watched.plant.send({ CH4: 95 });
+    const sender = await newMember(admin, 'admin');
+    const scene = {
+      ...watched,
+      admin,
+      sender,
+      path: `/members/${sender.id}`,
+      alert: (await watched.plant.alerts())[0],
+    };
+    const [method, path, body] = REQUESTS[what](scene);
+    const slow = request(server().url + path, {
+      method,
+      headers: { authorization: `Bearer ${sender.token}`, 'content-type': 'application/json' },
+      agent: false,
+    });
+    const answered = once(slow, 'response');
+    await new Promise((resolve) => slow.write(' ', resolve));
+    await sender.get(watched.plant.base);
+    await LOSSES[loss](scene);
+    slow.end(JSON.stringify(body));
+    expect((await answered)[0].resume().statusCode).toBe(status);
   });
-  const answered = once(slow, 'response');
-  await new Promise((resolve) => slow.write('{"role":', resolve));
-  await demoted.get('/me');
-  await admin.patch(`/members/${demoted.id}`, { role: 'viewer' });
-  slow.end('"admin"}');
-  expect((await answered)[0].resume().statusCode).toBe(403);
-  expect((await demoted.get('/me')).member.role).toBe('viewer');
 });
 
 describe('the last administrator', () => {
