@@ -28,6 +28,10 @@ export const LIMITS = {
   /** In each list of a PDF. The CSV has them all. */
   reportListRows: 500,
   reportSummaryGaps: 100,
+  /** Invites and reset codes together, in a day. */
+  mailsPerOrganisation: 100,
+  /** In a day: this many invites, and as many reset codes. */
+  mailsPerServer: 500,
   socketFrameBytes: 32 * 1024,
   socketsPerAccount: 250,
 } as const;

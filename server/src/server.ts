@@ -1,5 +1,6 @@
 import { SECOND } from '@biogas/core';
 import { newFirstAccountCode } from './accounts/firstAccount';
+import { Mailer } from './accounts/mailer';
 import { Throttle } from './accounts/throttle';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
@@ -48,6 +49,7 @@ export async function startServerOn(
       monitor,
       hub,
       throttle: new Throttle(clock),
+      mailer: new Mailer(config, clock, api.log),
       firstAccountCode: await newFirstAccountCode(db.read, config),
     };
     const jobs = new JobRunner(backgroundJobs(services), api.log);

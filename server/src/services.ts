@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Mailer } from './accounts/mailer';
 import type { Throttle } from './accounts/throttle';
 import type { Clock } from './clock';
 import type { Config } from './config';
@@ -15,6 +16,7 @@ export interface Services {
   monitor: Monitor;
   hub: Hub;
   throttle: Throttle;
+  mailer: Mailer;
   /** For start-up to print. Null unless the first account needs it. */
   firstAccountCode: string | null;
 }

@@ -13,7 +13,7 @@ import { invalid, notFound } from '../http/errors';
 import { hashCode, newCode } from '../secrets';
 import type { Services } from '../services';
 import { checkInvite, redeemInvite, toInvite } from './invites';
-import { inviteMail, sendMail } from './mail';
+import { inviteMail } from './mail';
 import {
   checkPlantIds,
   findMe,
@@ -25,9 +25,7 @@ import {
 
 const INVITE_VALID_MS = 7 * DAY;
 
-export function inviteRoutes(api: Api, services: Services): void {
-  const { db, clock, hub, throttle } = services;
-
+export function inviteRoutes(api: Api, { db, clock, hub, mailer, throttle }: Services): void {
   api.get(
     '/invites',
     {
@@ -81,12 +79,13 @@ export function inviteRoutes(api: Api, services: Services): void {
           issuedBy: member.id,
           expiresAt: clock.now() + INVITE_VALID_MS,
         };
+        mailer.reserve(orgId);
         await trx.insertInto('invites').values(row).execute();
         return toInvite(row);
       });
       hub.announceOrganisation(orgId);
       const names = { inviter: caller.user.name, organisation: organisation.name };
-      const mailed = await sendMail(services, inviteMail(invite, names, code));
+      const mailed = await mailer.send(inviteMail(invite, names, code));
       return reply.code(201).send({ ...invite, code, mailed });
     },
   );

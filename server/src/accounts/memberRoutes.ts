@@ -3,13 +3,13 @@ import { access, type Api, NO_CONTENT } from '../http/api';
 import { unavailable } from '../http/errors';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
-import { resetMail, sendMail } from './mail';
+import { resetMail } from './mail';
 import { changeAccess, editMember, removeMember } from './memberChanges';
 import { findMe, findMember, listMembers } from './members';
 import { revokeResetCode, storeResetCode } from './resetCodes';
 
 export function memberRoutes(api: Api, services: Services): void {
-  const { db, clock, config } = services;
+  const { db, clock, config, mailer } = services;
 
   api.get(
     '/members',
@@ -69,9 +69,10 @@ export function memberRoutes(api: Api, services: Services): void {
     async ({ member, caller, params, write }, reply) => {
       const holder = await findMember(db.read, member.orgId, params.id);
       const code = newCode();
+      mailer.reserve(member.orgId);
       // The mail goes first, so that a failure leaves the member's earlier code working.
-      if (config.SMTP_URL && !(await sendMail(services, resetMail(holder.email, caller.user.name, code)))) {
-        throw unavailable('The mail server did not take the message, so no code was made. Try again.');
+      if (config.SMTP_URL && !(await mailer.send(resetMail(holder.email, caller.user.name, code)))) {
+        throw unavailable('The mail was not sent, so no code was made. Try again, or ask whoever runs the server.');
       }
       await write(async (trx) => {
         const { id: userId } = await findMember(trx, member.orgId, holder.id);

@@ -1,10 +1,10 @@
 import { isIPv6 } from 'node:net';
-import { formatDuration, MINUTE, SECOND } from '@biogas/core';
+import { MINUTE } from '@biogas/core';
 import type { Clock } from '../clock';
 import { ApiError } from '../http/errors';
+import { Tally } from './tally';
 
 const WINDOW_MS = 15 * MINUTE;
-export const MAX_KEYS = 50_000;
 
 const FAILURES_ALLOWED = {
   /** From one address, at one account's password or codes. */
@@ -15,39 +15,6 @@ const FAILURES_ALLOWED = {
   perTarget: 50,
   perPairUnderAttack: 2,
 } as const;
-
-/** Counts events by key. A key's count lapses 15 minutes after its first event, and the oldest make room. */
-export class Tally {
-  private readonly entries = new Map<string, { count: number; endsAt: number }>();
-
-  constructor(private readonly clock: Clock) {}
-
-  count(key: string): number {
-    const entry = this.entries.get(key);
-    if (entry && entry.endsAt <= this.clock.now()) this.entries.delete(key);
-    return this.entries.get(key)?.count ?? 0;
-  }
-
-  add(key: string): void {
-    const count = this.count(key) + 1;
-    this.entries.set(key, { count, endsAt: this.entries.get(key)?.endsAt ?? this.clock.now() + WINDOW_MS });
-    if (this.entries.size <= MAX_KEYS) return;
-    const [oldest = key] = this.entries.keys();
-    this.entries.delete(oldest);
-  }
-
-  clear(key: string): void {
-    this.entries.delete(key);
-  }
-
-  refuseAt(limit: number, key: string): void {
-    if (this.count(key) < limit) return;
-    const waitMs = (this.entries.get(key)?.endsAt ?? 0) - this.clock.now();
-    throw new ApiError(429, 'too_many_attempts', `Too many attempts. Try again in ${formatDuration(waitMs)}.`, {
-      retryAfterSec: Math.ceil(waitMs / SECOND),
-    });
-  }
-}
 
 /** One IPv6 subscriber holds a whole /64. */
 function networkOf(ip: string): string {
@@ -66,7 +33,7 @@ export class Throttle {
   private readonly lastAttempts = new Map<string, Promise<unknown>>();
 
   constructor(clock: Clock) {
-    this.failures = new Tally(clock);
+    this.failures = new Tally(clock, WINDOW_MS);
   }
 
   /** Runs `check`, and counts an ApiError from it as a failure. An address's attempts take turns, so a burst gains nothing. */

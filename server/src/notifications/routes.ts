@@ -1,5 +1,5 @@
-import { pushTokenSchema } from '@biogas/core';
-import { Tally } from '../accounts/throttle';
+import { MINUTE, pushTokenSchema } from '@biogas/core';
+import { Tally } from '../accounts/tally';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid, unavailable } from '../http/errors';
 import type { Services } from '../services';
@@ -9,9 +9,10 @@ import { noteDelivery } from './receipts';
 
 const NO_TOKEN = { pushToken: null, pushTokenAt: null };
 const TESTS_PER_ACCOUNT = 20;
+const TESTS_WINDOW_MS = 15 * MINUTE;
 
 export function notificationRoutes(api: Api, { db, clock, config }: Services): void {
-  const tests = new Tally(clock);
+  const tests = new Tally(clock, TESTS_WINDOW_MS);
 
   api.put(
     '/me/push-token',
@@ -52,7 +53,7 @@ export function notificationRoutes(api: Api, { db, clock, config }: Services): v
         .where('id', '=', sessionId)
         .executeTakeFirst();
       if (!session?.pushToken) throw invalid({ pushToken: 'This device is not registered for notifications' });
-      tests.refuseAt(TESTS_PER_ACCOUNT, user.id);
+      tests.refuseAt(TESTS_PER_ACCOUNT, user.id, 'Too many test notifications');
       tests.add(user.id);
 
       // Not through the outbox: whoever asked wants to know now whether it works.

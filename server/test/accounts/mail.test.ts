@@ -1,4 +1,6 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { DAY, HOUR } from '@biogas/core';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { lowerLimit } from '../operations/lowerLimit';
 import { newMember, newOrganisation, ownServer } from '../support';
 import { startMailServer } from '../support/mailServer';
 import { newEmail, tryReset, trySignUp } from './helpers';
@@ -67,4 +69,43 @@ test('a reset code goes only by mail, and a failure to mail another leaves it wo
   mail.refusing = true;
   expect((await admin.try('POST', `/members/${operator.id}/reset-code`)).status).toBe(503);
   expect((await tryReset(operator, codeIn(message))).status).toBe(200);
+});
+
+describe('past the daily limit', () => {
+  const tryInvite = (admin, email = newEmail()) => admin.try('POST', '/invites', { email, role: 'viewer' });
+  const tryResetCode = (admin) => admin.try('POST', `/members/${admin.id}/reset-code`);
+
+  test('of an organisation, it is told when to try again, and loses no earlier code', async () => {
+    lowerLimit('mailsPerOrganisation', 3);
+    const { mail, server, admin } = await withMail();
+    const first = await invite(admin);
+    expect((await tryInvite(admin, admin.email)).status).toBe(422);
+    const burst = await Promise.all([tryInvite(admin), tryInvite(admin), tryResetCode(admin), tryResetCode(admin)]);
+    expect(burst.map(({ status }) => status).sort()).toEqual([201, 201, 429, 429]);
+
+    await server.advance(HOUR);
+    const { body, headers } = await tryInvite(admin, first.email);
+    expect(body.error.message).toBe('An organisation can mail 3 invites and reset codes a day. Try again in 23 h.');
+    expect([headers.get('retry-after'), mail.received.length]).toEqual(['82800', 3]);
+    expect((await trySignUp(server, { email: first.email, inviteCode: first.code })).status).toBe(201);
+    expect((await invite(await newOrganisation(server))).mailed).toBe(true);
+    await server.advance(DAY - HOUR);
+    expect((await invite(admin)).mailed).toBe(true);
+  });
+
+  test('of the server, a new organisation gains no mail, while codes and resets still work', async () => {
+    lowerLimit('mailsPerServer', 1);
+    const { mail, server, admin } = await withMail();
+    await invite(admin);
+    const other = await newOrganisation(server);
+    const { email, code, mailed } = await invite(other);
+    expect([mailed, (await trySignUp(server, { email, inviteCode: code })).status]).toEqual([false, 201]);
+    expect([(await tryResetCode(other)).status, (await tryResetCode(admin)).status]).toEqual([201, 503]);
+    expect(mail.received).toHaveLength(2);
+  });
+
+  test('nothing is refused where no mail is sent', async () => {
+    lowerLimit('mailsPerOrganisation', 0);
+    expect((await tryInvite(await newOrganisation(await ownServer()))).status).toBe(201);
+  });
 });

@@ -1,6 +1,6 @@
 import { MINUTE } from '@biogas/core';
 import { expect, test } from 'vitest';
-import { MAX_KEYS, Tally } from '../../src/accounts/throttle';
+import { MAX_KEYS, Tally } from '../../src/accounts/tally';
 import { client, newOrganisation, ownServer, signUp } from '../support';
 import { newEmail, PASSWORD, statusOf, tryReset, trySignIn, trySignUp } from './helpers';
 
@@ -84,7 +84,7 @@ test('someone who has used up their tries at a password can still use a reset co
 });
 
 test('the counts take bounded memory: the oldest make room', () => {
-  const tally = new Tally({ now: () => 0 });
+  const tally = new Tally({ now: () => 0 }, 1);
   for (let key = 0; key <= MAX_KEYS; key += 1) tally.add(String(key));
   expect([0, 1, MAX_KEYS].map((key) => tally.count(String(key)))).toEqual([0, 1, 1]);
 });
