@@ -1,5 +1,6 @@
 import { type Member, seesPlant } from '@biogas/core';
 import { TZDate } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
 import { readPlantIds } from '../accounts/members';
 import type { AlertRow, Queries } from '../db/tables';
 
@@ -18,8 +19,7 @@ function isQuiet(
   now: number,
 ): boolean {
   if (quietStart === null || quietEnd === null) return false;
-  const local = new TZDate(now, timeZone);
-  const time = [local.getHours(), local.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
+  const time = lightFormat(new TZDate(now, timeZone), 'HH:mm');
   return quietStart < quietEnd ? quietStart <= time && time < quietEnd : quietStart <= time || time < quietEnd;
 }
 

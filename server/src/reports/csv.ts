@@ -10,6 +10,8 @@ export type CsvRow = Record<string, Cell>;
 export type CsvColumn = string | { time: string };
 
 const COMMON_COLUMNS: CsvColumn[] = ['Record', { time: 'From' }, { time: 'To' }, 'Duration (s)'];
+/** Filled on the first row alone. */
+const REPORT_COLUMNS: CsvColumn[] = ['Organisation', 'Standard', { time: 'Made' }, 'Report id'];
 const PART_CHARACTERS = 128 * 1024;
 const ROWS_PER_CALL = 100;
 
@@ -37,7 +39,7 @@ export class CsvFile {
     private readonly making: Making,
     columns: CsvColumn[],
   ) {
-    this.columns = [...COMMON_COLUMNS, ...columns];
+    this.columns = [...COMMON_COLUMNS, ...columns, ...REPORT_COLUMNS];
   }
 
   async append(rows: CsvRow[]): Promise<void> {
@@ -47,10 +49,18 @@ export class CsvFile {
     }
   }
 
-  async finish(firstRows: CsvRow[]): Promise<void> {
+  async finish([periodRow, ...totals]: CsvRow[]): Promise<void> {
+    const { organisationName, plant, period, report } = this.making;
+    const facts = {
+      Organisation: organisationName,
+      Standard: plant.standardName,
+      Made: new Date(period.now),
+      'Report id': report.id,
+    };
+    const firstRows = [{ ...periodRow, ...facts }, ...totals];
     await this.flush();
     const headings = this.columns.flatMap((column) =>
-      typeof column === 'string' ? column : [`${column.time} (${this.making.period.timeZone})`, `${column.time} (UTC)`],
+      typeof column === 'string' ? column : [`${column.time} (${period.timeZone})`, `${column.time} (UTC)`],
     );
     // Without the byte-order mark, Excel does not read the file as UTF-8.
     await this.save(

@@ -93,7 +93,7 @@ function alertTable(period: Period, sheet: Sheet): Table<LoggedAlert> {
   };
 }
 
-class Tally {
+class AlertTotals {
   readonly listing = new Listing<LoggedAlert>();
   readonly startedByDay: Record<LoggedAlert['severity'], number[]>;
   carriedIn = 0;
@@ -138,27 +138,27 @@ export const alarmLog: Contents = {
   async write(draft) {
     const { making, findings, sheet, csv } = draft;
     const { period } = making;
-    const tally = new Tally(period);
+    const totals = new AlertTotals(period);
     for await (const alerts of readAlerts(making)) {
-      for (const alert of alerts) tally.add(alert);
+      for (const alert of alerts) totals.add(alert);
       await csv.append(alerts.map((alert) => alertRow(alert, period)));
     }
     await csv.finish([{ ...spanRow('period', period), 'Not covered (s)': findings.whole.uncoveredMs / SECOND }]);
 
-    const { listing, carriedIn, startedByDay } = tally;
+    const { listing, carriedIn, startedByDay } = totals;
     sheet.open();
     if (!findings.purity.series) sheet.notice(NO_PURITY);
     sheet.tiles([
-      { label: 'Alerts', value: count(listing.count), detail: `${count(tally.critical)} critical` },
+      { label: 'Alerts', value: count(listing.count), detail: `${count(totals.critical)} critical` },
       {
         label: 'Not acknowledged',
-        value: count(tally.unacknowledged),
-        detail: `${count(tally.unacknowledgedCritical)} critical`,
+        value: count(totals.unacknowledged),
+        detail: `${count(totals.unacknowledgedCritical)} critical`,
       },
-      { label: 'Not resolved', value: count(tally.unresolved), detail: 'at the time of making' },
+      { label: 'Not resolved', value: count(totals.unresolved), detail: 'at the time of making' },
       coverageTile('Product CH₄ coverage', findings),
     ]);
-    if (listing.count > carriedIn) {
+    if (listing.count > carriedIn && period.days.length > 1) {
       drawDailyBars(sheet, period, {
         heading: 'Alerts started each day',
         wholeNumbers: true,

@@ -43,7 +43,21 @@ function openFont(file: string): Font {
   return font;
 }
 
+const FONTS = { regular: openFont(FILES.regular), strong: openFont(FILES.strong) };
+
 export function registerFonts(doc: PDFKit.PDFDocument): void {
   // PDFKit takes an opened font, though its types do not say so.
-  for (const [name, file] of Object.entries(FILES)) doc.registerFont(name, openFont(file) as unknown as Buffer);
+  for (const [name, font] of Object.entries(FONTS)) doc.registerFont(name, font as unknown as Buffer);
+}
+
+export const NO_GLYPH = '□';
+
+const hasGlyphs = (text: string): boolean =>
+  [...text].every((character) => FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+
+/** Without invisible marks. A character that the font lacks becomes its plain form, as "㎥" does "m3", or `NO_GLYPH`. */
+export function printable(text: string): string {
+  return text
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/[^ -~]/gu, (character) => [character, character.normalize('NFKC')].find(hasGlyphs) ?? NO_GLYPH);
 }

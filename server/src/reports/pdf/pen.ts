@@ -1,5 +1,5 @@
 import PDFDocument from 'pdfkit';
-import { registerFonts } from './fonts';
+import { NO_GLYPH, printable, registerFonts } from './fonts';
 import { COLOURS, PAGE, type TextStyle } from './style';
 
 export type Align = 'left' | 'right' | 'center';
@@ -18,6 +18,8 @@ export interface Block {
 export class Pen {
   readonly doc: PDFKit.PDFDocument;
   y: number = PAGE.top;
+  /** Set once a character has been drawn as `NO_GLYPH`. */
+  protected lacksGlyphs = false;
 
   constructor(info: PDFKit.DocumentInfo) {
     this.doc = new PDFDocument({ size: 'A4', margin: 0, bufferPages: true, lang: 'en-GB', displayTitle: true, info });
@@ -33,7 +35,7 @@ export class Pen {
   }
 
   widthOf(text: string, { font, size }: TextStyle): number {
-    return this.doc.font(font).fontSize(size).widthOfString(text);
+    return this.doc.font(font).fontSize(size).widthOfString(printable(text));
   }
 
   /** Line breaks and control characters in the text become spaces, and a word wider than a line is split. */
@@ -64,9 +66,11 @@ export class Pen {
     lines.forEach((line, index) => {
       const slack = width - this.widthOf(line, style);
       const indent = { left: 0, center: slack / 2, right: slack }[align];
+      const printed = printable(line);
+      this.lacksGlyphs ||= printed !== line && printed.includes(NO_GLYPH);
       this.doc
         .fillColor(style.colour)
-        .text(line, x + indent, y + index * style.size * LINE_SPACING, { lineBreak: false });
+        .text(printed, x + indent, y + index * style.size * LINE_SPACING, { lineBreak: false });
     });
   }
 

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { REPORT_TITLES } from '@biogas/core';
 import type { Subject } from '../subject';
+import { NO_GLYPH } from './fonts';
 import { Pen } from './pen';
 import { COLOURS, PAGE, TEXT } from './style';
 
@@ -18,6 +19,7 @@ const SIGNATURE_HEIGHT = 46;
 const FOOTER_NAME_WIDTH = 430;
 // A table's headings and first rows, which must not be parted from the heading above them.
 const SECTION_START_HEIGHT = 70;
+const NO_GLYPH_NOTE = `${NO_GLYPH} stands for a character that this PDF cannot print. This report’s CSV has every name and note in full.`;
 
 /** The parts that every report's PDF is laid out from. */
 export class Sheet extends Pen {
@@ -139,12 +141,19 @@ export class Sheet extends Pen {
     const small = { ...TEXT.caption, size: 7 };
     const name = this.block(plant.name, this.fitted([plant.name], small, FOOTER_NAME_WIDTH));
     const source = this.block(`${REPORT_TITLES[report.type]} · ${this.dates} · Report ${report.id}`, small);
+    const warning = this.block(this.lacksGlyphs ? NO_GLYPH_NOTE : '', {
+      ...small,
+      font: 'strong',
+      colour: COLOURS.warn,
+    });
+    this.refersToCsv ||= this.lacksGlyphs;
     const y = PAGE.bottom + 16;
     for (let page = 0; page < count; page += 1) {
       this.doc.switchToPage(page);
       this.rule(y - 5);
       this.draw(name, PAGE.left, y);
       this.draw(source, PAGE.left, y + 10);
+      this.draw(warning, PAGE.left, y + 20);
       this.draw(this.block(`Page ${page + 1} of ${count}`, small), PAGE.left, y, 'right');
     }
     this.doc.end();
