@@ -1,3 +1,5 @@
+import { excess } from './readings/ranges';
+
 export type ParsedNumber = { ok: true; value: number } | { ok: false; reason: string };
 
 // No digit can match in two ways, so refusing a long run of them takes one pass.
@@ -15,16 +17,24 @@ export function parseDecimal(input: string): ParsedNumber {
   return Number.isFinite(value) ? { ok: true, value } : { ok: false, reason: `"${text.slice(0, 40)}" is not a number` };
 }
 
+const EXACT_DIGITS = 17;
+
+function sideOf(value: number, limit: number | null): 'below' | 'on' | 'above' {
+  if (limit === null || excess(value, { low: limit, high: limit }) === 0) return 'on';
+  return value < limit ? 'below' : 'above';
+}
+
 /**
  * A measured value to about four significant digits. It takes more digits where rounding would
- * land on one of `limits`, so that an alert never reads "96 is below 96".
+ * carry it onto or across one of `limits`, so that an alert never reads "96 is below 96".
  */
 export function formatValue(value: number, limits: readonly (number | null)[] = []): string {
   const wholeDigits = Math.floor(Math.log10(Math.abs(value) || 1)) + 1;
-  const rounded = (digits: number): number => Number(value.toPrecision(Math.min(digits, 21)));
-  let digits = Math.max(wholeDigits, wholeDigits > 0 ? 4 : 3);
-  while (digits < 7 && limits.includes(rounded(digits))) digits += 1;
-  return String(rounded(digits));
+  for (let digits = Math.max(wholeDigits, wholeDigits > 0 ? 4 : 3); digits < EXACT_DIGITS; digits += 1) {
+    const rounded = Number(value.toPrecision(digits));
+    if (limits.every((limit) => sideOf(rounded, limit) === sideOf(value, limit))) return String(rounded);
+  }
+  return String(value);
 }
 
 const NOISE_PCT = 1e-9;

@@ -51,9 +51,24 @@ describe('numbers', () => {
     [0, '0'],
   ])('shows %d as %s', (value, text) => expect(formatValue(value)).toBe(text));
 
-  it('never rounds a value that is out of range onto its limit', () => {
-    expect(formatValue(95.9996, [96])).toBe('95.9996');
-    expect(formatValue(96, [96])).toBe('96');
+  it.each([
+    [95.9996, 96, '95.9996'],
+    [96, 96, '96'],
+    [95.9955, 95.996, '95.9955'],
+    [2.00046, 2.0004, '2.0005'],
+    [1000.00021, 1000, '1000.0002'],
+    [0.699999988, 0.7, '0.7'],
+  ])('shows %d beside a limit of %d as %s', (value, limit, text) => expect(formatValue(value, [limit])).toBe(text));
+
+  it('never rounds a value into another colour', () => {
+    const limit = fc.integer({ min: -1e7, max: 1e7 }).map((whole) => whole / 1e4);
+    const offset = fc.tuple(fc.integer({ min: -999, max: 999 }), fc.integer({ min: 1, max: 9 }));
+    const keepsLevel = (at, [steps, decimals]) => {
+      const value = at + steps / 10 ** decimals;
+      const ranges = { optMin: at, optMax: null, alarmMin: null, alarmMax: at };
+      expect(levelOf(Number(formatValue(value, [at])), ranges)).toBe(levelOf(value, ranges));
+    };
+    fc.assert(fc.property(limit, offset, keepsLevel), { seed: 1, numRuns: 1000 });
   });
 });
 
