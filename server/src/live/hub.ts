@@ -7,13 +7,14 @@ import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import type { Job } from '../jobs';
 import type { PlantMessage } from '../monitor/commit';
+import { toFrames } from './frames';
 
 const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
 const TRY_AGAIN_LATER = 1013;
 
 export interface Subscriber {
   socket: WebSocket;
-  /** The connection under the socket, to send many frames in one write. */
+  /** The connection under the socket, which takes frames that are already made. */
   stream: Duplex;
   sessionId: string;
   member: Membership;
@@ -22,6 +23,12 @@ export interface Subscriber {
   checkedAt: number;
   /** Checks of access run one after another, so that an older answer cannot undo a newer one. */
   checks: Promise<void>;
+}
+
+function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
+  const list = lists.get(key);
+  if (list) list.push(item);
+  else lists.set(key, [item]);
 }
 
 /** The open sockets, and which plants each may hear of. */
@@ -56,23 +63,18 @@ export class Hub {
     return this.check(subscriber, plantIds);
   }
 
+  /** Frames each plant's messages once, so that a follower costs one write however many readings there are. */
   publish(messages: readonly PlantMessage[]): void {
-    const corked = new Set<Duplex>();
+    const followed = new Map<string, PlantMessage[]>();
     for (const message of messages) {
-      const audience = this.byPlant.get(message.plantId);
-      if (!audience) continue;
-      const text = JSON.stringify(message);
-      for (const subscriber of audience) {
-        if (!corked.has(subscriber.stream)) {
-          // Judged before the burst, so that only a client that has not taken earlier ones is too slow.
-          if (!this.keepsUp(subscriber)) continue;
-          corked.add(subscriber.stream);
-          subscriber.stream.cork();
-        }
-        subscriber.socket.send(text);
-      }
+      if (this.byPlant.has(message.plantId)) append(followed, message.plantId, message);
     }
-    for (const stream of corked) stream.uncork();
+    const bursts = new Map<Subscriber, Buffer[]>();
+    for (const [plantId, ofPlant] of followed) {
+      const frames = toFrames(ofPlant);
+      for (const subscriber of this.byPlant.get(plantId) ?? []) append(bursts, subscriber, frames);
+    }
+    for (const [subscriber, burst] of bursts) this.write(subscriber, burst);
   }
 
   /** Call after a user's sessions or membership change. Their sockets close or narrow before it settles. */
@@ -131,13 +133,19 @@ export class Hub {
   }
 
   private send(subscriber: Subscriber, message: LiveMessage): void {
-    if (this.keepsUp(subscriber)) subscriber.socket.send(JSON.stringify(message));
+    this.write(subscriber, [toFrames([message])]);
   }
 
-  private keepsUp(subscriber: Subscriber): boolean {
-    if (subscriber.socket.bufferedAmount <= MAX_UNSENT_BYTES) return true;
-    this.close(subscriber, CLOSE_CODES.tooSlow, 'Too slow: reconnect and refetch');
-    return false;
+  private write(subscriber: Subscriber, burst: Buffer[]): void {
+    const { socket, stream } = subscriber;
+    if (socket.readyState !== socket.OPEN) return;
+    // Judged before the burst, so that only a client that has not taken earlier ones is too slow.
+    if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
+      return this.close(subscriber, CLOSE_CODES.tooSlow, 'Too slow: reconnect and refetch');
+    }
+    stream.cork();
+    for (const frames of burst) stream.write(frames);
+    stream.uncork();
   }
 
   private close(subscriber: Subscriber, code: number, reason: string): void {

@@ -6,6 +6,12 @@ import type { Services } from '../services';
 export async function acceptSockets(api: Api): Promise<void> {
   await api.register(websocket, {
     options: { maxPayload: LIMITS.socketFrameBytes, handleProtocols: (offered) => offered.has('bearer') && 'bearer' },
+    errorHandler(error, socket, request) {
+      // A frame that breaks the protocol or a limit is the client's fault, and its socket is already closing.
+      if (socket.readyState !== socket.OPEN) return;
+      request.log.error({ err: error }, 'Socket failed');
+      socket.terminate();
+    },
   });
 }
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { CLOSE_CODES, DAY, LIMITS } from '@biogas/core';
-import { describe, expect, it, test } from 'vitest';
+import { describe, expect, it, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { client, iso, newOrganisation, newPlant, newWatchedPlant, sharedServer, subscribe } from '../support';
 import { lowerLimit } from './lowerLimit';
@@ -109,11 +109,14 @@ test('pages, periods and charts are bounded', async () => {
 });
 
 describe('a socket', () => {
-  it('can subscribe to as many plants as there can be, and is closed by a frame past the limit', async () => {
+  it('can subscribe to as many plants as there can be, and a frame past the limit closes it, with no log', async () => {
     const { admin, plant } = await scene();
     const live = await subscribe(admin, Array(LIMITS.plantsPerOrganisation).fill(plant.id));
+    const logged = vi.spyOn(process.stdout, 'write');
     live.socket.send(' '.repeat(LIMITS.socketFrameBytes + 1));
     expect(await live.closed).toBe(1009);
+    expect(logged).not.toHaveBeenCalled();
+    logged.mockRestore();
   });
 
   it('past an account’s limit is closed, and the earlier ones stay', async () => {
