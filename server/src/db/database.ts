@@ -1,5 +1,6 @@
 import { type Clock, systemClock } from '../clock';
 import type { Config } from '../config';
+import { Turns } from '../turns';
 import { cannotOpen, isStorageFault } from './faults';
 import { claimPostgres, connectPostgres } from './postgres';
 import { connectSqlite } from './sqlite';
@@ -28,7 +29,7 @@ export interface WriteOutcome {
 export class Database {
   /** When a write last failed through the storage's fault, such as a full disk. */
   failedAt: number | undefined;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writes = new Turns();
 
   constructor(
     readonly read: Queries,
@@ -43,13 +44,11 @@ export class Database {
 
   /** Runs `work` in a transaction, and settles once that is on disk. Never call it from inside another. */
   write<Result>(work: (trx: Queries, outcome: WriteOutcome) => Promise<Result>): Promise<Result> {
-    const result = this.lastWrite.then(() => this.transact(work));
-    this.lastWrite = result.catch(() => {});
-    return result;
+    return this.writes.take(() => this.transact(work));
   }
 
   async close(): Promise<void> {
-    await this.lastWrite;
+    await this.writes.finished;
     await this.read.destroy();
     await this.writer.release();
   }

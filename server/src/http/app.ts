@@ -1,13 +1,13 @@
 import { LIMITS } from '@biogas/core';
 import cors from '@fastify/cors';
-import Fastify, { type FastifyError, LogController } from 'fastify';
+import Fastify, { type FastifyError, type FastifyRequest, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Config } from '../config';
 import type { Api } from './api';
 import { invalidInput, sendError, toApiError } from './errors';
 import { addSecurityHeaders } from './headers';
-import { parseJsonBody } from './json';
+import { parseJson } from './json';
 import { shedOverload } from './overload';
 import { readCertificate, refuseRequestsAroundProxy } from './transport';
 import { WebSocketOnlyRequest } from './upgrades';
@@ -50,7 +50,9 @@ export function createApi(config: Config): Api {
   addSecurityHeaders(api, config);
   shedOverload(api);
   api.removeAllContentTypeParsers();
-  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, parseJsonBody);
+  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_request: FastifyRequest, body: Buffer) =>
+    body.length > 0 ? parseJson(body) : undefined,
+  );
   api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const parsed = schema.safeParse(input ?? {});
     return parsed.success ? { value: parsed.data } : { error: invalidInput(parsed.error) };

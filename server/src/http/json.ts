@@ -1,5 +1,4 @@
 import { LIMITS } from '@biogas/core';
-import type { FastifyRequest } from 'fastify';
 import { ApiError } from './errors';
 
 // Drops a byte-order mark.
@@ -26,8 +25,7 @@ function checkShape(json: Buffer): void {
   }
 }
 
-export async function parseJsonBody(_request: FastifyRequest, body: Buffer): Promise<unknown> {
-  if (body.length === 0) return undefined;
+export function parseJson(body: Buffer): unknown {
   checkShape(body);
   try {
     return JSON.parse(utf8.decode(body));

@@ -1,12 +1,20 @@
-import { CollectorError, ingestResultSchema, LIMITS, MINUTE, parseCollectorRequest } from '@biogas/core';
+import {
+  CollectorError,
+  type IngestResult,
+  ingestResultSchema,
+  LIMITS,
+  MINUTE,
+  parseCollectorRequest,
+} from '@biogas/core';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { access, type Api } from '../http/api';
 import { ApiError, sendError, toApiError, unauthorised } from '../http/errors';
-import { parseJsonBody } from '../http/json';
+import { parseJson } from '../http/json';
 import type { Collector } from '../monitor/monitor';
 import { hashSecret } from '../secrets';
 import type { Services } from '../services';
+import { Turns } from '../turns';
 
 // For the API description only: the parser in core reads the body, and forgives more than a schema can.
 const messageSchema = z
@@ -37,7 +45,26 @@ export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
   const collectorOf = (request: FastifyRequest): Collector | undefined =>
     monitor.collectorOf(request.getDecorator<string>('keyHash'));
 
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, parseJsonBody);
+  async function ingest(request: FastifyRequest, bytes: Buffer): Promise<IngestResult> {
+    const collector = collectorOf(request);
+    if (!collector) throw unknownKey();
+    if (bytes.length === 0) throw new ApiError(400, 'not_json', 'The body is empty');
+    // Two requests with no stamp in one millisecond must not be taken for one sent twice.
+    // A lead of over a minute means that the server's clock was set back.
+    const now = clock.now();
+    const stamp = collector.lastStamp - now < MINUTE ? Math.max(now, collector.lastStamp + 1) : now;
+    const parsed = parseCollectorRequest(parseJson(bytes), collector.siteCode, stamp);
+    if (parsed.messages.some(({ stamped }) => !stamped)) collector.lastStamp = stamp;
+    const result = await monitor.ingest(collector.plantId, parsed);
+    if (!result) throw unknownKey();
+    return result;
+  }
+
+  // After an outage every gateway sends its backlog at once. Those wait as bytes, which take a fraction
+  // of the memory, and a live reading is never behind more than one of them.
+  const backlogs = new Turns();
+
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
   api.setErrorHandler<FastifyError>(async (error, request, reply) => {
     const refusal = toRefusal(error, request);
     const collector = refusal.statusCode < 500 && collectorOf(request);
@@ -66,19 +93,9 @@ export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
         done(collectorOf(request) ? undefined : unknownKey());
       },
     },
-    async (request) => {
-      const collector = collectorOf(request);
-      if (!collector) throw unknownKey();
-      if (request.body === null) throw new ApiError(400, 'not_json', 'The body is empty');
-      // Two requests with no stamp in one millisecond must not be taken for one sent twice.
-      // A lead of over a minute means that the server's clock was set back.
-      const now = clock.now();
-      const stamp = collector.lastStamp - now < MINUTE ? Math.max(now, collector.lastStamp + 1) : now;
-      const parsed = parseCollectorRequest(request.body, collector.siteCode, stamp);
-      if (parsed.messages.some(({ stamped }) => !stamped)) collector.lastStamp = stamp;
-      const result = await monitor.ingest(collector.plantId, parsed);
-      if (!result) throw unknownKey();
-      return result;
+    (request) => {
+      const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+      return bytes.length > LIMITS.bodyBytes ? backlogs.take(() => ingest(request, bytes)) : ingest(request, bytes);
     },
   );
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { readConfig } from '../../src/config';
 import { startServer } from '../../src/server';
 import { client, newOrganisation, newWatchedPlant, ownServer, TEST_SETTINGS, until } from '../support';
@@ -42,6 +42,23 @@ test('backlogs waiting for a slow disk are bounded, and leave room for live read
   release();
   expect(await live).toMatchObject({ accepted: 1 });
   expect((await Promise.all(backlogs)).map(({ status }) => status)).toContain(200);
+});
+
+test('a live reading waits for one backlog, not for all that came before it', async () => {
+  lowerLimit('ingestBytesInFlight', MB);
+  const { server, plant, upload } = await scene();
+  const taken = vi.spyOn(server.services.monitor, 'ingest');
+  const release = holdWrites(server);
+  const backlogs = Array.from({ length: 10 }, () => upload().end(padded([], MB / 10)).answer);
+  // Once one is refused, the others have filled the budget.
+  expect((await Promise.race(backlogs)).status).toBe(503);
+
+  const live = plant.send({ CH4: 95.5 });
+  await until(() => taken.mock.calls.some(([, { messages }]) => messages.length > 0));
+  expect(taken.mock.calls.length).toBeLessThanOrEqual(2);
+  release();
+  expect(await live).toMatchObject({ accepted: 1 });
+  expect((await Promise.all(backlogs)).filter(({ status }) => status === 200).length).toBeGreaterThan(2);
 });
 
 test('small requests past the budget get 503 with Retry-After, and are taken again afterwards', async () => {
@@ -89,8 +106,10 @@ test('a flood from strangers does not shut out collectors, people signed in or /
   lowerLimit('otherBytesInFlight', 10 * 8 * 1024);
   const { server, admin, plant } = await scene();
   const stranger = client(server);
-  for (let i = 0; i < 8; i++) startUpload(server, '/auth/sign-in', {}).write(' '.repeat(10 * 1024));
-  await until(async () => (await stranger.try('GET', '/auth/sign-up')).status === 503);
+  await until(async () => {
+    startUpload(server, '/auth/sign-in', {}).write(' '.repeat(10 * 1024));
+    return (await stranger.try('GET', '/auth/sign-up')).status === 503;
+  });
   expect(await plant.send({ CH4: 90 })).toMatchObject({ accepted: 1 });
   expect(await admin.post(`/alerts/${(await plant.alerts())[0].id}/acknowledge`)).toHaveProperty(
     'state',
