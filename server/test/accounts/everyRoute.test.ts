@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { HOUR } from '@biogas/core';
 import { expect, test, vi } from 'vitest';
+import { hashSecret } from '../../src/secrets';
 import {
   client,
   iso,
@@ -179,18 +180,24 @@ function tryHandshake({ token }) {
   });
 }
 
+/** Sorted, since a table has no order of its own. */
+async function everyRow() {
+  const tables = Object.entries(await readEveryTable(server()));
+  return tables.flatMap(([name, rows]) => rows.map((row) => name + JSON.stringify(row))).sort();
+}
+
 /** Makes the call as one whose session ends while it waits for its turn to write. */
-async function withSessionEnding({ id }, call) {
+async function withSessionEnding({ id, token }, call) {
   const { db } = server();
   const write = db.write.bind(db);
-  const setLastUse = (lastUsedAt) =>
-    write((trx) => trx.updateTable('sessions').set({ lastUsedAt }).where('userId', '=', id).execute());
+  const renameSession = (name) =>
+    write((trx) => trx.updateTable('sessions').set({ id: name }).where('userId', '=', id).execute());
   const overtaken = vi.spyOn(db, 'write').mockImplementation((work) => {
-    void setLastUse(0);
+    void renameSession('ended');
     return write(work);
   });
   const answer = await call().finally(() => overtaken.mockRestore());
-  await setLastUse(server().now());
+  await renameSession(hashSecret(token));
   return answer;
 }
 
@@ -215,7 +222,7 @@ test.each(Object.entries(ROUTES))('%s', async (route, [statuses, prepare = () =>
     if (name === 'otherAdmin') expect(String(answer.bytes)).not.toContain(world.admin.id);
     if (name === 'otherAdmin' || name === 'unassigned') expect(String(answer.bytes)).not.toContain(world.plant.id);
   }
-  const stored = () => method !== 'GET' && readEveryTable(server());
+  const stored = () => method !== 'GET' && everyRow();
 
   const refusedCall = await prepare(world, world.admin);
   await server().advance();
@@ -230,5 +237,5 @@ test.each(Object.entries(ROUTES))('%s', async (route, [statuses, prepare = () =>
   for (const name of CALLERS) if (expected[name] < 400) await callAs(name, await prepare(world, world[name]));
 
   expect(actual).toEqual(expected);
-  expect(JSON.stringify(after) === JSON.stringify(before), 'A refusal changes nothing').toBe(true);
+  expect(after, 'A refusal changes nothing').toEqual(before);
 });

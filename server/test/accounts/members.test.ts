@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-import { request } from 'node:http';
 import { CLOSE_CODES, SECOND } from '@biogas/core';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { newMember, newOrganisation, newPlant, newWatchedPlant, sharedServer, subscribe } from '../support';
 import { readEveryTable } from './everyTable';
 import { refusedField, statusOf, trySignIn } from './helpers';
@@ -53,7 +51,7 @@ test('a member whose plants were all deleted sees none, and their list can be sa
   expect(await plantIdsOf(viewer)).toEqual([other.id]);
 });
 
-describe('a request that began before its sender lost access', () => {
+describe('a request that was let in before its sender lost access', () => {
   const RULE = { condition: 'above', high: 99, delayMin: 0, severity: 'warning' };
   const REQUESTS = {
     'undo that': ({ sender }) => ['PATCH', `/members/${sender.id}`, { role: 'admin' }],
@@ -99,18 +97,13 @@ describe('a request that began before its sender lost access', () => {
       path: `/members/${sender.id}`,
       alert: (await watched.plant.alerts())[0],
     };
-    const [method, path, body] = REQUESTS[what](scene);
-    const slow = request(server().url + path, {
-      method,
-      headers: { authorization: `Bearer ${sender.token}`, 'content-type': 'application/json' },
-      agent: false,
+    const { monitor } = server().services;
+    const overtaken = vi.spyOn(monitor, 'change').mockImplementation(async (...write) => {
+      overtaken.mockRestore();
+      await LOSSES[loss](scene);
+      return monitor.change(...write);
     });
-    const answered = once(slow, 'response');
-    await new Promise((resolve) => slow.write(' ', resolve));
-    await sender.get(watched.plant.base);
-    await LOSSES[loss](scene);
-    slow.end(JSON.stringify(body));
-    expect((await answered)[0].resume().statusCode).toBe(status);
+    expect((await sender.try(...REQUESTS[what](scene))).status).toBe(status);
   });
 });
 
