@@ -1,6 +1,7 @@
 import { can, DAY } from '@biogas/core';
 import type { AlertRow, PushRow, Queries } from '../db/tables';
 import { alertMessage } from './messages';
+import { isPushDue } from './outbox';
 import type { PushMessage } from './pushService';
 import { type Device, findDevices, isRecipient } from './recipients';
 
@@ -32,7 +33,7 @@ export async function findDuePushes(db: Queries, now: number): Promise<{ outgoin
     .innerJoin('plants', 'plants.id', 'alerts.plantId')
     .selectAll(['pushes', 'alerts'])
     .select(['plants.name as plantName', 'plants.deletedAt as plantDeletedAt'])
-    .where('dueAt', '<=', now)
+    .where(isPushDue(now))
     // "critical" sorts before "warning".
     .orderBy('severity')
     .orderBy('failures')

@@ -1,15 +1,24 @@
 import { can, MINUTE, SECOND } from '@biogas/core';
+import { type RawBuilder, sql } from 'kysely';
 import { batches } from '../db/batches';
 import type { Database } from '../db/database';
 import type { AlertRow, PushRow, Queries, Tables } from '../db/tables';
 import { type Device, findDevices, isRecipient } from './recipients';
 
 export const REMINDER_EVERY_MS = 10 * MINUTE;
+export const MAX_BACK_OFF_MS = 30 * SECOND;
 const OLD_AFTER_MS = 5 * MINUTE;
 const OLD_ALERT_HOLD_MS = 30 * SECOND;
 
 // Rather than the present time, so that setting the server's clock back delays nothing.
 export const AT_ONCE = 0;
+
+/** A wait far longer than any that is ever set means that the server's clock has gone back, so it is over too. */
+function isDue(now: number, longestWaitMs: number): RawBuilder<boolean> {
+  return sql<boolean>`("dueAt" <= ${now} or "dueAt" > ${now + 2 * longestWaitMs})`;
+}
+
+export const isPushDue = (now: number): RawBuilder<boolean> => isDue(now, Math.max(MAX_BACK_OFF_MS, OLD_ALERT_HOLD_MS));
 
 function newPush(
   device: Device,
@@ -65,11 +74,9 @@ export async function queuePushes(
 
 /** A reminder belongs to a member, so it also reaches a phone on which they have signed in since. */
 export async function queueReminders(db: Database, now: number): Promise<void> {
-  if (
-    !(await db.read.selectFrom('reminders').select('alertId').where('dueAt', '<=', now).limit(1).executeTakeFirst())
-  ) {
+  const isReminderDue = isDue(now, REMINDER_EVERY_MS);
+  if (!(await db.read.selectFrom('reminders').select('alertId').where(isReminderDue).limit(1).executeTakeFirst()))
     return;
-  }
   await db.write(async (trx) => {
     await trx
       .deleteFrom('reminders')
@@ -79,7 +86,7 @@ export async function queueReminders(db: Database, now: number): Promise<void> {
       .selectFrom('reminders')
       .innerJoin('members', 'members.id', 'memberId')
       .select(['alertId', 'memberId', 'trigger', 'orgId'])
-      .where('dueAt', '<=', now)
+      .where(isReminderDue)
       .execute();
     const devices = await findDevices(trx, due, now);
     const pushes = due.flatMap(({ alertId, memberId, trigger }) =>
@@ -91,7 +98,7 @@ export async function queueReminders(db: Database, now: number): Promise<void> {
     await trx
       .updateTable('reminders')
       .set({ dueAt: now + REMINDER_EVERY_MS })
-      .where('dueAt', '<=', now)
+      .where(isReminderDue)
       .execute();
   });
 }

@@ -3,11 +3,9 @@ import type { Queries } from '../db/tables';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
 import { findDuePushes, type Outgoing } from './duePushes';
-import { AT_ONCE, queueReminders } from './outbox';
+import { AT_ONCE, MAX_BACK_OFF_MS, queueReminders } from './outbox';
 import { type Delivery, MESSAGES_PER_REQUEST, MESSAGES_PER_SECOND, sendMessages } from './pushService';
 import { noteDelivery } from './receipts';
-
-const MAX_BACK_OFF_MS = 30 * SECOND;
 
 interface Attempt extends Outgoing {
   sentAt: number;

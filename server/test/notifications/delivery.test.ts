@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '@biogas/core';
+import { DAY, HOUR, MINUTE, SECOND } from '@biogas/core';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { signInAgain } from '../accounts/helpers';
 import { newMember, subscribe } from '../support';
@@ -59,8 +59,9 @@ describe('while the push service is failing', () => {
     push.outage = 503;
     await post(95.5);
     await post(97, MINUTE);
-    push.outage = null;
     await server.advance(6 * MINUTE);
+    push.outage = null;
+    await server.advance(30 * SECOND);
     expect(admin.pushes()).toMatchObject([{ body: expect.stringMatching(/\(since resolved\)$/) }]);
   });
 
@@ -75,6 +76,17 @@ describe('while the push service is failing', () => {
     const bodies = admin.pushes().map(({ body }) => /below 9\d|Data loss/.exec(body)[0]);
     expect(bodies.sort()).toEqual(['Data loss', 'below 94']);
   });
+});
+
+test('setting the server’s clock back holds up neither a retry nor the reminders', async () => {
+  const { admin, push, server, post } = await pushScene(CRITICAL);
+  push.outage = 503;
+  await post(95.5);
+  push.outage = null;
+  await server.advance(-HOUR);
+  expect(admin.pushes()).toHaveLength(1);
+  await server.advance(10 * MINUTE);
+  expect(admin.pushes()).toHaveLength(2);
 });
 
 test('a push that cannot be recorded as sent is not sent again', async () => {
