@@ -60,7 +60,9 @@ export function equipmentRoutes(api: Api, { db }: Services): void {
           .selectAll()
           .where('id', '=', params.id)
           .executeTakeFirstOrThrow(notFound);
-        const { name = old.name, type = old.type, status = old.manualStatus, note = old.note } = body;
+        const { name = old.name, type = old.type, status = old.manualStatus } = body;
+        // A note explains one override, and goes with it.
+        const { note = status === old.manualStatus ? old.note : null } = body;
         if ((name !== old.name || type !== old.type) && !can(member.role, 'administer')) throw forbidden();
         return saveEquipment(trx, {
           ...old,

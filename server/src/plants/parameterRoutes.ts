@@ -1,6 +1,5 @@
 import {
   idParams,
-  KINDS,
   type Parameter,
   parameterInputSchema,
   parameterPatchSchema,
@@ -12,7 +11,7 @@ import { notFound, parseOrRefuse } from '../http/errors';
 import type { Services } from '../services';
 import { editPlant } from './editPlant';
 import { listParameters, listUnmappedTags } from './parameterQueries';
-import { deleteParameter, saveParameter } from './parameters';
+import { defaultName, deleteParameter, saveParameter } from './parameters';
 
 export function parameterRoutes(api: Api, { db }: Services): void {
   async function findParameter(plantId: string, id: string): Promise<Parameter> {
@@ -82,8 +81,8 @@ export function parameterRoutes(api: Api, { db }: Services): void {
           .selectAll()
           .where('id', '=', params.id)
           .executeTakeFirstOrThrow(notFound);
-        // A name that was never chosen goes on following the kind.
-        const name = old.name === KINDS[old.kind].label ? null : old.name;
+        // A name that was never chosen goes on following the kind, or a custom parameter's tag.
+        const name = old.name === defaultName(old) ? null : old.name;
         const input = parseOrRefuse(parameterInputSchema, {
           ...old,
           name,

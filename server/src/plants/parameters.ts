@@ -52,6 +52,10 @@ async function claimChannel(
   return { slot, adopted: known !== undefined && known.parameterId === null };
 }
 
+export function defaultName({ kind, tag }: Pick<ParameterRow, 'kind' | 'tag'>): string {
+  return kind === 'custom' ? tag.slice(0, LIMITS.nameLength) : KINDS[kind].label;
+}
+
 /** Adds a parameter, or replaces `old`. Returns its id. */
 export async function saveParameter(
   commit: Commit,
@@ -75,7 +79,7 @@ export async function saveParameter(
     id,
     plantId: plant.id,
     position: old?.position ?? Math.max(0, ...others.map(({ position }) => position)) + 1,
-    name: input.name ?? (input.kind === 'custom' ? input.tag.slice(0, LIMITS.nameLength) : KINDS[input.kind].label),
+    name: input.name ?? defaultName(input),
     slot,
     rangeAlerts: flag(input.rangeAlerts),
   };

@@ -115,6 +115,16 @@ describe('parameters', () => {
     });
   });
 
+  it('takes its name from its tag or kind until it is given one', async () => {
+    const { admin, plant } = await setUp();
+    const { id } = await plant.parameter('MISTYPED');
+    const nameAfter = async (change) => (await admin.patch(`/parameters/${id}`, change)).name;
+    expect(await nameAfter({ tag: 'PT201' })).toBe('PT201');
+    expect(await nameAfter({ kind: 'ch4' })).toBe('Methane (CH₄)');
+    await nameAfter({ name: 'Outlet' });
+    expect(await nameAfter({ kind: 'custom', tag: 'PT202' })).toBe('Outlet');
+  });
+
   it('keeps its last value when its tag changes to one that has not reported', async () => {
     const { admin, plant } = await setUp();
     const parameter = await plant.parameter('OLD');
@@ -149,6 +159,14 @@ describe('equipment', () => {
       note: null,
     });
     expect((await operator.try('PATCH', `/equipment/${id}`, { name: 'Mine' })).status).toBe(403);
+  });
+
+  it('keeps a note for as long as the override that it explains', async () => {
+    const { admin, plant } = await setUp();
+    const { id } = await admin.post(`${plant.base}/equipment`, { name: 'Dryer', type: 'dryer' });
+    const noteAfter = async (change) => (await admin.patch(`/equipment/${id}`, change)).note;
+    await noteAfter({ status: 'maintenance', note: 'Oil change' });
+    expect([await noteAfter({ name: 'Dryer 1' }), await noteAfter({ status: 'fault' })]).toEqual(['Oil change', null]);
   });
 
   it('can be linked from its own plant’s parameters, until it is deleted', async () => {
