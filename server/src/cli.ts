@@ -34,7 +34,7 @@ const program = new Command('biogas-monitor')
   .showHelpAfterError('Run "biogas-monitor --help" for the commands.');
 
 program
-  .command('serve', { isDefault: true })
+  .command('serve')
   .description('run the server and the web app (the default)')
   .action(() => serve(readConfig(process.env), stopSignal()));
 
@@ -77,7 +77,9 @@ function describeFault(error: unknown): unknown {
 // A log that cannot be written, as on a full disk, must not take the server with it.
 process.stdout.on('error', () => {});
 
-await program.parseAsync().catch((error: unknown) => {
+// Commander's own default command would take a mistyped one for its argument.
+const args = process.argv.slice(2);
+await program.parseAsync(args.length > 0 ? args : ['serve'], { from: 'user' }).catch((error: unknown) => {
   console.error(describeFault(error));
   process.exit(1);
 });

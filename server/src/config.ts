@@ -5,7 +5,17 @@ import { WEB_BUILD_DIR } from './paths';
 
 const url = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be an address like ${example}` });
-const withoutEndSlash = (address: string): string => address.replace(/\/+$/, '');
+/** People paste the whole address that they have to hand, so a `path` that the server adds itself is dropped. */
+const without =
+  (path: string) =>
+  (address: string): string =>
+    address.replace(new RegExp(`((?<!/)${path})?/*$`), '');
+
+/** Unescaped, a password's "/", "?" or "#" ends the host early, which can still make a valid address. */
+const urlWithLogin = (protocol: RegExp, example: string): z.ZodURL => {
+  const hint = `${example}, with a password’s / ? # % written as %2F %3F %23 %25`;
+  return url(protocol, hint).regex(/^(?!.*\/\/[^@=]*[/?#][^@=]*@)/, `must be an address like ${hint}`);
+};
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
 
 /** An IP address, or a range such as 10.0.0.0/8. */
@@ -23,19 +33,19 @@ const settings = z
       .string()
       .default('./data')
       .transform((path) => resolve(path)),
-    DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
+    DATABASE_URL: urlWithLogin(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
     SIGN_UP: z.enum(['invite', 'open'], 'must be "invite" or "open"').default('invite'),
     PUSH_URL: url(/^https?$/, 'https://exp.host')
       .default('https://exp.host')
-      .transform(withoutEndSlash),
+      .transform(without('/--/api/v2/push/send')),
     PUSH_ACCESS_TOKEN: z
       .string()
       .regex(/^[!-~]+$/, 'must be the access token alone, with no spaces')
       .optional(),
     MAIL_FROM: z.email('must be an e-mail address like monitor@example.com').optional(),
-    SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+    SMTP_URL: urlWithLogin(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     PUBLIC_URL: url(/^https?$/, 'https://monitor.example.com')
-      .transform(withoutEndSlash)
+      .transform(without('/app'))
       .optional(),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
@@ -67,5 +77,6 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   const given = Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
   const parsed = settings.safeParse(Object.fromEntries(given));
   if (parsed.success) return parsed.data;
-  throw new StartupError(parsed.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'));
+  const faults = new Set(parsed.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`));
+  throw new StartupError([...faults].join('\n'));
 }

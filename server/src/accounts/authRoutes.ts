@@ -23,8 +23,10 @@ export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAc
   ): Promise<InviteRow | undefined> {
     const mode = await signUpMode(queries, config);
     if (mode === 'first_account_with_code') {
+      // The last account went while the server was running.
+      if (!firstAccountCode) throw codeNeeded('Restart the server, and enter the code that it prints');
       if (!code) throw codeNeeded('Enter the code that the server printed when it started');
-      if (firstAccountCode && hashCode(code) === hashCode(firstAccountCode)) return undefined;
+      if (hashCode(code) === hashCode(firstAccountCode)) return undefined;
       throw invalid({ inviteCode: 'This is not the code that the server printed when it last started' });
     }
     if (!code && mode === 'invite') throw codeNeeded('Ask an administrator for an invite code');

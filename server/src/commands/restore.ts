@@ -1,4 +1,4 @@
-import { createReadStream, createWriteStream, existsSync, mkdtempSync, renameSync } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync, mkdtempSync, renameSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -68,6 +68,7 @@ function restoreToPostgres(where: DatabaseLocation, source: string, replace: boo
 /** Restores whole or not at all, into either engine, whichever made the backup. */
 export async function restore(where: DatabaseLocation, source: string, replace: boolean): Promise<void> {
   if (!existsSync(source)) throw new StartupError(`There is no file ${source}`);
+  if (statSync(source).isDirectory()) throw new StartupError(`${source} is a folder. Name a file that "backup" made.`);
   try {
     await (where.DATABASE_URL
       ? restoreToPostgres(where, source, replace)

@@ -38,6 +38,14 @@ describe('by default', () => {
     await server.restart();
     expect(server.services.firstAccountCode).toBeNull();
   });
+
+  test('behind a proxy, a server that has lost its last account says how to get a code', async () => {
+    const server = await ownServer({ env: { ...INVITE_ONLY.env, TRUST_PROXY: '127.0.0.1' } });
+    const first = await signUp(server, { inviteCode: server.services.firstAccountCode });
+    await server.restart();
+    await first.delete('/me');
+    expect((await trySignUp(server)).body.error.message).toMatch(/^Restart the server/);
+  });
 });
 
 describe('with open sign-up', () => {

@@ -29,13 +29,13 @@ function downloadReport(api, id) {
 }
 
 /** A stopped server's database with something of every kind in it, and its backup. */
-async function backedUpPlant(engine = ENGINE) {
+async function backedUpPlant(engine, readings) {
   const server = await startProcess(await ownStorage(engine));
   const admin = await newOrganisation(server, { name: 'Bioénergie „Süd“ \\ 100%' });
   const { plant } = await newWatchedPlant(admin);
   const hourAgo = Date.now() - 3_600_000;
   await plant.sendAll(
-    Array.from({ length: 12_000 }, (_, i) => [hourAgo + i * 100, { CH4: 95 + i / 1e5, OTHER: null }]),
+    Array.from({ length: readings }, (_, i) => [hourAgo + i * 100, { CH4: 95 + i / 1e5, OTHER: null }]),
   );
   await admin.post(`/alerts/${(await plant.alerts())[0].id}/acknowledge`, { note: 'It’s "seen"\non site' });
   const [periodStart, periodEnd] = [-1, 1].map((days) =>
@@ -84,7 +84,7 @@ const MOVES = {
 };
 
 test.each(MOVES[ENGINE])('a backup of %s restores every row and report into %s', async (from, to) => {
-  const { storage, file, report } = await backedUpPlant(from);
+  const { storage, file, report } = await backedUpPlant(from, 12_000);
   const target = await ownStorage(to);
   await succeed(target, 'restore', file);
   const contents = await contentsOf(storage);
@@ -99,7 +99,7 @@ test.each(MOVES[ENGINE])('a backup of %s restores every row and report into %s',
 
 describe('nothing is overwritten silently', () => {
   it('restore needs the server stopped, a sound backup and --replace', async () => {
-    const { storage, file } = await backedUpPlant();
+    const { storage, file } = await backedUpPlant(ENGINE, 10);
     const server = await startProcess(await ownStorage());
     await newOrganisation(server);
     const refusal = (pattern) => ({ code: 1, output: expect.stringMatching(pattern) });

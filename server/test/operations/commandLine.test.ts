@@ -24,6 +24,11 @@ test('--help names every command, and --version the version', async () => {
   expect(version).toEqual({ code: 0, output: `${VERSION}\n` });
 });
 
+test('a mistyped command is named, with the one that was meant', () =>
+  expectRefusal({}, ['bakup', 'file'], /unknown command 'bakup'\n.*Did you mean backup/));
+
+test('restore says so when given a folder', () => expectRefusal({}, ['restore', '.'], /is a folder/));
+
 test('start-up prints the app’s address, and points to the demo until there is an account', async () => {
   const empty = await startProcess(await ownStorage());
   await empty.printed(/biogas-monitor demo/);
