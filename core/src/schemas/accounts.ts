@@ -12,6 +12,8 @@ export type NotifyLevel = z.infer<typeof notifyLevelSchema>;
 const email = text(1, 254)
   .toLowerCase()
   .regex(/^[^\s@<>,;"]+@[^\s@<>,;"]+$/, 'Enter an e-mail address');
+/** Refuses what comes with an address when it is copied: "mailto:", brackets or a sentence's full stop. */
+const newEmail = email.regex(/^[^:()[\]]*[^:()[\].]$/, 'Enter the address alone, like name@example.com');
 const password = z.string('Required').min(1, 'Required').max(LIMITS.passwordLength, 'Too long');
 const newPassword = z
   .string('Required')
@@ -33,7 +35,7 @@ function isTimeZone(timeZone: string): boolean {
 
 export const signInSchema = z.object({ email, password });
 export const signUpSchema = z.object({
-  email,
+  email: newEmail,
   password: newPassword,
   name,
   /** An invite, or the start-up code for a server's first account. */
@@ -96,7 +98,7 @@ export const mePatchSchema = z
 
 export const pushTokenSchema = z.object({ pushToken: text(1, 300) });
 
-export const inviteInputSchema = z.object({ email, role: roleSchema, plantIds: plantIds.default([]) });
+export const inviteInputSchema = z.object({ email: newEmail, role: roleSchema, plantIds: plantIds.default([]) });
 export const inviteSchema = z.object({
   id,
   email: z.string(),

@@ -69,6 +69,12 @@ describe('with open sign-up', () => {
     expect((await trySignIn({ server: server(), email: email.toUpperCase(), password: PASSWORD })).status).toBe(200);
   });
 
+  test.each(['mailto:bo@example.com', '(bo@example.com)', 'bo@example.com.'])('%s is no address', async (email) => {
+    expect(refusedField(await trySignUp(server(), { email }))).toBe('email');
+    const admin = await newOrganisation(server());
+    expect(refusedField(await admin.try('POST', '/invites', { email, role: 'viewer' }))).toBe('email');
+  });
+
   test('a password has at least 10 characters', async () => {
     expect(refusedField(await trySignUp(server(), { password: '123456789' }))).toBe('password');
     expect((await trySignUp(server(), { password: '1234567890' })).status).toBe(201);
