@@ -10,6 +10,11 @@ function project(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
     moduleNameMapper: { ...preset.moduleNameMapper, '^lucide-react-native/icons/(.*)$': `${lucideIcons}/$1.js` },
+    // d3 ships only as ES modules, so it joins the packages that the preset compiles.
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(d3-|internmap|'),
+    ),
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',

@@ -1,6 +1,9 @@
 import { type Bounds, type HistoryPoint, SECOND, splitAtGaps } from '@biogas/core';
-import { clamp, type Domain, linearScale, paddedDomain, type Scale } from './scales';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { type Domain, paddedDomain } from './scales';
 import type { Colour } from './theme';
+
+type Scale = ScaleLinear<number, number>;
 
 export const SERIES_COLOURS = [
   'forest',
@@ -63,7 +66,6 @@ export interface PlottedSeries {
 }
 
 export interface Axis {
-  domain: Domain;
   y: Scale;
   unit: string;
 }
@@ -107,14 +109,13 @@ export function layOutChart({ series, from, to, limits = [], band }: ChartData, 
     const own = series.filter(({ axis = 'left' }) => axis === side);
     const extremes = own.flatMap(({ points }) => points.flatMap(({ min, max }) => [min, max]));
     const domain = paddedDomain([...extremes, ...alsoShown], 0.14);
-    return { domain, y: linearScale(domain, [down[1], down[0]]), unit: own[0]?.unit ?? '' };
+    return { y: scaleLinear(domain, [down[1], down[0]]), unit: own[0]?.unit ?? '' };
   };
   const marks = [...limits.map(({ value }) => value), band?.low, band?.high].filter((mark) => typeof mark === 'number');
   const left = axisFor('left', marks);
   const right = series.some(({ axis }) => axis === 'right') ? axisFor('right', []) : null;
   const across: Domain = [MARGIN.axis, width - (right ? MARGIN.axis : MARGIN.bare)];
-  const unbounded = linearScale([from, to], across);
-  const x: Scale = (ts) => clamp(unbounded(ts), across);
+  const x = scaleLinear([from, to], across).clamp(true);
   const lines = series.map((one) => plotSeries(one, x, one.axis === 'right' && right ? right.y : left.y));
   return { across, down, x, left, right, lines };
 }

@@ -1,11 +1,7 @@
-import { DAY, HOUR, MINUTE } from '@biogas/core';
+import { MINUTE } from '@biogas/core';
+import { scaleUtc } from 'd3-scale';
 
 export type Domain = readonly [min: number, max: number];
-export type Scale = (value: number) => number;
-
-export function linearScale([min, max]: Domain, [start, end]: Domain): Scale {
-  return (value) => start + ((value - min) / (max - min)) * (end - start);
-}
 
 export function clamp(value: number, [min, max]: Domain): number {
   return Math.min(max, Math.max(min, value));
@@ -20,28 +16,12 @@ export function paddedDomain(values: readonly number[], share: number): Domain {
   return [min - padding, max + padding];
 }
 
-function multiplesWithin([min, max]: Domain, step: number): number[] {
-  const first = Math.ceil(min / step);
-  return Array.from({ length: Math.floor(max / step) - first + 1 }, (_, index) => (first + index) * step);
-}
-
-/** Round values inside the domain, about `count` of them. */
-export function valueTicks(domain: Domain, count: number): number[] {
-  const rough = (domain[1] - domain[0]) / count;
-  const power = 10 ** Math.floor(Math.log10(rough));
-  const step = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
-  return multiplesWithin(domain, step).map((tick) => Number(tick.toPrecision(12)));
-}
-
-const TIME_STEPS = [
-  ...[1, 5, 10, 15, 30].map((minutes) => minutes * MINUTE),
-  ...[1, 2, 3, 6, 12].map((hours) => hours * HOUR),
-  ...[1, 2, 7, 14, 30, 60, 90].map((days) => days * DAY),
-];
-
-/** Moments that are round on the device's clock, about `count` of them. */
-export function timeTicks([from, to]: Domain, count: number): number[] {
-  const step = TIME_STEPS.find((length) => (to - from) / length <= count) ?? 180 * DAY;
+/** Moments that are round on the device's calendar, as many as fit in `room` labels. */
+export function timeTicks([from, to]: Domain, room: number): number[] {
+  // On d3's local scale, days count afresh each month, which would put the 31st beside the 1st.
   const offset = (at: number): number => new Date(at).getTimezoneOffset() * MINUTE;
-  return multiplesWithin([from - offset(from), to - offset(to)], step).map((local) => local + offset(local));
+  const scale = scaleUtc().domain([from - offset(from), to - offset(to)]);
+  let asked = room;
+  while (asked > 1 && scale.ticks(asked).length > Math.ceil(room)) asked -= 0.5;
+  return scale.ticks(asked).map((local) => +local + offset(+local));
 }

@@ -1,9 +1,10 @@
-import { levelOf, MINUTE, rangeErrors, toIso } from '@biogas/core';
+import { DAY, levelOf, MINUTE, rangeErrors, toIso } from '@biogas/core';
 import { execFileSync } from 'node:child_process';
 import * as fc from 'fast-check';
 import { layOutChart, pointNear } from '../../lib/utils/chart';
 import { curlLine, testReading } from '../../lib/utils/curl';
 import { limitSpread, positionOf, zonesOf } from '../../lib/utils/rangeBar';
+import { timeTicks } from '../../lib/utils/scales';
 
 const limit = fc.option(
   fc.integer({ min: -2000, max: 2000 }).map((n) => n / 10),
@@ -51,6 +52,21 @@ test('a chart breaks its line at a gap, keeps a spike in view, and reads nothing
   const { lines, left, x } = layOutChart({ series, from: 0, to: 120 * MINUTE }, 400, 200);
   expect(lines[0].line.match(/M/g)).toHaveLength(3);
   expect(lines[0].lone.map(({ ts }) => ts)).toEqual([60 * MINUTE]);
-  expect(left.domain[0]).toBeLessThan(80);
+  expect(left.y.domain()[0]).toBeLessThan(80);
   expect(pointNear(lines[0].points, x, x(30 * MINUTE))).toBeUndefined();
+});
+
+test('a time axis has labels, and none so close that they overlap', () => {
+  const from = fc.integer({ min: 0, max: 730 * 24 }).map((hours) => Date.UTC(2026, 0, 1, hours));
+  const days = fc.oneof(fc.constant(1 / 12), fc.integer({ min: 1, max: 365 }));
+  fc.assert(
+    fc.property(from, days, fc.double({ min: 3.5, max: 16, noNaN: true }), (start, length, count) => {
+      const ticks = timeTicks([start, start + length * DAY], count);
+      expect(ticks.length).toBeGreaterThan(0);
+      // A label's text takes two thirds of the room that it is given.
+      const least = ((2 / 3) * length * DAY) / count;
+      ticks.slice(1).forEach((tick, index) => expect(tick - ticks[index]).toBeGreaterThan(least));
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
 });

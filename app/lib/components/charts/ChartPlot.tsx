@@ -4,7 +4,7 @@ import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 import type { Axis, ChartData, Plot, PlottedSeries } from '../../utils/chart';
 import { formatClock, formatDay } from '../../utils/dates';
 import { FONTS } from '../../utils/fonts';
-import { clamp, timeTicks, valueTicks } from '../../utils/scales';
+import { clamp, timeTicks } from '../../utils/scales';
 import { COLOURS } from '../../utils/theme';
 
 const LABEL = { fontFamily: FONTS.regular, fontSize: 12, fill: COLOURS.moss };
@@ -22,7 +22,7 @@ function ValueAxis({ axis, plot, side }: { axis: Axis; plot: Plot; side: 'left' 
       <Text {...LABEL} x={side === 'left' ? 4 : end + 40} y={14} textAnchor={side === 'left' ? 'start' : 'end'}>
         {axis.unit}
       </Text>
-      {valueTicks(axis.domain, 5).map((tick) => (
+      {axis.y.ticks(4).map((tick) => (
         <G key={tick}>
           {side === 'left' && (
             <Line x1={start} x2={end} y1={axis.y(tick)} y2={axis.y(tick)} stroke={COLOURS.line} strokeOpacity={0.6} />

@@ -1,10 +1,11 @@
 import { MINUTE, type Ranges, splitAtGaps } from '@biogas/core';
+import { scaleLinear } from 'd3-scale';
 import { memo, useDeferredValue } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 import { type ParameterInfo, type Trail, useSparkline } from '../../hooks/data';
 import { svgPath } from '../../utils/chart';
 import { limitSpread } from '../../utils/rangeBar';
-import { type Domain, linearScale, paddedDomain } from '../../utils/scales';
+import { type Domain, paddedDomain } from '../../utils/scales';
 import { type Colour, COLOURS } from '../../utils/theme';
 
 const WIDTH = 96;
@@ -24,8 +25,8 @@ interface Props {
 
 const Drawing = memo(function Drawing({ parameter, colour, trail: { minutes } }: Props & { trail: Trail }) {
   const points = minutes.flatMap((range, minute) => (range ? [{ ts: minute * MINUTE, range }] : []));
-  const x = linearScale([0, (minutes.length - 1) * MINUTE], [2, WIDTH - 2]);
-  const y = linearScale(
+  const x = scaleLinear([0, (minutes.length - 1) * MINUTE], [2, WIDTH - 2]);
+  const y = scaleLinear(
     calmDomain(
       points.flatMap(({ range }) => range),
       parameter,
