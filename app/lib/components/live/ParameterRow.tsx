@@ -1,6 +1,6 @@
 import { withUnit } from '@biogas/core';
 import { memo, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import type { ParameterInfo } from '../../hooks/data';
 import { type Reading, useReading } from '../../hooks/live/useReading';
 import { tw } from '../../utils/theme';
@@ -19,12 +19,18 @@ interface Props {
   onOpen: (parameterId: string) => void;
 }
 
+// A browser otherwise lays out and paints the tiles off screen too, which made the longest frames of a scroll.
+// The height stands in until a tile is first drawn, and the margin leaves room for the focus ring.
+const SKIPPED_OFF_SCREEN = Platform.select({
+  web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 108px', overflowClipMargin: '2px' } as ViewStyle,
+});
+
 const Tile = memo(function Tile({ parameter, onOpen, reading }: Props & { reading: Reading }) {
   const { text, tone, state, suspect, current } = reading;
   const { id, name, unit, watched } = parameter;
   const spoken = [name, text !== '—' && withUnit(text, unit), state, suspect && 'Suspect', !watched && UNWATCHED];
   return (
-    <View style={tw`grow`}>
+    <View style={[tw`grow`, SKIPPED_OFF_SCREEN]}>
       <Touchable
         aria-label={spoken.filter(Boolean).join(', ')}
         accessibilityHint="Opens its history"
