@@ -1,4 +1,4 @@
-import { type AlertRule, type Bounds, describeBounds } from '@biogas/core';
+import { type AlertRule, type Bounds, type Condition, describeBounds, optimalBounds, type Ranges } from '@biogas/core';
 import { capitalised } from './words';
 
 /** "Below 96 %" */
@@ -23,4 +23,9 @@ export function coveringRule(
       rule.parameterId === parameterId &&
       ((low !== null && rule.low === low) || (high !== null && rule.high === high)),
   );
+}
+
+/** What a new rule starts on: the side on which the parameter has its limits, such as above for H₂S. */
+export function likelyCondition(ranges: Ranges | undefined): Condition {
+  return ranges && optimalBounds(ranges).low === null ? 'above' : 'below';
 }

@@ -113,3 +113,19 @@ test('an operator adds a rule of their own, and hears when one covers the same l
   await type('Lower limit', '96.5');
   expect(screen.getByText('A rule already covers this limit')).toBeOnTheScreen();
 });
+
+test('a new rule starts on the side where its parameter has limits, until a limit is typed', async () => {
+  const plant = server.addPlant();
+  server.addParameter(plant);
+  server.addParameter(plant, { kind: 'h2s', name: 'H2S', optMin: null, alarmMin: null, optMax: 2, alarmMax: 3 });
+  await renderApp('operator');
+  await tap(/^Northfield/);
+  await tap('Rules', 'tab');
+  await tap('Add rule');
+  await tap(/^Parameter/);
+  await tap(/^H2S/, 'radio');
+  await type('Upper limit', '2.5');
+  await tap(/^Parameter/);
+  await tap(/^Methane/, 'radio');
+  expect(screen.getByLabelText('Upper limit')).toHaveDisplayValue('2.5');
+});

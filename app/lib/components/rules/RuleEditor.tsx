@@ -49,7 +49,7 @@ function Limits({ editing }: { editing: RuleEditing }): ReactElement {
 export function RuleEditor(start: RuleStart): ReactElement {
   const { rule, parameters } = start;
   const editing = useRuleForm(start);
-  const { form, parameter, remove } = editing;
+  const { form, parameter, chooseParameter, remove } = editing;
   const { control } = form;
   const mayShare = useCan('administer');
   const ownLimits = rule && !rule.fromRange;
@@ -79,6 +79,7 @@ export function RuleEditor(start: RuleStart): ReactElement {
           name="parameterId"
           label="Parameter"
           options={parameters.map(({ id, name, tag }) => ({ value: id, label: name, detail: tag }))}
+          onChange={chooseParameter}
         />
       )}
       {rule?.fromRange ? (

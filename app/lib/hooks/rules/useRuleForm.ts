@@ -2,7 +2,7 @@ import { type AlertRule, type Condition, optionalDecimal, ruleInputSchema } from
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { coveringRule } from '../../utils/rules';
+import { coveringRule, likelyCondition } from '../../utils/rules';
 import { type ParameterInfo, showNotice, useCreateRule, useDeleteRule, useUpdateRule } from '../data';
 import { asTyped, type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
 
@@ -18,6 +18,7 @@ export interface RuleStart {
 export interface RuleEditing {
   form: SchemaForm<z.input<typeof ruleInputSchema>>;
   parameter: ParameterInfo | undefined;
+  chooseParameter: (id: string) => void;
   condition: Condition;
   chooseCondition: (condition: Condition) => void;
   /** Another rule with the limit that is typed. */
@@ -34,10 +35,12 @@ export function useRuleForm({ plantId, parameters, rules, rule, parameterId }: R
   const create = useCreateRule(plantId);
   const update = useUpdateRule(plantId);
   const deletion = useDeleteRule(plantId);
+  const parameterOf = (id: string | undefined): ParameterInfo | undefined => parameters.find((one) => one.id === id);
+  const firstId = rule?.parameterId ?? parameterId ?? (parameters.length === 1 ? parameters[0]?.id : undefined);
   const defaults = {
     ...asTyped(rule ?? { delayMin: 0 }, ['low', 'high', 'delayMin']),
-    parameterId: rule?.parameterId ?? parameterId ?? (parameters.length === 1 ? parameters[0]?.id : undefined),
-    condition: rule?.condition ?? 'below',
+    parameterId: firstId,
+    condition: rule?.condition ?? likelyCondition(parameterOf(firstId)),
     severity: rule?.severity ?? 'warning',
     enabled: rule?.enabled ?? true,
     plantWide: rule?.plantWide ?? false,
@@ -56,7 +59,12 @@ export function useRuleForm({ plantId, parameters, rules, rule, parameterId }: R
   const others = rules.filter(({ id }) => id !== rule?.id);
   return {
     form,
-    parameter: parameters.find(({ id }) => id === chosenId),
+    parameter: parameterOf(chosenId),
+    chooseParameter(id) {
+      form.setValue('parameterId', id, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+      const isUntouched = !low && !high && condition === likelyCondition(parameterOf(chosenId));
+      if (isUntouched) form.setValue('condition', likelyCondition(parameterOf(id)));
+    },
     condition,
     chooseCondition(chosen) {
       form.setValue('condition', chosen, { shouldDirty: true });
