@@ -13,7 +13,8 @@ import { useCan, usePlants, useReports } from '../hooks/data';
 import { tw } from '../utils/theme';
 
 export function ReportsPage(): ReactElement {
-  const plants = usePlants().data ?? [];
+  const plantList = usePlants();
+  const plants = plantList.data ?? [];
   const [chosenId, setChosenId] = useState<string>();
   const plantId = plants.find(({ id }) => id === chosenId)?.id;
   const reports = useReports(plantId);
@@ -64,7 +65,9 @@ export function ReportsPage(): ReactElement {
         renderCard={(report) => <ReportCard report={report} />}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
-        ListEmptyComponent={reports.data ? empty : <Unloaded resource={reports} />}
+        ListEmptyComponent={
+          reports.data && plantList.data ? empty : <Unloaded resource={reports.data ? plantList : reports} />
+        }
       />
     </Page>
   );

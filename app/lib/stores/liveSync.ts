@@ -18,6 +18,9 @@ import { refreshMe } from './sessionStore';
 /** An attempt that takes longer than this goes on under the offline banner. */
 const PATIENCE_MS = 4 * SECOND;
 
+/** A lead this small is the phone's clock drifting, which would add up over days on one connection. */
+const DRIFT_MS = SECOND / 10;
+
 /** Keeps the stores and queries in step with the server for one session, whichever screen is open. */
 class LiveSync {
   private readonly socket: LiveSocket;
@@ -118,7 +121,7 @@ class LiveSync {
     // whether the link is that far behind or the phone's clock has jumped.
     const lag = serverNow() - ts;
     if (!isFirst && lag > SILENCE_LIMIT_MS) return this.connect();
-    if (isFirst || lag < 0) setServerTime(ts);
+    if (isFirst || lag < DRIFT_MS) setServerTime(ts);
     useConnectionStore.setState({ lastHeardAt: serverNow() });
     if (isFirst) return this.socket.subscribe(this.plantIds);
     retryFailedQueries();

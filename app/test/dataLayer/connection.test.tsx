@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { HOUR, MINUTE, SECOND, toIso } from '@biogas/core';
+import { HEARTBEAT_MS, HOUR, MINUTE, SECOND, toIso } from '@biogas/core';
 import * as fc from 'fast-check';
 import {
+  serverNow,
   useAlertCounts,
   useConnection,
   useCreatePlant,
@@ -188,6 +189,15 @@ describe('the phone’s clock', () => {
     jest.setSystemTime(Date.now() + HOUR);
     await pass(16 * SECOND);
     expect(result.current).toMatchObject({ status: 'online', value: { current: 97.4 } });
+  });
+
+  test('running a little fast adds nothing to ages, however long one connection lasts', async () => {
+    await renderData(useApp, 'operator');
+    for (let beats = 0; beats < 20; beats++) {
+      jest.setSystemTime(Date.now() + 50);
+      await pass(HEARTBEAT_MS);
+    }
+    expect(serverNow()).toBe(server.now());
   });
 
   test('yields to a heartbeat that says it is later', async () => {

@@ -2,7 +2,7 @@ import { MINUTE } from '@biogas/core';
 import { screen } from '@testing-library/react-native';
 import { useReading } from '../../lib/hooks/live/useReading';
 import { COLOURS } from '../../lib/utils/theme';
-import { happen, pass, renderApp, server } from '../support';
+import { happen, holdAnswer, pass, renderApp, server } from '../support';
 import { button, tap } from './controls';
 
 // Each row calls this once a drawing, so its calls count the rows drawn.
@@ -90,6 +90,17 @@ test('the dashboard caps efficiency, and marks its figures as saved when offline
   expect(screen.getByText(/^You are offline since/)).toBeOnTheScreen();
   expect(screen.getByText(/^Saved figures/)).toBeOnTheScreen();
   expect(screen.queryByText('This plant is not reporting')).toBeNull();
+});
+
+test('figures from an earlier visit are marked as saved until the server has answered', async () => {
+  server.addPlant();
+  await openPlant();
+  await pass(10 * MINUTE);
+  const release = holdAnswer('GET /plants/:id/dashboard');
+  await tap('Dashboard', 'tab');
+  expect(screen.getByText(/^Saved figures/)).toBeOnTheScreen();
+  await happen(release);
+  expect(screen.getByText(/^Figures as of/)).toBeOnTheScreen();
 });
 
 test('a silent plant says so when its collector is in touch, though the socket does not', async () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { happen, newId, renderApp, server, SERVER_ADDRESS } from '../support';
+import { happen, newId, refusal, renderApp, server, SERVER_ADDRESS } from '../support';
 import { button, tap } from './controls';
 import { pick } from './pickers';
 
@@ -105,4 +105,12 @@ test('offline, Generate, Retry and Share are disabled, and a listed report’s s
   await tap(/Ready/);
   expect(screen.getByText('98.50')).toBeOnTheScreen();
   expect(button('Share PDF')).toBeDisabled();
+});
+
+test('plants that could not be loaded are not taken for having none', async () => {
+  server.on('GET /plants', () => Promise.reject(refusal(500, 'Something went wrong')));
+  await renderApp('operator');
+  await tap('Reports', 'tab');
+  expect(button('Retry')).toBeOnTheScreen();
+  expect(screen.queryByText('No reports yet')).toBeNull();
 });

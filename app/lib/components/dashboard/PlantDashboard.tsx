@@ -1,4 +1,4 @@
-import type { DashboardPeriod } from '@biogas/core';
+import { type DashboardPeriod, MINUTE } from '@biogas/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { type DashboardFigures, type LivePlant, useDashboard, useNow } from '../../hooks/data';
@@ -30,6 +30,9 @@ const PERIOD_NAMES: Record<DashboardPeriod, string> = {
   '7d': 'last 7 days',
   '30d': 'last 30 days',
 };
+
+/** An open dashboard is refetched each minute, so older figures are from the cache. */
+const FIGURES_CURRENT_MS = 2 * MINUTE;
 
 function PurityTile({ plant }: { plant: LivePlant }): ReactElement {
   const reading = useReading(plant.purityParameter);
@@ -104,7 +107,8 @@ export function PlantDashboard({ plant }: { plant: LivePlant }): ReactElement {
   const figures = dashboard.data;
   const now = useNow();
   const columns = useColumns() === 1 ? 2 : 4;
-  const saved = useIsOffline() || dashboard.error !== null;
+  const isOld = figures !== undefined && now - Date.parse(figures.computedAt) > FIGURES_CURRENT_MS;
+  const saved = useIsOffline() || dashboard.error !== null || isOld;
   const colour = saved ? 'moss' : 'forest';
   const periodName = PERIOD_NAMES[period];
   return (
@@ -116,7 +120,10 @@ export function PlantDashboard({ plant }: { plant: LivePlant }): ReactElement {
       {!figures && <Unloaded resource={dashboard} />}
       {figures && (
         <>
-          {saved && <ToneLabel tone="idle" text={`Saved figures, as of ${formatMoment(figures.computedAt, now)}`} />}
+          <ToneLabel
+            tone="idle"
+            text={`${saved ? 'Saved figures,' : 'Figures'} as of ${formatMoment(figures.computedAt, now)}`}
+          />
           <EfficiencyTile figures={figures} period={periodName} colour={colour} />
           <Grid columns={columns}>
             <VolumeTile

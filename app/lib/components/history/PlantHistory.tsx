@@ -35,7 +35,11 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
   const first = all.find(({ id }) => id === parameterId) ?? all.find(({ kind }) => kind === 'ch4') ?? all[0];
   if (!first) {
     const message = 'It starts once an administrator adds a parameter in the plant’s set-up.';
-    return <EmptyState icon={ChartLine} title="No history yet" message={message} />;
+    return (
+      <PageBody>
+        <EmptyState icon={ChartLine} title="No history yet" message={message} />
+      </PageBody>
+    );
   }
   const second = all.find(({ id }) => id === secondId && id !== first.id);
   const compared = comparedIds.flatMap((chosen) => others.find(({ id }) => id === chosen) ?? []);
