@@ -22,7 +22,7 @@ const test = base.extend({
       await page.clock.install();
       await signIn(page, operator, network.url);
       await expect(plantCard(page)).toContainText('In range');
-      await use({ admin, plant });
+      await use({ admin, operator, plant });
     },
     { auto: true },
   ],
@@ -54,6 +54,19 @@ async function reconnect(page, network) {
     await page.clock.fastForward(30 * SECOND);
     await expect(offlineBanner(page)).toBeHidden({ timeout: 3 * SECOND });
   }).toPass();
+}
+
+/** Gives a function that says whether the page has sounded since it was last asked. */
+async function listen(page) {
+  await page.evaluate(() => {
+    const { start } = OscillatorNode.prototype;
+    window.tones = [];
+    OscillatorNode.prototype.start = function (when) {
+      window.tones.push(when);
+      start.call(this, when);
+    };
+  });
+  return () => page.evaluate(() => window.tones.splice(0).length > 0);
 }
 
 async function acknowledgeWithNote(page, note) {
@@ -175,13 +188,7 @@ test('a link that silently drops traffic shows the banner within 45 s, then reco
 });
 
 test('an alert that opened while the socket was down is announced and sounded', async ({ page, network, site }) => {
-  await page.evaluate(() => {
-    const { start } = OscillatorNode.prototype;
-    OscillatorNode.prototype.start = function (when) {
-      window.hasSounded = true;
-      start.call(this, when);
-    };
-  });
+  const hasSounded = await listen(page);
   await plantCard(page).click();
   network.cut();
   await expect(offlineBanner(page)).toBeVisible();
@@ -190,9 +197,32 @@ test('an alert that opened while the socket was down is announced and sounded', 
   await reconnect(page, network);
   await expect(button(page, /^New warning alert at Northfield: Methane below 96/)).toBeVisible();
   await expect(methaneRow(page)).toHaveAccessibleName(/95.5\s%/);
-  expect(await page.evaluate(() => window.hasSounded)).toBe(true);
+  expect(await hasSounded()).toBe(true);
   await openTab(page, 'Alerts');
   await expect(alertCard(page)).toBeVisible();
+});
+
+test('a page that has been offline for two minutes sounds until it is silenced', async ({ page, network }) => {
+  const hasSounded = await listen(page);
+  network.cut();
+  await expect(offlineBanner(page)).toBeVisible();
+  await page.clock.fastForward(MINUTE);
+  expect(await hasSounded()).toBe(false);
+  await page.clock.fastForward(MINUTE);
+  await button(page, 'Silence').click();
+  expect(await hasSounded()).toBe(true);
+  await page.clock.fastForward(5 * MINUTE);
+  expect(await hasSounded()).toBe(false);
+  await expect(offlineBanner(page)).toBeVisible();
+});
+
+test('a page whose session is ended from elsewhere sounds, and says so', async ({ page, site }) => {
+  const hasSounded = await listen(page);
+  await site.operator.post('/me/password', { currentPassword: site.operator.password, password: 'another password' });
+  await expect(page.getByText(/^You were signed out/)).toBeVisible();
+  expect(await hasSounded()).toBe(true);
+  await button(page, 'Silence').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
 });
 
 // The browser itself times a call, so these 15 s cannot be skipped.

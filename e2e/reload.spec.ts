@@ -63,7 +63,11 @@ test('a reloaded page announces an open critical alert, and says that it is sile
   await page.reload();
   await expect(button(page, /^New critical alert at Northfield/)).toBeVisible();
   await expect(silence).toBeVisible();
-  await button(page, 'Acknowledge the new alert').click();
+  const greeting = page.getByText(/^Hello/);
+  const before = await greeting.boundingBox();
+  await greeting.click();
   await expect(silence).toBeHidden();
+  expect(await greeting.boundingBox()).toEqual(before);
+  await button(page, 'Acknowledge the new alert').click();
   await expect.poll(plant.alerts).toMatchObject([{ state: 'acknowledged' }]);
 });

@@ -82,10 +82,11 @@ async function signal(severity: Severity): Promise<void> {
   if (AppState.currentState !== 'active') return;
   lastWarningAt = severity === 'warning' ? performance.now() : -Infinity;
   Vibration.vibrate(VIBRATIONS[severity]);
+  // Where the phone will not sound, it has still vibrated and the screen says why.
   await Notifications.scheduleNotificationAsync({
     content: { title: 'New alert', sound: true, data: { soundOnly: true } },
     trigger: Platform.OS === 'android' ? { channelId: severity } : null,
-  });
+  }).catch(() => undefined);
 }
 
 export const pushDevice: PushDevice = {

@@ -11,7 +11,7 @@ export interface PushDevice {
   fetchToken: () => Promise<string>;
   /** Hears each tap once, the one that started the app included. Gives the function that stops listening. */
   listen: (onTap: (alertId: string) => void) => () => void;
-  /** Draws attention to the open app. */
+  /** Draws attention to the open app. Never rejects. */
   signal: (severity: Severity) => Promise<void>;
   /** Whether `signal` stays silent until the user next clicks or types. */
   isSoundLocked: () => boolean;

@@ -45,6 +45,12 @@ function matches(alert: Alert, filter: AlertFilter): boolean {
   );
 }
 
+/** Of the alerts that one reading opens, the critical one comes first. */
+function breakTie(a: Alert, b: Alert): number {
+  if (a.severity !== b.severity) return a.severity === 'critical' ? -1 : 1;
+  return a.id < b.id ? 1 : -1;
+}
+
 /** The alerts that a list's pages named, with those heard of since, as far as they still match. Newest first. */
 export function listAlerts(known: KnownAlerts, pages: AlertIdPage[], filter: AlertFilter): Alert[] {
   const listed = new Set(pages.flatMap(({ ids }) => ids));
@@ -54,5 +60,5 @@ export function listAlerts(known: KnownAlerts, pages: AlertIdPage[], filter: Ale
     .filter(({ alert, sequence }) => listed.has(alert.id) || (sequence > askedAt && alert.startedAt >= loadedBackTo))
     .map(({ alert }) => alert)
     .filter((alert) => matches(alert, filter))
-    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt) || (a.id < b.id ? 1 : -1));
+    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt) || breakTie(a, b));
 }

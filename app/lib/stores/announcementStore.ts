@@ -1,14 +1,15 @@
-import { type Alert, can, SECOND, type Severity, STALE_AFTER_MS } from '@biogas/core';
+import { type Alert, SECOND, type Severity, STALE_AFTER_MS } from '@biogas/core';
 import { create } from 'zustand';
 import type { QueuedAcknowledgement } from '../services/acknowledgementStorage';
 import { pushDevice } from '../services/pushDevice';
+import { criticalCounterpart } from '../utils/alerts';
 import { useAcknowledgementStore } from './acknowledgementStore';
 import { type AlertIdPage, type KnownAlerts, reachOf, useAlertStore } from './alertStore';
 import { serverNow } from './clockStore';
 import { useLiveStore } from './liveStore';
 import { usePushStore } from './pushStore';
 import { nextSequence } from './sequence';
-import { useSessionStore } from './sessionStore';
+import { mayOperate } from './sessionStore';
 
 /** The new alerts that the open app is pointing out, newest first. */
 export const useAnnouncementStore = create<{ alertIds: string[] }>(() => ({ alertIds: [] }));
@@ -27,7 +28,7 @@ export function unanswered(alertIds: string[], known: KnownAlerts, waiting: Queu
 /** Alerts that one reading opens together make one sound. */
 const GATHER_MS = SECOND / 5;
 const QUIET_AFTER_SOUND_MS = 5 * SECOND;
-const REPEAT_MS = 20 * SECOND;
+export const ALARM_REPEAT_MS = 20 * SECOND;
 /** The next request of a backlog often resolves the alert that this one opened. */
 const BACKLOG_WAIT_MS = 30 * SECOND;
 
@@ -41,8 +42,7 @@ function heldAlert(alertId: string): Alert | undefined {
 
 /** An open critical alert that this member can acknowledge. It sounds until it is answered, and again after a restart. */
 function isAlarm(alert: Alert | undefined): boolean {
-  const role = useSessionStore.getState().session?.me.member?.role;
-  return alert?.severity === 'critical' && alert.state === 'open' && !!role && can(role, 'operate');
+  return alert?.severity === 'critical' && alert.state === 'open' && mayOperate();
 }
 
 function isFromBacklog({ kind, plantId, parameterId, startedAt }: Alert): boolean {
@@ -54,7 +54,7 @@ function isFromBacklog({ kind, plantId, parameterId, startedAt }: Alert): boolea
 export class Announcer {
   private readonly seen = new Set(Object.keys(useAlertStore.getState().known).filter((id) => !isAlarm(heldAlert(id))));
   private readonly firstSequence = nextSequence();
-  private readonly repeater = setInterval(() => this.repeatAlarm(), REPEAT_MS);
+  private readonly repeater = setInterval(() => this.repeatAlarm(), ALARM_REPEAT_MS);
   private readonly timers = new Set<ReturnType<typeof setTimeout>>();
   private gathered: string[] = [];
   private sounding: Severity | null = null;
@@ -107,9 +107,10 @@ export class Announcer {
       ({ late, ownerId }) => !late && (ownerId ?? this.memberId) === this.memberId,
     );
     if (alerts.length === 0) return;
-    useAnnouncementStore.setState(({ alertIds: shown }) => ({
-      alertIds: [...new Set([...alerts.map(({ id }) => id), ...shown.filter((id) => heldAlert(id)?.state === 'open')])],
-    }));
+    const all = [...new Set([...alerts, ...unansweredNow(useAnnouncementStore.getState().alertIds)])];
+    // Left in, the warning would follow the acknowledgement of its critical alert as if it were news.
+    const distinct = all.filter((alert) => !criticalCounterpart(alert, all));
+    useAnnouncementStore.setState({ alertIds: distinct.map(({ id }) => id) });
     this.sound(alerts.some(({ severity }) => severity === 'critical') ? 'critical' : 'warning');
   }
 
@@ -121,8 +122,7 @@ export class Announcer {
     if (this.sounding === 'critical' || this.sounding === severity) return;
     this.sounding = severity;
     this.after(QUIET_AFTER_SOUND_MS, () => (this.sounding = null));
-    // Where the device will not sound, the announcement still shows.
-    pushDevice.signal(severity).catch(() => undefined);
+    void pushDevice.signal(severity);
   }
 
   private after(ms: number, run: () => void): void {

@@ -8,8 +8,10 @@ import { startAcknowledgements } from './acknowledgementStore';
 import { useAlertStore } from './alertStore';
 import { restoreClock, tickClock } from './clockStore';
 import { useConnectionStore } from './connectionStore';
+import { startContactAlarm } from './contactAlarm';
 import { resetLive } from './liveStore';
 import { startLiveSync } from './liveSync';
+import { useNoticeStore } from './noticeStore';
 import { keepCacheSaved, restoreCache } from './offlineCache';
 import { listenForTaps, startPush } from './pushStore';
 import { clearQueries } from './queryClient';
@@ -41,6 +43,7 @@ function forgetData(): void {
   resetLive();
   restoreClock(null);
   useAlertStore.setState({ known: {} });
+  useNoticeStore.setState({ notices: [] });
   useConnectionStore.setState(useConnectionStore.getInitialState());
 }
 
@@ -73,6 +76,7 @@ export function startApp(): Stop {
   const ticker = setInterval(tickClock, SECOND);
   const stops = [
     listenForTaps(),
+    startContactAlarm(),
     onNetworkChange(finishSignOuts),
     onAppState('foreground', finishSignOuts),
     () => clearInterval(ticker),

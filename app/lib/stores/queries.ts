@@ -1,4 +1,12 @@
-import type { AlertDetail, Dashboard, DashboardPeriod, Parameter, Plant, TimelineEntry } from '@biogas/core';
+import {
+  type AlertDetail,
+  type Dashboard,
+  type DashboardPeriod,
+  LIMITS,
+  type Parameter,
+  type Plant,
+  type TimelineEntry,
+} from '@biogas/core';
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
 import { type AlertFilter, alertService } from '../services/alertService';
 import type { ApiError } from '../services/apiError';
@@ -75,6 +83,8 @@ export function dashboardQuery(plantId: string, period: DashboardPeriod): UseQue
 export function alertListQuery(
   filter: AlertFilter,
 ): UseInfiniteQueryOptions<AlertIdPage, ApiError, InfiniteData<AlertIdPage>, QueryKey, string | null> {
+  // The server pages by time, so on a short page a flood of warnings would hide an older critical alert.
+  const limit = filter.needsAttention ? LIMITS.alertsPerPage : undefined;
   return {
     ...KEPT_OFFLINE,
     queryKey: keys.alertList(filter),
@@ -82,7 +92,10 @@ export function alertListQuery(
     getNextPageParam: (page) => page.nextCursor,
     async queryFn({ pageParam, signal }) {
       const sequence = nextSequence();
-      const { items, nextCursor } = await alertService.list({ ...filter, cursor: pageParam ?? undefined }, signal);
+      const { items, nextCursor } = await alertService.list(
+        { ...filter, limit, cursor: pageParam ?? undefined },
+        signal,
+      );
       recordAlerts(items, sequence);
       return { ids: items.map(({ id }) => id), nextCursor, sequence };
     },

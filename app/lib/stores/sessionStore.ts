@@ -1,4 +1,4 @@
-import type { Me } from '@biogas/core';
+import { can, type Me } from '@biogas/core';
 import { create } from 'zustand';
 import { accountService } from '../services/accountService';
 import { setApiSession } from '../services/apiClient';
@@ -28,6 +28,12 @@ export const useSessionStore = create<SessionState>(() => ({ restored: false, se
 /** Names the server and account that stored data belongs to. */
 export function ownerOf({ server, me }: Session): string {
   return `${me.user.id}@${server}`;
+}
+
+/** Whether the member who is signed in answers alerts. */
+export function mayOperate(): boolean {
+  const role = useSessionStore.getState().session?.me.member?.role;
+  return !!role && can(role, 'operate');
 }
 
 /** A failure here costs only the copy that the next start opens on, which the server then corrects. */

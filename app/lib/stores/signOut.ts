@@ -2,6 +2,7 @@ import { accountService } from '../services/accountService';
 import type { ApiError } from '../services/apiError';
 import { type EndedSession, loadEndedSessions, saveEndedSessions } from '../services/sessionStorage';
 import { discardAcknowledgements } from './acknowledgementStore';
+import { disarmContactAlarm } from './contactAlarm';
 import { endSession, useSessionStore } from './sessionStore';
 
 /** Takes effect on this device at once. The server is told now or when it can be, since until then it goes on pushing. */
@@ -12,6 +13,7 @@ export async function signOut(): Promise<void> {
   await discardAcknowledgements();
   // Full storage must not keep anyone signed in.
   await saveEndedSessions([...(await loadEndedSessions()), ended]).catch(() => undefined);
+  disarmContactAlarm();
   endSession();
   tellServer(ended).catch(() => undefined);
 }

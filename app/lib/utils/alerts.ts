@@ -24,6 +24,19 @@ export function criticalFirst(alerts: readonly Alert[]): Alert[] {
   return [...alerts].sort((a, b) => urgency(b) - urgency(a));
 }
 
+/** For a warning that lasts, the critical alert that the same value has raised by going further the same way. */
+export function criticalCounterpart(alert: Alert, among: readonly Alert[]): Alert | undefined {
+  const lasts = ({ kind, state }: Alert): boolean => kind === 'threshold' && state !== 'resolved';
+  if (alert.severity !== 'warning' || !lasts(alert)) return undefined;
+  return among.find(
+    (other) =>
+      other.severity === 'critical' &&
+      lasts(other) &&
+      other.parameterId === alert.parameterId &&
+      peakLabel(other) === peakLabel(alert),
+  );
+}
+
 /** Whether the peak is the lowest value or the highest. */
 export function peakLabel(alert: Alert): string {
   return brokenBounds(alert).low === null ? 'Highest' : 'Lowest';

@@ -1,7 +1,7 @@
-import { MINUTE, SECOND } from '@biogas/core';
+import { SECOND } from '@biogas/core';
 import { Vibration } from 'react-native';
 import { useAcknowledge, useAnnouncement } from '../../lib/hooks/data';
-import { happen, pass, renderData, server, setAppState, tapNotification } from '../support';
+import { happen, pass, renderData, server, setAppState, soundsInAMinute, tapNotification } from '../support';
 
 let methane;
 
@@ -11,12 +11,6 @@ beforeEach(() => {
 
 const useApp = () => ({ ...useAnnouncement(), acknowledge: useAcknowledge().mutateAsync });
 const openCritical = () => server.openAlert(methane, { severity: 'critical' });
-
-async function soundsInAMinute() {
-  Vibration.vibrate.mockClear();
-  await pass(MINUTE);
-  return Vibration.vibrate.mock.calls.length;
-}
 
 test.each([
   ['a colleague acknowledges it', (alert) => server.acknowledge(alert, server.users.admin)],
@@ -72,4 +66,40 @@ test('the cache alone raises no alarm', async () => {
   const { result } = await renderData(useApp);
   await pass(5 * SECOND);
   expect(result.current.alerts).toEqual([]);
+});
+
+test('a critical alert under a flood of newer warnings is still announced', async () => {
+  const critical = openCritical();
+  for (let count = 0; count < 120; count++) server.openAlert(methane);
+  const { result } = await renderData(useApp, 'operator');
+  expect(result.current.alerts).toMatchObject([{ id: critical.id }]);
+});
+
+describe('a warning beside a critical alert', () => {
+  test.each([0, 10 * SECOND])(
+    'for the same value, %i ms before it, is not announced with it or after it',
+    async (lead) => {
+      const { result } = await renderData(useApp, 'operator');
+      server.openAlert(methane);
+      await pass(lead);
+      const critical = await happen(openCritical);
+      expect(result.current.alerts).toMatchObject([{ id: critical.id }]);
+      await happen(() => result.current.acknowledge({ alert: critical }));
+      expect(result.current.alerts).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['another parameter', () => server.openAlert(server.addParameter(server.plants[0]), { severity: 'critical' })],
+    ['the other side', () => server.openAlert(methane, { severity: 'critical', low: null, high: 100, peakValue: 101 })],
+    [
+      'a colleague’s own rule',
+      () => server.openAlert(methane, { severity: 'critical', ownerId: server.users.admin.user.id }),
+    ],
+  ])('for %s is announced', async (_name, openOther) => {
+    const { result } = await renderData(useApp, 'operator');
+    const warning = server.openAlert(methane);
+    await happen(openOther);
+    expect(result.current.alerts.at(-1).id).toBe(warning.id);
+  });
 });

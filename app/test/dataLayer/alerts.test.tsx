@@ -1,6 +1,7 @@
-import { HOUR, MINUTE, SECOND, toIso } from '@biogas/core';
+import { HOUR, LIMITS, MINUTE, SECOND, toIso } from '@biogas/core';
 import { Vibration } from 'react-native';
 import { useAlert, useAlertCounts, useAlerts, useAnnouncement, usePlants } from '../../lib/hooks/data';
+import { silenceContactAlarm } from '../../lib/stores/contactAlarm';
 import { happen, holdAnswer, pass, renderData, server, setAppState, tapNotification } from '../support';
 
 let methane;
@@ -86,7 +87,7 @@ describe('the open app announces', () => {
     const { result } = await renderData(useAnnouncement, 'operator');
     const [critical, warning] = await happen(() => [
       server.openAlert(methane, { severity: 'critical' }),
-      server.openAlert(methane),
+      server.openAlert(server.addParameter(server.plants[0])),
     ]);
     expect(ids(result.current.alerts)).toEqual([critical.id, warning.id]);
     expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
@@ -109,6 +110,8 @@ describe('the open app announces', () => {
     await happen(() => server.setLink('cut'));
     const alert = server.openAlert(methane);
     await pass(HOUR);
+    await happen(silenceContactAlarm);
+    Vibration.vibrate.mockClear();
     server.setLink('up');
     await pass(31 * SECOND);
     expect(ids(result.current.alerts)).toEqual([alert.id]);
@@ -171,7 +174,8 @@ describe('the open app announces', () => {
   });
 
   test('no old alert that moves up into the first page', async () => {
-    for (let ago = 55; ago > 0; ago--) server.openAlert(methane, { startedAt: toIso(server.now() - ago * MINUTE) });
+    for (let ago = LIMITS.alertsPerPage + 5; ago > 0; ago--)
+      server.openAlert(methane, { startedAt: toIso(server.now() - ago * MINUTE) });
     const { result } = await renderData(useAnnouncement, 'operator');
     await happen(() => server.setLink('cut'));
     server.acknowledge(server.alerts[0], server.users.admin);

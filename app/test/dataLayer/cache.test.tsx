@@ -1,11 +1,13 @@
 import { HOUR, MINUTE, SECOND, toIso } from '@biogas/core';
 import {
+  showNotice,
   useAcknowledge,
   useAlert,
   useAlerts,
   useConnection,
   useDashboard,
   useLiveValue,
+  useNotice,
   useParameters,
   useParametersOfPlants,
   usePlant,
@@ -15,7 +17,7 @@ import {
   useSparkline,
   useWaitingCount,
 } from '../../lib/hooks/data';
-import { device, happen, pass, renderData, server, setAppState } from '../support';
+import { device, happen, holdAnswer, pass, renderData, server, setAppState } from '../support';
 
 const CACHE_KEY = 'biogas.cache';
 
@@ -86,6 +88,23 @@ test('an app that is killed without warning has saved its last heartbeat’s val
   app.unmount();
   server.setLink('cut');
   expect((await renderData(useEverything)).result.current.value.current).toBe(96.5);
+});
+
+test('a cached list with no alerts says nothing until the server has answered', async () => {
+  server.acknowledge(alert, server.users.admin);
+  await visitAndLeave();
+  const release = holdAnswer('GET /alerts');
+  const { result } = await renderData(useEverything);
+  expect(result.current).toMatchObject({ connection: { status: 'online' }, alerts: undefined });
+  await happen(release);
+  expect(result.current.alerts).toEqual([]);
+});
+
+test('a notice about one account’s alert is not left for the next', async () => {
+  const { result } = await renderData(() => ({ ...useNotice(), signOut: useSignOut() }), 'operator');
+  await happen(() => showNotice('“Northfield: Methane below 96 %” was not acknowledged.', 'error'));
+  await happen(() => result.current.signOut.mutateAsync());
+  expect(result.current.notice).toBeNull();
 });
 
 test('the server’s answers replace what was cached', async () => {

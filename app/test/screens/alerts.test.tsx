@@ -111,6 +111,23 @@ test('a new alert is announced over any screen until a colleague takes it', asyn
   expect(screen.queryByText(/^New critical alert/)).toBeNull();
 });
 
+test('a spike’s critical alert comes first, and its warning says that they go together', async () => {
+  const critical = server.openAlert(methane, { severity: 'critical', low: 94, peakValue: 93 });
+  server.openAlert(methane, { peakValue: 93 });
+  await openInbox();
+  await tap('Dismiss');
+  const titles = () => screen.getAllByText(/^Methane below/).map(({ props }) => props.children);
+  expect(titles()).toEqual(['Methane below 94\u00a0%', 'Methane below 96\u00a0%']);
+  await tap('All alerts', 'tab');
+  expect(titles()).toEqual(['Methane below 94\u00a0%', 'Methane below 96\u00a0%']);
+  expect(screen.getByText('Also critical, below 94 %')).toBeOnTheScreen();
+
+  await tap(/^Acknowledge Methane below 94/);
+  expect(screen.getByText('Its critical alert is acknowledged')).toBeOnTheScreen();
+  await happen(() => server.resolve(critical));
+  expect(screen.queryByText(/critical alert is|Also critical/)).toBeNull();
+});
+
 test('the inbox filters by severity and state', async () => {
   server.resolve(server.openAlert(methane));
   server.openAlert(methane, { severity: 'critical', low: 94, peakValue: 93 });

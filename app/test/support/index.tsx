@@ -5,8 +5,9 @@
  *   await renderApp('operator');
  *   await happen(() => server.postReading(methane, 97.4));
  */
-import { SECOND } from '@biogas/core';
+import { MINUTE, SECOND } from '@biogas/core';
 import { act, render, renderHook } from '@testing-library/react-native';
+import { Vibration } from 'react-native';
 import { DataProvider } from '../../lib/hooks/data';
 import { saveSession } from '../../lib/services/sessionStorage';
 import { server, SERVER_ADDRESS } from './standInServer';
@@ -34,6 +35,12 @@ export async function happen<T>(event: () => T): Promise<Awaited<T>> {
   });
   await pass();
   return result;
+}
+
+export async function soundsInAMinute() {
+  Vibration.vibrate.mockClear();
+  await pass(MINUTE);
+  return Vibration.vibrate.mock.calls.length;
 }
 
 /** Works out a route's answers now, and delivers them only when the function that it gives is called. */

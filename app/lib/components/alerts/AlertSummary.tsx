@@ -13,6 +13,7 @@ import { Card } from '../primitives/Card';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { AlertBadges } from './AlertBadges';
+import { CriticalCounterpart } from './CriticalCounterpart';
 
 function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
@@ -59,6 +60,7 @@ export function AlertSummary({
         <Text variant="caption">
           Started {formatMoment(alert.startedAt, now)} · {alert.resolvedAt ? `lasted ${lasted}` : `${lasted} ago`}
         </Text>
+        <CriticalCounterpart alert={alert} />
       </View>
       {(parameter || alert.peakValue !== null) && (
         <Row style={tw`items-stretch`}>

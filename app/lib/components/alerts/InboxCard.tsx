@@ -13,6 +13,7 @@ import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { AlertBadges } from './AlertBadges';
+import { CriticalCounterpart } from './CriticalCounterpart';
 
 function handling({ ackByName, ackAt, ackNote, needsAttention, state }: Alert): string | null {
   if (ackAt) return `Acknowledged by ${ackByName}${ackNote ? `: “${ackNote}”` : ''}`;
@@ -50,6 +51,7 @@ export const InboxCard = memo(function InboxCard({ alert }: { alert: Alert }) {
             </Text>
             {peak && <Text variant="caption">{`${peakLabel(alert)} ${peak}`}</Text>}
           </Row>
+          <CriticalCounterpart alert={alert} />
           {footnote && (
             <Text variant="caption" colour="ink" numberOfLines={2}>
               {footnote}

@@ -6,7 +6,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNotice } from '../../hooks/data';
 import { tw } from '../../utils/theme';
 import { IconButton } from '../commons/IconButton';
@@ -20,12 +19,10 @@ const LOOKS = {
   error: { icon: CircleAlert, ground: 'alarm', lastsMs: null },
 };
 
-const ABOVE_TAB_BAR = 92;
 const touches = StyleSheet.create({ through: { pointerEvents: 'none' }, around: { pointerEvents: 'box-none' } });
 
 export function Snackbar(): ReactElement | null {
   const { notice, dismiss } = useNotice();
-  const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.text);
@@ -37,13 +34,7 @@ export function Snackbar(): ReactElement | null {
   const { icon, ground } = LOOKS[notice.tone];
   const closable = notice.tone !== 'success';
   return (
-    <View
-      style={[
-        tw`absolute inset-x-4 items-center`,
-        closable ? touches.around : touches.through,
-        { bottom: bottom + ABOVE_TAB_BAR },
-      ]}
-    >
+    <View style={[tw`w-full items-center`, closable ? touches.around : touches.through]}>
       <Animated.View
         key={notice.id}
         entering={FadeInDown.duration(150)}

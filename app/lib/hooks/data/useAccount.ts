@@ -6,6 +6,7 @@ import {
   type PasswordChange,
 } from '../../services/accountService';
 import { discardAcknowledgements } from '../../stores/acknowledgementStore';
+import { disarmContactAlarm } from '../../stores/contactAlarm';
 import { keys } from '../../stores/queryClient';
 import { endSession, updateMe } from '../../stores/sessionStore';
 import { type Change, useChange } from './resource';
@@ -35,6 +36,8 @@ export function useChangePassword(): Change<PasswordChange> {
 
 export function useDeleteAccount(): Change {
   return useChange(async () => {
+    // The server closes the socket before it answers.
+    disarmContactAlarm();
     await accountService.remove();
     await discardAcknowledgements();
     endSession();

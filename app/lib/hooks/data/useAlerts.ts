@@ -9,6 +9,7 @@ import { useConnectionStore } from '../../stores/connectionStore';
 import { alertListQuery, alertTimelineQuery, recordAlertDetail } from '../../stores/queries';
 import { KEPT_OFFLINE, keys } from '../../stores/queryClient';
 import { nextSequence } from '../../stores/sequence';
+import { criticalCounterpart } from '../../utils/alerts';
 import { type Change, type Resource, useAction, useChange, useResource } from './resource';
 
 export interface AlertList extends Resource<Alert[]> {
@@ -24,8 +25,11 @@ export type AlertWithTimeline = Alert & { timeline: TimelineEntry[] | null };
 export function useAlerts(filter: AlertFilter = {}): AlertList {
   const query = useInfiniteQuery(alertListQuery(filter));
   const isOffline = useConnectionStore(({ status }) => status === 'offline');
+  const askedAt = query.data?.pages[0]?.sequence ?? 0;
+  const isCurrent = useConnectionStore(({ status, onlineFrom }) => status === 'online' && askedAt > onlineFrom);
   const alerts = useAlertStore(useShallow(({ known }) => listAlerts(known, query.data?.pages ?? [], filter)));
-  const hasAnswer = query.data !== undefined || (isOffline && alerts.length > 0);
+  // An empty list reads as "all is well", which only the server may say. Offline, the screens say that it is saved.
+  const hasAnswer = query.data ? alerts.length > 0 || isCurrent || isOffline : isOffline && alerts.length > 0;
   const data = hasAnswer && !query.error?.isDenied ? alerts : undefined;
   return {
     data,
@@ -54,6 +58,16 @@ export function useAlert(alertId: string): Resource<AlertWithTimeline> {
   const alert = useAlertStore(({ known }) => known[alertId]?.alert);
   const data = alert && !error?.isDenied ? { ...alert, timeline } : undefined;
   return { data, error, isLoading: isLoading && !data, refetch };
+}
+
+/** The critical alert that goes with a warning, while both last. */
+export function useCriticalCounterpart(alert: Alert): Alert | undefined {
+  return useAlertStore(({ known }) =>
+    criticalCounterpart(
+      alert,
+      Object.values(known).map((held) => held.alert),
+    ),
+  );
 }
 
 /** Works offline. It succeeds once the acknowledgement is queued, and the queue reports the outcome in a notice. */

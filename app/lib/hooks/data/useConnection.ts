@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 import { OFFLINE_REASON, useConnectionStore } from '../../stores/connectionStore';
+import { type LostContact, silenceContactAlarm, useContactAlarmStore } from '../../stores/contactAlarm';
 import { reconnectNow } from '../../stores/liveSync';
 
 interface Connection {
@@ -26,4 +27,9 @@ export function useConnection(): Connection {
       };
     }),
   );
+}
+
+/** `lost` is set while the app sounds because it can no longer hear of alerts. */
+export function useContactAlarm(): { lost: LostContact | null; silence: () => void } {
+  return { lost: useContactAlarmStore(({ lost }) => lost), silence: silenceContactAlarm };
 }

@@ -1,0 +1,72 @@
+import { MINUTE } from '@biogas/core';
+import { create } from 'zustand';
+import { onAppState } from '../services/appState';
+import { pushDevice } from '../services/pushDevice';
+import { ALARM_REPEAT_MS } from './announcementStore';
+import { serverNow } from './clockStore';
+import { useConnectionStore } from './connectionStore';
+import { mayOperate, useSessionStore } from './sessionStore';
+
+/** Outlasts a restart of the server and the longest wait before reconnecting. */
+const OUTAGE_MS = 2 * MINUTE;
+
+export interface LostContact {
+  cause: 'offline' | 'signedOut';
+  at: number;
+}
+
+/** Set while the app is sounding because it can no longer hear of alerts. */
+export const useContactAlarmStore = create<{ lost: LostContact | null }>(() => ({ lost: null }));
+
+/** Whether the server has been heard since the user last came to the app, so that they may be relying on it. */
+let isReliedOn = false;
+/** The wait for an outage to count, and then the wait between sounds. */
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function silenceContactAlarm(): void {
+  clearTimeout(timer);
+  useContactAlarmStore.setState({ lost: null });
+}
+
+/** For a user who is at the screen, or is leaving by choice: what follows is no surprise to them. */
+export function disarmContactAlarm(): void {
+  isReliedOn = false;
+  silenceContactAlarm();
+}
+
+function keepSounding(): void {
+  clearTimeout(timer);
+  timer = setTimeout(keepSounding, ALARM_REPEAT_MS);
+  void pushDevice.signal('critical');
+}
+
+function raise(cause: LostContact['cause']): void {
+  useContactAlarmStore.setState({ lost: { cause, at: serverNow() } });
+  keepSounding();
+}
+
+/** Sounds when an app that was left watching goes deaf. It outlasts the session, whose end is one cause. */
+export function startContactAlarm(): () => void {
+  const stops = [
+    onAppState('foreground', disarmContactAlarm),
+    useConnectionStore.subscribe(({ status }, before) => {
+      if (status === 'online') {
+        isReliedOn = mayOperate();
+        silenceContactAlarm();
+      } else if (before.status === 'online' && isReliedOn) {
+        timer = setTimeout(() => raise('offline'), OUTAGE_MS);
+      }
+    }),
+    useSessionStore.subscribe(({ session }, before) => {
+      const [isMember, wasMember] = [session, before.session].map((one) => !!one?.me.member);
+      if (isMember && !wasMember) disarmContactAlarm();
+      if (isMember || !isReliedOn) return;
+      isReliedOn = false;
+      raise('signedOut');
+    }),
+  ];
+  return () => {
+    stops.forEach((stop) => stop());
+    disarmContactAlarm();
+  };
+}
