@@ -19,8 +19,8 @@ function header(owner: string, body: string): string {
   return JSON.stringify({ format: FORMAT, app: Constants.expoConfig?.version, owner, checksum: checksum(body) });
 }
 
-export function writeCache(owner: string, contents: unknown): Promise<void> {
-  const body = JSON.stringify(contents);
+/** `body` is JSON on one line. */
+export function writeCache(owner: string, body: string): Promise<void> {
   return AsyncStorage.setItem(KEY, `${header(owner, body)}\n${body}`);
 }
 

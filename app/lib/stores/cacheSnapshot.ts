@@ -22,12 +22,15 @@ const ALERTS_KEPT = 500;
 /** Each alert that is opened adds a chart and a timeline, which would otherwise crowd out the plants. */
 const DETAILS_KEPT = 20;
 
+function bytesOf(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 /** Says whether each piece in turn still fits. */
 function budget(bytes: number): (piece: unknown) => boolean {
-  const encoder = new TextEncoder();
   let left = bytes;
   return (piece) => {
-    const size = encoder.encode(JSON.stringify(piece)).length + 1;
+    const size = bytesOf(JSON.stringify(piece)) + 1;
     if (size > left) return false;
     left -= size;
     return true;
@@ -61,8 +64,7 @@ function keptAlerts(): [string, KnownAlerts[string]][] {
 }
 
 /** Fills the space in order of need: the plant list, the alerts, the plants last viewed, then the alerts' details. */
-export function takeSnapshot(): Snapshot {
-  const fits = budget(CACHE_LIMIT_BYTES);
+function gather(fits: (piece: unknown) => boolean): Snapshot {
   const live = useLiveStore.getState().plants;
   const plantList = queryClient.getQueryData<PlantInfo[]>(keys.plants) ?? [];
   const plantOfParameters = new Map(plantList.map(({ id }) => [hashKey(keys.parameters(id)), id]));
@@ -93,4 +95,12 @@ export function takeSnapshot(): Snapshot {
 
   const { lastHeardAt } = useConnectionStore.getState();
   return { clock: markClock(), lastHeardAt, sequence: nextSequence(), queries, plants, alerts };
+}
+
+/** As JSON. Weighing each piece would stall a scroll, so it is done only when the whole is too large. */
+export function takeSnapshot(): string {
+  const whole = JSON.stringify(gather(() => true));
+  // No character takes more than three bytes.
+  const isSmall = whole.length * 3 <= CACHE_LIMIT_BYTES || bytesOf(whole) <= CACHE_LIMIT_BYTES;
+  return isSmall ? whole : JSON.stringify(gather(budget(CACHE_LIMIT_BYTES)));
 }

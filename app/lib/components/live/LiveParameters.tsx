@@ -42,7 +42,7 @@ export function LiveParameters({ plant, onOpen }: Props): ReactElement {
       items={parameters.data ?? []}
       renderCard={(parameter) => <ParameterRow parameter={parameter} onOpen={onOpen} />}
       // Every mounted row redraws with its readings, so few are kept off screen.
-      windowSize={3}
+      windowSize={columns === 1 ? 3 : 2}
       initialNumToRender={7}
       maxToRenderPerBatch={columns === 1 ? 2 : 1}
       ListHeaderComponent={<ReportingBanner plant={plant} />}
