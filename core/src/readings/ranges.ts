@@ -27,6 +27,14 @@ export function sameBounds(a: Bounds, b: Bounds): boolean {
   return a.low === b.low && a.high === b.high;
 }
 
+/** Where a value is within every one of these. */
+export function commonBounds(all: readonly Bounds[]): Bounds {
+  return {
+    low: Math.max(...all.map(({ low }) => low ?? -Infinity)),
+    high: Math.min(...all.map(({ high }) => high ?? Infinity)),
+  };
+}
+
 export function alarmBounds(ranges: Ranges): Bounds {
   return { low: ranges.alarmMin, high: ranges.alarmMax };
 }

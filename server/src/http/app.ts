@@ -33,6 +33,8 @@ export function createApi(config: Config): Api {
     trustProxy: config.TRUST_PROXY,
     logger: { level: config.LOG_LEVEL, stream: process.stdout, serializers: { err: describeError } },
     logController: new LogController({ disableRequestLogging: true }),
+    // No line names its request, so no request needs a logger of its own.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.bodyBytes,
     connectionTimeout: LIMITS.stalledRequestMs,
     requestTimeout: LIMITS.wholeRequestMs,

@@ -1,4 +1,4 @@
-import { type EquipmentStatus, IDLE, matchKey, type PlantStatus, type RuleState } from '@biogas/core';
+import { type Bounds, type EquipmentStatus, IDLE, matchKey, type PlantStatus, type RuleState } from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
 import type { ParameterRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
 import { loadRowCursor, type RowCursor } from '../readings/rowWriter';
@@ -35,6 +35,8 @@ export interface WatchedParameter extends ParameterRow {
   signal: Signal;
   /** Its enabled rules. */
   rules: WatchedRule[];
+  /** The values that would change no rule. Null unless all are known to be idle. */
+  calm: Bounds | null;
 }
 
 export interface WatchedRule extends RuleRow {
@@ -114,7 +116,7 @@ export async function loadPlantState(db: Queries, plantId: string): Promise<Plan
   const watched = new Map<string | null, WatchedParameter>(
     parameters.map((one) => [
       one.id,
-      Object.assign(one, { signal: decodeSignal(stored?.signals, one.slot), rules: [] }),
+      Object.assign(one, { signal: decodeSignal(stored?.signals, one.slot), rules: [], calm: null }),
     ]),
   );
   const plant: PlantState = {

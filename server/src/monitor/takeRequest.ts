@@ -12,14 +12,15 @@ import { MAX_SLOT } from '../readings/rowFormat';
 import type { Commit } from './commit';
 import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
 import { emptySignal, hasReported, toLatest } from './signal';
-import { evaluateRule } from './thresholds';
+import { evaluateRules } from './thresholds';
 
 /** Applies one collector request to its plant: stores each reading, moves tiles and runs rules. */
 class Intake {
   accepted = 0;
   duplicates = 0;
   readonly unmapped = new Set<string>();
-  readonly movedTiles = new Set<WatchedParameter>();
+  /** By slot. */
+  readonly movedTiles: WatchedParameter[] = [];
   readonly late = { parameterIds: new Set<string>(), fromTs: Infinity, toTs: -Infinity };
   private unmappedRoom: number | undefined;
 
@@ -72,7 +73,7 @@ class Intake {
       signal.ts = ts;
       signal.value = value;
       signal.quality = quality;
-      if (parameter) this.movedTiles.add(parameter);
+      if (parameter) this.movedTiles[parameter.slot] = parameter;
     }
     if (value === null || quality === 'bad') return;
 
@@ -80,7 +81,7 @@ class Intake {
       signal.usableTs = ts;
       signal.usableValue = value;
       signal.usableArrivedAt = commit.now;
-      if (parameter) for (const rule of parameter.rules) evaluateRule(commit, plant, parameter, rule);
+      if (parameter) evaluateRules(commit, plant, parameter);
     } else if (parameter?.rules.length) {
       this.late.parameterIds.add(parameter.id);
       this.late.fromTs = Math.min(this.late.fromTs, ts);
@@ -136,12 +137,13 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
     intake.takeEquipment(message);
   }
 
-  for (const { id, signal } of intake.movedTiles) {
+  const movedTiles = intake.movedTiles.filter(Boolean);
+  for (const { id, signal } of movedTiles) {
     const { ts, value, quality } = toLatest(signal);
     commit.messages.push({ type: 'reading', plantId, parameterId: id, ts, value, quality });
   }
   const reachesBack = commit.now - (messages[0]?.ts ?? commit.now) > MINUTE;
-  if (reachesBack && intake.accepted > intake.movedTiles.size) commit.announceChange(plantId, 'backlog');
+  if (reachesBack && intake.accepted > movedTiles.length) commit.announceChange(plantId, 'backlog');
   const { parameterIds, fromTs, toTs } = intake.late;
   if (parameterIds.size > 0)
     commit.lateSpans.push({ plantId, parameterIds: JSON.stringify([...parameterIds]), fromTs, toTs });

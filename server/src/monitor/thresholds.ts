@@ -1,4 +1,4 @@
-import { advanceRule, ruleDeadline, type RuleStep, stepRule } from '@biogas/core';
+import { advanceRule, commonBounds, excess, ruleDeadline, type RuleStep, stepRule } from '@biogas/core';
 import { thresholdOpening } from '../alerts/alertRows';
 import type { Commit } from './commit';
 import { type PlantState, setRuleState, type WatchedParameter, type WatchedRule } from './plantState';
@@ -24,6 +24,14 @@ function apply(
 export function evaluateRule(commit: Commit, plant: PlantState, parameter: WatchedParameter, rule: WatchedRule): void {
   const { usableTs, usableValue } = parameter.signal;
   apply(commit, plant, parameter, rule, stepRule(rule.state, rule, usableTs, usableValue));
+}
+
+/** As `evaluateRule`, for all of a parameter's rules. Nearly every reading concerns none of them. */
+export function evaluateRules(commit: Commit, plant: PlantState, parameter: WatchedParameter): void {
+  const { calm, rules, signal } = parameter;
+  if (calm && excess(signal.usableValue, calm) === 0) return;
+  for (const rule of rules) evaluateRule(commit, plant, parameter, rule);
+  parameter.calm = rules.every(({ state }) => state.phase === 'idle') ? commonBounds(rules) : null;
 }
 
 export function hasRuleTimerDue(plant: PlantState, now: number): boolean {

@@ -18,6 +18,13 @@ describe('readings and alerts', () => {
     expect(await plant.alerts()).toMatchObject([{ state: 'open', peakValue: 95.4 }]);
   });
 
+  it.each([95, 101])('after calm readings, %d breaks the narrower of two rules alone', async (value) => {
+    const { plant, ch4, t0 } = await setUp({ condition: 'outside', low: 96, high: 100 });
+    await plant.rule(ch4, { condition: 'outside', low: 94, high: 102, severity: 'critical' });
+    await plant.sendAll([98, 98, value].map((CH4, index) => [t0 - 3 + index, { CH4 }]));
+    expect(await plant.alerts()).toMatchObject([{ severity: 'warning', peakValue: value }]);
+  });
+
   it('keeps an acknowledged alert across a restart', async () => {
     const { admin, plant } = await setUp();
     await plant.send({ CH4: 95.5 });
