@@ -186,6 +186,18 @@ test('check 7: an optimal min below the alarm min is refused on its field', asyn
   expect(await admin.get(`${plant.base}/parameters`)).toEqual([]);
 });
 
+test('mending a mistyped tag also mends a name that only followed it', async ({ page, admin, plant }) => {
+  await plant.parameter('PT_210');
+  await openPlant(page, admin);
+  await button(page, 'Plant set-up').click();
+  await button(page, /^PT_210/).click();
+  await fill(page, { Tag: 'PT_201' });
+  await expect(field(page, 'Name (optional)')).toHaveAttribute('placeholder', 'PT_201');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Parameter saved')).toBeVisible();
+  expect(await admin.get(`${plant.base}/parameters`)).toMatchObject([{ tag: 'PT_201', name: 'PT_201' }]);
+});
+
 test('check 8: the dashboard shows 98.8 % efficiency as the readings arrive', async ({ page, admin, plant }) => {
   await plant.parameter('CH4', CH4);
   await plant.parameter('RAW_CH4', { kind: 'raw_ch4', optMin: 50 });

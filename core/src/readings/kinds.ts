@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import type { Ranges } from './ranges';
 
 export const PARAMETER_KINDS = [
@@ -46,3 +47,12 @@ export const KINDS: Record<ParameterKind, KindInfo> = {
   biomethane_flow: { label: 'Biomethane flow', unit: 'Nm³/h', fixedUnit: NORMAL_FLOW },
   custom: { label: 'Custom', unit: '' },
 };
+
+export function defaultName({ kind, tag }: { kind: ParameterKind; tag: string }): string {
+  return kind === 'custom' ? tag.slice(0, LIMITS.nameLength) : KINDS[kind].label;
+}
+
+/** Null for a name that nobody chose, which goes on following the kind, or a custom parameter's tag. */
+export function chosenName(parameter: { kind: ParameterKind; tag: string; name: string }): string | null {
+  return parameter.name === defaultName(parameter) ? null : parameter.name;
+}

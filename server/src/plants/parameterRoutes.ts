@@ -1,4 +1,5 @@
 import {
+  chosenName,
   idParams,
   type Parameter,
   parameterInputSchema,
@@ -11,7 +12,7 @@ import { notFound, parseOrRefuse } from '../http/errors';
 import type { Services } from '../services';
 import { editPlant } from './editPlant';
 import { listParameters, listUnmappedTags } from './parameterQueries';
-import { defaultName, deleteParameter, saveParameter } from './parameters';
+import { deleteParameter, saveParameter } from './parameters';
 
 export function parameterRoutes(api: Api, { db }: Services): void {
   async function findParameter(plantId: string, id: string): Promise<Parameter> {
@@ -81,11 +82,9 @@ export function parameterRoutes(api: Api, { db }: Services): void {
           .selectAll()
           .where('id', '=', params.id)
           .executeTakeFirstOrThrow(notFound);
-        // A name that was never chosen goes on following the kind, or a custom parameter's tag.
-        const name = old.name === defaultName(old) ? null : old.name;
         const input = parseOrRefuse(parameterInputSchema, {
           ...old,
-          name,
+          name: chosenName(old),
           rangeAlerts: old.rangeAlerts === 1,
           ...body,
         });

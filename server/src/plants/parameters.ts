@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { KINDS, LIMITS, matchKey, optimalBounds, type ParameterInput, sameBounds } from '@biogas/core';
+import { defaultName, KINDS, LIMITS, matchKey, optimalBounds, type ParameterInput, sameBounds } from '@biogas/core';
 import { syncRangeRules } from '../alerts/rules';
 import { flag, type ParameterRow, type PlantRow, type Queries } from '../db/tables';
 import { invalid } from '../http/errors';
@@ -50,10 +50,6 @@ async function claimChannel(
     .onConflict((row) => row.columns(['plantSeq', 'slot']).doUpdateSet({ tag, parameterId }))
     .execute();
   return { slot, adopted: known !== undefined && known.parameterId === null };
-}
-
-export function defaultName({ kind, tag }: Pick<ParameterRow, 'kind' | 'tag'>): string {
-  return kind === 'custom' ? tag.slice(0, LIMITS.nameLength) : KINDS[kind].label;
 }
 
 /** Adds a parameter, or replaces `old`. Returns its id. */

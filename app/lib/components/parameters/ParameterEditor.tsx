@@ -13,7 +13,7 @@ const KIND_OPTIONS = PARAMETER_KINDS.map((value) => ({ value, label: KINDS[value
 
 export function ParameterEditor(start: ParameterStart): ReactElement {
   const { plantId, parameter } = start;
-  const { form, kind, unit, chooseKind, chooseTag, remove } = useParameterForm(start);
+  const { form, kind, unit, fallbackName, chooseKind, chooseTag, remove } = useParameterForm(start);
   const { control } = form;
   const info = kind && KINDS[kind];
   const equipment = useEquipment(plantId).data ?? [];
@@ -47,7 +47,7 @@ export function ParameterEditor(start: ParameterStart): ReactElement {
       />
       <TagChoices plantId={plantId} onPick={chooseTag} />
       <FieldPair>
-        <TextField control={control} name="name" label="Name (optional)" placeholder={info?.label} />
+        <TextField control={control} name="name" label="Name (optional)" placeholder={fallbackName} />
         <TextField verbatim control={control} name="unit" label="Unit" />
       </FieldPair>
       <Section title="Ranges" caption={rangesCaption.filter(Boolean).join(' ')}>

@@ -1,4 +1,4 @@
-import { KINDS, parameterInputSchema, type ParameterKind } from '@biogas/core';
+import { chosenName, defaultName, KINDS, parameterInputSchema, type ParameterKind } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -24,6 +24,8 @@ interface ParameterEditing {
   form: SchemaForm<z.input<typeof parameterInputSchema>>;
   kind: ParameterKind | undefined;
   unit: string;
+  /** What it will be called if the name is left blank. */
+  fallbackName: string | undefined;
   chooseKind: (kind: ParameterKind) => void;
   chooseTag: (tag: string) => void;
   remove: (id: string) => Promise<void>;
@@ -36,7 +38,8 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
   const deletion = useDeleteParameter(plantId);
   const start = parameter ?? { unit: firstKind && KINDS[firstKind].unit, ...suggestedLimits(firstKind) };
   const defaults = {
-    ...asTyped(start, ['unit', 'name', 'intervalMin', ...LIMIT_FIELDS]),
+    ...asTyped(start, ['unit', 'intervalMin', ...LIMIT_FIELDS]),
+    name: (parameter && chosenName(parameter)) ?? '',
     tag: tag ?? parameter?.tag ?? '',
     kind: parameter?.kind ?? firstKind,
     equipmentId: parameter?.equipmentId ?? null,
@@ -47,7 +50,7 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
     showNotice('Parameter saved');
     navigation.goBack();
   });
-  const [kind, unit] = useWatch({ control: form.control, name: ['kind', 'unit'] });
+  const [kind, unit, typedTag] = useWatch({ control: form.control, name: ['kind', 'unit', 'tag'] });
   const typed = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
 
   /** Brings the kind's unit and suggested limits along, but never over what somebody typed. */
@@ -57,7 +60,6 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
       LIMIT_FIELDS.forEach((field) => form.setValue(field, suggestedLimits(chosen)[field], typed));
     }
     if (unit === (kind ? KINDS[kind].unit : '')) form.setValue('unit', KINDS[chosen].unit, typed);
-    if (kind && form.getValues('name') === KINDS[kind].label) form.setValue('name', '', typed);
     form.setValue('kind', chosen, typed);
   }
 
@@ -65,6 +67,7 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
     form,
     kind,
     unit,
+    fallbackName: kind && defaultName({ kind, tag: typedTag }),
     chooseKind,
     chooseTag: (chosen) => form.setValue('tag', chosen, typed),
     async remove(id) {
