@@ -4,6 +4,26 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/test/**', 'e2e/**'];
 
+/** Each may import only from those before it. */
+const SERVER_FOLDERS = [
+  'db',
+  'http',
+  'throttling',
+  'mail',
+  'health',
+  'accounts',
+  'readings',
+  'alerts',
+  'notifications',
+  'monitor',
+  'plants',
+  'ingest',
+  'live',
+  'reports',
+  'demo',
+  'commands',
+];
+
 /** Holds the import directions: files under `folder` may not import from the layers `above`. */
 function layer(folder, above) {
   const group = above.map((name) => `**/${name}/**`);
@@ -48,7 +68,7 @@ export default defineConfig(
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Use the injected clock.' }],
     },
   },
-  layer('server/src/db', ['accounts', 'alerts', 'http', 'ingest', 'live', 'monitor', 'plants', 'readings', 'reports']),
+  ...SERVER_FOLDERS.slice(0, -1).map((name, index) => layer(`server/src/${name}`, SERVER_FOLDERS.slice(index + 1))),
   layer('app/lib/components', ['pages', 'services', 'stores']),
   layer('app/lib/pages', ['services', 'stores']),
   layer('app/lib/hooks', ['pages', 'components']),

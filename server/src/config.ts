@@ -1,6 +1,6 @@
-import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { LOOPBACK, parseRange } from './addresses';
 import { WEB_BUILD_DIR } from './paths';
 
 const url = (protocol: RegExp, example: string): z.ZodURL =>
@@ -17,13 +17,6 @@ const urlWithLogin = (protocol: RegExp, example: string): z.ZodURL => {
   return url(protocol, hint).regex(/^(?!.*\/\/[^@=]*[/?#][^@=]*@)/, `must be an address like ${hint}`);
 };
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
-
-/** An IP address, or a range such as 10.0.0.0/8. */
-function isAddressRange(text: string): boolean {
-  const [, address = '', prefix = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
-  const family = isIP(address);
-  return family > 0 && Number(prefix) > 0 && Number(prefix) <= (family === 4 ? 32 : 128);
-}
 
 const settings = z
   .object({
@@ -51,9 +44,9 @@ const settings = z
     TLS_KEY: z.string().optional(),
     TRUST_PROXY: z
       .string()
-      .transform((list) => list.replace(/\b(loopback|localhost)\b/g, '127.0.0.0/8,::1').split(/[\s,]+/))
+      .transform((list) => list.replace(/\b(loopback|localhost)\b/g, LOOPBACK.join()).split(/[\s,]+/))
       .refine(
-        (list) => list.every(isAddressRange),
+        (list) => list.every(parseRange),
         'must list the proxy’s IP addresses or ranges, like 127.0.0.1 or 10.0.0.0/8',
       )
       .optional(),

@@ -1,7 +1,7 @@
 import { SECOND } from '@biogas/core';
 import { newFirstAccountCode } from './accounts/firstAccount';
-import { Mailer } from './accounts/mailer';
-import { Throttle } from './accounts/throttle';
+import { Mailer } from './mail/mailer';
+import { Throttle } from './throttling/throttle';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
 import { type Database, openDatabase } from './db/database';

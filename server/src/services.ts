@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Mailer } from './accounts/mailer';
-import type { Throttle } from './accounts/throttle';
+import type { Mailer } from './mail/mailer';
+import type { Throttle } from './throttling/throttle';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Database } from './db/database';

@@ -1,4 +1,4 @@
-import { DAY, floorTo, MINUTE, toIso } from '@biogas/core';
+import { DAY, floorTo, MINUTE, startOfDate, toIso } from '@biogas/core';
 import { parseISO } from 'date-fns/parseISO';
 import { formatDate } from './dates';
 
@@ -41,11 +41,8 @@ export function addDays(date: string, days: number): string {
   return utcDate(Date.parse(date) + days * DAY);
 }
 
-/** A date's first moment, also where a change of clocks skips or repeats midnight. */
-export function startOfDate(date: string, timeZone: string): number {
-  const midnight = Date.parse(date);
-  const candidates = [-DAY, DAY].map((side) => midnight - offsetAt(midnight + side, timeZone));
-  return Math.min(...candidates.filter((at) => wallClock(at, timeZone) >= midnight));
+export function startOfDateIn(date: string, timeZone: string): number {
+  return startOfDate(Date.parse(date), (at) => offsetAt(at, timeZone));
 }
 
 export function isDeviceZone(at: number, timeZone: string): boolean {

@@ -1,7 +1,7 @@
 import { HOUR, LIMITS, MINUTE, SECOND, toIso } from '@biogas/core';
 import { Vibration } from 'react-native';
 import { useAlert, useAlertCounts, useAlerts, useAnnouncement, usePlants } from '../../lib/hooks/data';
-import { silenceContactAlarm } from '../../lib/stores/contactAlarm';
+import { silenceContactAlarm } from '../../lib/stores/alerts/contactAlarm';
 import { happen, holdAnswer, pass, renderData, server, setAppState, tapNotification } from '../support';
 
 let methane;

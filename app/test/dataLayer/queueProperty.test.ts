@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { acknowledgementStorage } from '../../lib/services/acknowledgementStorage';
 import { ApiError } from '../../lib/services/apiError';
-import { AcknowledgementQueue } from '../../lib/stores/acknowledgementQueue';
+import { AcknowledgementQueue } from '../../lib/stores/alerts/acknowledgementQueue';
 import { device } from '../support/device';
 
 const never = () => new Promise(() => {});

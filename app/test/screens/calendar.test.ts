@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@biogas/core';
 import * as fc from 'fast-check';
-import { addDays, dateIn, formatSpanIn, startOfDate } from '../../lib/utils/calendar';
+import { addDays, dateIn, formatSpanIn, startOfDateIn } from '../../lib/utils/calendar';
 import { periodAround, periodName } from '../../lib/utils/reports';
 
 const ZONES = ['UTC', 'Europe/Berlin', 'Asia/Kathmandu', 'America/Havana', 'America/Santiago', 'Pacific/Kiritimati'];
@@ -16,7 +16,7 @@ test('a date starts at its first moment, in any zone', () => {
   ];
   fc.assert(
     fc.property(fc.constantFrom(...ZONES), date, (zone, day) => {
-      const start = startOfDate(day, zone);
+      const start = startOfDateIn(day, zone);
       expect([dateIn(start - 1, zone), dateIn(start, zone)]).toEqual([addDays(day, -1), day]);
     }),
     { seed: 1, examples },
@@ -27,7 +27,7 @@ test.each([
   ['2026-03-29', DAY - HOUR],
   ['2026-10-25', DAY + HOUR],
 ])('%s in Berlin has its true length', (day, length) => {
-  expect(startOfDate(addDays(day, 1), 'Europe/Berlin') - startOfDate(day, 'Europe/Berlin')).toBe(length);
+  expect(startOfDateIn(addDays(day, 1), 'Europe/Berlin') - startOfDateIn(day, 'Europe/Berlin')).toBe(length);
 });
 
 test.each([

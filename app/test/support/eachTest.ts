@@ -2,7 +2,7 @@ import { cleanup } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { http } from '../../lib/services/apiClient';
 import { useNoticeStore } from '../../lib/stores/noticeStore';
-import { usePushStore } from '../../lib/stores/pushStore';
+import { usePushStore } from '../../lib/stores/alerts/pushStore';
 import { device, listen, resetDevice } from './device';
 import { server, START } from './standInServer';
 

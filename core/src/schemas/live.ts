@@ -39,3 +39,6 @@ export type LiveMessage =
   | { type: 'status'; plantId: string; status: PlantStatus; lastReadingAt: string | null }
   | { type: 'alert'; plantId: string; alertId: string; state: AlertState; change: AlertChange; alert: Alert }
   | { type: 'changed'; plantId: string | null; topic: ChangeTopic };
+
+/** What the followers of one plant are sent. */
+export type PlantMessage = Extract<LiveMessage, { plantId: unknown }> & { plantId: string };

@@ -1,7 +1,7 @@
 import { can, type Member, seesPlant } from '@biogas/core';
 import type { FastifyRequest } from 'fastify';
 import type { Queries } from '../db/tables';
-import type { Api } from '../http/api';
+import type { Api, PlantResource } from '../http/api';
 import { ApiError, forbidden, notFound, unauthorised } from '../http/errors';
 import { hashSecret } from '../secrets';
 import type { Services } from '../services';
@@ -16,7 +16,20 @@ const PLANT_TABLES = {
   alert: 'alerts',
   report: 'reports',
 } as const;
-export type PlantResource = 'plant' | keyof typeof PLANT_TABLES;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set unless the route is for `anyone`. */
+    caller: Caller;
+    /** Set where the route needs a permission. */
+    member: Membership;
+    /** Set where the route is `on` something of a plant. */
+    plantId: string;
+    /** A caller's writes go through these two, which first check their access again and bring `member` up to date. */
+    write: Services['db']['write'];
+    change: Services['monitor']['change'];
+  }
+}
 
 export async function visiblePlantIds(db: Queries, member: Omit<Membership, 'id'>): Promise<string[]> {
   const plants = await db

@@ -13,7 +13,7 @@ import { invalid, notFound } from '../http/errors';
 import { hashCode, newCode } from '../secrets';
 import type { Services } from '../services';
 import { checkInvite, redeemInvite, toInvite } from './invites';
-import { inviteMail } from './mail';
+import { inviteMail } from './accountMails';
 import {
   checkPlantIds,
   findMe,

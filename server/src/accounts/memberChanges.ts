@@ -1,7 +1,7 @@
 import { can, type Member, ROLES, seesPlant } from '@biogas/core';
+import type { FastifyRequest } from 'fastify';
 import type { Queries } from '../db/tables';
 import { ApiError } from '../http/errors';
-import type { Monitor } from '../monitor/monitor';
 import type { Services } from '../services';
 import type { Membership } from './access';
 import { checkPlantIds } from './members';
@@ -17,7 +17,7 @@ async function plantsWithRulesOf(db: Queries, ownerId: string): Promise<string[]
 /** Runs `edit` through the monitor, so that the alerts of personal rules follow, then holds open sockets to it. */
 export async function editMember(
   services: Services,
-  change: Monitor['change'],
+  change: FastifyRequest['change'],
   { id, orgId }: { id: string; orgId: string | undefined },
   edit: (trx: Queries) => Promise<void>,
 ): Promise<void> {

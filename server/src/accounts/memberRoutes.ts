@@ -3,7 +3,7 @@ import { access, type Api, NO_CONTENT } from '../http/api';
 import { unavailable } from '../http/errors';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
-import { resetMail } from './mail';
+import { resetMail } from './accountMails';
 import { changeAccess, editMember, removeMember } from './memberChanges';
 import { findMe, findMember, listMembers } from './members';
 import { revokeResetCode, storeResetCode } from './resetCodes';

@@ -1,5 +1,12 @@
+import type { AlertChange } from '@biogas/core';
+import type { Queries } from '../db/tables';
 import { notFound } from '../http/errors';
-import type { Commit } from '../monitor/commit';
+
+interface Commit {
+  trx: Queries;
+  now: number;
+  announceAlert(alertId: string, change: AlertChange): void;
+}
 
 interface Actor {
   id: string;

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { StartupError } from '../config';
 import { copyPostgresToFile } from '../db/copy';
 import type { DatabaseLocation } from '../db/database';
-import { asGuest } from '../db/guest';
+import { besideServer } from '../db/besideServer';
 import { migrate } from '../db/migrate';
 import { connectSqlite } from '../db/sqlite';
 import { putInPlace, withDraft } from './files';
@@ -13,7 +13,7 @@ import { putInPlace, withDraft } from './files';
 export async function backup(where: DatabaseLocation, target: string): Promise<void> {
   if (existsSync(target)) throw new StartupError(`${target} already exists. Name a new file for the backup.`);
   if (!existsSync(dirname(target))) throw new StartupError(`There is no folder ${dirname(target)} for the backup.`);
-  await asGuest(where, (db, schema) =>
+  await besideServer(where, (db, schema) =>
     withDraft(dirname(target), async (draft) => {
       if (where.DATABASE_URL) {
         const file = connectSqlite({ file: draft, readonly: false });

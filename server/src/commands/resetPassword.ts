@@ -2,11 +2,11 @@ import { issueResetCode } from '../accounts/resetCodes';
 import { systemClock } from '../clock';
 import { StartupError } from '../config';
 import type { DatabaseLocation } from '../db/database';
-import { asGuest } from '../db/guest';
+import { besideServer } from '../db/besideServer';
 
 /** The way back in for an administrator whom nobody else can help. */
 export async function resetPassword(where: DatabaseLocation, email: string): Promise<void> {
-  const code = await asGuest(where, (db, schema) => {
+  const code = await besideServer(where, (db, schema) => {
     if (!schema.current) throw new StartupError('Start this version of the server once first, to update the database.');
     return db.transaction().execute((trx) => issueResetCode(trx, email, systemClock.now()));
   });

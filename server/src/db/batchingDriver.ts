@@ -10,12 +10,12 @@ export interface Link {
   close(): Promise<void>;
 }
 
-const unhurried = new WeakSet<CompiledQuery>();
+const sentWithNext = new WeakSet<CompiledQuery>();
 
 /** For a write in a transaction whose result nobody needs. It goes with the next statement, and fails with it. */
 export async function executeWithNext(trx: Queries, query: Compilable): Promise<void> {
   const compiled = query.compile();
-  unhurried.add(compiled);
+  sentWithNext.add(compiled);
   await trx.executeQuery(compiled);
 }
 
@@ -30,7 +30,7 @@ export class BatchingDriver implements Driver, DatabaseConnection {
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     this.unsent.push({ sql: query.sql, parameters: query.parameters });
-    if (unhurried.has(query)) return { rows: [] };
+    if (sentWithNext.has(query)) return { rows: [] };
     return (await this.link.send(this.unsent.splice(0))) as QueryResult<Row>;
   }
 

@@ -1,6 +1,6 @@
+import { Turns } from '@biogas/core';
 import { type Clock, systemClock } from '../clock';
 import type { Config } from '../config';
-import { Turns } from '../turns';
 import { cannotOpen, isStorageFault } from './faults';
 import { claimPostgres, connectPostgres } from './postgres';
 import { connectSqlite } from './sqlite';

@@ -8,10 +8,6 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { Membership, PlantResource } from '../accounts/access';
-import type { Caller } from '../accounts/sessions';
-import type { Database } from '../db/database';
-import type { Monitor } from '../monitor/monitor';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -20,6 +16,8 @@ export type Api = FastifyInstance<
   FastifyBaseLogger,
   ZodTypeProvider
 >;
+
+export type PlantResource = 'plant' | 'parameter' | 'equipment' | 'rule' | 'alert' | 'report';
 
 /** `anyone` needs no token, and `account` no organisation. `on` is what the route's `:id` names. */
 export interface RouteAccess {
@@ -37,16 +35,5 @@ export const NO_CONTENT = { 204: z.undefined().describe('Done') };
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: RouteAccess;
-  }
-  interface FastifyRequest {
-    /** Set unless the route is for `anyone`. */
-    caller: Caller;
-    /** Set where the route needs a permission. */
-    member: Membership;
-    /** Set where the route is `on` something of a plant. */
-    plantId: string;
-    /** A caller's writes go through these two, which first check their access again and bring `member` up to date. */
-    write: Database['write'];
-    change: Monitor['change'];
   }
 }

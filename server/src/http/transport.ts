@@ -1,25 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { BlockList, isIPv6 } from 'node:net';
 import { createSecureContext } from 'node:tls';
+import { isLoopback, isWithin, LOOPBACK } from '../addresses';
 import { type Config, StartupError } from '../config';
 import type { Api } from './api';
 import { ApiError } from './errors';
-
-const LOOPBACK = ['127.0.0.0/8', '::1'];
-
-const familyOf = (address: string): 'ipv4' | 'ipv6' => (isIPv6(address) ? 'ipv6' : 'ipv4');
-
-function isWithin(ranges: string[]): (address: string) => boolean {
-  const list = new BlockList();
-  for (const range of ranges) {
-    const [address = '', prefix] = range.split('/');
-    if (prefix) list.addSubnet(address, Number(prefix), familyOf(address));
-    else list.addAddress(address, familyOf(address));
-  }
-  return (address) => list.check(address, familyOf(address));
-}
-
-const isLoopback = (host: string): boolean => host === 'localhost' || isWithin(LOOPBACK)(host);
 
 export function refusePlainHttpBeyondLoopback({ HOST, TLS_CERT, TRUST_PROXY }: Config): void {
   if (isLoopback(HOST) || TLS_CERT || TRUST_PROXY) return;

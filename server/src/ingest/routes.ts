@@ -5,6 +5,7 @@ import {
   LIMITS,
   MINUTE,
   parseCollectorRequest,
+  Turns,
 } from '@biogas/core';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -14,7 +15,6 @@ import { parseJson } from '../http/json';
 import type { Collector } from '../monitor/monitor';
 import { hashSecret } from '../secrets';
 import type { Services } from '../services';
-import { Turns } from '../turns';
 
 // For the API description only: the parser in core reads the body, and forgives more than a schema can.
 const messageSchema = z

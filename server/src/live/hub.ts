@@ -1,12 +1,21 @@
 import type { Duplex } from 'node:stream';
-import { CLOSE_CODES, HEARTBEAT_MS, HOUR, LIMITS, type LiveMessage, SECOND, toIso } from '@biogas/core';
+import {
+  CLOSE_CODES,
+  HEARTBEAT_MS,
+  HOUR,
+  LIMITS,
+  type LiveMessage,
+  type PlantMessage,
+  SECOND,
+  toIso,
+  Turns,
+} from '@biogas/core';
 import type { WebSocket } from 'ws';
 import { type Membership, visiblePlantIds } from '../accounts/access';
 import { findCaller } from '../accounts/sessions';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import type { Job } from '../jobs';
-import type { PlantMessage } from '../monitor/commit';
 import { toFrames } from './frames';
 
 const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
@@ -22,7 +31,7 @@ export interface Subscriber {
   heartbeatAt: number;
   checkedAt: number;
   /** Checks of access run one after another, so that an older answer cannot undo a newer one. */
-  checks: Promise<void>;
+  checks: Turns;
 }
 
 function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
@@ -51,7 +60,7 @@ export class Hub {
       plantIds: [],
       heartbeatAt: 0,
       checkedAt: this.clock.now(),
-      checks: Promise.resolve(),
+      checks: new Turns(),
     };
     this.subscribers.add(subscriber);
     connection.socket.on('close', () => this.forget(subscriber));
@@ -108,8 +117,8 @@ export class Hub {
   /** With `wanted` it answers a subscription; without, it holds the present one to the member's access. */
   private check(subscriber: Subscriber, wanted?: string[]): Promise<void> {
     subscriber.checkedAt = this.clock.now();
-    subscriber.checks = subscriber.checks
-      .then(async () => {
+    return subscriber.checks
+      .take(async () => {
         const member = (await findCaller(this.db, subscriber.sessionId, this.clock.now()))?.member;
         if (member?.orgId !== subscriber.member.orgId)
           return this.close(subscriber, CLOSE_CODES.signedOut, 'Signed out');
@@ -120,7 +129,6 @@ export class Hub {
         if (wanted || narrowed) this.send(subscriber, { type: 'subscribed', plantIds });
       })
       .catch(() => this.close(subscriber, TRY_AGAIN_LATER, 'Access could not be checked'));
-    return subscriber.checks;
   }
 
   private where(matches: (member: Membership) => boolean): Subscriber[] {

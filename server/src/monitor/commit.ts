@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AlertChange, ChangeTopic, EquipmentStatus, LiveMessage, Resolution } from '@biogas/core';
+import type { AlertChange, ChangeTopic, EquipmentStatus, PlantMessage, Resolution } from '@biogas/core';
 import { type AlertOpening, newAlertRow } from '../alerts/alertRows';
 import { findAlerts } from '../alerts/alertQueries';
 import { batches } from '../db/batches';
@@ -11,8 +11,6 @@ import { RowWriter } from '../readings/rowWriter';
 import { type PlantState, toStateRow } from './plantState';
 
 const SAVE_STATES = new Upsert('plantStates', ['plantSeq'], ['memory', 'signals']);
-
-export type PlantMessage = Extract<LiveMessage, { plantId: unknown }> & { plantId: string };
 
 export interface OpenedAlert {
   row: AlertRow;

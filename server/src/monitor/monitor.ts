@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import type { CollectorRequest, IngestResult } from '@biogas/core';
+import type { CollectorRequest, IngestResult, PlantMessage } from '@biogas/core';
 import type { Clock } from '../clock';
 import type { Database, WriteOutcome } from '../db/database';
 import type { Queries } from '../db/tables';
 import type { Job } from '../jobs';
-import { Commit, type PlantMessage } from './commit';
+import { Commit } from './commit';
 import { loadPlantState, type PlantState } from './plantState';
 import { reconcile } from './reconcile';
 import { checkSilence, isSilenceCheckDue, updateStatus } from './silence';

@@ -2,7 +2,7 @@ import { type Bounds, type EquipmentStatus, IDLE, matchKey, type PlantStatus, ty
 import { isLive } from '../alerts/alertQueries';
 import type { ParameterRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
 import { loadRowCursor, type RowCursor } from '../readings/rowWriter';
-import { decodeSignal, encodeSignals, type Signal } from './signal';
+import { decodeSignal, encodeSignals, type Signal } from '../readings/signal';
 
 /** What the monitor remembers of a plant. It is stored as JSON with every commit that touches the plant. */
 export interface PlantMemory {

@@ -1,7 +1,7 @@
 import { MINUTE, OFFLINE_AFTER_MS, plantStatusAt, silentAfterMs, staleAfterMs, toIso } from '@biogas/core';
 import type { Commit } from './commit';
 import type { PlantState, WatchedParameter } from './plantState';
-import { hasReported } from './signal';
+import { hasReported } from '../readings/signal';
 
 const STARTUP_GRACE_MS = 2 * MINUTE;
 const RECOVERY_GRACE_MS = 5 * MINUTE;

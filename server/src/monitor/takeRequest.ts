@@ -11,7 +11,7 @@ import {
 import { MAX_SLOT } from '../readings/rowFormat';
 import type { Commit } from './commit';
 import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
-import { emptySignal, hasReported, toLatest } from './signal';
+import { emptySignal, hasReported, toLatest } from '../readings/signal';
 import { evaluateRules } from './thresholds';
 
 /** Applies one collector request to its plant: stores each reading, moves tiles and runs rules. */

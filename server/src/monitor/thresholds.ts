@@ -2,7 +2,7 @@ import { advanceRule, commonBounds, excess, ruleDeadline, type RuleStep, stepRul
 import { thresholdOpening } from '../alerts/alertRows';
 import type { Commit } from './commit';
 import { type PlantState, setRuleState, type WatchedParameter, type WatchedRule } from './plantState';
-import { parameterClock } from './signal';
+import { parameterClock } from '../readings/signal';
 
 function apply(
   commit: Commit,

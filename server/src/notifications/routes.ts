@@ -1,5 +1,5 @@
 import { MINUTE, pushTokenSchema } from '@biogas/core';
-import { Tally } from '../accounts/tally';
+import { Tally } from '../throttling/tally';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid, unavailable } from '../http/errors';
 import type { Services } from '../services';

@@ -1,6 +1,6 @@
 import { type Parameter, type ParameterKind, toIso, type UnmappedTag } from '@biogas/core';
 import type { Queries } from '../db/tables';
-import { decodeSignal, hasReported, toLatest } from '../monitor/signal';
+import { decodeSignal, hasReported, toLatest } from '../readings/signal';
 
 async function signalsByPlant(db: Queries, plantIds: string[]): Promise<Map<string, Uint8Array>> {
   const rows = await db

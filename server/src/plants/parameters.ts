@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { defaultName, KINDS, LIMITS, matchKey, optimalBounds, type ParameterInput, sameBounds } from '@biogas/core';
-import { syncRangeRules } from '../alerts/rules';
+import { syncRangeRules } from './rules';
 import { flag, type ParameterRow, type PlantRow, type Queries } from '../db/tables';
 import { invalid } from '../http/errors';
 import type { Commit } from '../monitor/commit';

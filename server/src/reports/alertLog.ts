@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { AcknowledgementRow, AlertRow } from '../db/tables';
-import type { Making } from './subject';
+import type { ReportContext } from './subject';
 
 const ALERTS_PER_PAGE = 500;
 
@@ -10,7 +10,7 @@ export interface LoggedAlert extends AlertRow {
 }
 
 /** Every alert that was live at some time in the period, oldest first, a page at a time. */
-export async function* readAlerts({ db, plant, period, checkpoint }: Making): AsyncGenerator<LoggedAlert[]> {
+export async function* readAlerts({ db, plant, period, checkpoint }: ReportContext): AsyncGenerator<LoggedAlert[]> {
   let after = { startedAt: -1, id: '' };
   for (;;) {
     await checkpoint();

@@ -1,6 +1,6 @@
 import { toIso } from '@biogas/core';
 import { type Options, stringify } from 'csv-stringify/sync';
-import type { Making } from './subject';
+import type { ReportContext } from './subject';
 
 /** A `Date` fills two columns: local time, which a spreadsheet reads as a time, and UTC, which is never ambiguous. */
 type Cell = string | number | Date | null | undefined;
@@ -36,7 +36,7 @@ export class CsvFile {
   private unsaved = '';
 
   constructor(
-    private readonly making: Making,
+    private readonly context: ReportContext,
     columns: CsvColumn[],
   ) {
     this.columns = [...COMMON_COLUMNS, ...columns, ...REPORT_COLUMNS];
@@ -50,7 +50,7 @@ export class CsvFile {
   }
 
   async finish([periodRow, ...totals]: CsvRow[]): Promise<void> {
-    const { organisationName, plant, period, report } = this.making;
+    const { organisationName, plant, period, report } = this.context;
     const facts = {
       Organisation: organisationName,
       Standard: plant.standardName,
@@ -70,7 +70,7 @@ export class CsvFile {
   }
 
   private lines(rows: CsvRow[]): string {
-    const { plant, period } = this.making;
+    const { plant, period } = this.context;
     const records = rows.map((row) => {
       const cells: Cell[] = [plant.name, plant.siteCode];
       for (const column of this.columns) {
@@ -90,6 +90,6 @@ export class CsvFile {
   }
 
   private save(position: number, text: string): Promise<void> {
-    return this.making.save({ format: 'csv', position, data: Buffer.from(text) });
+    return this.context.save({ format: 'csv', position, data: Buffer.from(text) });
   }
 }

@@ -14,7 +14,7 @@ import {
 import { Listing } from './listing';
 import type { Day, Period } from './period';
 import { findStretches } from './stretches';
-import type { Making } from './subject';
+import type { ReportContext } from './subject';
 import { foldInto, measurePeriod, type Totals } from './totals';
 
 /** The figures of a day, or of the whole period. */
@@ -49,10 +49,13 @@ function byDay(period: Period, quarters: Buckets): (day: number | 'all') => Summ
 }
 
 /** Works out everything that the readings say. `log` gets every gap and excursion that the report lists. */
-export async function findFigures(making: Making, log: (stretches: Stretch[]) => Promise<void>): Promise<Findings> {
-  const { period, plant, report } = making;
+export async function findFigures(
+  context: ReportContext,
+  log: (stretches: Stretch[]) => Promise<void>,
+): Promise<Findings> {
+  const { period, plant, report } = context;
   const isProduction = report.type === 'production';
-  const totals = await measurePeriod(making, isProduction);
+  const totals = await measurePeriod(context, isProduction);
   const gaps = new Listing<Gap>();
   const excursions = new Listing<Excursion>();
   const belowByDay = period.days.map(() => 0);
@@ -65,7 +68,7 @@ export async function findFigures(making: Making, log: (stretches: Stretch[]) =>
     }
     await log(found);
   };
-  for await (const found of findStretches(making, totals.purity, {
+  for await (const found of findStretches(context, totals.purity, {
     threshold: plant.purityThresholdPct,
     holds: true,
   })) {
@@ -79,7 +82,7 @@ export async function findFigures(making: Making, log: (stretches: Stretch[]) =>
     else if (report.type === 'alarms') await list(found.filter(({ kind }) => kind === 'gap'));
   }
   if (isProduction) {
-    for await (const found of findStretches(making, totals.flow, { threshold: null, holds: false })) await list(found);
+    for await (const found of findStretches(context, totals.flow, { threshold: null, holds: false })) await list(found);
   }
 
   const purityOf = byDay(period, totals.purity.quarters);

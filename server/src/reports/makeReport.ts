@@ -8,7 +8,7 @@ import { CsvFile } from './csv';
 import { stretchRow } from './csvRows';
 import { type Findings, findFigures } from './figures';
 import { Sheet } from './pdf/sheet';
-import type { Making } from './subject';
+import type { ReportContext } from './subject';
 import { hasReadings } from './totals';
 
 /** The columns of its row that a report's making sets. */
@@ -34,16 +34,16 @@ function summaryOf({ whole, gaps }: Findings): ReportSummary {
 }
 
 /** Saves both files. The CSV is to be kept if it was asked for, or if it holds something that the PDF leaves out. */
-export async function makeReport(making: Making): Promise<Outcome> {
-  if (!(await hasReadings(making))) return { status: 'failed', error: 'No data in this period' };
+export async function makeReport(context: ReportContext): Promise<Outcome> {
+  if (!(await hasReadings(context))) return { status: 'failed', error: 'No data in this period' };
 
-  const { report, plant } = making;
+  const { report, plant } = context;
   const contents = CONTENTS[report.type];
-  const csv = new CsvFile(making, contents.csvColumns);
-  const findings = await findFigures(making, (stretches) => csv.append(stretches.map(stretchRow)));
-  const sheet = new Sheet(making);
-  await contents.write({ making, findings, sheet, csv });
-  await making.save({ format: 'pdf', position: 0, data: await sheet.finish() });
+  const csv = new CsvFile(context, contents.csvColumns);
+  const findings = await findFigures(context, (stretches) => csv.append(stretches.map(stretchRow)));
+  const sheet = new Sheet(context);
+  await contents.write({ context, findings, sheet, csv });
+  await context.save({ format: 'pdf', position: 0, data: await sheet.finish() });
   return {
     status: 'ready',
     plantName: plant.name,

@@ -1,4 +1,4 @@
-import { DAY, floorTo, HOUR, MINUTE, type Report, type Span, SUMMARY_MS, toIso } from '@biogas/core';
+import { DAY, floorTo, HOUR, MINUTE, type Report, type Span, startOfDate, SUMMARY_MS, toIso } from '@biogas/core';
 import { tzOffset } from '@date-fns/tz';
 
 export interface Day extends Span {
@@ -23,12 +23,13 @@ export class Period implements Span {
     readonly timeZone: string,
     readonly now: number,
   ) {
+    const offsetAt = this.offsetAt.bind(this);
     const first = Date.parse(dates.periodStart);
-    this.from = this.startOfDate(first);
+    this.from = startOfDate(first, offsetAt);
     let end = this.from;
     for (let date = first; date <= Date.parse(dates.periodEnd); date += DAY) {
       const from = end;
-      end = this.startOfDate(date + DAY);
+      end = startOfDate(date + DAY, offsetAt);
       if (from <= now) this.days.push({ date: toIso(date).slice(0, 10), from, to: Math.min(end, now) });
     }
     this.to = Math.min(end, now);
@@ -65,12 +66,6 @@ export class Period implements Span {
     const setBack = this.offsetAt(ts - LONGEST_REPEAT_MS) - this.offsetAt(ts + LONGEST_REPEAT_MS);
     const isRepeated = setBack > 0 && this.offsetAt(ts - setBack) !== this.offsetAt(ts + setBack);
     return isRepeated ? `${this.local(ts)} ${this.offset(ts)}` : this.local(ts);
-  }
-
-  // The first moment on that date, which is not 00:00 where the clocks change at midnight.
-  private startOfDate(utcMidnight: number): number {
-    const candidates = [-DAY, DAY].map((shift) => utcMidnight - this.offsetAt(utcMidnight + shift));
-    return Math.min(...candidates.filter((ts) => ts + this.offsetAt(ts) >= utcMidnight));
   }
 
   // Offsets change only on a quarter hour, and looking one up for each of a million rows is slow.

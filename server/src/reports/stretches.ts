@@ -10,7 +10,7 @@ import {
 } from '@biogas/core';
 import { loadSamples } from '../readings/series';
 import { pieces } from './period';
-import type { Making } from './subject';
+import type { ReportContext } from './subject';
 import type { Track } from './totals';
 
 // Reading through a short quiet spell costs less than another query.
@@ -35,8 +35,12 @@ function doubtfulRuns({ quarters }: Track, span: Span, { threshold }: StretchRul
 }
 
 /** A parameter's gaps and excursions in the period, in time order and at most a day's at a time. */
-export async function* findStretches(making: Making, track: Track, rules: StretchRules): AsyncGenerator<Stretch[]> {
-  const { db, period, checkpoint } = making;
+export async function* findStretches(
+  context: ReportContext,
+  track: Track,
+  rules: StretchRules,
+): AsyncGenerator<Stretch[]> {
+  const { db, period, checkpoint } = context;
   for (const run of doubtfulRuns(track, period, rules)) {
     const finder = new StretchFinder(run, rules, period.now);
     for (const piece of pieces({ from: run.from - MAX_HOLD_MS, to: run.to + MAX_HOLD_MS }, DAY)) {

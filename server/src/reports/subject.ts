@@ -19,7 +19,7 @@ export interface FilePart {
 }
 
 /** What the making of one report works with. */
-export interface Making extends Subject {
+export interface ReportContext extends Subject {
   db: Queries;
   save(part: FilePart): Promise<void>;
   /** Await it between long steps. It rejects once the server is stopping. */

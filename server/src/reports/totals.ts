@@ -13,7 +13,7 @@ import { measure } from '../readings/figures';
 import { Measures } from '../readings/measures';
 import { scanReadings, type Series } from '../readings/series';
 import { pieces } from './period';
-import type { Making } from './subject';
+import type { ReportContext } from './subject';
 
 // Keeps a plant with hundreds of parameters within memory.
 const PIECE_MS = 7 * DAY;
@@ -32,7 +32,7 @@ export interface Totals {
   parameters: { series: Series; total: Summary }[];
 }
 
-export async function hasReadings({ db, series, period }: Making): Promise<boolean> {
+export async function hasReadings({ db, series, period }: ReportContext): Promise<boolean> {
   let found = false;
   await scanReadings(
     db,
@@ -45,10 +45,10 @@ export async function hasReadings({ db, series, period }: Making): Promise<boole
 }
 
 /** Measures the inputs of volume and efficiency, and with `everyParameter` the rest too. */
-export async function measurePeriod(making: Making, everyParameter: boolean): Promise<Totals> {
-  const { db, period, checkpoint } = making;
-  const inputs = making.series.filter(({ kind }) => EFFICIENCY_KINDS.some((input) => input === kind));
-  const measured = everyParameter ? making.series : inputs;
+export async function measurePeriod(context: ReportContext, everyParameter: boolean): Promise<Totals> {
+  const { db, period, checkpoint } = context;
+  const inputs = context.series.filter(({ kind }) => EFFICIENCY_KINDS.some((input) => input === kind));
+  const measured = everyParameter ? context.series : inputs;
   const whole = new Measures(inputs, { ...period.readingSpan, step: SUMMARY_MS });
   const parameters = measured.map((series) => ({ series, total: emptySummary() }));
 

@@ -1,6 +1,6 @@
 import { MINUTE } from '@biogas/core';
 import { expect, test } from 'vitest';
-import { MAX_KEYS, Tally } from '../../src/accounts/tally';
+import { MAX_KEYS, Tally } from '../../src/throttling/tally';
 import { client, newOrganisation, ownServer, signUp } from '../support';
 import { newEmail, PASSWORD, statusOf, tryReset, trySignIn, trySignUp } from './helpers';
 

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, test } from 'vitest';
 import { connectReader, openDatabase } from '../../src/db/database';
-import { asGuest } from '../../src/db/guest';
+import { asGuest } from '../../src/db/besideServer';
 import { VERSION } from '../../src/version';
 import { client, newOrganisation, newWatchedPlant, ownServer, subscribe } from '../support';
 import { ownStorage, run, scratchFolder, startProcess } from '../support/command';

@@ -7,8 +7,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { ApiError, toApiError } from '../../services/apiError';
-import { isOffline, OFFLINE_REASON } from '../../stores/connectionStore';
-import { refresh } from '../../stores/queryClient';
+import { isOffline, OFFLINE_REASON } from '../../stores/live/connectionStore';
+import { refresh } from '../../stores/cache/queryClient';
 
 /** Something fetched. Show `data` if there is any, else `error` with Retry, else a spinner. */
 export interface Resource<T> {

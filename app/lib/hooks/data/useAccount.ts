@@ -5,10 +5,10 @@ import {
   type OrganisationInput,
   type PasswordChange,
 } from '../../services/accountService';
-import { discardAcknowledgements } from '../../stores/acknowledgementStore';
-import { disarmContactAlarm } from '../../stores/contactAlarm';
-import { keys } from '../../stores/queryClient';
-import { endSession, updateMe } from '../../stores/sessionStore';
+import { discardAcknowledgements } from '../../stores/alerts/acknowledgementStore';
+import { disarmContactAlarm } from '../../stores/alerts/contactAlarm';
+import { keys } from '../../stores/cache/queryClient';
+import { endSession, updateMe } from '../../stores/session/sessionStore';
 import { type Change, useChange } from './resource';
 import { useMe } from './useSession';
 

@@ -1,5 +1,5 @@
 import { floorTo, formatDuration, MINUTE } from '@biogas/core';
-import { useClockStore } from '../../stores/clockStore';
+import { useClockStore } from '../../stores/live/clockStore';
 
 /** The server's time, rounded down to `stepMs`, which is also how often the caller redraws. */
 export function useNow(stepMs = MINUTE): number {

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
-import { OFFLINE_REASON, useConnectionStore } from '../../stores/connectionStore';
-import { type LostContact, silenceContactAlarm, useContactAlarmStore } from '../../stores/contactAlarm';
-import { reconnectNow } from '../../stores/liveSync';
+import { OFFLINE_REASON, useConnectionStore } from '../../stores/live/connectionStore';
+import { type LostContact, silenceContactAlarm, useContactAlarmStore } from '../../stores/alerts/contactAlarm';
+import { reconnectNow } from '../../stores/live/liveSync';
 
 interface Connection {
   status: 'connecting' | 'online' | 'offline';

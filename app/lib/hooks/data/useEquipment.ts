@@ -1,6 +1,6 @@
 import type { Equipment } from '@biogas/core';
 import { type EquipmentInput, type EquipmentPatch, equipmentService } from '../../services/equipmentService';
-import { KEPT_OFFLINE, keys } from '../../stores/queryClient';
+import { KEPT_OFFLINE, keys } from '../../stores/cache/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
 
 export function useEquipment(plantId: string): Resource<Equipment[]> {

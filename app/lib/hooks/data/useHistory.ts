@@ -1,8 +1,8 @@
 import { type History, SECOND } from '@biogas/core';
 import { skipToken, useQueries, type UseQueryOptions } from '@tanstack/react-query';
 import { type HistoryRequest, readingService } from '../../services/readingService';
-import { serverNow } from '../../stores/clockStore';
-import { KEPT_OFFLINE, keys } from '../../stores/queryClient';
+import { serverNow } from '../../stores/live/clockStore';
+import { KEPT_OFFLINE, keys } from '../../stores/cache/queryClient';
 import { type Resource, toResource, useResource } from './resource';
 
 const GROWING_REFRESH_MS = 15 * SECOND;

@@ -1,10 +1,10 @@
 import { currentValue, floorTo, formatDuration, type Latest, type Level, levelOf, MINUTE } from '@biogas/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useClockStore } from '../../stores/clockStore';
-import { useLiveStore } from '../../stores/liveStore';
-import { type ParameterInfo, sparklinesQuery } from '../../stores/queries';
-import { hourOf, lastMinuteOf, type Trail } from '../../stores/trail';
+import { useClockStore } from '../../stores/live/clockStore';
+import { useLiveStore } from '../../stores/live/liveStore';
+import { type ParameterInfo, sparklinesQuery } from '../../stores/cache/queries';
+import { hourOf, lastMinuteOf, type Trail } from '../../stores/live/trail';
 
 interface LiveValue {
   /** The newest reading, however old or bad. Unless `current` is set, show it only in grey with its `age`. */

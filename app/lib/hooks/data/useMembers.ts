@@ -1,6 +1,6 @@
 import type { CreatedInvite, Invite, Member } from '@biogas/core';
 import { type InviteInput, type MemberPatch, memberService, type ResetCode } from '../../services/memberService';
-import { keys } from '../../stores/queryClient';
+import { keys } from '../../stores/cache/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
 
 export function useMembers(): Resource<Member[]> {

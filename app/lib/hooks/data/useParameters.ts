@@ -1,8 +1,8 @@
 import type { Parameter, ParameterInput, UnmappedTag } from '@biogas/core';
 import { useQueries } from '@tanstack/react-query';
 import { parameterService } from '../../services/parameterService';
-import { type ParameterInfo, parametersQuery } from '../../stores/queries';
-import { keys, plantAndItsAlerts } from '../../stores/queryClient';
+import { type ParameterInfo, parametersQuery } from '../../stores/cache/queries';
+import { keys, plantAndItsAlerts } from '../../stores/cache/queryClient';
 import { type Change, type Resource, toResource, useChange, useResource } from './resource';
 
 /** Without their values, so that readings leave the list alone. Each row calls `useLiveValue`. */

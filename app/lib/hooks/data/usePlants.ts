@@ -12,9 +12,9 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { plantService } from '../../services/plantService';
-import { useClockStore } from '../../stores/clockStore';
-import { useConnectionStore } from '../../stores/connectionStore';
-import { useLiveStore } from '../../stores/liveStore';
+import { useClockStore } from '../../stores/live/clockStore';
+import { useConnectionStore } from '../../stores/live/connectionStore';
+import { useLiveStore } from '../../stores/live/liveStore';
 import {
   type DashboardFigures,
   dashboardQuery,
@@ -22,8 +22,8 @@ import {
   type PlantInfo,
   plantsQuery,
   sparklinesQuery,
-} from '../../stores/queries';
-import { keys, queryClient } from '../../stores/queryClient';
+} from '../../stores/cache/queries';
+import { keys, queryClient } from '../../stores/cache/queryClient';
 import { type Change, itemOf, type Resource, useChange, useResource } from './resource';
 
 interface Standing {

@@ -1,6 +1,6 @@
 import type { Report, ReportInput } from '@biogas/core';
 import { reportService } from '../../services/reportService';
-import { KEPT_OFFLINE, keys, queryClient } from '../../stores/queryClient';
+import { KEPT_OFFLINE, keys, queryClient } from '../../stores/cache/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
 
 /** One plant's reports, or every plant's. The socket says when one is ready. */

@@ -1,6 +1,6 @@
 import type { AlertRule, RuleInput } from '@biogas/core';
 import { type RulePatch, ruleService } from '../../services/ruleService';
-import { KEPT_OFFLINE, keys, plantAndItsAlerts } from '../../stores/queryClient';
+import { KEPT_OFFLINE, keys, plantAndItsAlerts } from '../../stores/cache/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
 
 export function useRules(plantId: string): Resource<AlertRule[]> {

@@ -1,9 +1,9 @@
 import { can, type Me, type Permission, type SignUpStatus } from '@biogas/core';
 import { accountService, type ResetInput, type SignInInput, type SignUpInput } from '../../services/accountService';
 import { parseServerAddress } from '../../services/serverAddress';
-import { keys } from '../../stores/queryClient';
-import { beginSession, useSessionStore } from '../../stores/sessionStore';
-import { signOut } from '../../stores/signOut';
+import { keys } from '../../stores/cache/queryClient';
+import { beginSession, useSessionStore } from '../../stores/session/sessionStore';
+import { signOut } from '../../stores/session/signOut';
 import { type Change, type Resource, useAction, useResource } from './resource';
 
 type SessionStage = 'starting' | 'signedOut' | 'noOrganisation' | 'ready';

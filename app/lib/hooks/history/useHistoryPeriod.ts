@@ -1,6 +1,6 @@
 import { DAY, type FieldErrors, type Span, SUMMARY_MS } from '@biogas/core';
 import { useState } from 'react';
-import { addDays, isDeviceZone, startOfDate } from '../../utils/calendar';
+import { addDays, isDeviceZone, startOfDateIn } from '../../utils/calendar';
 import { dateRangeErrors } from '../../utils/history';
 import { useNow } from '../data';
 import { useTimeZone, useToday } from '../useTimeZone';
@@ -32,7 +32,7 @@ export function useHistoryPeriod(): HistoryPeriod {
   function spanOf(): Span | null {
     if (length !== 'custom') return { from: end - length * DAY, to: end };
     if (errors.first ?? errors.last) return null;
-    return { from: startOfDate(dates.first, timeZone), to: startOfDate(addDays(dates.last, 1), timeZone) };
+    return { from: startOfDateIn(dates.first, timeZone), to: startOfDateIn(addDays(dates.last, 1), timeZone) };
   }
 
   return {

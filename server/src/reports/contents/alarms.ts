@@ -136,10 +136,10 @@ export const alarmLog: Contents = {
   ],
 
   async write(draft) {
-    const { making, findings, sheet, csv } = draft;
-    const { period } = making;
+    const { context, findings, sheet, csv } = draft;
+    const { period } = context;
     const totals = new AlertTotals(period);
-    for await (const alerts of readAlerts(making)) {
+    for await (const alerts of readAlerts(context)) {
       for (const alert of alerts) totals.add(alert);
       await csv.append(alerts.map((alert) => alertRow(alert, period)));
     }

@@ -50,9 +50,9 @@ function drawSummary({ sheet, findings }: Draft, threshold: number): void {
   ]);
 }
 
-function drawExcursions({ sheet, findings, making }: Draft, threshold: number): void {
+function drawExcursions({ sheet, findings, context }: Draft, threshold: number): void {
   const columns: Column<Excursion>[] = [
-    ...spanColumns(making.period),
+    ...spanColumns(context.period),
     numberColumn('Lowest CH₄ (%)', 95, ({ lowest }) => purityText(lowest, threshold)),
     { heading: 'Ended by', width: 80, align: 'right', text: ({ endedBy }) => ENDING_TEXT[endedBy] },
   ];
@@ -95,12 +95,12 @@ export const complianceLog: Contents = {
   ],
 
   async write(draft) {
-    const { making, findings, sheet, csv } = draft;
-    const { purityThresholdPct: threshold, standardName } = making.plant;
+    const { context, findings, sheet, csv } = draft;
+    const { purityThresholdPct: threshold, standardName } = context.plant;
     sheet.open({ Standard: standardName ?? 'None named', Threshold: `Product CH₄ ≥ ${threshold} %` });
     if (!findings.purity.series) sheet.notice(NO_PURITY);
     drawSummary(draft, threshold);
-    drawTrend(sheet, making.period, {
+    drawTrend(sheet, context.period, {
       heading: 'Product CH₄ (%)',
       quarters: findings.purity.quarters,
       limit: { value: threshold, label: `Threshold, ${threshold} %` },

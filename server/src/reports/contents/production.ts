@@ -45,9 +45,9 @@ function optimalRange({ series }: Measured): string {
   return low === null ? `≤ ${high}` : `${low} to ${high}`;
 }
 
-function drawSummary({ sheet, findings, making }: Draft): void {
+function drawSummary({ sheet, findings, context }: Draft): void {
   const { whole, days, flow } = findings;
-  const threshold = making.plant.purityThresholdPct;
+  const threshold = context.plant.purityThresholdPct;
   if (!flow.series) sheet.notice('This plant has no biomethane flow parameter, so no volume can be worked out.');
   sheet.tiles([
     {
@@ -78,7 +78,7 @@ function drawSummary({ sheet, findings, making }: Draft): void {
   }
 }
 
-function drawChart({ sheet, findings, making: { period } }: Draft): void {
+function drawChart({ sheet, findings, context: { period } }: Draft): void {
   const { days, whole, flow } = findings;
   if (days.length < FEWEST_BARS || whole.volumeNm3 === null) {
     return drawTrend(sheet, period, { heading: 'Biomethane flow (Nm³/h)', quarters: flow.quarters });
@@ -150,8 +150,8 @@ export const productionSummary: Contents = {
   ],
 
   async write(draft) {
-    const { making, findings, sheet, csv } = draft;
-    const { plant, period } = making;
+    const { context, findings, sheet, csv } = draft;
+    const { plant, period } = context;
     const threshold = plant.purityThresholdPct;
     sheet.open({ Capacity: `${plant.capacityNm3h} Nm³/h`, Threshold: `Product CH₄ ≥ ${threshold} %` });
     drawSummary(draft);

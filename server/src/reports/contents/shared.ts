@@ -5,11 +5,11 @@ import type { Sheet, Tile } from '../pdf/sheet';
 import { COLOURS } from '../pdf/style';
 import { type Column, drawListing, drawTable } from '../pdf/table';
 import type { Period } from '../period';
-import type { Making } from '../subject';
+import type { ReportContext } from '../subject';
 import { count, duration, labelled, percent } from '../wording';
 
 export interface Draft {
-  making: Making;
+  context: ReportContext;
   findings: Findings;
   sheet: Sheet;
   /** Already holds the gaps and excursions. */
@@ -60,7 +60,7 @@ export function drawDays({ sheet, findings }: Draft, caption: string, columns: C
   drawTable(sheet, { columns: [date, ...columns], isTotal: (row) => row === total }, [...findings.days, total]);
 }
 
-export function drawGaps({ sheet, findings, making }: Draft, of: 'product CH₄' | 'biomethane flow'): void {
+export function drawGaps({ sheet, findings, context }: Draft, of: 'product CH₄' | 'biomethane flow'): void {
   const pauses = `Pauses of over 10 minutes between usable ${of} readings, cut to the period.`;
   const holds = of === 'product CH₄';
   const uncovered = numberColumn<Gap>('Not covered', 95, ({ uncoveredMs }) => duration(uncoveredMs));
@@ -69,5 +69,10 @@ export function drawGaps({ sheet, findings, making }: Draft, of: 'product CH₄'
     caption: `${pauses} ${holds ? 'The last value covers the first 10 minutes.' : 'No volume is counted for them.'}`,
     empty: 'None: the readings never paused for more than 10 minutes.',
   };
-  drawListing(sheet, words, { columns: [...spanColumns(making.period), ...(holds ? [uncovered] : [])] }, findings.gaps);
+  drawListing(
+    sheet,
+    words,
+    { columns: [...spanColumns(context.period), ...(holds ? [uncovered] : [])] },
+    findings.gaps,
+  );
 }

@@ -4,7 +4,7 @@ import type { Membership } from '../accounts/access';
 import { flag, type Queries, type RuleRow } from '../db/tables';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { forbidden, invalid, notFound, parseOrRefuse } from '../http/errors';
-import { editPlant } from '../plants/editPlant';
+import { editPlant } from './editPlant';
 import type { Services } from '../services';
 import { toRule } from './rules';
 

@@ -1,15 +1,15 @@
 import { type Alert, SECOND, type Severity, STALE_AFTER_MS } from '@biogas/core';
 import { create } from 'zustand';
-import type { QueuedAcknowledgement } from '../services/acknowledgementStorage';
-import { pushDevice } from '../services/pushDevice';
-import { criticalCounterpart } from '../utils/alerts';
+import type { QueuedAcknowledgement } from '../../services/acknowledgementStorage';
+import { pushDevice } from '../../services/pushDevice';
+import { criticalCounterpart } from '../../utils/alerts';
 import { useAcknowledgementStore } from './acknowledgementStore';
 import { type AlertIdPage, type KnownAlerts, reachOf, useAlertStore } from './alertStore';
-import { serverNow } from './clockStore';
-import { useLiveStore } from './liveStore';
+import { serverNow } from '../live/clockStore';
+import { useLiveStore } from '../live/liveStore';
 import { usePushStore } from './pushStore';
-import { nextSequence } from './sequence';
-import { mayOperate } from './sessionStore';
+import { nextSequence } from '../sequence';
+import { mayOperate } from '../session/sessionStore';
 
 /** The new alerts that the open app is pointing out, newest first. */
 export const useAnnouncementStore = create<{ alertIds: string[] }>(() => ({ alertIds: [] }));

@@ -1,8 +1,8 @@
-import { accountService } from '../services/accountService';
-import type { ApiError } from '../services/apiError';
-import { type EndedSession, loadEndedSessions, saveEndedSessions } from '../services/sessionStorage';
-import { discardAcknowledgements } from './acknowledgementStore';
-import { disarmContactAlarm } from './contactAlarm';
+import { accountService } from '../../services/accountService';
+import type { ApiError } from '../../services/apiError';
+import { type EndedSession, loadEndedSessions, saveEndedSessions } from '../../services/sessionStorage';
+import { discardAcknowledgements } from '../alerts/acknowledgementStore';
+import { disarmContactAlarm } from '../alerts/contactAlarm';
 import { endSession, useSessionStore } from './sessionStore';
 
 /** Takes effect on this device at once. The server is told now or when it can be, since until then it goes on pushing. */

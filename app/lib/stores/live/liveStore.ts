@@ -1,6 +1,6 @@
 import type { Latest, LiveMessage, Parameter, Plant, PlantStatus, Sparklines } from '@biogas/core';
 import { create } from 'zustand';
-import { nextSequence } from './sequence';
+import { nextSequence } from '../sequence';
 import { extendTrail, mergeTrails, type Trail } from './trail';
 
 /** Everything about a plant that changes with its readings. */

@@ -1,10 +1,10 @@
 import { type ChangeTopic, type LiveMessage, SECOND } from '@biogas/core';
 import type { QueryKey } from '@tanstack/react-query';
-import { recordAlerts } from './alertStore';
+import { recordAlerts } from '../alerts/alertStore';
 import { receivePlantMessage } from './liveStore';
-import { keys, plantAndItsAlerts, refreshSoon } from './queryClient';
-import { nextSequence } from './sequence';
-import { refreshMe } from './sessionStore';
+import { keys, plantAndItsAlerts, refreshSoon } from '../cache/queryClient';
+import { nextSequence } from '../sequence';
+import { refreshMe } from '../session/sessionStore';
 
 /** How often at most a stream of readings refetches the figures on screen. */
 const FIGURES_REFRESH_MS = 3 * SECOND;

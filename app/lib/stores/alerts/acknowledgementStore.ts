@@ -1,16 +1,16 @@
 import { acknowledgeSchema, type Alert, type AlertDetail, alertTitle } from '@biogas/core';
 import { create } from 'zustand';
-import { acknowledgementStorage, type QueuedAcknowledgement } from '../services/acknowledgementStorage';
-import { alertService } from '../services/alertService';
-import { ApiError } from '../services/apiError';
-import { randomUUID } from '../services/randomId';
-import type { Session } from '../services/sessionStorage';
+import { acknowledgementStorage, type QueuedAcknowledgement } from '../../services/acknowledgementStorage';
+import { alertService } from '../../services/alertService';
+import { ApiError } from '../../services/apiError';
+import { randomUUID } from '../../services/randomId';
+import type { Session } from '../../services/sessionStorage';
 import { AcknowledgementQueue } from './acknowledgementQueue';
-import { showNotice } from './noticeStore';
-import { recordAlertDetail } from './queries';
-import { keys, refreshSoon } from './queryClient';
-import { nextSequence } from './sequence';
-import { ownerOf } from './sessionStore';
+import { showNotice } from '../noticeStore';
+import { recordAlertDetail } from '../cache/queries';
+import { keys, refreshSoon } from '../cache/queryClient';
+import { nextSequence } from '../sequence';
+import { ownerOf } from '../session/sessionStore';
 
 export const useAcknowledgementStore = create<{ waiting: QueuedAcknowledgement[] }>(() => ({ waiting: [] }));
 

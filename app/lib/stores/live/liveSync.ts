@@ -1,19 +1,19 @@
 import { HEARTBEAT_MS, type LiveMessage, SECOND } from '@biogas/core';
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
-import { onAppState } from '../services/appState';
-import { LiveSocket, SILENCE_LIMIT_MS } from '../services/liveSocket';
-import { onNetworkChange } from '../services/networkChanges';
-import type { Session } from '../services/sessionStorage';
-import { flushAcknowledgements } from './acknowledgementStore';
-import { forgetAlerts } from './alertStore';
-import { Announcer } from './announcementStore';
+import { onAppState } from '../../services/appState';
+import { LiveSocket, SILENCE_LIMIT_MS } from '../../services/liveSocket';
+import { onNetworkChange } from '../../services/networkChanges';
+import type { Session } from '../../services/sessionStorage';
+import { flushAcknowledgements } from '../alerts/acknowledgementStore';
+import { forgetAlerts } from '../alerts/alertStore';
+import { Announcer } from '../alerts/announcementStore';
 import { serverNow, setServerTime, tickClock } from './clockStore';
 import { isOffline, markOffline, useConnectionStore } from './connectionStore';
 import { applyNews } from './liveMessages';
-import { alertListQuery, forgetSettledAlerts, plantsQuery } from './queries';
-import { keys, queryClient, refresh, retryFailedQueries } from './queryClient';
-import { nextSequence } from './sequence';
-import { refreshMe } from './sessionStore';
+import { alertListQuery, forgetSettledAlerts, plantsQuery } from '../cache/queries';
+import { keys, queryClient, refresh, retryFailedQueries } from '../cache/queryClient';
+import { nextSequence } from '../sequence';
+import { refreshMe } from '../session/sessionStore';
 
 /** An attempt that takes longer than this goes on under the offline banner. */
 const PATIENCE_MS = 4 * SECOND;

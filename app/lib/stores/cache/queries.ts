@@ -8,15 +8,15 @@ import {
   type TimelineEntry,
 } from '@biogas/core';
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
-import { type AlertFilter, alertService } from '../services/alertService';
-import type { ApiError } from '../services/apiError';
-import { parameterService } from '../services/parameterService';
-import { plantService } from '../services/plantService';
-import { readingService } from '../services/readingService';
-import { type AlertIdPage, forgetAlerts, reachOf, recordAlerts, useAlertStore } from './alertStore';
-import { keepTrails, recordParameters, recordPlants, recordSparklines } from './liveStore';
+import { type AlertFilter, alertService } from '../../services/alertService';
+import type { ApiError } from '../../services/apiError';
+import { parameterService } from '../../services/parameterService';
+import { plantService } from '../../services/plantService';
+import { readingService } from '../../services/readingService';
+import { type AlertIdPage, forgetAlerts, reachOf, recordAlerts, useAlertStore } from '../alerts/alertStore';
+import { keepTrails, recordParameters, recordPlants, recordSparklines } from '../live/liveStore';
 import { KEPT_OFFLINE, keys, queryClient } from './queryClient';
-import { nextSequence } from './sequence';
+import { nextSequence } from '../sequence';
 
 // These answers carry facts that the socket also sends. Those go to the stores, and the query keeps the rest.
 

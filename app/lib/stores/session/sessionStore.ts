@@ -1,9 +1,9 @@
 import { can, type Me } from '@biogas/core';
 import { create } from 'zustand';
-import { accountService } from '../services/accountService';
-import { setApiSession } from '../services/apiClient';
-import type { ApiError } from '../services/apiError';
-import { firstServerAddress, parseServerAddress } from '../services/serverAddress';
+import { accountService } from '../../services/accountService';
+import { setApiSession } from '../../services/apiClient';
+import type { ApiError } from '../../services/apiError';
+import { firstServerAddress, parseServerAddress } from '../../services/serverAddress';
 import {
   deleteSession,
   loadLastServer,
@@ -11,9 +11,9 @@ import {
   saveAccount,
   saveSession,
   type Session,
-} from '../services/sessionStorage';
-import { showNotice } from './noticeStore';
-import { nextSequence } from './sequence';
+} from '../../services/sessionStorage';
+import { showNotice } from '../noticeStore';
+import { nextSequence } from '../sequence';
 
 interface SessionState {
   /** False until what was stored has been read. */

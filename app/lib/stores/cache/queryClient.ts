@@ -1,8 +1,8 @@
 import { type DashboardPeriod, DAY, MINUTE, SECOND } from '@biogas/core';
 import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
-import type { AlertFilter } from '../services/alertService';
-import { ApiError } from '../services/apiError';
-import type { HistoryRequest } from '../services/readingService';
+import type { AlertFilter } from '../../services/alertService';
+import { ApiError } from '../../services/apiError';
+import type { HistoryRequest } from '../../services/readingService';
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -20,12 +20,12 @@ import { tz } from '@date-fns/tz';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { access, type Api } from '../http/api';
-import { listEquipment } from '../plants/equipment';
-import { listParameters } from '../plants/parameterQueries';
-import { findPlant } from '../plants/plantQueries';
+import { listEquipment } from './equipment';
+import { listParameters } from './parameterQueries';
+import { findPlant } from './plantQueries';
 import type { Services } from '../services';
-import { measureTotals } from './figures';
-import { loadSeries } from './series';
+import { measureTotals } from '../readings/figures';
+import { loadSeries } from '../readings/series';
 
 /** The ratio of the current values, for a first set of readings that has yet to hold for any time. */
 function currentEfficiency(parameters: Parameter[], now: number): number | null {

@@ -1,11 +1,11 @@
 import { MINUTE } from '@biogas/core';
 import { create } from 'zustand';
-import { onAppState } from '../services/appState';
-import { pushDevice } from '../services/pushDevice';
+import { onAppState } from '../../services/appState';
+import { pushDevice } from '../../services/pushDevice';
 import { ALARM_REPEAT_MS } from './announcementStore';
-import { serverNow } from './clockStore';
-import { useConnectionStore } from './connectionStore';
-import { mayOperate, useSessionStore } from './sessionStore';
+import { serverNow } from '../live/clockStore';
+import { useConnectionStore } from '../live/connectionStore';
+import { mayOperate, useSessionStore } from '../session/sessionStore';
 
 /** Outlasts a restart of the server and the longest wait before reconnecting. */
 const OUTAGE_MS = 2 * MINUTE;

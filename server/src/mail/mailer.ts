@@ -1,10 +1,19 @@
 import { DAY, LIMITS, SECOND } from '@biogas/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
+import { isLoopback } from '../addresses';
 import type { Clock } from '../clock';
 import type { Config } from '../config';
-import { type Mail, PRODUCT } from './mail';
-import { Tally } from './tally';
+import { Tally } from '../throttling/tally';
+
+export const PRODUCT = 'Biogas Plant Monitoring';
+
+export interface Mail {
+  kind: 'invite' | 'reset';
+  to: string;
+  subject: string;
+  paragraphs: string[];
+}
 
 // An administrator is waiting for the answer, and the app gives up after 15 s.
 const STEP_TIMEOUT_MS = 10 * SECOND;
@@ -16,7 +25,7 @@ function withDefaults(smtpUrl: string): URL {
     connectionTimeout: STEP_TIMEOUT_MS,
     greetingTimeout: STEP_TIMEOUT_MS,
     socketTimeout: STEP_TIMEOUT_MS,
-    requireTLS: !/^(localhost|127(\.\d+){3}|\[::1\])$/.test(url.hostname),
+    requireTLS: !isLoopback(url.hostname),
   };
   for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));

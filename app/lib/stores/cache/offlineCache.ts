@@ -1,13 +1,13 @@
 import { SECOND } from '@biogas/core';
-import { onAppState } from '../services/appState';
-import { readCache, writeCache } from '../services/cacheStorage';
-import { useAlertStore } from './alertStore';
+import { onAppState } from '../../services/appState';
+import { readCache, writeCache } from '../../services/cacheStorage';
+import { useAlertStore } from '../alerts/alertStore';
 import { type Snapshot, takeSnapshot } from './cacheSnapshot';
-import { restoreClock } from './clockStore';
-import { useConnectionStore } from './connectionStore';
-import { resetLive } from './liveStore';
+import { restoreClock } from '../live/clockStore';
+import { useConnectionStore } from '../live/connectionStore';
+import { resetLive } from '../live/liveStore';
 import { KEPT_OFFLINE, queryClient } from './queryClient';
-import { resumeSequence } from './sequence';
+import { resumeSequence } from '../sequence';
 
 const SAVE_DELAY_MS = SECOND;
 /** Spares the phone's storage while a dashboard is open. */

@@ -1,6 +1,6 @@
-import type { AlertDetail } from '@biogas/core';
-import type { acknowledgementStorage, QueuedAcknowledgement } from '../services/acknowledgementStorage';
-import { type ApiError, toApiError } from '../services/apiError';
+import { type AlertDetail, Turns } from '@biogas/core';
+import type { acknowledgementStorage, QueuedAcknowledgement } from '../../services/acknowledgementStorage';
+import { type ApiError, toApiError } from '../../services/apiError';
 
 type NewEntry = Pick<QueuedAcknowledgement, 'actionId' | 'alertId' | 'title' | 'note'>;
 
@@ -22,7 +22,7 @@ export class AcknowledgementQueue {
   private stopped = false;
   private sending: Promise<void> | null = null;
   private sendAgain = false;
-  private lastStorageStep: Promise<unknown> = Promise.resolve();
+  private readonly storageSteps = new Turns();
 
   constructor(private readonly options: QueueOptions) {}
 
@@ -80,13 +80,11 @@ export class AcknowledgementQueue {
   /** Runs storage steps one at a time, and reads the queue afresh after each, since other tabs share it. */
   private withStorage(step?: () => Promise<void>): Promise<QueuedAcknowledgement[]> {
     const { owner, storage, onChange } = this.options;
-    const result = this.lastStorageStep.then(async () => {
+    return this.storageSteps.take(async () => {
       await step?.();
       const waiting = await storage.load(owner);
       if (!this.stopped) onChange(waiting);
       return waiting;
     });
-    this.lastStorageStep = result.catch(() => undefined);
-    return result;
   }
 }

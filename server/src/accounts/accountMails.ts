@@ -1,14 +1,7 @@
 import type { Role } from '@biogas/core';
+import { type Mail, PRODUCT } from '../mail/mailer';
 
-export const PRODUCT = 'Biogas Plant Monitoring';
 const AS_ROLE: Record<Role, string> = { admin: 'an administrator', operator: 'an operator', viewer: 'a viewer' };
-
-export interface Mail {
-  kind: 'invite' | 'reset';
-  to: string;
-  subject: string;
-  paragraphs: string[];
-}
 
 export function inviteMail(
   { email, role }: { email: string; role: Role },

@@ -9,7 +9,7 @@ import { sqliteFile } from './sqliteFolder';
 import type { Queries } from './tables';
 
 /** For commands that run beside the server. It takes no lock and changes no table, so it needs an existing database. */
-export async function asGuest<Result>(
+export async function besideServer<Result>(
   where: DatabaseLocation,
   work: (db: Queries, schema: { last: string; current: boolean }) => Promise<Result>,
 ): Promise<Result> {

@@ -2,10 +2,10 @@ import { AUTO_RESOLVE_MS, DAY, MINUTE, sameBounds, SECOND, type Span } from '@bi
 import { batches } from '../db/batches';
 import type { AlertRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
 import type { Job } from '../jobs';
-import type { Commit } from '../monitor/commit';
+import type { Commit } from './commit';
 import { loadSeries, scanReadings, type Series } from '../readings/series';
 import type { Services } from '../services';
-import { newAlertRow, thresholdOpening } from './alertRows';
+import { newAlertRow, thresholdOpening } from '../alerts/alertRows';
 import { type Excursion, ExcursionFinder } from './excursions';
 
 // The longest delay and the time to auto-resolve: how far a reading's effect on a rule can reach.

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { accountService } from '../services/accountService';
-import { ApiError } from '../services/apiError';
-import { onAppState } from '../services/appState';
-import { pushDevice } from '../services/pushDevice';
-import { useConnectionStore } from './connectionStore';
+import { accountService } from '../../services/accountService';
+import { ApiError } from '../../services/apiError';
+import { onAppState } from '../../services/appState';
+import { pushDevice } from '../../services/pushDevice';
+import { useConnectionStore } from '../live/connectionStore';
 
 export type PushState = 'checking' | 'on' | 'denied' | 'unavailable' | 'failed';
 

@@ -1,5 +1,5 @@
-import { isIPv6 } from 'node:net';
-import { MINUTE } from '@biogas/core';
+import { MINUTE, Turns } from '@biogas/core';
+import { networkOf } from '../addresses';
 import type { Clock } from '../clock';
 import { ApiError } from '../http/errors';
 import { Tally } from './tally';
@@ -16,21 +16,13 @@ const FAILURES_ALLOWED = {
   perPairUnderAttack: 2,
 } as const;
 
-/** One IPv6 subscriber holds a whole /64. */
-function networkOf(ip: string): string {
-  if (!isIPv6(ip) || ip.includes('.')) return ip;
-  const [head = [], tail = []] = ip.split('::').map((half) => half.split(':').filter(Boolean));
-  const zeros = Array<string>(8 - head.length - tail.length).fill('0');
-  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
-}
-
 /**
  * Slows the guessing of passwords and codes. Only an address's own failures can shut it out,
  * so a stranger elsewhere cannot keep an operator from signing in.
  */
 export class Throttle {
   private readonly failures: Tally;
-  private readonly lastAttempts = new Map<string, Promise<unknown>>();
+  private readonly turnsByAddress = new Map<string, Turns>();
 
   constructor(clock: Clock) {
     this.failures = new Tally(clock, WINDOW_MS);
@@ -44,12 +36,11 @@ export class Throttle {
     check: () => Promise<Result>,
   ): Promise<Result> {
     const address = networkOf(ip);
-    const run = (): Promise<Result> => this.judge(address, `${secret} ${email}`, check);
-    const result = (this.lastAttempts.get(address) ?? Promise.resolve()).then(run, run);
-    const forget = (): unknown => this.lastAttempts.get(address) === result && this.lastAttempts.delete(address);
-    this.lastAttempts.set(address, result);
-    result.then(forget, forget);
-    return result;
+    const turns = this.turnsByAddress.get(address) ?? new Turns();
+    this.turnsByAddress.set(address, turns);
+    return turns
+      .take(() => this.judge(address, `${secret} ${email}`, check))
+      .finally(() => turns.isIdle && this.turnsByAddress.delete(address));
   }
 
   private async judge<Result>(address: string, target: string, check: () => Promise<Result>): Promise<Result> {

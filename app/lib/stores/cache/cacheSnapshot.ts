@@ -1,13 +1,13 @@
 import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
-import { ApiError } from '../services/apiError';
-import { CACHE_LIMIT_BYTES } from '../services/cacheStorage';
-import { type KnownAlerts, useAlertStore } from './alertStore';
-import { type ClockMark, markClock } from './clockStore';
-import { useConnectionStore } from './connectionStore';
-import { type PlantLive, useLiveStore } from './liveStore';
+import { ApiError } from '../../services/apiError';
+import { CACHE_LIMIT_BYTES } from '../../services/cacheStorage';
+import { type KnownAlerts, useAlertStore } from '../alerts/alertStore';
+import { type ClockMark, markClock } from '../live/clockStore';
+import { useConnectionStore } from '../live/connectionStore';
+import { type PlantLive, useLiveStore } from '../live/liveStore';
 import type { PlantInfo } from './queries';
 import { keys, queryClient } from './queryClient';
-import { nextSequence } from './sequence';
+import { nextSequence } from '../sequence';
 
 export interface Snapshot {
   clock: ClockMark | null;

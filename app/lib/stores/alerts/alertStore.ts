@@ -1,6 +1,6 @@
 import type { Alert } from '@biogas/core';
 import { create } from 'zustand';
-import type { AlertFilter } from '../services/alertService';
+import type { AlertFilter } from '../../services/alertService';
 
 export type KnownAlerts = Record<string, { alert: Alert; sequence: number }>;
 

@@ -1,5 +1,5 @@
 import { type Latest, type Quality, toIso } from '@biogas/core';
-import { QUALITY_CODES, viewOf } from '../readings/rowFormat';
+import { QUALITY_CODES, viewOf } from './rowFormat';
 
 /** What is current on one channel. Times are -Infinity until there has been such a reading. */
 export interface Signal {

@@ -4,8 +4,8 @@ import { SECOND } from '@biogas/core';
 import { z } from 'zod';
 import type { Database } from '../db/database';
 import type { Services } from '../services';
-import { access, type Api } from './api';
-import { unavailable } from './errors';
+import { access, type Api } from '../http/api';
+import { unavailable } from '../http/errors';
 
 const TRIAL_EVERY_MS = SECOND;
 const TRIAL_PATIENCE_MS = 5 * SECOND;
