@@ -25,4 +25,6 @@ export * from './schemas/plants';
 export * from './schemas/readings';
 export * from './schemas/reports';
 export * from './schemas/rules';
-export { type CollectorReading, matchKey } from './collector/reading';
+export { matchKey } from './collector/fields';
+export type { CollectorMessage } from './collector/message';
+export type { CollectorReading } from './collector/reading';

@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import { parseDecimal } from '../numbers';
 import type { Quality } from '../schemas/parameters';
+import { quote, readName } from './fields';
 
 export interface CollectorReading {
   tag: string;
@@ -19,35 +20,12 @@ const LARGEST_VALUE = 1e39;
 
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-const QUALITIES = new Map<unknown, Quality>([
-  [undefined, 'good'],
-  [null, 'good'],
-  ['good', 'good'],
-  [true, 'good'],
-  ['true', 'good'],
-  ['suspect', 'suspect'],
-  ['uncertain', 'suspect'],
-  ['bad', 'bad'],
-  [false, 'bad'],
-  ['false', 'bad'],
+const WORDS = new Map([
+  ['', null],
+  ['nan', null],
+  ['true', 1],
+  ['false', 0],
 ]);
-
-/** The form in which tags, site codes and equipment names are matched. A no-break space is a space. */
-export function matchKey(text: string): string {
-  // Longer text matches nothing, and normalising a long run of accents takes minutes.
-  const start = text.trim().slice(0, LIMITS.tagLength + 1);
-  return start.normalize('NFKC').trim().toLowerCase();
-}
-
-export function isRecord(input: unknown): input is Record<string, unknown> {
-  return typeof input === 'object' && input !== null && !Array.isArray(input);
-}
-
-/** A short, printable form of whatever a gateway sent, for a message about it. */
-export function quote(input: unknown): string {
-  if (input === undefined) return '(none)';
-  return typeof input === 'object' && input !== null ? '(an object or list)' : JSON.stringify(input).slice(0, 60);
-}
 
 /** The value, null for "no value", or the reason for refusing it. */
 function readValue(input: unknown): number | null | string {
@@ -57,23 +35,30 @@ function readValue(input: unknown): number | null | string {
   if (input === null) return null;
   if (typeof input !== 'string')
     return input === undefined ? 'value is missing' : `value ${quote(input)} is not a number`;
-  if (/^(nan)?$/i.test(input.trim())) return null;
+  const word = WORDS.get(input.trim().toLowerCase());
+  if (word !== undefined) return word;
   const parsed = parseDecimal(input);
   return parsed.ok ? readValue(parsed.value) : `value ${parsed.reason}`;
 }
 
-export function parseReading(input: unknown, warnings: Set<string>): CollectorReading | RefusedReading {
-  if (!isRecord(input)) return { tag: null, reason: 'a reading must be an object with a tag and a value' };
-  const tag = typeof input.tag === 'string' ? input.tag.trim() : '';
-  if (!tag || tag.length > LIMITS.tagLength || UNSTORABLE.test(tag)) {
-    return { tag: null, reason: `tag ${quote(input.tag)} must be text of 1 to ${LIMITS.tagLength} characters` };
-  }
-  const value = readValue(input.value);
-  if (typeof value === 'string') return { tag, reason: value };
-  if (value === null) return { tag, value, quality: 'bad' };
+/** For the reading that nearly every one is, which needs no search for its fields: its quality. Otherwise null. */
+export function qualityOfPlainReading(input: Record<string, unknown>): Quality | null {
+  for (const name in input) if (name !== 'tag' && name !== 'value' && name !== 'quality') return null;
+  const { quality } = input;
+  if (quality === undefined || quality === 'good') return 'good';
+  return quality === 'bad' || quality === 'suspect' ? quality : null;
+}
 
-  const given = input.quality;
-  const quality = QUALITIES.get(given) ?? (typeof given === 'string' ? QUALITIES.get(matchKey(given)) : undefined);
-  if (!quality) warnings.add(`Quality ${quote(given)} was stored as suspect: send good, suspect or bad`);
-  return { tag, value, quality: quality ?? 'suspect' };
+export function parseReading(
+  fields: { tag?: unknown; value?: unknown },
+  quality: Quality,
+): CollectorReading | RefusedReading {
+  const tag = readName(fields.tag);
+  if (!tag || tag.length > LIMITS.tagLength || UNSTORABLE.test(tag)) {
+    const reason = `tag ${quote(fields.tag)} must be a whole number, or text of 1 to ${LIMITS.tagLength} characters`;
+    return { tag: null, reason };
+  }
+  const value = readValue(fields.value);
+  if (typeof value === 'string') return { tag, reason: value };
+  return { tag, value, quality: value === null ? 'bad' : quality };
 }

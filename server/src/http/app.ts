@@ -14,6 +14,8 @@ import { WebSocketOnlyRequest } from './upgrades';
 
 // Expo's development server has a port of its own.
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+// A gateway's address is often joined from two settings, each with a slash.
+const INGEST_WITH_STRAY_SLASHES = /^\/+ingest\/*(?=\?|$)/;
 
 /** Leaves out an error's other fields, in which drivers put the values that they were given. */
 function describeError({ name, message, code, stack = '' }: FastifyError): {
@@ -35,6 +37,7 @@ export function createApi(config: Config): Api {
     logController: new LogController({ disableRequestLogging: true }),
     // No line names its request, so no request needs a logger of its own.
     childLoggerFactory: (logger) => logger,
+    rewriteUrl: ({ url = '' }) => (url === '/ingest' ? url : url.replace(INGEST_WITH_STRAY_SLASHES, '/ingest')),
     bodyLimit: LIMITS.bodyBytes,
     connectionTimeout: LIMITS.stalledRequestMs,
     requestTimeout: LIMITS.wholeRequestMs,

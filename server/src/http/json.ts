@@ -4,6 +4,9 @@ import { ApiError } from './errors';
 // Drops a byte-order mark.
 const utf8 = new TextDecoder();
 const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\[]{}');
+const NOT_A_NUMBER = /:\s*[+-]?(nan|inf|infinity)\s*[,}]/i;
+
+const tooDeep = (): ApiError => new ApiError(413, 'too_deep', `Nest JSON at most ${LIMITS.jsonDepth} levels deep`);
 
 /** Judged on the bytes, since parsing megabytes of brackets takes hundreds of megabytes. */
 function checkShape(json: Buffer): void {
@@ -15,7 +18,7 @@ function checkShape(json: Buffer): void {
     if (byte === QUOTE) {
       for (at++; at < json.length && json[at] !== QUOTE; at++) if (json[at] === BACKSLASH) at++;
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
-      if (++depth > jsonDepth) throw new ApiError(413, 'too_deep', `Nest JSON at most ${jsonDepth} levels deep`);
+      if (++depth > jsonDepth) throw tooDeep();
       if (++opened > jsonObjectsAndLists) {
         throw new ApiError(413, 'too_large', `Send at most ${jsonObjectsAndLists} objects and lists in a request`);
       }
@@ -25,11 +28,36 @@ function checkShape(json: Buffer): void {
   }
 }
 
+/** Whether parsed JSON goes on for more than `levels`, counting itself. */
+function isDeeperThan(levels: number, parent: object): boolean {
+  if (levels === 0) return true;
+  const isDeep = (child: unknown): boolean =>
+    typeof child === 'object' && child !== null && isDeeperThan(levels - 1, child);
+  if (Array.isArray(parent)) return parent.some(isDeep);
+  for (const key in parent) if (isDeep((parent as Record<string, unknown>)[key])) return true;
+  return false;
+}
+
+function notJson(text: string, { message }: Error): ApiError {
+  // The parser quotes the body, which may be binary.
+  const cause = NOT_A_NUMBER.test(text)
+    ? 'JSON has no NaN or Infinity, so send null for a failed reading'
+    : message.replace(/[\p{Cc}\p{Cs}\ufffd]+/gu, '?');
+  return new ApiError(400, 'not_json', `The body is not JSON in UTF-8: ${cause}`);
+}
+
 export function parseJson(body: Buffer): unknown {
-  checkShape(body);
+  // A small body cannot hold too many objects, and its depth is quicker to see once it is parsed.
+  const isSmall = body.length <= LIMITS.bodyBytes;
+  if (!isSmall) checkShape(body);
+  const text = utf8.decode(body);
+  let parsed: unknown;
   try {
-    return JSON.parse(utf8.decode(body));
+    parsed = JSON.parse(text);
   } catch (error) {
-    throw new ApiError(400, 'not_json', `The body is not JSON in UTF-8: ${(error as Error).message}`);
+    throw notJson(text, error as Error);
   }
+  if (isSmall && typeof parsed === 'object' && parsed !== null && isDeeperThan(LIMITS.jsonDepth, parsed))
+    throw tooDeep();
+  return parsed;
 }

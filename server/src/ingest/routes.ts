@@ -15,6 +15,7 @@ import { parseJson } from '../http/json';
 import type { Collector } from '../monitor/monitor';
 import { hashSecret } from '../secrets';
 import type { Services } from '../services';
+import { unpackUpTo } from './unpack';
 
 // For the API description only: the parser in core reads the body, and forgives more than a schema can.
 const messageSchema = z
@@ -23,9 +24,10 @@ const messageSchema = z
     ts: z.union([z.string(), z.number()]),
     readings: z.array(
       z.object({
-        tag: z.string(),
+        tag: z.union([z.string(), z.int()]),
         value: z.union([z.number(), z.string(), z.boolean(), z.null()]),
         quality: z.union([z.string(), z.boolean()]).optional(),
+        ts: z.union([z.string(), z.number()]).optional(),
       }),
     ),
     equipment: z.array(z.object({ name: z.string(), status: z.string() })),
@@ -33,6 +35,10 @@ const messageSchema = z
   .partial();
 
 const unknownKey = (): ApiError => unauthorised('Send this plant’s current ingest key in the X-Ingest-Key header');
+
+function refuseUnpacked(): never {
+  throw new ApiError(413, 'too_large', `Send at most ${LIMITS.ingestBytes / 1024} kB in a request, once unpacked`);
+}
 
 function toRefusal(error: FastifyError, request: FastifyRequest): ApiError {
   if (!(error instanceof CollectorError)) return toApiError(error, request);
@@ -95,7 +101,10 @@ export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
     },
     (request) => {
       const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-      return bytes.length > LIMITS.bodyBytes ? backlogs.take(() => ingest(request, bytes)) : ingest(request, bytes);
+      const encoding = request.headers['content-encoding'];
+      const small = unpackUpTo(LIMITS.bodyBytes, bytes, encoding);
+      if (small) return ingest(request, small);
+      return backlogs.take(() => ingest(request, unpackUpTo(LIMITS.ingestBytes, bytes, encoding) ?? refuseUnpacked()));
     },
   );
 }

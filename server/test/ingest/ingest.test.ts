@@ -1,4 +1,5 @@
-import { MINUTE } from '@biogas/core';
+import { deflateSync, gzipSync } from 'node:zlib';
+import { HOUR, LIMITS, MINUTE } from '@biogas/core';
 import { expect, it } from 'vitest';
 import { client, iso, newOrganisation, newWatchedPlant, sharedServer } from '../support';
 
@@ -48,6 +49,49 @@ it.each(['text/plain', 'application/x-www-form-urlencoded', 'application/json; c
     expect((await collector.post('/ingest', '\ufeff{"readings":[{"tag":"CH4","value":97}]}')).accepted).toBe(1);
   },
 );
+
+it('does not show as live a value whose own time is hours old', async () => {
+  const { plant, ch4, now } = await setUp();
+  const readings = [{ Tag: 'CH4', Value: 97, Timestamp: (now - 3 * HOUR) * 1e6 }];
+  expect(await plant.collector.post('/ingest', { Readings: readings })).toMatchObject({ accepted: 1 });
+  expect(await plant.latest(ch4)).toMatchObject({ ts: iso(now - 3 * HOUR), value: 97 });
+  expect((await plant.read()).status).toBe('offline');
+});
+
+it('raises no alert on a dead sensor’s zero', async () => {
+  const { plant, ch4 } = await setUp();
+  await plant.send({ CH4: { value: 0, quality: 'BadNoCommunication' } });
+  expect((await plant.latest(ch4)).quality).toBe('bad');
+  expect(await plant.alerts()).toEqual([]);
+});
+
+it.each(['/ingest/', '//ingest', '//ingest/?from=plc'])('takes readings at %s', async (path) => {
+  const { plant, now } = await setUp();
+  expect((await plant.collector.post(path, plant.message(now, { CH4: 97 }))).accepted).toBe(1);
+});
+
+it('unpacks a body, and holds the size limit for what comes out', async () => {
+  const { plant, now } = await setUp();
+  const json = (ms, bytes = 0) => JSON.stringify(plant.message(ms, { CH4: 97 })).padEnd(bytes);
+  const post = (encoding, body) =>
+    client(server(), { 'x-ingest-key': plant.ingestKey, 'content-encoding': encoding }).try('POST', '/ingest', body);
+  const accepted = { status: 200, body: { accepted: 1 } };
+  const refused = (status, message) => ({ status, body: { error: { message: expect.stringMatching(message) } } });
+
+  expect(await post('gzip', gzipSync(json(now)))).toMatchObject(accepted);
+  expect(await post('deflate', deflateSync(json(now - 1)))).toMatchObject(accepted);
+  expect(await post('utf-8', json(now - 2))).toMatchObject(accepted);
+  expect(await post('GZIP', gzipSync(json(now - 3, LIMITS.ingestBytes)))).toMatchObject(accepted);
+  expect(await post('gzip', gzipSync(json(now, LIMITS.ingestBytes + 1)))).toMatchObject(refused(413, /once unpacked/));
+  expect(await post('gzip', gzipSync(json(now)).subarray(0, 30))).toMatchObject(refused(400, /is not gzip/));
+  expect(await post('identity', gzipSync(json(now)))).toMatchObject(refused(400, /^[ -~]+$/));
+});
+
+it.each(['NaN', 'nan', '-Infinity', 'inf'])('says to send null in place of a bare %s', async (word) => {
+  const { plant } = await setUp();
+  const answer = await plant.collector.try('POST', '/ingest', `{"readings": [{"tag": "CH4", "value": ${word}}]}`);
+  expect([answer.status, answer.body.error.message]).toEqual([400, expect.stringContaining('send null')]);
+});
 
 it('keeps the first reading of a timestamp, and merges different tags', async () => {
   const { plant, ch4, now } = await setUp();

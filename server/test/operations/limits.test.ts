@@ -49,9 +49,13 @@ describe('a body', () => {
     const { plant } = await scene();
     const nested = (depth) => `{"readings": [], "extra": ${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`;
     const post = (body) => plant.collector.try('POST', '/ingest', body);
-    expect((await post(nested(LIMITS.jsonDepth))).status).toBe(200);
-    for (const depth of [LIMITS.jsonDepth + 1, 2_000_000]) {
-      expect(await post(nested(depth))).toMatchObject({ status: 413, body: { error: { code: 'too_deep' } } });
+    // Small bodies and large ones are measured in different ways.
+    for (const bytes of [0, LIMITS.bodyBytes + 1]) {
+      expect((await post(nested(LIMITS.jsonDepth).padEnd(bytes))).status).toBe(200);
+      for (const depth of [LIMITS.jsonDepth + 1, 30_000, 2_000_000]) {
+        const answer = await post(nested(depth).padEnd(bytes));
+        expect(answer).toMatchObject({ status: 413, body: { error: { code: 'too_deep' } } });
+      }
     }
     const tags = ['A\\', `"${'[{'.repeat(20)}`];
     expect((await post({ readings: tags.map((tag) => ({ tag, value: 1 })) })).body.unmapped).toEqual(tags);
