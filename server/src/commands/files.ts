@@ -2,12 +2,12 @@ import { closeSync, fsyncSync, mkdtempSync, openSync, renameSync, rmSync } from 
 import { dirname, join } from 'node:path';
 
 /** Gives `work` a path in a private folder under `parent`, and removes whatever is left there afterwards. */
-export async function withDraft(parent: string, work: (draft: string) => Promise<void>): Promise<void> {
+export async function withDraft<Result>(parent: string, work: (draft: string) => Promise<Result>): Promise<Result> {
   const folder = mkdtempSync(join(parent, '.biogas-draft-'));
   try {
     const draft = join(folder, 'draft.sqlite');
     closeSync(openSync(draft, 'wx', 0o600));
-    await work(draft);
+    return await work(draft);
   } finally {
     rmSync(folder, { recursive: true, force: true });
   }

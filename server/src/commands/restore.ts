@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
+import { systemClock } from '../clock';
 import { StartupError } from '../config';
 import { copyFileToPostgres } from '../db/copy';
 import { type DatabaseLocation, openDatabase } from '../db/database';
@@ -10,10 +11,29 @@ import { DatabaseInUse } from '../db/faults';
 import { migrate, schemaOf } from '../db/migrate';
 import { connectSqlite } from '../db/sqlite';
 import { lockFolder, sqliteFile } from '../db/sqliteFolder';
+import { takeBackupTime } from './backupTime';
 import { putInPlace, withDraft } from './files';
 
-/** Checks a copy of the backup and brings it up to date, before anything of the present database is touched. */
-async function prepare(source: string, draft: string): Promise<void> {
+export interface RestoreOptions {
+  replace?: boolean;
+  endSessions?: boolean;
+}
+
+const WHAT_TO_CHECK = `Whatever was changed after that is undone. Once the server runs, check:
+  Members      Those removed since are back, with their old roles and passwords, and so are withdrawn invites.
+  Ingest keys  A key replaced since works again, and its successor does not. Replace it once more.
+  Deletions    Deleted plants and accounts are back, and a cancelled deletion of an organisation is pending again.
+  Alerts       Ranges, rules, mutes and acknowledgements are as they were then.`;
+const SESSIONS_KEPT = `Devices that were signed in then are signed in again and get pushes, those of removed members too.
+To sign everyone out, restore again with --replace --end-sessions.`;
+const SESSIONS_ENDED =
+  'Every session has been ended. Nobody gets a push until they have signed in again, so tell the crew.';
+
+/**
+ * Checks a copy of the backup and brings it up to date, before anything of the present database is touched.
+ * Gives a sentence on its age.
+ */
+async function prepare(source: string, draft: string, { endSessions }: RestoreOptions): Promise<string> {
   await pipeline(createReadStream(source), createWriteStream(draft));
   const db = connectSqlite({ file: draft, readonly: false });
   try {
@@ -21,6 +41,8 @@ async function prepare(source: string, draft: string): Promise<void> {
     if (rows[0]?.quick_check !== 'ok') throw new Error('it is damaged');
     if (!(await schemaOf(db, 'sqlite')).last) throw new Error('it has none of this product’s tables');
     await migrate(db, 'sqlite');
+    if (endSessions) await db.deleteFrom('sessions').execute();
+    return await takeBackupTime(db, systemClock.now());
   } catch (error) {
     if (error instanceof StartupError) throw error;
     throw new StartupError(`${source} is not a usable backup: ${(error as Error).message}. Nothing was changed.`);
@@ -39,43 +61,47 @@ function moveAside(folder: string): void {
 }
 
 // It never opens the present database, which may be too damaged for that.
-async function restoreToSqlite(folder: string, source: string, replace: boolean): Promise<void> {
+async function restoreToSqlite(folder: string, source: string, options: RestoreOptions): Promise<string> {
   const unlock = lockFolder(folder);
   try {
     const target = sqliteFile(folder);
     // A log left without its database would be replayed into the restored one.
     const isOccupied = existsSync(target) || existsSync(`${target}-wal`);
-    if (isOccupied && !replace)
+    if (isOccupied && !options.replace)
       throw new StartupError(`${folder} already has a database. Add --replace to set it aside.`);
-    await withDraft(folder, async (draft) => {
-      await prepare(source, draft);
+    return await withDraft(folder, async (draft) => {
+      const age = await prepare(source, draft, options);
       if (isOccupied) moveAside(folder);
       putInPlace(draft, target);
+      return age;
     });
   } finally {
     unlock();
   }
 }
 
-function restoreToPostgres(where: DatabaseLocation, source: string, replace: boolean): Promise<void> {
+function restoreToPostgres(where: DatabaseLocation, source: string, options: RestoreOptions): Promise<string> {
   return withDraft(tmpdir(), async (draft) => {
-    await prepare(source, draft);
+    const age = await prepare(source, draft, options);
     const db = await openDatabase(where);
-    await db.write((trx) => copyFileToPostgres(draft, trx, replace)).finally(() => db.close());
+    await db.write((trx) => copyFileToPostgres(draft, trx, options.replace ?? false)).finally(() => db.close());
+    return age;
   });
 }
 
 /** Restores whole or not at all, into either engine, whichever made the backup. */
-export async function restore(where: DatabaseLocation, source: string, replace: boolean): Promise<void> {
+export async function restore(where: DatabaseLocation, source: string, options: RestoreOptions): Promise<void> {
   if (!existsSync(source)) throw new StartupError(`There is no file ${source}`);
   if (statSync(source).isDirectory()) throw new StartupError(`${source} is a folder. Name a file that "backup" made.`);
   try {
-    await (where.DATABASE_URL
-      ? restoreToPostgres(where, source, replace)
-      : restoreToSqlite(where.DATA_DIR, source, replace));
+    const age = await (where.DATABASE_URL
+      ? restoreToPostgres(where, source, options)
+      : restoreToSqlite(where.DATA_DIR, source, options));
+    console.log(
+      [`Restored ${source}`, age, WHAT_TO_CHECK, options.endSessions ? SESSIONS_ENDED : SESSIONS_KEPT].join('\n'),
+    );
   } catch (error) {
     if (!(error instanceof DatabaseInUse)) throw error;
     throw new StartupError('A server is using this database. Stop it, and any standby, before restoring.');
   }
-  console.log(`Restored ${source}`);
 }

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, test } from 'vitest';
 import { connectReader, openDatabase } from '../../src/db/database';
-import { asGuest } from '../../src/db/besideServer';
+import { besideServer } from '../../src/db/besideServer';
 import { VERSION } from '../../src/version';
 import { client, newOrganisation, newWatchedPlant, ownServer, subscribe } from '../support';
 import { ownStorage, run, scratchFolder, startProcess } from '../support/command';
@@ -120,7 +120,7 @@ test('logs are JSON lines that hold no secret, even when requests fail', async (
   const { plant } = await newWatchedPlant(admin);
   await subscribe(admin, [plant.id]);
   const { code } = await admin.post('/invites', { email: 'bo@example.test', role: 'viewer', plantIds: [] });
-  await asGuest(storage, async (db) => {
+  await besideServer(storage, async (db) => {
     await db.schema.createIndex('oneSessionEach').unique().on('sessions').column('userId').execute();
     await db.schema.dropTable('readingHours').execute();
   });
