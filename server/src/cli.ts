@@ -4,10 +4,11 @@ import { resolve } from 'node:path';
 import { Command } from 'commander';
 import { backup } from './commands/backup';
 import { resetPassword } from './commands/resetPassword';
-import { restore } from './commands/restore';
+import { restore, type RestoreOptions } from './commands/restore';
 import { serve } from './commands/serve';
 import { readConfig, StartupError } from './config';
 import { isStorageFault } from './db/faults';
+import { checkSqliteLoads } from './db/sqliteFolder';
 import { runDemo } from './demo/runDemo';
 import { VERSION } from './version';
 
@@ -31,7 +32,10 @@ const program = new Command('biogas-monitor')
   .description('Live readings, alerts and reports for plants that upgrade biogas to biomethane')
   .version(VERSION)
   .addHelpText('after', SETTINGS_HELP)
-  .showHelpAfterError('Run "biogas-monitor --help" for the commands.');
+  .showHelpAfterError('Run "biogas-monitor --help" for the commands.')
+  .hook('preAction', (_program, command) => {
+    if (!process.env.DATABASE_URL || command.name() !== 'serve') checkSqliteLoads();
+  });
 
 program
   .command('serve')
@@ -59,7 +63,8 @@ program
   .description('load a backup into SQLite or PostgreSQL, with the server stopped')
   .argument('<file>')
   .option('--replace', 'replace the data that is there')
-  .action((file: string, { replace = false }) => restore(readConfig(process.env), resolve(file), replace));
+  .option('--end-sessions', 'sign everyone out, which also stops their pushes until they sign in again')
+  .action((file: string, options: RestoreOptions) => restore(readConfig(process.env), resolve(file), options));
 
 program
   .command('reset-password')

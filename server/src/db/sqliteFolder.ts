@@ -1,10 +1,25 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { StartupError } from '../config';
 import type { Writer } from './database';
 import { DatabaseInUse } from './faults';
 import { migrate } from './migrate';
 import { connectSqlite } from './sqlite';
+
+/** SQLite's binary is made by an install script, which npm 12 skips unless told, and fits one version of Node. */
+export function checkSqliteLoads(): void {
+  try {
+    new Sqlite(':memory:').close();
+  } catch (error) {
+    throw new StartupError(
+      `The package better-sqlite3 was not built for this Node.js: ${(error as Error).message.split('\n')[0]}\n` +
+        'Its install script was blocked, or Node.js has been changed since. Build it with:\n' +
+        '  sudo npm rebuild --global --allow-scripts=better-sqlite3 better-sqlite3\n' +
+        'For an install that is not global, see "Install" in docs/running-a-server.md.',
+    );
+  }
+}
 
 export function sqliteFile(folder: string): string {
   return join(folder, 'biogas-monitor.sqlite');
