@@ -9,6 +9,7 @@ export * from './alerts/wording';
 export * from './collector/request';
 export * from './figures/charts';
 export * from './figures/efficiency';
+export * from './figures/samples';
 export * from './figures/stretches';
 export * from './figures/summary';
 export * from './readings/freshness';

@@ -85,6 +85,10 @@ export function buildAlert(plant: Plant, parameter: Parameter, startedAt: string
 
 export const DASHBOARD_FIGURES: Partial<Dashboard> = {
   efficiencyPct: 98.8,
+  efficiencyCoveragePct: 100,
+  efficiencyLacks: [],
+  noVolumeToday: null,
+  noVolumeMonth: null,
   checkSensors: false,
   producedTodayNm3: 5600,
   todayCoveragePct: 100,

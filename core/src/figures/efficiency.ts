@@ -1,6 +1,6 @@
-import { MAX_HOLD_MS } from '../readings/freshness';
 import { HOUR } from '../time';
-import type { Buckets, Samples, Span } from './summary';
+import type { Samples } from './samples';
+import { type Buckets, type Span, whileAllHold } from './summary';
 
 /** The kinds that efficiency needs, in the order that these functions take them. */
 export const EFFICIENCY_KINDS = ['raw_flow', 'raw_ch4', 'biomethane_flow', 'ch4'] as const;
@@ -34,28 +34,12 @@ export function needsSensorCheck(efficiency: number | null): boolean {
 
 /** Integrates methane in and out over the parts of `span` in which all four inputs hold a value. */
 export function summariseMethane(inputs: readonly Samples[], span: Span, now: number, buckets: Methane<Buckets>): void {
-  const cursors = inputs.map((samples) => ({ samples, next: 0 }));
-  const values: number[] = [];
-  const end = Math.min(span.to, now);
-  for (let from = span.from; from < end;) {
-    let nextChange = buckets.in.endAfter(from, end);
-    let heldUntil = Infinity;
-    cursors.forEach((cursor, input) => {
-      const { ts } = cursor.samples;
-      while ((ts[cursor.next] ?? Infinity) <= from) cursor.next += 1;
-      nextChange = Math.min(nextChange, ts[cursor.next] ?? Infinity);
-      heldUntil = Math.min(heldUntil, (ts[cursor.next - 1] ?? -Infinity) + MAX_HOLD_MS);
-      values[input] = cursor.samples.values[cursor.next - 1] ?? 0;
-    });
-    const heldMs = Math.min(nextChange, heldUntil) - from;
-    if (heldMs > 0) {
-      const flows = methaneFlows(values);
-      for (const side of ['in', 'out'] as const) {
-        const summary = buckets[side].at(from);
-        summary.integral += (flows[side] * heldMs) / HOUR;
-        summary.integratedMs += heldMs;
-      }
+  whileAllHold(inputs, { from: span.from, to: Math.min(span.to, now) }, buckets.in, (values, from, heldMs) => {
+    const flows = methaneFlows(values);
+    for (const side of ['in', 'out'] as const) {
+      const summary = buckets[side].at(from);
+      summary.integral += (flows[side] * heldMs) / HOUR;
+      summary.integratedMs += heldMs;
     }
-    from = nextChange;
-  }
+  });
 }

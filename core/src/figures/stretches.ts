@@ -1,8 +1,9 @@
 import { MAX_HOLD_MS } from '../readings/freshness';
 import { excess } from '../readings/ranges';
+import type { Samples } from './samples';
 import type { Span } from './summary';
 
-/** A pause of over `MAX_HOLD_MS` between usable readings. */
+/** A pause between usable readings that leaves time uncovered. */
 export interface Gap extends Span {
   kind: 'gap';
   /** The part of it that the figures do not cover. */
@@ -26,13 +27,14 @@ export interface StretchRules {
 }
 
 /**
- * Finds the gaps and excursions of `span`, cut to its edges and in time order. Give it the usable
- * readings in order, reaching `MAX_HOLD_MS` past each end. The span must not reach past `now`.
+ * Finds the gaps and excursions of `span`, cut to its edges and in time order. Give it the samples
+ * that `summarise` would need, at once or in parts that may overlap. The span must not reach past `now`.
  */
 export class StretchFinder {
   private found: Stretch[] = [];
   private lastTs = -Infinity;
   private lastValue = NaN;
+  private lastHeldUntil = -Infinity;
   private excursion: Excursion | undefined;
 
   constructor(
@@ -41,10 +43,14 @@ export class StretchFinder {
     private readonly now: number,
   ) {}
 
-  take(ts: number, value: number): void {
-    this.passTo(ts);
-    this.lastTs = ts;
-    this.lastValue = value;
+  take({ ts: times, values, heldUntil }: Samples): void {
+    times.forEach((ts, index) => {
+      if (ts < this.lastTs) return;
+      this.passTo(ts);
+      this.lastTs = ts;
+      this.lastValue = values[index] as number;
+      this.lastHeldUntil = heldUntil[index] as number;
+    });
   }
 
   /** After the last reading. Silence that has yet to last long enough is no gap. */
@@ -65,7 +71,7 @@ export class StretchFinder {
     const to = Math.min(next, this.span.to);
     if (to <= from) return;
 
-    const heldUntil = Math.max(from, Math.min(to, this.lastTs + MAX_HOLD_MS));
+    const heldUntil = Math.max(from, Math.min(to, this.lastHeldUntil));
     if (heldUntil > from && excess(this.lastValue, { low: this.rules.threshold, high: null }) > 0) {
       this.excursion ??= { kind: 'excursion', from, to, lowest: Infinity, endedBy: 'edge' };
       this.excursion.to = heldUntil;

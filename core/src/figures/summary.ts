@@ -1,12 +1,7 @@
 import { MAX_HOLD_MS } from '../readings/freshness';
 import { type Bounds, excess } from '../readings/ranges';
 import { HOUR } from '../time';
-
-/** A parameter's usable readings in time order. */
-export interface Samples {
-  ts: number[];
-  values: number[];
-}
+import type { Samples } from './samples';
 
 /** From `from` up to, not including, `to`. */
 export interface Span {
@@ -80,8 +75,8 @@ export class Buckets {
 }
 
 /**
- * Adds what `samples` say about `span` to `buckets`. They must reach `MAX_HOLD_MS` past each end of
- * it. No value holds beyond `now`.
+ * Adds what `samples` say about `span` to `buckets`. They must start with the value that holds at its start, and
+ * reach `MAX_HOLD_MS` past its end. No value holds beyond `now`.
  */
 export function summarise(samples: Samples, span: Span, bounds: Bounds, now: number, buckets: Buckets): void {
   samples.ts.forEach((ts, index) => {
@@ -100,7 +95,7 @@ export function summarise(samples: Samples, span: Span, bounds: Bounds, now: num
     // Negative flow counts as none.
     const flow = Math.max(0, value);
     const slope = interpolated ? (Math.max(0, samples.values[index + 1] as number) - flow) / (nextTs - ts) : 0;
-    const heldUntil = Math.min(nextTs, ts + MAX_HOLD_MS, span.to, now);
+    const heldUntil = Math.min(nextTs, samples.heldUntil[index] as number, span.to, now);
     for (let from = Math.max(ts, span.from); from < heldUntil;) {
       const to = buckets.endAfter(from, heldUntil);
       const summary = buckets.at(from);
@@ -113,6 +108,31 @@ export function summarise(samples: Samples, span: Span, bounds: Bounds, now: num
       from = to;
     }
   });
+}
+
+/** Visits each part of `span` in which all `inputs` hold a value and none changes, cut at the edges of `buckets`. */
+export function whileAllHold(
+  inputs: readonly Samples[],
+  span: Span,
+  buckets: Buckets,
+  visit: (values: readonly number[], from: number, heldMs: number) => void,
+): void {
+  const cursors = inputs.map((samples) => ({ samples, next: 0 }));
+  const values: number[] = [];
+  for (let from = span.from; from < span.to;) {
+    let nextChange = buckets.endAfter(from, span.to);
+    let heldUntil = Infinity;
+    cursors.forEach((cursor, input) => {
+      const { ts } = cursor.samples;
+      while ((ts[cursor.next] ?? Infinity) <= from) cursor.next += 1;
+      nextChange = Math.min(nextChange, ts[cursor.next] ?? Infinity);
+      heldUntil = Math.min(heldUntil, cursor.samples.heldUntil[cursor.next - 1] ?? -Infinity);
+      values[input] = cursor.samples.values[cursor.next - 1] ?? 0;
+    });
+    const heldMs = Math.min(nextChange, heldUntil) - from;
+    if (heldMs > 0) visit(values, from, heldMs);
+    from = nextChange;
+  }
 }
 
 export function meanOf(summary: Summary): number | null {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EFFICIENCY_KINDS } from '../figures/efficiency';
 import { LIMITS } from '../limits';
 import { DAY } from '../time';
 import { equipmentSchema } from './equipment';
@@ -31,7 +32,13 @@ export const historyQuerySchema = z
     error: 'Choose at most a year',
   });
 
-const historyPointSchema = z.object({ ts: instant, min: z.number(), max: z.number(), mean: z.number() });
+const historyPointSchema = z.object({
+  ts: instant,
+  min: z.number(),
+  max: z.number(),
+  mean: z.number(),
+  afterGap: z.literal(true).optional(),
+});
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 
 export const historySchema = z.object({
@@ -59,13 +66,29 @@ export const DASHBOARD_PERIODS = { '24h': DAY, '7d': 7 * DAY, '30d': 30 * DAY } 
 export type DashboardPeriod = keyof typeof DASHBOARD_PERIODS;
 export const dashboardQuerySchema = z.object({ period: z.enum(['24h', '7d', '30d']).default('24h') });
 
+/** Why a volume is null. */
+export const noVolumeSchema = z.enum(['no_parameter', 'no_readings', 'too_far_apart', 'awaiting_next']);
+export type NoVolume = z.infer<typeof noVolumeSchema>;
+export const NO_VOLUME_TEXT: Record<NoVolume, string> = {
+  no_parameter: 'Needs a biomethane flow parameter',
+  no_readings: 'No usable flow readings',
+  too_far_apart: 'Needs flow readings at most 10 minutes apart',
+  awaiting_next: 'Waiting for the next flow reading',
+};
+
 export const dashboardSchema = z.object({
   efficiencyPct: z.number().nullable(),
+  /** The share of the period in which all four inputs held. */
+  efficiencyCoveragePct: z.number(),
+  /** The inputs for want of which efficiency is null. If it lacks none, no methane went in. */
+  efficiencyLacks: z.array(z.enum(EFFICIENCY_KINDS)),
   checkSensors: z.boolean(),
   producedTodayNm3: z.number().nullable(),
   todayCoveragePct: z.number(),
+  noVolumeToday: noVolumeSchema.nullable(),
   producedMonthNm3: z.number().nullable(),
   monthCoveragePct: z.number(),
+  noVolumeMonth: noVolumeSchema.nullable(),
   producedPeriodNm3: z.number().nullable(),
   periodCoveragePct: z.number(),
   purity: z.number().nullable(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { DAY } from '../time';
 import { calendarDate, id, instant } from './fields';
+import { noVolumeSchema } from './readings';
 
 export const REPORT_TITLES = {
   production: 'Production and quality summary',
@@ -29,10 +30,14 @@ export const reportInputSchema = z
   });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
+// A report never changes, so what its type or version did not work out is absent.
 const reportSummarySchema = z.object({
   volumeNm3: z.number().nullable(),
+  noVolume: noVolumeSchema.nullable().optional(),
   efficiencyPct: z.number().nullable(),
+  efficiencyCoveragePct: z.number().optional(),
   aboveThresholdPct: z.number().nullable(),
+  aboveThresholdFlowingPct: z.number().nullable().optional(),
   coveragePct: z.number(),
   /** The first `LIMITS.reportSummaryGaps` of `gapCount`. */
   gaps: z.array(z.object({ from: instant, to: instant })),

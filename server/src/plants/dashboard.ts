@@ -11,29 +11,45 @@ import {
   meanOf,
   methaneFlows,
   needsSensorCheck,
-  type Parameter,
   type Span,
   toIso,
-  volumeOf,
 } from '@biogas/core';
 import { tz } from '@date-fns/tz';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import type { Queries } from '../db/tables';
 import { access, type Api } from '../http/api';
 import { listEquipment } from './equipment';
 import { listParameters } from './parameterQueries';
 import { findPlant } from './plantQueries';
 import type { Services } from '../services';
 import { measureTotals } from '../readings/figures';
+import type { Measures } from '../readings/measures';
 import { loadSeries } from '../readings/series';
+import { volumeReader } from '../readings/volume';
 
-/** The ratio of the current values, for a first set of readings that has yet to hold for any time. */
-function currentEfficiency(parameters: Parameter[], now: number): number | null {
-  const values = EFFICIENCY_KINDS.flatMap((kind) => {
+type Efficiency = Pick<Dashboard, 'efficiencyPct' | 'efficiencyLacks'>;
+
+async function efficiencyOf(db: Queries, plantId: string, period: Measures, now: number): Promise<Efficiency> {
+  const [methaneIn, methaneOut] = [period.methane.in.total(), period.methane.out.total()];
+  if (methaneIn.integratedMs > 0) {
+    return { efficiencyPct: efficiencyPct({ in: methaneIn.integral, out: methaneOut.integral }), efficiencyLacks: [] };
+  }
+
+  // A first set of readings has yet to hold for any time, so it gives its own ratio.
+  const parameters = await listParameters(db, [plantId]);
+  const values = EFFICIENCY_KINDS.map((kind) => {
     const input = parameters.find((parameter) => parameter.kind === kind);
-    return currentValue(input?.latest ?? null, null, now) ?? [];
+    return input ? currentValue(input.latest, input.intervalMin, now) : null;
   });
-  return values.length === EFFICIENCY_KINDS.length ? efficiencyPct(methaneFlows(values)) : null;
+  if (values.every((value) => value !== null)) {
+    return { efficiencyPct: efficiencyPct(methaneFlows(values)), efficiencyLacks: [] };
+  }
+  const notCurrent = EFFICIENCY_KINDS.filter((_, index) => values[index] === null);
+  const neverRead = notCurrent.filter(
+    (kind) => period.of(period.series.find((input) => input.kind === kind)).total().heldMs === 0,
+  );
+  return { efficiencyPct: null, efficiencyLacks: neverRead.length > 0 ? neverRead : notCurrent };
 }
 
 export function dashboardRoutes(api: Api, { db, clock }: Services): void {
@@ -63,28 +79,28 @@ export function dashboardRoutes(api: Api, { db, clock }: Services): void {
       const today = since(startOfDay(now, { in: tz(timeZone) }).getTime());
       const month = since(startOfMonth(now, { in: tz(timeZone) }).getTime());
 
-      const [inPeriod, inToday, inMonth] = await Promise.all([
+      const [inPeriod, inToday, inMonth, volumeIn] = await Promise.all([
         measureTotals(db.read, inputs, period, now),
         measureTotals(db.read, flow ? [flow] : [], today, now),
         measureTotals(db.read, flow ? [flow] : [], month, now),
+        volumeReader(db.read, flow, now),
       ]);
-      const methaneIn = inPeriod.methane.in.total();
-      const efficiency =
-        methaneIn.integratedMs > 0
-          ? efficiencyPct({ in: methaneIn.integral, out: inPeriod.methane.out.total().integral })
-          : currentEfficiency(await listParameters(db.read, [plantId]), now);
-      const periodFlow = inPeriod.of(flow).total();
-      const todayFlow = inToday.of(flow).total();
-      const monthFlow = inMonth.of(flow).total();
+      const efficiency = await efficiencyOf(db.read, plantId, inPeriod, now);
+      const periodFlow = volumeIn(inPeriod.of(flow).total(), period);
+      const todayFlow = volumeIn(inToday.of(flow).total(), today);
+      const monthFlow = volumeIn(inMonth.of(flow).total(), month);
       return {
-        efficiencyPct: efficiency,
-        checkSensors: needsSensorCheck(efficiency),
-        producedTodayNm3: volumeOf(todayFlow),
-        todayCoveragePct: coveragePct(todayFlow.integratedMs, today, now),
-        producedMonthNm3: volumeOf(monthFlow),
-        monthCoveragePct: coveragePct(monthFlow.integratedMs, month, now),
-        producedPeriodNm3: volumeOf(periodFlow),
-        periodCoveragePct: coveragePct(periodFlow.integratedMs, period, now),
+        ...efficiency,
+        efficiencyCoveragePct: coveragePct(inPeriod.methane.in.total().integratedMs, period, now),
+        checkSensors: needsSensorCheck(efficiency.efficiencyPct),
+        producedTodayNm3: todayFlow.volumeNm3,
+        todayCoveragePct: todayFlow.coveragePct,
+        noVolumeToday: todayFlow.noVolume,
+        producedMonthNm3: monthFlow.volumeNm3,
+        monthCoveragePct: monthFlow.coveragePct,
+        noVolumeMonth: monthFlow.noVolume,
+        producedPeriodNm3: periodFlow.volumeNm3,
+        periodCoveragePct: periodFlow.coveragePct,
         purity: plant.purity,
         meanPurity: meanOf(inPeriod.of(inputs.find(({ kind }) => kind === 'ch4')).total()),
         equipment,

@@ -87,7 +87,10 @@ export async function saveParameter(
   await syncRangeRules(commit, row);
 
   const figuresChange = old
-    ? old.slot !== slot || old.kind !== row.kind || !sameBounds(optimalBounds(old), optimalBounds(row))
+    ? old.slot !== slot ||
+      old.kind !== row.kind ||
+      old.intervalMin !== row.intervalMin ||
+      !sameBounds(optimalBounds(old), optimalBounds(row))
     : adopted || KINDS[row.kind].fixedUnit !== undefined;
   if (figuresChange) await invalidateSummaries(trx, plant.seq);
   return id;

@@ -1,6 +1,7 @@
 import { DAY, type Grid, HOUR, type Span, SUMMARY_MS } from '@biogas/core';
+import { visitRows } from '../db/joinedRows';
 import type { Queries } from '../db/tables';
-import { Measures, spanOfHour } from './measures';
+import { hoursFrom, hoursHeldOn, Measures, spanOfHour } from './measures';
 import type { Series } from './series';
 import { addHour } from './summaryFormat';
 
@@ -10,28 +11,31 @@ export async function measure(db: Queries, series: readonly Series[], grid: Grid
   const plantSeq = series[0]?.plantSeq;
   if (plantSeq === undefined) return measures;
 
-  // Summaries can fill only the hours that lie wholly within the grid, and only buckets that they fit into.
+  // Summaries can fill only the hours that are over and lie wholly within the grid, and only buckets that they fit into.
+  const [first, last] = [Math.floor(grid.from / HOUR), Math.ceil(grid.to / HOUR) - 1];
   const firstWhole = Math.ceil(grid.from / HOUR);
-  const lastWhole = grid.step % SUMMARY_MS === 0 ? Math.floor(grid.to / HOUR) - 1 : firstWhole - 1;
-  const unsummarised = await db
+  const lastWhole = grid.step % SUMMARY_MS === 0 ? Math.floor(Math.min(grid.to, now) / HOUR) - 1 : firstWhole - 1;
+  const heldOn = hoursHeldOn(series);
+  const marked = await db
     .selectFrom('readingHours')
-    .select('hour')
+    .select(['hour', 'pending'])
     .where('plantSeq', '=', plantSeq)
-    .where((eb) => eb.between('hour', Math.floor(grid.from / HOUR), Math.ceil(grid.to / HOUR) - 1))
-    .where((eb) => eb.or([eb('pending', '>', 0), eb('hour', '<', firstWhole), eb('hour', '>', lastWhole)]))
-    .orderBy('hour')
+    .where((eb) => eb.between('hour', first - heldOn, last))
+    .where((eb) => eb.or([eb('pending', '>', 0), eb('hour', '<', firstWhole), eb('hour', '>', lastWhole - heldOn)]))
     .execute();
-  const fromReadings = new Set(unsummarised.map(({ hour }) => hour));
+  const touched = marked.flatMap(({ hour: markedHour, pending }) =>
+    hoursFrom(markedHour, heldOn).filter((hour) => pending > 0 || hour < firstWhole || hour > lastWhole),
+  );
+  const fromReadings = new Set(touched.filter((hour) => hour >= first && hour <= last).sort((a, b) => a - b));
 
   for (const [slot, buckets] of firstWhole <= lastWhole ? measures.bySlot : []) {
-    const rows = await db
+    const rows = db
       .selectFrom('summaries')
-      .select(['hour', 'data'])
+      .select(['hour as key', 'data'])
       .where('plantSeq', '=', plantSeq)
       .where('slot', '=', slot)
-      .where((eb) => eb.between('hour', firstWhole, lastWhole))
-      .execute();
-    for (const { hour, data } of rows) if (!fromReadings.has(hour)) addHour(buckets, hour, data);
+      .where((eb) => eb.between('hour', firstWhole, lastWhole));
+    await visitRows(db, rows, (hour, view, start) => fromReadings.has(hour) || addHour(buckets, hour, view, start));
   }
   const withinGrid = ({ from, to }: Span): Span => ({ from: Math.max(from, grid.from), to: Math.min(to, grid.to) });
   await measures.addReadings(db, [...fromReadings].map(spanOfHour).map(withinGrid), now);

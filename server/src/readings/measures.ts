@@ -11,7 +11,8 @@ import {
   summariseMethane,
 } from '@biogas/core';
 import type { Queries } from '../db/tables';
-import { loadSamples, type Series } from './series';
+import { longestHoldMs, SampleReader } from './sampleReader';
+import type { Series } from './series';
 
 // The two methane totals are stored like parameters, under slots that no channel can have.
 const METHANE_SLOTS: Methane<number> = { in: -1, out: -2 };
@@ -44,8 +45,9 @@ export class Measures {
 
   /** Adds what the readings say about `spans`, which are in order and do not overlap. */
   async addReadings(db: Queries, spans: readonly Span[], now: number): Promise<void> {
+    const reader = new SampleReader(db, this.series);
     for (const run of joinIntoRuns(spans)) {
-      const samples = await loadSamples(db, this.series, { from: run.from - MAX_HOLD_MS, to: run.to + MAX_HOLD_MS });
+      const samples = await reader.read(run);
       this.series.forEach((series, index) => {
         const own = samples[index];
         if (own) summarise(own, run, optimalBounds(series), now, this.of(series));
@@ -58,6 +60,19 @@ export class Measures {
 
 export function spanOfHour(hour: number): Span {
   return { from: hour * HOUR, to: (hour + 1) * HOUR };
+}
+
+/**
+ * A reading marks the hours that it would touch if it held for `MAX_HOLD_MS`. A slow analyser's holds longer, so a
+ * marked hour stands for this many after it too.
+ */
+export function hoursHeldOn(series: readonly Series[]): number {
+  return Math.ceil((longestHoldMs(series) - MAX_HOLD_MS) / HOUR);
+}
+
+/** `hour` and the `more` that follow it. */
+export function hoursFrom(hour: number, more: number): number[] {
+  return Array.from({ length: more + 1 }, (_, index) => hour + index);
 }
 
 function joinIntoRuns(spans: readonly Span[]): Span[] {

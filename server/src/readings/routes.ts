@@ -1,15 +1,13 @@
 import {
+  chartPoints,
   chartStep,
   coveragePct,
-  floorTo,
   type History,
   historyQuerySchema,
   historySchema,
   idParams,
   inBoundsPct,
   meanOf,
-  MINUTE,
-  HOUR,
   SECOND,
   type Sparklines,
   sparklinesSchema,
@@ -20,6 +18,7 @@ import { notFound } from '../http/errors';
 import type { Services } from '../services';
 import { measure } from './figures';
 import { loadSeries } from './series';
+import { loadSparklines } from './sparklines';
 
 export function readingRoutes(api: Api, { db, clock }: Services): void {
   api.get(
@@ -43,9 +42,7 @@ export function readingRoutes(api: Api, { db, clock }: Services): void {
       const total = buckets.total();
       return {
         bucketSec: step / SECOND,
-        points: buckets.summaries.flatMap(({ count, min, max, sum }, index) =>
-          count > 0 ? [{ ts: toIso(buckets.startOf(index)), min, max, mean: sum / count }] : [],
-        ),
+        points: chartPoints(buckets, now).map((point) => ({ ...point, ts: toIso(point.ts) })),
         stats: {
           count: total.count,
           min: total.count > 0 ? total.min : null,
@@ -64,18 +61,6 @@ export function readingRoutes(api: Api, { db, clock }: Services): void {
       config: access('view', 'plant'),
       schema: { summary: 'The last hour of every parameter', params: idParams, response: { 200: sparklinesSchema } },
     },
-    async ({ plantId }): Promise<Sparklines> => {
-      const now = clock.now();
-      const to = floorTo(now, MINUTE) + MINUTE;
-      const series = await loadSeries(db.read, plantId);
-      const measures = await measure(db.read, series, { from: to - HOUR, to, step: MINUTE }, now);
-      return {
-        from: toIso(to - HOUR),
-        series: series.map((one) => ({
-          parameterId: one.id,
-          minutes: measures.of(one).summaries.map(({ count, min, max }) => (count > 0 ? [min, max] : null)),
-        })),
-      };
-    },
+    ({ plantId }): Promise<Sparklines> => loadSparklines(db.read, plantId, clock.now()),
   );
 }

@@ -28,12 +28,15 @@ export function encodeRow(entries: readonly RowEntry[]): Uint8Array {
   return bytes;
 }
 
-export function forEachEntry(
-  row: Uint8Array,
-  visit: (slot: number, value: number | null, quality: Quality) => void,
-): void {
-  const view = viewOf(row);
-  for (let offset = 0; offset < row.length; offset += ENTRY_BYTES) {
+type EntryVisitor = (slot: number, value: number | null, quality: Quality) => void;
+
+export function forEachEntry(row: Uint8Array, visit: EntryVisitor): void {
+  forEachEntryBetween(viewOf(row), 0, row.length, visit);
+}
+
+/** For a row that is part of a larger block of bytes. */
+export function forEachEntryBetween(view: DataView, start: number, end: number, visit: EntryVisitor): void {
+  for (let offset = start; offset < end; offset += ENTRY_BYTES) {
     const head = view.getUint16(offset, true);
     const value = view.getFloat64(offset + 2, true);
     visit(head >> 2, Number.isNaN(value) ? null : value, QUALITY_CODES[head & 3] ?? 'bad');

@@ -1,8 +1,9 @@
-import type { Quality, Samples, Span } from '@biogas/core';
+import type { Quality, Span } from '@biogas/core';
+import { visitRows } from '../db/joinedRows';
 import type { ParameterRow, Queries } from '../db/tables';
-import { forEachEntry } from './rowFormat';
+import { forEachEntryBetween } from './rowFormat';
 
-const ROWS_PER_PAGE = 1000;
+const ROWS_PER_PAGE = 2000;
 
 /** A parameter, with where its readings are stored. */
 export interface Series extends ParameterRow {
@@ -51,17 +52,16 @@ export async function scanReadings(
   const lastTs = series.map(() => NaN);
 
   for (let from = span.from; ;) {
-    const rows = await db
+    const page = db
       .selectFrom('readings')
-      .select(['ts', 'data'])
+      .select(['ts as key', 'data'])
       .where('plantSeq', '=', plantSeq)
       .where('ts', '>=', from)
       .where('ts', '<', span.to)
       .orderBy('ts')
-      .limit(ROWS_PER_PAGE)
-      .execute();
-    for (const { ts, data } of rows) {
-      forEachEntry(data, (slot, value, quality) => {
+      .limit(ROWS_PER_PAGE);
+    const rowCount = await visitRows(db, page, (ts, view, start, end) => {
+      forEachEntryBetween(view, start, end, (slot, value, quality) => {
         const index = indexBySlot[slot];
         // Where a parameter's old and new tags share a timestamp, the first stands.
         if (index === undefined || lastTs[index] === ts) return;
@@ -69,18 +69,7 @@ export async function scanReadings(
         visit(index, ts, value, quality);
       });
       from = ts + 1;
-    }
-    if (rows.length < ROWS_PER_PAGE || isDone()) return;
+    });
+    if (rowCount < ROWS_PER_PAGE || isDone()) return;
   }
-}
-
-/** The usable readings of each of `series`. All are held in memory, so keep the span short. */
-export async function loadSamples(db: Queries, series: readonly Series[], span: Span): Promise<Samples[]> {
-  const samples = series.map((): Samples => ({ ts: [], values: [] }));
-  await scanReadings(db, series, span, (index, ts, value, quality) => {
-    if (value === null || quality === 'bad') return;
-    samples[index]?.ts.push(ts);
-    samples[index]?.values.push(value);
-  });
-  return samples;
 }

@@ -6,7 +6,7 @@ import { batches } from '../db/batches';
 import type { Database } from '../db/database';
 import type { Queries, Tables } from '../db/tables';
 import type { Job } from '../jobs';
-import { Measures, spanOfHour } from './measures';
+import { hoursFrom, hoursHeldOn, Measures, spanOfHour } from './measures';
 import { firstOpenHour } from './rowWriter';
 import { loadSeries } from './series';
 import { encodeHour } from './summaryFormat';
@@ -18,7 +18,7 @@ const PAUSE_MS = 10;
 const LONGEST_PAUSE_MS = SECOND;
 const BUSY_SHARE = 0.25;
 
-/** After a change of ranges, kinds or tags. Readings answer for each hour until it has been redone. */
+/** After a change of ranges, kinds, tags or intervals. Readings answer for each hour until it has been redone. */
 export async function invalidateSummaries(trx: Queries, plantSeq: number): Promise<void> {
   await trx
     .updateTable('readingHours')
@@ -61,14 +61,17 @@ async function summariseNext(db: Database, now: number): Promise<boolean> {
       .executeTakeFirst();
   const plant = await plantOfSeq(db.read);
   const series = plant ? await loadSeries(db.read, plant.id) : [];
-  const measures = new Measures(series, { from: firstHour * HOUR, to: (next.hour + 1) * HOUR, step: SUMMARY_MS });
-  await measures.addReadings(
-    db.read,
-    hours.map(({ hour }) => spanOfHour(hour)),
-    now,
-  );
+  const heldOn = hoursHeldOn(series);
+  const redone = [...new Set(hours.flatMap(({ hour }) => hoursFrom(hour, heldOn)))];
+  const measures = new Measures(series, {
+    from: firstHour * HOUR,
+    to: (next.hour + heldOn + 1) * HOUR,
+    step: SUMMARY_MS,
+  });
+  // An hour still to come is summarised as it will be if nothing more arrives. No figure uses that until it is over.
+  await measures.addReadings(db.read, redone.map(spanOfHour), Infinity);
   const rows = [...measures.bySlot].flatMap(([slot, buckets]) =>
-    hours.flatMap(({ hour }): Tables['summaries'][] => {
+    redone.flatMap((hour): Tables['summaries'][] => {
       const data = encodeHour(buckets, hour);
       return data ? [{ plantSeq, slot, hour, data }] : [];
     }),
@@ -81,20 +84,24 @@ async function summariseNext(db: Database, now: number): Promise<boolean> {
         .deleteFrom('summaries')
         .where('plantSeq', '=', plantSeq)
         .where('slot', 'in', [...measures.bySlot.keys()])
-        .where(
-          'hour',
-          'in',
-          hours.map(({ hour }) => hour),
-        )
+        .where('hour', 'in', redone)
         .execute();
     }
     for (const batch of batches(rows)) await trx.insertInto('summaries').values(batch).execute();
-    await trx
+    const { numUpdatedRows } = await trx
       .updateTable('readingHours')
       .set({ pending: 0 })
       .where('plantSeq', '=', plantSeq)
       .where((eb) => eb.between('hour', firstHour, next.hour))
       .where((eb) => eb.or(hours.map((unchanged) => eb.and(unchanged))))
+      .executeTakeFirstOrThrow();
+    if (heldOn === 0 || rows.length === 0) return;
+    // The hours that a value only holds on into are listed too, so that a change of set-up redoes them.
+    const pending = Number(numUpdatedRows) === hours.length ? 0 : 1;
+    await trx
+      .insertInto('readingHours')
+      .values([...new Set(rows.map(({ hour }) => hour))].map((hour) => ({ plantSeq, hour, pending })))
+      .onConflict((conflict) => conflict.doNothing())
       .execute();
   });
   return true;

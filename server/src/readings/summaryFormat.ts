@@ -1,5 +1,4 @@
 import { addSummary, type Buckets, HOUR, type Summary, SUMMARY_MS } from '@biogas/core';
-import { viewOf } from './rowFormat';
 
 /* A row holds an hour's four summaries, each as eight little-endian float64s in this order. */
 const FIELDS = ['count', 'min', 'max', 'sum', 'heldMs', 'inBoundsMs', 'integral', 'integratedMs'] as const;
@@ -18,10 +17,10 @@ export function encodeHour(buckets: Buckets, hour: number): Uint8Array | null {
   return bytes;
 }
 
-export function addHour(buckets: Buckets, hour: number, row: Uint8Array): void {
-  const view = viewOf(row);
+/** The row is the bytes of `view` from `start` on. */
+export function addHour(buckets: Buckets, hour: number, view: DataView, start: number): void {
   for (const quarter of QUARTERS) {
-    const field = (index: number): number => view.getFloat64(quarter * SUMMARY_BYTES + index * 8, true);
+    const field = (index: number): number => view.getFloat64(start + quarter * SUMMARY_BYTES + index * 8, true);
     const summary: Summary = {
       count: field(0),
       min: field(1),

@@ -9,8 +9,9 @@ import {
   type Span,
   type Stretch,
   type Summary,
-  volumeOf,
 } from '@biogas/core';
+import { type Volume, volumeReader } from '../readings/volume';
+import { purityWhileFlowing } from './flowing';
 import { Listing } from './listing';
 import type { Day, Period } from './period';
 import { findStretches } from './stretches';
@@ -18,8 +19,7 @@ import type { ReportContext } from './subject';
 import { foldInto, measurePeriod, type Totals } from './totals';
 
 /** The figures of a day, or of the whole period. */
-export interface Figures extends Span {
-  volumeNm3: number | null;
+export interface Figures extends Span, Pick<Volume, 'volumeNm3' | 'noVolume'> {
   efficiencyPct: number | null;
   /** The share of the time in which all four inputs of efficiency held. */
   efficiencyCoveragePct: number;
@@ -30,6 +30,8 @@ export interface Figures extends Span {
   aboveMs: number;
   belowMs: number;
   aboveThresholdPct: number | null;
+  /** The time in which biomethane flowed and its purity was known. Only a compliance log works it out. */
+  flowing: Summary;
 }
 
 export interface Findings extends Totals {
@@ -53,7 +55,7 @@ export async function findFigures(
   context: ReportContext,
   log: (stretches: Stretch[]) => Promise<void>,
 ): Promise<Findings> {
-  const { period, plant, report } = context;
+  const { db, period, plant, report } = context;
   const isProduction = report.type === 'production';
   const totals = await measurePeriod(context, isProduction);
   const gaps = new Listing<Gap>();
@@ -89,22 +91,27 @@ export async function findFigures(
   const flowOf = byDay(period, totals.flow.quarters);
   const methaneInOf = byDay(period, totals.methane.in);
   const methaneOutOf = byDay(period, totals.methane.out);
+  const flowingOf =
+    report.type === 'compliance' ? byDay(period, await purityWhileFlowing(context, totals)) : emptySummary;
+  const volumeIn = await volumeReader(db, totals.flow.series, period.now);
   const figuresOf = (span: Span, day: number | 'all', belowMs: number): Figures => {
     const purity = purityOf(day);
     const aboveMs = purity.heldMs - belowMs;
-    const coveredMs = isProduction ? flowOf(day).integratedMs : purity.heldMs;
+    const volume = volumeIn(flowOf(day), span);
     return {
       from: span.from,
       to: span.to,
-      volumeNm3: volumeOf(flowOf(day)),
+      volumeNm3: volume.volumeNm3,
+      noVolume: volume.noVolume,
       efficiencyPct: efficiencyPct({ in: methaneInOf(day).integral, out: methaneOutOf(day).integral }),
       efficiencyCoveragePct: coveragePct(methaneInOf(day).integratedMs, span, period.now),
-      coveragePct: coveragePct(coveredMs, span, period.now),
-      uncoveredMs: span.to - span.from - coveredMs,
+      coveragePct: isProduction ? volume.coveragePct : coveragePct(purity.heldMs, span, period.now),
+      uncoveredMs: isProduction ? volume.uncoveredMs : span.to - span.from - purity.heldMs,
       purity,
       aboveMs,
       belowMs,
       aboveThresholdPct: inBoundsPct({ ...purity, inBoundsMs: aboveMs }),
+      flowing: flowingOf(day),
     };
   };
   const belowMs = belowByDay.reduce((sum, ms) => sum + ms, 0);

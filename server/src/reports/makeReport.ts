@@ -1,4 +1,4 @@
-import { LIMITS, type ReportSummary, type ReportType, toIso } from '@biogas/core';
+import { inBoundsPct, LIMITS, type ReportSummary, type ReportType, toIso } from '@biogas/core';
 import { flag, type Flag } from '../db/tables';
 import { alarmLog } from './contents/alarms';
 import { complianceLog } from './contents/compliance';
@@ -21,8 +21,8 @@ const CONTENTS: Record<ReportType, Contents> = {
   alarms: alarmLog,
 };
 
-function summaryOf({ whole, gaps }: Findings): ReportSummary {
-  const { volumeNm3, efficiencyPct, aboveThresholdPct, coveragePct } = whole;
+function summaryOf(type: ReportType, { whole, gaps }: Findings): ReportSummary {
+  const { volumeNm3, noVolume, efficiencyPct, efficiencyCoveragePct, aboveThresholdPct, coveragePct } = whole;
   return {
     volumeNm3,
     efficiencyPct,
@@ -30,6 +30,8 @@ function summaryOf({ whole, gaps }: Findings): ReportSummary {
     coveragePct,
     gaps: gaps.first.slice(0, LIMITS.reportSummaryGaps).map(({ from, to }) => ({ from: toIso(from), to: toIso(to) })),
     gapCount: gaps.count,
+    ...(type === 'production' && { noVolume, efficiencyCoveragePct }),
+    ...(type === 'compliance' && { aboveThresholdFlowingPct: inBoundsPct(whole.flowing) }),
   };
 }
 
@@ -48,6 +50,6 @@ export async function makeReport(context: ReportContext): Promise<Outcome> {
     status: 'ready',
     plantName: plant.name,
     csv: flag(report.csv === 1 || sheet.refersToCsv),
-    summary: JSON.stringify(summaryOf(findings)),
+    summary: JSON.stringify(summaryOf(report.type, findings)),
   };
 }

@@ -80,7 +80,7 @@ export class Period implements Span {
 
 /** Cuts a span at the multiples of `step`. */
 export function* pieces({ from, to }: Span, step: number): Generator<Span> {
-  for (let start = floorTo(from, step); start < to; start += step) {
-    yield { from: Math.max(from, start), to: Math.min(to, start + step) };
+  for (let start = from; start < to; start = floorTo(start, step) + step) {
+    yield { from: start, to: Math.min(to, floorTo(start, step) + step) };
   }
 }

@@ -38,12 +38,20 @@ describe('efficiency', () => {
   });
 
   it.each([
-    ['a flow is missing', { RAW: null }],
-    ['nothing went in', { RAW: 0 }],
-  ])('is null when %s', async (_, change) => {
+    ['a flow is missing', { RAW: null }, ['raw_flow']],
+    ['the raw gas’s methane is bad', { RAW_CH4: { value: 55, quality: 'bad' } }, ['raw_ch4']],
+    ['nothing went in', { RAW: 0 }, []],
+  ])('is null when %s, and says which', async (_, change, efficiencyLacks) => {
     const { plant, dashboard, now } = await setUp();
     await plant.send({ ...USUAL, ...change }, now - MINUTE);
-    expect((await dashboard()).efficiencyPct).toBeNull();
+    expect(await dashboard()).toMatchObject({ efficiencyPct: null, efficiencyLacks });
+  });
+
+  it('says how little of the period half an hour’s readings cover', async () => {
+    const { plant, dashboard, now } = await setUp();
+    await plant.sendAll(every(MINUTE, now - 30 * MINUTE, now, () => USUAL));
+    expect((await dashboard()).efficiencyCoveragePct).toBeCloseTo(100 / 48);
+    expect((await dashboard('30d')).efficiencyCoveragePct).toBeCloseTo(100 / 48 / 30);
   });
 
   it('is given uncapped, with the hint to check sensors', async () => {
@@ -88,10 +96,79 @@ describe('volume', () => {
     });
   });
 
-  it('is null, not zero, with nothing covered', async () => {
-    const { plant, dashboard } = await setUp();
-    await plant.send({ OUT: 100 });
-    expect(await dashboard()).toMatchObject({ producedTodayNm3: null, producedMonthNm3: null });
+  it('is wholly covered just after midnight, and not in a month with one short gap', async () => {
+    const midnight = Date.parse('2026-02-27T23:00:00Z');
+    const own = await ownServer({ at: midnight + 20_000 });
+    const { plant, dashboard } = await setUp(await newOrganisation(own));
+    const month = every(5 * MINUTE, midnight - 27 * DAY, midnight - 5 * MINUTE, () => ({ OUT: 360 }));
+    await plant.sendAll(month.toSpliced(1000, 2));
+    expect(await dashboard()).toMatchObject({ producedTodayNm3: null, noVolumeToday: 'awaiting_next' });
+
+    await plant.send({ OUT: 360 }, midnight + 10_000);
+    await own.advance(20_000);
+    expect(await dashboard()).toMatchObject({
+      producedTodayNm3: expect.closeTo(1),
+      todayCoveragePct: 100,
+      monthCoveragePct: expect.closeTo(100 - (100 * 15) / (27 * 1440), 5),
+    });
+    await own.advance(10 * MINUTE);
+    expect((await dashboard()).todayCoveragePct).toBeCloseTo((100 * 10) / 640);
+  });
+
+  it.each([
+    [[], 'no_readings'],
+    [[0], 'awaiting_next'],
+    [[60], 'too_far_apart'],
+    [[30, 15, 0], 'too_far_apart'],
+  ])('is null, not zero, with readings %j minutes ago: %s', async (ages, reason) => {
+    const { plant, dashboard, now } = await setUp();
+    for (const ago of ages) await plant.send({ OUT: 100 }, now - ago * MINUTE);
+    expect(await dashboard()).toMatchObject({
+      producedTodayNm3: null,
+      producedMonthNm3: null,
+      noVolumeToday: reason,
+      noVolumeMonth: reason,
+    });
+  });
+});
+
+describe('a slow analyser', () => {
+  const coverage = async (plant, parameter, from, to) => (await plant.history(parameter, from, to)).stats.coveragePct;
+
+  it('holds its value for as long as “reports every” keeps its tile current, whenever that was set', async () => {
+    const { admin, plant, inputs, now } = await setUp();
+    await plant.sendAll(every(15 * MINUTE, now - 12 * DAY, now, () => ({ CH4: 97 })));
+    for (const [intervalMin, expected] of [
+      [null, (100 * 10) / 15],
+      [15, 100],
+      [6, (100 * 12) / 15],
+    ]) {
+      await admin.patch(`/parameters/${inputs.CH4.id}`, { intervalMin });
+      expect(await coverage(plant, inputs.CH4, now - 11 * DAY, now)).toBeCloseTo(expected);
+      await server().advance();
+      expect(await coverage(plant, inputs.CH4, now - 11 * DAY, now)).toBeCloseTo(expected);
+    }
+  });
+
+  it('holds a daily value through hours in which nothing arrives, up to the present', async () => {
+    const own = await ownServer();
+    const { admin, plant, inputs, now } = await setUp(await newOrganisation(own));
+    const setInterval = (intervalMin) => admin.patch(`/parameters/${inputs.CH4.id}`, { intervalMin });
+    const heldHours = async () => {
+      const [from, to] = [now - 20 * DAY, now + 20 * DAY];
+      return ((await coverage(plant, inputs.CH4, from, to)) * (own.now() - from)) / HOUR / 100;
+    };
+    await setInterval(1440);
+    await plant.sendAll([5, 1].map((days) => [now - days * DAY, { CH4: 97 }]));
+    expect(await heldHours()).toBeCloseTo(48 + 24);
+    await own.advance(90 * MINUTE);
+    expect(await heldHours()).toBeCloseTo(48 + 25.5);
+    await plant.send({ CH4: { value: 0, quality: 'bad' } });
+    await own.advance(3 * DAY);
+    expect(await heldHours()).toBeCloseTo(48 + 25.5);
+    await setInterval(null);
+    await own.advance();
+    expect(await heldHours()).toBeCloseTo(20 / 60);
   });
 });
 
@@ -117,7 +194,7 @@ describe('history', () => {
     });
     expect(points).toEqual([
       { ts: iso(now - HOUR), min: 97, max: 97, mean: 97 },
-      { ts: iso(now - 30 * MINUTE), min: 95, max: 99, mean: 97 },
+      { ts: iso(now - 30 * MINUTE), min: 95, max: 99, mean: 97, afterGap: true },
     ]);
   });
 
@@ -130,6 +207,16 @@ describe('history', () => {
     const { points, bucketSec } = await plant.history(inputs.CH4, now - 365 * DAY, now, '&bucket=1');
     expect((365 * 86_400) / bucketSec).toBeLessThanOrEqual(1000);
     expect(points.filter(({ min }) => min === 80)).toHaveLength(1);
+  });
+
+  it('marks a three-hour gap that leaves none of a month’s two-hour buckets empty', async () => {
+    const { plant, inputs, now } = await setUp();
+    const from = now - 2 * DAY;
+    const rows = every(5 * MINUTE, from, now, () => ({ CH4: 97 }));
+    await plant.sendAll(rows.filter(([ts]) => ts <= from + 10.5 * HOUR || ts >= from + 13.5 * HOUR));
+    const { points } = await plant.history(inputs.CH4, now - 30 * DAY, now, '&bucket=7200');
+    expect(points).toHaveLength(24);
+    expect(points.filter(({ afterGap }) => afterGap).map(({ ts }) => ts)).toEqual([iso(from + 12 * HOUR)]);
   });
 
   it('refuses a range that is backwards or over a year, and another plant’s parameter', async () => {
@@ -158,17 +245,19 @@ describe('history', () => {
 });
 
 /** Each figure worked out directly from all the rows, minute by minute, with no buckets or summaries. */
-function directly(rows, optMin, from, to) {
+function directly(rows, { optMin, intervalMin }, from, to) {
   const seriesOf = (tag) =>
     rows.filter(([, values]) => typeof values[tag] === 'number').map(([ts, values]) => ({ ts, value: values[tag] }));
   const series = Object.keys(INPUTS).map(seriesOf);
   const total = { heldMin: 0, optimalMin: 0, methaneIn: 0, methaneOut: 0, volume: 0 };
   for (let at = from; at < to; at += MINUTE) {
-    const held = series.map((samples) => samples.findLast(({ ts }) => ts <= at && at < ts + 10 * MINUTE));
-    const [raw, rawCh4, out, ch4] = held;
+    const [raw, rawCh4, out] = series.map((all) => all.findLast(({ ts }) => ts <= at && at < ts + 10 * MINUTE));
+    const newest = series[3].findLast(({ ts }) => ts <= at);
+    const isTileCurrent = rows.findLast(([ts]) => ts <= at)?.[1].CH4 && at < newest.ts + 2 * intervalMin * MINUTE;
+    const ch4 = newest && (isTileCurrent || at < newest.ts + 10 * MINUTE) ? newest : undefined;
     if (ch4) total.heldMin += 1;
     if (ch4?.value >= optMin) total.optimalMin += 1;
-    if (held.every(Boolean)) {
+    if (raw && rawCh4 && out && ch4) {
       total.methaneIn += raw.value * rawCh4.value;
       total.methaneOut += out.value * ch4.value;
     }
@@ -179,7 +268,7 @@ function directly(rows, optMin, from, to) {
   return { ...total, values: series[3].filter(({ ts }) => ts >= from && ts < to).map(({ value }) => value) };
 }
 
-it('gives the same figures from summaries as from readings, with late data, gaps, changed ranges and odd zones', async () => {
+it('gives the same figures from summaries as from readings, with late data, gaps, changed set-up and odd zones', async () => {
   const own = await ownServer();
   const zones = ['Europe/Berlin', 'Asia/Kolkata', 'Asia/Kathmandu', 'America/St_Johns'];
   const midnights = ['2026-02-02T23:00Z', '2026-02-02T18:30Z', '2026-02-02T18:15Z', '2026-02-03T03:30Z'].map(
@@ -202,7 +291,8 @@ it('gives the same figures from summaries as from readings, with late data, gaps
       fc.nat(3),
       fc.integer({ min: 91, max: 99 }),
       fc.nat(300),
-      async (steps, zone, optMin, skip) => {
+      fc.constantFrom(null, 15, 100),
+      async (steps, zone, optMin, skip, intervalMin) => {
         const { admin, plant, inputs, dashboard, now } = await setUp(admins[zone]);
         let ts = midnights[zone] - 4 * HOUR;
         const rows = steps
@@ -210,13 +300,15 @@ it('gives the same figures from summaries as from readings, with late data, gaps
           .filter(([at]) => at < now);
         const from = midnights[zone] - skip * MINUTE;
 
+        await admin.patch(`/parameters/${inputs.CH4.id}`, { intervalMin });
         await plant.sendAll(rows.filter(([, , late]) => !late));
         await own.advance();
         await plant.sendAll(rows.filter(([, , late]) => late));
         for (const stage of ['late rows pending', 'summarised', 'range changed', 'summarised again']) {
           if (stage === 'range changed') await admin.patch(`/parameters/${inputs.CH4.id}`, { optMin });
           if (stage.startsWith('summarised')) await own.advance();
-          const limit = stage === 'range changed' || stage === 'summarised again' ? optMin : 96;
+          const isChanged = stage === 'range changed' || stage === 'summarised again';
+          const limit = { optMin: isChanged ? optMin : 96, intervalMin };
           const { values, heldMin, optimalMin } = directly(rows, limit, from, now);
           const day = directly(rows, limit, now - DAY, now);
           expect((await plant.history(inputs.CH4, from, now, '&bucket=900')).stats, stage).toEqual({

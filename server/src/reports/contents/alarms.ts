@@ -9,7 +9,7 @@ import { COLOURS } from '../pdf/style';
 import { drawListing, type Table } from '../pdf/table';
 import type { Period } from '../period';
 import { count } from '../wording';
-import { type Contents, coverageTile, drawGaps, HOLD_NOTE, NO_PURITY, USABLE_NOTE } from './shared';
+import { type Contents, coverageTile, drawGaps, holdNote, NO_PURITY, USABLE_NOTE } from './shared';
 
 // Room for the longest note and the words round it. Notes from many people can add up to more.
 const LONGEST_REMARKS = LIMITS.noteLength + 400;
@@ -18,7 +18,6 @@ const NOTES = [
   'The log holds every alert that was live at some time in the period, in its state at the time of making. ' +
     'A threshold alert starts at the first reading that broke its rule, and its peak is the reading furthest past the limit.',
   'A late alert was found among readings that arrived after newer ones. Nobody was notified of it.',
-  `${USABLE_NOTE} ${HOLD_NOTE}`,
 ];
 
 function laterAcknowledgements(alert: LoggedAlert, period: Period): string[] {
@@ -175,6 +174,6 @@ export const alarmLog: Contents = {
     };
     drawListing(sheet, words, alertTable(period, sheet), listing);
     drawGaps(draft, 'product CH₄');
-    sheet.close(NOTES);
+    sheet.close([...NOTES, `${USABLE_NOTE} ${holdNote(findings)}`]);
   },
 };

@@ -1,6 +1,7 @@
-import { type Excursion, SECOND } from '@biogas/core';
+import { type Excursion, inBoundsPct, SECOND } from '@biogas/core';
 import { figureRows, statistics } from '../csvRows';
-import type { Figures } from '../figures';
+import type { Figures, Findings } from '../figures';
+import { STANDSTILL_PCT } from '../flowing';
 import { drawTrend } from '../pdf/charts';
 import { COLOURS } from '../pdf/style';
 import { type Column, drawListing } from '../pdf/table';
@@ -12,7 +13,7 @@ import {
   type Draft,
   drawDays,
   drawGaps,
-  HOLD_NOTE,
+  holdNote,
   NO_PURITY,
   numberColumn,
   spanColumns,
@@ -20,14 +21,20 @@ import {
 } from './shared';
 
 const NOTES = [
-  USABLE_NOTE,
-  HOLD_NOTE,
   'Time at or above the threshold is a share of the covered time, not of the whole period. A value on the threshold ' +
     'counts as at it. The threshold is the plant’s at the time of making. Min, mean and max are over readings.',
+  '“While flowing” leaves out standstills: it counts only the covered time with a biomethane flow of over ' +
+    `${STANDSTILL_PCT} % of the plant’s capacity. Time with no flow reading is left out too.`,
   'This log records what the plant’s collector sent. Whether a standard is met is for its reader to judge.',
 ];
 
 const unbroken = (ms: number): string => duration(ms).replaceAll(' ', '\u00a0');
+
+function flowingDetail({ whole: { flowing, purity }, flow }: Findings): string {
+  if (flowing.heldMs > 0) return `${unbroken(flowing.inBoundsMs)} of the ${unbroken(flowing.heldMs)} with flow`;
+  if (purity.heldMs === 0) return '';
+  return flow.quarters.total().heldMs > 0 ? 'Nothing flowed in the covered time' : 'No usable flow readings';
+}
 
 function drawSummary({ sheet, findings }: Draft, threshold: number): void {
   const { whole, excursions, longestExcursionMs } = findings;
@@ -39,6 +46,11 @@ function drawSummary({ sheet, findings }: Draft, threshold: number): void {
       label: 'At or above threshold',
       value: labelled(percent(whole.aboveThresholdPct), '%'),
       detail: isCovered ? `${unbroken(whole.aboveMs)} of the ${unbroken(whole.purity.heldMs)} covered` : '',
+    },
+    {
+      label: 'The same, while flowing',
+      value: labelled(percent(inBoundsPct(whole.flowing)), '%'),
+      detail: flowingDetail(findings),
     },
     coverageTile('Coverage', findings),
     {
@@ -72,6 +84,7 @@ function dayColumns(threshold: number): Column<Figures>[] {
     numberColumn(heading, 52, ({ purity }) => purityText(statistics(purity)[name], threshold));
   return [
     numberColumn('At or above (%)', 78, ({ aboveThresholdPct }) => percent(aboveThresholdPct)),
+    numberColumn('While flowing (%)', 86, ({ flowing }) => percent(inBoundsPct(flowing))),
     { ...below, colour: ({ belowMs }) => (belowMs > 0 ? COLOURS.alarm : undefined) },
     statistic('Min (%)', 'min'),
     statistic('Mean (%)', 'mean'),
@@ -92,6 +105,8 @@ export const complianceLog: Contents = {
     'Mean CH4 (%)',
     'Max CH4 (%)',
     'Ended by',
+    'At or above while flowing (%)',
+    'Flowing (s)',
   ],
 
   async write(draft) {
@@ -102,16 +117,16 @@ export const complianceLog: Contents = {
     drawSummary(draft, threshold);
     drawTrend(sheet, context.period, {
       heading: 'Product CH₄ (%)',
-      quarters: findings.purity.quarters,
+      ...findings.purity,
       limit: { value: threshold, label: `Threshold, ${threshold} %` },
     });
     drawExcursions(draft, threshold);
     drawGaps(draft, 'product CH₄');
     drawDays(draft, `Product CH₄ against the threshold of ${threshold} %.`, dayColumns(threshold));
-    sheet.close(NOTES);
+    sheet.close([USABLE_NOTE, holdNote(findings), ...NOTES]);
 
     await csv.finish(
-      figureRows(findings, ({ purity, aboveThresholdPct, aboveMs, belowMs }) => {
+      figureRows(findings, ({ purity, aboveThresholdPct, aboveMs, belowMs, flowing }) => {
         const { min, mean, max } = statistics(purity);
         return {
           'Threshold (%)': threshold,
@@ -121,6 +136,8 @@ export const complianceLog: Contents = {
           'Min CH4 (%)': min,
           'Mean CH4 (%)': mean,
           'Max CH4 (%)': max,
+          'At or above while flowing (%)': inBoundsPct(flowing),
+          'Flowing (s)': flowing.heldMs / SECOND,
         };
       }),
     );

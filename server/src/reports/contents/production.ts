@@ -1,4 +1,4 @@
-import { coveragePct, inBoundsPct, meanOf, needsSensorCheck, optimalBounds } from '@biogas/core';
+import { coveragePct, inBoundsPct, meanOf, needsSensorCheck, NO_VOLUME_TEXT, optimalBounds } from '@biogas/core';
 import type { CsvRow } from '../csv';
 import { figureRows, spanRow, statistics } from '../csvRows';
 import type { Figures } from '../figures';
@@ -23,21 +23,27 @@ type Measured = Totals['parameters'][number];
 
 // Over fewer days than this, the flow itself says more than a bar a day.
 const FEWEST_BARS = 4;
-// A day's bar is marked when more of the day than a late last reading is missing.
 const FULL_DAY_PCT = 99;
 
 const NOTES = [
   USABLE_NOTE,
   'Volume is the time integral of biomethane flow by the trapezoid rule, with negative flow as 0. A pause of over ' +
-    '10 minutes is not interpolated and adds nothing. Flow coverage is the share of the period that was integrated, which ' +
-    'leaves out the time since the newest reading.',
+    '10 minutes is not interpolated and adds nothing. Flow coverage is the share of the period that was integrated, up to ' +
+    'the newest reading while the next can still be in time.',
   'Efficiency is methane out over methane in, totalled over the time in which both flows and both methane contents ' +
     'held a value. A result above 100 % is printed as 100 with an asterisk; the CSV has it uncapped.',
   'Min, mean and max are over readings. For shares of time, a value holds until the next reading, for at most ' +
-    '10 minutes, and the share is of the time so covered. Ranges and threshold are those at the time of making.',
+    '10 minutes or, if that is longer, twice its parameter’s reporting interval. The share is of the time so covered. ' +
+    'Ranges and threshold are those at the time of making.',
 ];
 
 const efficiency = (pct: number | null): string => (needsSensorCheck(pct) ? '100.00*' : percent(pct));
+
+function efficiencyDetail({ efficiencyPct, efficiencyCoveragePct }: Figures): string {
+  if (efficiencyCoveragePct === 0) return 'Needs both flows and both CH₄ contents at one time';
+  if (efficiencyPct === null) return 'No methane went in';
+  return `over ${labelled(percent(efficiencyCoveragePct), '%')} of the period`;
+}
 
 function optimalRange({ series }: Measured): string {
   const { low, high } = optimalBounds(series);
@@ -46,23 +52,19 @@ function optimalRange({ series }: Measured): string {
 }
 
 function drawSummary({ sheet, findings, context }: Draft): void {
-  const { whole, days, flow } = findings;
+  const { whole, days } = findings;
   const threshold = context.plant.purityThresholdPct;
-  if (!flow.series) sheet.notice('This plant has no biomethane flow parameter, so no volume can be worked out.');
   sheet.tiles([
     {
       label: 'Biomethane produced',
       value: labelled(volume(whole.volumeNm3), 'Nm³'),
-      detail: whole.volumeNm3 !== null && whole.uncoveredMs > 0 ? 'in the covered time' : '',
+      detail: whole.noVolume ? NO_VOLUME_TEXT[whole.noVolume] : whole.uncoveredMs > 0 ? 'in the covered time' : '',
     },
     coverageTile('Flow coverage', findings),
     {
       label: 'Conversion efficiency',
       value: labelled(efficiency(whole.efficiencyPct), '%'),
-      detail:
-        whole.efficiencyCoveragePct > 0
-          ? `over ${labelled(percent(whole.efficiencyCoveragePct), '%')} of the period`
-          : 'Needs both flows and both CH₄ contents',
+      detail: efficiencyDetail(whole),
     },
     {
       label: 'Mean CH₄',
@@ -81,7 +83,7 @@ function drawSummary({ sheet, findings, context }: Draft): void {
 function drawChart({ sheet, findings, context: { period } }: Draft): void {
   const { days, whole, flow } = findings;
   if (days.length < FEWEST_BARS || whole.volumeNm3 === null) {
-    return drawTrend(sheet, period, { heading: 'Biomethane flow (Nm³/h)', quarters: flow.quarters });
+    return drawTrend(sheet, period, { heading: 'Biomethane flow (Nm³/h)', ...flow });
   }
   const volumes = (full: boolean): number[] =>
     days.map((day, index) => {

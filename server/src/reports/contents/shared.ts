@@ -1,4 +1,4 @@
-import type { Gap, Span } from '@biogas/core';
+import { type Gap, holdMs, HOUR, MAX_HOLD_MS, MINUTE, type Span } from '@biogas/core';
 import type { CsvColumn, CsvFile } from '../csv';
 import type { Figures, Findings } from '../figures';
 import type { Sheet, Tile } from '../pdf/sheet';
@@ -23,10 +23,19 @@ export interface Contents {
 }
 
 export const USABLE_NOTE = 'Readings of good or suspect quality count. Bad ones count for nothing.';
-export const HOLD_NOTE =
-  'A value holds until the next reading, for at most 10 minutes. Coverage is the share of the period in which a ' +
-  'product CH₄ value held. Nothing is assumed about the rest.';
 export const NO_PURITY = 'This plant has no product CH₄ parameter, so nothing is known of its purity.';
+
+const minutes = (ms: number): string => (ms < 2 * HOUR && ms % MINUTE === 0 ? `${ms / MINUTE} minutes` : duration(ms));
+const purityHold = ({ purity }: Findings): string => minutes(holdMs(purity.series?.intervalMin ?? null));
+
+export function holdNote(findings: Findings): string {
+  const hold = purityHold(findings);
+  const cut = hold === minutes(MAX_HOLD_MS) ? '' : ', which a bad reading cuts short';
+  return (
+    `A value holds until the next reading, for at most ${hold}${cut}. Coverage is the share of the period ` +
+    'in which a product CH₄ value held. Nothing is assumed about the rest.'
+  );
+}
 
 export function numberColumn<Item>(heading: string, width: number, text: (item: Item) => string): Column<Item> {
   return { heading, width, align: 'right', text };
@@ -61,13 +70,14 @@ export function drawDays({ sheet, findings }: Draft, caption: string, columns: C
 }
 
 export function drawGaps({ sheet, findings, context }: Draft, of: 'product CH₄' | 'biomethane flow'): void {
-  const pauses = `Pauses of over 10 minutes between usable ${of} readings, cut to the period.`;
   const holds = of === 'product CH₄';
+  const longest = holds ? purityHold(findings) : minutes(MAX_HOLD_MS);
+  const pauses = `Pauses between usable ${of} readings that leave time uncovered, cut to the period.`;
   const uncovered = numberColumn<Gap>('Not covered', 95, ({ uncoveredMs }) => duration(uncoveredMs));
   const words = {
     heading: `Gaps in ${of}`,
-    caption: `${pauses} ${holds ? 'The last value covers the first 10 minutes.' : 'No volume is counted for them.'}`,
-    empty: 'None: the readings never paused for more than 10 minutes.',
+    caption: `${pauses} ${holds ? `The last value covers up to ${longest}.` : `No volume is counted for one of over ${longest}.`}`,
+    empty: `None: the readings never paused for more than ${longest}.`,
   };
   drawListing(
     sheet,

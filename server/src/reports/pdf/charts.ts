@@ -1,34 +1,32 @@
-import { Buckets, chartStep, splitAtGaps, type Summary, SUMMARY_MS } from '@biogas/core';
+import { Buckets, chartPoints, chartStep, type Span, splitAtGaps, SUMMARY_MS } from '@biogas/core';
 import type { Period } from '../period';
-import { foldInto } from '../totals';
+import { foldInto, type Track } from '../totals';
 import { drawPlot, type Key, labelledDays, shortDate, timeTicks } from './plot';
 import type { Sheet } from './sheet';
 import { COLOURS } from './style';
 
 const WIDEST_BAR = 44;
 
-export interface Trend {
+export interface Trend extends Track {
   heading: string;
-  quarters: Buckets;
   limit?: { value: number; label: string };
 }
 
 /** Each bucket's mean over its min and max, so that a short dip shows in a year. Time with no readings is grey. */
-export function drawTrend(sheet: Sheet, period: Period, { heading, quarters, limit }: Trend): void {
+export function drawTrend(sheet: Sheet, period: Period, { heading, series, quarters, limit }: Trend): void {
   const step = chartStep(quarters.grid, SUMMARY_MS);
   const buckets = new Buckets({ ...quarters.grid, step });
   foldInto(quarters, (ts) => buckets.at(ts));
-  const all = buckets.summaries.map((summary, index) => {
-    const from = buckets.startOf(index);
-    return { ...summary, ts: index * step, from, to: buckets.endAfter(from, period.to) };
-  });
-  const points = all.filter(({ count }) => count > 0);
+  const spanFrom = (from: number): Span => ({ from, to: buckets.endAfter(from, period.to) });
+  const points = chartPoints(buckets, period.now).map((point) => ({ ...point, ...spanFrom(point.ts) }));
   if (points.length === 0) return sheet.section(heading, 'There are no readings to draw.', 0);
 
   const values = [...points.flatMap(({ min, max }) => [min, max]), ...(limit ? [limit.value] : [])];
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const margin = Math.max((high - low) / 20, Math.abs(high) / 500);
-  const empty = all.filter(({ count, heldMs, from, to }) => count + heldMs === 0 && to > from);
+  const empty = buckets.summaries
+    .flatMap(({ count, heldMs }, index) => (count + heldMs === 0 ? spanFrom(buckets.startOf(index)) : []))
+    .filter(({ from, to }) => to > from);
   const keys: Key[] = [
     { label: 'Mean', colour: COLOURS.forest, isLine: true },
     { label: 'Min to max', colour: COLOURS.pale },
@@ -40,16 +38,15 @@ export function drawTrend(sheet: Sheet, period: Period, { heading, quarters, lim
   drawPlot(sheet, { heading, range, ticks: timeTicks(period), keys }, ({ x, y, top, height }) => {
     const { doc } = sheet;
     const xAt = (ts: number): number => x((ts - period.from) / (period.to - period.from || 1));
-    const meanY = ({ sum, count }: Summary): number => y(sum / count);
     for (const { from, to } of empty) doc.rect(xAt(from), top, xAt(to) - xAt(from), height);
     if (empty.length > 0) doc.fill(COLOURS.idleSoft);
     for (const { from, to, min, max } of points) doc.rect(xAt(from), y(max), xAt(to) - xAt(from), y(min) - y(max));
     doc.lineWidth(0.5).fillAndStroke(COLOURS.pale, COLOURS.pale);
-    for (const stretch of splitAtGaps(points, step, null)) {
+    for (const stretch of splitAtGaps(points, step, series?.intervalMin ?? null)) {
       stretch.forEach((point, index) => {
-        if (index === 0) doc.moveTo(xAt(point.from), meanY(point));
-        doc.lineTo(xAt((point.from + point.to) / 2), meanY(point));
-        if (index === stretch.length - 1) doc.lineTo(xAt(point.to), meanY(point));
+        if (index === 0) doc.moveTo(xAt(point.from), y(point.mean));
+        doc.lineTo(xAt((point.from + point.to) / 2), y(point.mean));
+        if (index === stretch.length - 1) doc.lineTo(xAt(point.to), y(point.mean));
       });
     }
     doc.lineWidth(0.8).lineJoin('round').lineCap('round').stroke(COLOURS.forest);
