@@ -21,6 +21,10 @@ export const LIMITS = {
   equipmentPerPlant: 200,
   rulesPerParameter: 50,
   alertsPerPage: 500,
+  alertsPerAcknowledgement: 1000,
+  entriesPerTimeline: 200,
+  muteDays: 7,
+  muteReasonLength: 200,
   chartPoints: 1000,
   periodDays: 366,
   /** Waiting or being made, in one organisation. */

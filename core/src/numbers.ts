@@ -1,4 +1,4 @@
-import { excess } from './readings/ranges';
+import { sideOf } from './readings/ranges';
 
 export type ParsedNumber = { ok: true; value: number } | { ok: false; reason: string };
 
@@ -19,20 +19,16 @@ export function parseDecimal(input: string): ParsedNumber {
 
 const EXACT_DIGITS = 17;
 
-function sideOf(value: number, limit: number | null): 'below' | 'on' | 'above' {
-  if (limit === null || excess(value, { low: limit, high: limit }) === 0) return 'on';
-  return value < limit ? 'below' : 'above';
-}
-
 /**
  * A measured value to about four significant digits. It takes more digits where rounding would
  * carry it onto or across one of `limits`, so that an alert never reads "96 is below 96".
  */
 export function formatValue(value: number, limits: readonly (number | null)[] = []): string {
+  const lines = limits.map((limit) => ({ low: limit, high: limit }));
   const wholeDigits = Math.floor(Math.log10(Math.abs(value) || 1)) + 1;
   for (let digits = Math.max(wholeDigits, wholeDigits > 0 ? 4 : 3); digits < EXACT_DIGITS; digits += 1) {
     const rounded = Number(value.toPrecision(digits));
-    if (limits.every((limit) => sideOf(rounded, limit) === sideOf(value, limit))) return String(rounded);
+    if (lines.every((line) => sideOf(rounded, line) === sideOf(value, line))) return String(rounded);
   }
   return String(value);
 }

@@ -6,22 +6,24 @@ import { memberRoutes } from './accounts/memberRoutes';
 import { organisationRoutes } from './accounts/organisationRoutes';
 import { profileRoutes } from './accounts/profileRoutes';
 import { alertRoutes } from './alerts/alertRoutes';
-import { lateAlertsJob } from './monitor/lateReadings';
-import { ruleRoutes } from './plants/ruleRoutes';
+import { attentionLapseJob } from './alerts/attentionLapse';
+import { healthRoutes } from './health/routes';
 import type { Api } from './http/api';
 import { allowDevelopmentOrigins } from './http/app';
-import { healthRoutes } from './health/routes';
 import { ingestRoutes } from './ingest/routes';
 import type { Job } from './jobs';
 import { liveRoutes } from './live/routes';
+import { lateReadingsJob } from './monitor/lateReadings';
 import { pushReceiptsJob } from './notifications/receipts';
 import { notificationRoutes } from './notifications/routes';
 import { PushSender } from './notifications/sender';
+import { dashboardRoutes } from './plants/dashboard';
 import { equipmentRoutes } from './plants/equipmentRoutes';
+import { muteRoutes } from './plants/muteRoutes';
 import { parameterRoutes } from './plants/parameterRoutes';
 import { plantRoutes } from './plants/plantRoutes';
 import { plantPurgeJob } from './plants/purge';
-import { dashboardRoutes } from './plants/dashboard';
+import { ruleRoutes } from './plants/ruleRoutes';
 import { readingRoutes } from './readings/routes';
 import { summariserJob } from './readings/summariser';
 import { reportsJob } from './reports/job';
@@ -42,6 +44,7 @@ const ROUTES = [
   readingRoutes,
   dashboardRoutes,
   ruleRoutes,
+  muteRoutes,
   alertRoutes,
   reportRoutes,
   liveRoutes,
@@ -60,9 +63,10 @@ export function backgroundJobs(services: Services): Job[] {
   const { db, clock, monitor, hub } = services;
   return [
     monitor.timersJob(),
+    lateReadingsJob(services),
+    attentionLapseJob(services),
     new PushSender(services),
     pushReceiptsJob(services),
-    lateAlertsJob(services),
     hub.heartbeatJob(),
     summariserJob(db, clock),
     organisationPurgeJob(services),

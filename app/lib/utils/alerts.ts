@@ -44,8 +44,8 @@ export function peakLabel(alert: Alert): string {
 
 /** What the alert itself records, for when its timeline has not been fetched. */
 export function knownEntries({ startedAt, ackAt, ackByName, ackNote, resolvedAt }: Alert): TimelineEntry[] {
-  const entries: TimelineEntry[] = [{ type: 'opened', at: startedAt, byName: null, note: null }];
-  if (ackAt) entries.push({ type: 'acknowledged', at: ackAt, byName: ackByName, note: ackNote });
-  if (resolvedAt) entries.push({ type: 'resolved', at: resolvedAt, byName: null, note: null });
+  const entries: TimelineEntry[] = [{ type: 'opened', at: startedAt, tappedAt: null, byName: null, note: null }];
+  if (ackAt) entries.push({ type: 'acknowledged', at: ackAt, tappedAt: null, byName: ackByName, note: ackNote });
+  if (resolvedAt) entries.push({ type: 'resolved', at: resolvedAt, tappedAt: null, byName: null, note: null });
   return entries.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }

@@ -112,7 +112,7 @@ class StandInServer {
     if (actionId && this.actionIds.has(actionId)) return alert;
     this.actionIds.add(actionId);
     const at = toIso(this.now());
-    alert.timeline.push({ type: 'acknowledged', at, byName: user.name, note });
+    alert.timeline.push({ type: 'acknowledged', at, tappedAt: null, byName: user.name, note });
     if (!alert.ackAt) Object.assign(alert, { ackAt: at, ackBy: user.id, ackByName: user.name, ackNote: note });
     Object.assign(alert, { state: alert.resolvedAt ? 'resolved' : 'acknowledged', needsAttention: false });
     return this.publish(alert, 'acknowledged');
@@ -120,7 +120,7 @@ class StandInServer {
 
   resolve(alert: AlertDetail, by = null) {
     const at = toIso(this.now());
-    alert.timeline.push({ type: 'resolved', at, byName: by?.user.name ?? null, note: null });
+    alert.timeline.push({ type: 'resolved', at, tappedAt: null, byName: by?.user.name ?? null, note: null });
     const needsAttention = alert.severity === 'critical' && !alert.ackAt;
     Object.assign(alert, {
       state: 'resolved',

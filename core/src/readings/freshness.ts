@@ -26,10 +26,14 @@ export function silentAfterMs(intervalMin: number | null): number {
   return Math.max(OFFLINE_AFTER_MS, 3 * (intervalMin ?? 0) * MINUTE);
 }
 
+/** The value that rules and figures go by. Good and suspect readings have one. */
+export function usableValue({ value, quality }: Pick<Latest, 'value' | 'quality'>): number | null {
+  return quality === 'bad' ? null : value;
+}
+
 /** The value that may be shown as live: null when the newest reading is old or bad. */
 export function currentValue(latest: Latest | null, intervalMin: number | null, now: number): number | null {
-  if (!latest || latest.quality === 'bad') return null;
-  return now - Date.parse(latest.ts) < staleAfterMs(intervalMin) ? latest.value : null;
+  return latest && now - Date.parse(latest.ts) < staleAfterMs(intervalMin) ? usableValue(latest) : null;
 }
 
 /** Whether a reading takes over from the newest one. A stamp in the future never holds back a current one. */

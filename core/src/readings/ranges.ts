@@ -23,6 +23,12 @@ export function excess(value: number, { low, high }: Bounds): number {
   return 0;
 }
 
+/** Which limit a value breaks; null when it is in range. */
+export function sideOf(value: number, bounds: Bounds): 'low' | 'high' | null {
+  if (excess(value, bounds) === 0) return null;
+  return value < (bounds.low ?? -Infinity) ? 'low' : 'high';
+}
+
 export function sameBounds(a: Bounds, b: Bounds): boolean {
   return a.low === b.low && a.high === b.high;
 }
@@ -66,4 +72,13 @@ export function rangeErrors({ optMin, optMax, alarmMin, alarmMax }: Ranges): Rec
     errors.optMax = `Must be at most the alarm max (${alarmMax})`;
   }
   return errors;
+}
+
+/** A deadband must leave values that count as back in range. `natural` closes a side that has no limit. */
+export function deadbandErrors(deadband: number | null, ranges: Ranges, natural: Bounds): Record<string, string> {
+  const { low, high } = optimalBounds(ranges);
+  const width = (high ?? natural.high ?? Infinity) - (low ?? natural.low ?? -Infinity);
+  const widest = low !== null && high !== null ? width / 2 : width;
+  if (!deadband || deadband < widest) return {};
+  return { deadband: `Must be below ${Number(widest.toPrecision(6))}, or no value would count as back in range` };
 }

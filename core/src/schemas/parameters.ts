@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { KINDS, PARAMETER_KINDS } from '../readings/kinds';
-import { rangeErrors } from '../readings/ranges';
-import { between, id, instant, optionalDecimal, optionalText, reportFields, text } from './fields';
+import { naturalBounds } from '../readings/possible';
+import { deadbandErrors, rangeErrors } from '../readings/ranges';
+import { anyNumber, between, id, instant, optionalDecimal, optionalText, reportFields, text } from './fields';
 
 const qualitySchema = z.enum(['good', 'suspect', 'bad']);
 export type Quality = z.infer<typeof qualitySchema>;
@@ -27,6 +28,8 @@ const parameterFields = {
   equipmentId: id.nullable(),
   intervalMin: optionalDecimal(between(1, 1440)),
   rangeAlerts: z.boolean(),
+  deadband: optionalDecimal(anyNumber.min(0, 'Enter 0 or more')),
+  alwaysNotify: z.boolean(),
 };
 
 export const parameterInputSchema = z
@@ -40,9 +43,13 @@ export const parameterInputSchema = z
     equipmentId: parameterFields.equipmentId.default(null),
     intervalMin: parameterFields.intervalMin.default(null),
     rangeAlerts: parameterFields.rangeAlerts.default(true),
+    deadband: parameterFields.deadband.default(null),
+    alwaysNotify: parameterFields.alwaysNotify.default(false),
   })
   .superRefine((input, context) => {
-    reportFields(rangeErrors(input), context);
+    const errors = rangeErrors(input);
+    const hasRanges = Object.keys(errors).length === 0;
+    reportFields(hasRanges ? deadbandErrors(input.deadband, input, naturalBounds(input)) : errors, context);
     const { fixedUnit, unit, label } = KINDS[input.kind];
     if (fixedUnit && !fixedUnit.test(input.unit)) {
       reportFields({ unit: `${label} is measured in ${unit}. For another unit, choose Custom.` }, context);
@@ -65,6 +72,10 @@ export const parameterSchema = z.object({
   equipmentId: id.nullable(),
   intervalMin: z.number().nullable(),
   rangeAlerts: z.boolean(),
+  /** How far inside a limit, in its unit, a value must come to be back in range. */
+  deadband: z.number().nullable(),
+  /** Its alerts are never gathered or muted. */
+  alwaysNotify: z.boolean(),
   /** Whether any enabled rule looks at it. */
   watched: z.boolean(),
   latest: latestSchema.nullable(),

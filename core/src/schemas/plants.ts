@@ -12,6 +12,7 @@ import {
   reportFields,
   text,
 } from './fields';
+import { muteSchema } from './mutes';
 import { parameterSchema } from './parameters';
 
 const plantStatusSchema = z.enum(['online', 'stale', 'offline']);
@@ -57,7 +58,12 @@ export const plantSchema = z.object({
   purity: z.number().nullable(),
   /** Lets a client keep `purity` current, and show the last value with its age. */
   purityParameter: parameterSchema.nullable(),
+  /** Open and acknowledged alerts, without the warnings that a critical one covers. */
   openAlerts: z.number(),
+  /** Those that began in that time, counted likewise. */
+  alertsLast24h: z.number(),
+  /** Those in force. */
+  mutes: z.array(muteSchema),
   lastContactAt: instant.nullable(),
   lastRefusal: z.object({ at: instant, reason: z.string() }).nullable(),
 });

@@ -14,6 +14,7 @@ const PLANT_TABLES = {
   equipment: 'equipment',
   rule: 'rules',
   alert: 'alerts',
+  mute: 'mutes',
   report: 'reports',
 } as const;
 

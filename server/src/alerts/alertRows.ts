@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { type Alert, toIso } from '@biogas/core';
 import type { AlertRow, ParameterRow, PlantRow, RuleRow } from '../db/tables';
 
 export type AlertOpening = Pick<AlertRow, 'kind' | 'subjectId' | 'severity' | 'startedAt' | 'openedAt'> &
   Partial<AlertRow>;
 
-export function newAlertRow(plant: Pick<PlantRow, 'id' | 'orgId'>, opening: AlertOpening): AlertRow {
-  return {
-    id: randomUUID(),
-    orgId: plant.orgId,
-    plantId: plant.id,
+const BLANK: Omit<AlertRow, 'id' | 'orgId' | 'plantId' | 'kind' | 'subjectId' | 'severity' | 'startedAt' | 'openedAt'> =
+  {
+    revision: 0,
+    anchorTs: 0,
     ownerId: null,
+    ownerName: null,
     parameterId: null,
     parameterName: null,
     unit: null,
@@ -19,36 +20,62 @@ export function newAlertRow(plant: Pick<PlantRow, 'id' | 'orgId'>, opening: Aler
     state: 'open',
     late: 0,
     peakValue: null,
+    raisedAt: null,
+    coveredBy: null,
+    muted: 0,
+    alwaysNotify: 0,
+    needsAttention: 0,
     ackBy: null,
     ackByName: null,
     ackAt: null,
+    ackTappedAt: null,
+    ackReadingTs: null,
     ackNote: null,
     resolvedAt: null,
     resolution: null,
     resolvedBy: null,
     resolvedByName: null,
-    ...opening,
+    resolveNote: null,
   };
+
+export const ALERT_COLUMNS_BUT_ID = [
+  ...(['orgId', 'plantId', 'kind', 'subjectId', 'severity', 'startedAt', 'openedAt'] as const),
+  ...(Object.keys(BLANK) as (keyof typeof BLANK)[]),
+];
+
+export function newAlertRow(plant: Pick<PlantRow, 'id' | 'orgId'>, opening: AlertOpening): AlertRow {
+  return { id: randomUUID(), orgId: plant.orgId, plantId: plant.id, ...BLANK, anchorTs: opening.openedAt, ...opening };
 }
 
-export function thresholdOpening(
-  parameter: ParameterRow,
-  rule: RuleRow,
-  { at, startedAt, peak }: { at: number; startedAt: number; peak: number },
-): AlertOpening {
+/** What an alert copies from its parameter. */
+export function ofParameter({
+  id,
+  name,
+  unit,
+}: ParameterRow): Pick<AlertRow, 'parameterId' | 'parameterName' | 'unit'> {
+  return { parameterId: id, parameterName: name, unit };
+}
+
+/** What an alert copies from its rule. */
+export function ofRule(parameter: ParameterRow, rule: RuleRow): Omit<AlertOpening, 'startedAt' | 'openedAt'> {
+  const { id: subjectId, ownerId, condition, low, high, severity } = rule;
+  return { ...ofParameter(parameter), kind: 'threshold', subjectId, ownerId, condition, low, high, severity };
+}
+
+export function toAlert(row: AlertRow, plantName: string): Alert {
+  const { orgId, subjectId, openedAt, anchorTs, resolvedBy, ackReadingTs, ...shown } = row;
   return {
-    kind: 'threshold',
-    subjectId: rule.id,
-    ownerId: rule.ownerId,
-    parameterId: parameter.id,
-    parameterName: parameter.name,
-    unit: parameter.unit,
-    condition: rule.condition,
-    low: rule.low,
-    high: rule.high,
-    severity: rule.severity,
-    peakValue: peak,
-    startedAt,
-    openedAt: at,
+    ...shown,
+    plantName,
+    ruleId: row.kind === 'threshold' ? subjectId : null,
+    late: row.late === 1,
+    muted: row.muted === 1,
+    alwaysNotify: row.alwaysNotify === 1,
+    needsAttention: row.needsAttention === 1,
+    startedAt: toIso(row.startedAt),
+    raisedAt: toIso(row.raisedAt),
+    ackAt: toIso(row.ackAt),
+    ackTappedAt: toIso(row.ackTappedAt),
+    resolvedAt: toIso(row.resolvedAt),
   };
 }

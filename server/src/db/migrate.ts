@@ -4,6 +4,7 @@ import { VERSION } from '../version';
 import { createAccountTables } from './migrations/accounts';
 import { createAlertTables } from './migrations/alerts';
 import type { Engine } from './migrations/columns';
+import { addLedgerColumns } from './migrations/ledger';
 import { createNotificationTables } from './migrations/notifications';
 import { createPlantTables } from './migrations/plants';
 import { createReadingTables } from './migrations/readings';
@@ -22,6 +23,7 @@ function migrations(engine: Engine): Record<string, Migration> {
     '004-alerts': up(createAlertTables),
     '005-notifications': up(createNotificationTables),
     '006-reports': up(createReportTables),
+    '007-ledger': up(addLedgerColumns),
   };
 }
 

@@ -107,6 +107,10 @@ export interface ParameterRow extends Ranges {
   equipmentId: string | null;
   intervalMin: number | null;
   rangeAlerts: Flag;
+  /** The last delay of each range rule, by `fromRange`, for when the rule is made again. */
+  keptDelays: string;
+  deadband: number | null;
+  alwaysNotify: Flag;
 }
 
 /** A tag's number within its plant's reading rows. */
@@ -133,14 +137,17 @@ export interface RuleRow {
   createdAt: number;
 }
 
+/** Only the ledger writes these. */
 export interface AlertRow {
   id: string;
+  revision: number;
   orgId: string;
   plantId: string;
   kind: AlertKind;
-  /** What may have only one live alert: the rule, the silent parameter or the plant. */
+  /** What may have only one live alert: the rule, the silent parameter, the equipment or the plant. */
   subjectId: string;
   ownerId: string | null;
+  ownerName: string | null;
   parameterId: string | null;
   parameterName: string | null;
   unit: string | null;
@@ -154,24 +161,55 @@ export interface AlertRow {
   startedAt: number;
   /** When the delay ended, by the readings' time. */
   openedAt: number;
+  /** The moment of its excursion that first made it known. However a backlog moves its ends, it stays with this. */
+  anchorTs: number;
+  /** The server's time from which it is news. Null for one that was over before anyone could be told. */
+  raisedAt: number | null;
+  coveredBy: string | null;
+  muted: Flag;
+  alwaysNotify: Flag;
+  needsAttention: Flag;
   ackBy: string | null;
   ackByName: string | null;
   ackAt: number | null;
+  ackTappedAt: number | null;
+  /** Its parameter's newest reading when it was acknowledged live: what came after, the person had not seen. */
+  ackReadingTs: number | null;
   ackNote: string | null;
   resolvedAt: number | null;
   resolution: Resolution | null;
   resolvedBy: string | null;
   resolvedByName: string | null;
+  resolveNote: string | null;
 }
 
+/** What people have added to an alert's timeline. */
 export interface AcknowledgementRow {
   alertId: string;
   position: number;
+  type: 'acknowledged' | 'note';
+  tappedAt: number | null;
   actionId: string | null;
   at: number;
   byId: string | null;
   byName: string;
   note: string | null;
+}
+
+export interface MuteRow {
+  id: string;
+  plantId: string;
+  /** Null for the whole plant. */
+  parameterId: string | null;
+  parameterName: string | null;
+  reason: string;
+  byId: string | null;
+  byName: string;
+  startedAt: number;
+  /** Moved up when someone ends it early. */
+  until: number;
+  endedById: string | null;
+  endedByName: string | null;
 }
 
 export interface ReportRow {
@@ -221,6 +259,7 @@ export interface Tables {
   rules: RuleRow;
   alerts: AlertRow;
   acknowledgements: AcknowledgementRow;
+  mutes: MuteRow;
   pushes: PushRow;
   /** When a member next hears of a critical alert that nobody has acknowledged. */
   reminders: { alertId: string; memberId: string; trigger: string; dueAt: number };

@@ -17,7 +17,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export type PlantResource = 'plant' | 'parameter' | 'equipment' | 'rule' | 'alert' | 'report';
+export type PlantResource = 'plant' | 'parameter' | 'equipment' | 'rule' | 'alert' | 'mute' | 'report';
 
 /** `anyone` needs no token, and `account` no organisation. `on` is what the route's `:id` names. */
 export interface RouteAccess {

@@ -1,171 +1,163 @@
-import { AUTO_RESOLVE_MS, DAY, MINUTE, sameBounds, SECOND, type Span } from '@biogas/core';
-import { batches } from '../db/batches';
-import type { AlertRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
+import { isDeepStrictEqual } from 'node:util';
+import { HOUR, SECOND, usableValue } from '@biogas/core';
+import type { AlertRow, Queries } from '../db/tables';
 import type { Job } from '../jobs';
-import type { Commit } from './commit';
 import { loadSeries, scanReadings, type Series } from '../readings/series';
+import { parameterClock } from '../readings/signal';
 import type { Services } from '../services';
-import { newAlertRow, thresholdOpening } from '../alerts/alertRows';
-import { type Excursion, ExcursionFinder } from './excursions';
+import type { Commit } from './commit';
+import { correctLog, coverLateWarnings } from './correctLog';
+import { joinSpanRows, type LateSpan } from './lateSpans';
+import { loadPlantState, type PlantState } from './plantState';
+import { earliestPendingStart, RuleReplay } from './ruleReplay';
 
-// The longest delay and the time to auto-resolve: how far a reading's effect on a rule can reach.
-const REACH_MS = 60 * MINUTE + AUTO_RESOLVE_MS;
-const LONGEST_LOOK_BACK_MS = DAY;
 const SPANS_PER_RUN = 1000;
+const FIRST_LOOK_AHEAD_MS = HOUR;
 
-interface LateWork extends Span {
-  plantId: string;
-  spanIds: string[];
-  parameterIds: Set<string>;
-}
-
-interface Replay {
-  parameter: Series;
-  rule: RuleRow;
-  finder: ExcursionFinder;
-}
-
-/** `spans` come by plant and time. Those within reach of each other are replayed as one. */
-function joinSpans(spans: Tables['lateSpans'][]): LateWork[] {
-  const joined: LateWork[] = [];
-  for (const { id, plantId, parameterIds, fromTs, toTs } of spans) {
-    let work = joined.at(-1);
-    if (work?.plantId !== plantId || fromTs - work.to > REACH_MS) {
-      joined.push((work = { plantId, from: fromTs, to: toTs, spanIds: [], parameterIds: new Set() }));
-    }
-    work.to = Math.max(work.to, toTs);
-    work.spanIds.push(id);
-    for (const parameterId of JSON.parse(parameterIds) as string[]) work.parameterIds.add(parameterId);
-  }
-  return joined;
-}
-
-function loggedAlerts(db: Queries, ruleIds: string[], { from, to }: Span): Promise<AlertRow[]> {
-  return db
+/** The alerts of these rules that were live at some time from `from` to `to`, by rule and oldest first. */
+async function readLogs(db: Queries, ruleIds: string[], from: number, to: number): Promise<Map<string, AlertRow[]>> {
+  const logs = new Map(ruleIds.map((id): [string, AlertRow[]] => [id, []]));
+  const alerts = await db
     .selectFrom('alerts')
     .selectAll()
     .where('subjectId', 'in', ruleIds)
     .where((eb) => eb('resolvedAt', 'is', null).or('resolvedAt', '>=', from))
     .where('startedAt', '<=', to)
     .orderBy('startedAt')
+    .orderBy('openedAt')
     .execute();
+  for (const alert of alerts) logs.get(alert.subjectId)?.push(alert);
+  return logs;
 }
 
-async function replay(db: Queries, work: LateWork, lookBackMs = REACH_MS): Promise<Replay[]> {
-  const series = (await loadSeries(db, work.plantId)).filter(({ id }) => work.parameterIds.has(id));
-  const rules = await db
-    .selectFrom('rules')
-    .selectAll()
-    .where('plantId', '=', work.plantId)
-    .where('enabled', '=', 1)
-    .execute();
-  const ruleIds = rules.filter(({ parameterId }) => work.parameterIds.has(parameterId)).map(({ id }) => id);
-  if (ruleIds.length === 0) return [];
+/** The replay of one run of late readings. It is read off the writer, and only its last stretch inside the commit. */
+class SpanReplay {
+  private logs = new Map<string, AlertRow[]>();
+  /** By parameter: the newest reading that its rules have been shown. */
+  private readonly readUntil = new Map<string, number>();
 
-  // A late alert that this backlog may move or split is replayed from its start to its end.
-  const reach = { from: work.from - lookBackMs, to: work.to };
-  const logged = await loggedAlerts(db, ruleIds, reach);
-  const affected = logged.filter(({ late }) => late);
-  const from = Math.min(reach.from, affected[0]?.startedAt ?? Infinity);
-  const until = affected.reduce((end, { resolvedAt }) => Math.max(end, resolvedAt ?? end), reach.to);
-  const bySeries = series.map((parameter) =>
-    rules
-      .filter(({ parameterId }) => parameterId === parameter.id)
-      .map((rule) => ({ parameter, rule, finder: new ExcursionFinder(rule, until) })),
-  );
-  const replays = bySeries.flat();
-  await scanReadings(
-    db,
-    series,
-    { from, to: Number.MAX_SAFE_INTEGER },
-    (index, ts, value, quality) => {
-      if (value !== null && quality !== 'bad') bySeries[index]?.forEach(({ finder }) => finder.take(ts, value));
-    },
-    () => replays.every(({ finder }) => finder.isDone),
-  );
+  private constructor(
+    private readonly series: Series[],
+    private readonly replays: RuleReplay[],
+  ) {}
 
-  // An excursion that ran on into a live alert is not in the log until this backlog shows where it ended.
-  const mayHaveBegunEarlier = ({ rule, finder }: Replay): boolean =>
-    !finder.wasCalmBefore(work.from) &&
-    !logged.some(({ subjectId, startedAt }) => subjectId === rule.id && startedAt <= work.from);
-  const looksFurther = lookBackMs < LONGEST_LOOK_BACK_MS && replays.some(mayHaveBegunEarlier);
-  return looksFurther ? replay(db, work, LONGEST_LOOK_BACK_MS) : replays;
-}
-
-const overlaps = (alert: AlertRow, { startedAt, resolvedAt }: Excursion): boolean =>
-  alert.startedAt <= resolvedAt && (alert.resolvedAt ?? Infinity) > startedAt;
-
-/** A backlog can come in pieces, so a late alert is corrected as more of its readings arrive. */
-async function logExcursions(
-  commit: Commit,
-  plant: PlantRow,
-  work: LateWork,
-  { parameter, rule, finder }: Replay,
-): Promise<void> {
-  const { trx } = commit;
-  const found = finder.finish(commit.now).filter(({ resolvedAt }) => resolvedAt >= work.from);
-  const logged = await loggedAlerts(trx, [rule.id], {
-    from: Math.min(work.from, found[0]?.startedAt ?? Infinity),
-    to: Math.max(work.to, found.at(-1)?.resolvedAt ?? -Infinity),
-  });
-  const isCorrectable = (alert: AlertRow): boolean => alert.late === 1 && sameBounds(alert, rule);
-  const settled = logged.filter((alert) => !isCorrectable(alert));
-  const unconfirmed = new Set(logged.filter(isCorrectable));
-
-  const added: AlertRow[] = [];
-  for (const excursion of found) {
-    const earlier = [...unconfirmed].filter((alert) => overlaps(alert, excursion));
-    const kept = earlier.find(({ ackAt }) => ackAt !== null) ?? earlier[0];
-    const { startedAt, at: openedAt, peak: peakValue, resolvedAt } = excursion;
-    if (kept) {
-      unconfirmed.delete(kept);
-      await trx
-        .updateTable('alerts')
-        .set({ startedAt, openedAt, peakValue, resolvedAt })
-        .where('id', '=', kept.id)
-        .execute();
-      commit.announceAlert(kept.id, 'updated');
-    } else if (!settled.some((alert) => overlaps(alert, excursion))) {
-      const opening = thresholdOpening(parameter, rule, excursion);
-      added.push(
-        newAlertRow(plant, { ...opening, late: 1, state: 'resolved', resolvedAt, resolution: 'back_in_range' }),
-      );
+  /** Undefined where no rule watches these readings any more. */
+  static async start(
+    db: Queries,
+    plant: PlantState,
+    series: Series[],
+    span: LateSpan,
+  ): Promise<SpanReplay | undefined> {
+    const watched = plant.parameters.filter(({ id, signal }) => span.parameterIds.has(id) && span.from <= signal.ts);
+    const rules = watched.flatMap((parameter) => parameter.rules);
+    if (rules.length === 0) return undefined;
+    const from = Math.min(...rules.map((rule) => earliestPendingStart(rule, span.from)));
+    const ruleIds = rules.map(({ id }) => id);
+    const logs = await readLogs(db, ruleIds, from, span.from);
+    const replay = new SpanReplay(
+      series.filter(({ id }) => watched.some((parameter) => parameter.id === id)),
+      rules.map((rule) => new RuleReplay(rule, span, logs.get(rule.id) ?? [])),
+    );
+    const newest = Math.max(...watched.map(({ signal }) => signal.ts));
+    for (let ahead = FIRST_LOOK_AHEAD_MS; ; ahead *= 8) {
+      await replay.readTo(db, plant, span.to + ahead);
+      if (span.to + ahead >= newest || replay.running.length === 0) return replay;
     }
   }
-  for (const batch of batches(added)) await trx.insertInto('alerts').values(batch).execute();
-  for (const { id } of added) commit.announceAlert(id, 'resolved');
 
-  for (const { id, ackAt } of unconfirmed) {
-    if (ackAt !== null) continue;
-    await trx.deleteFrom('alerts').where('id', '=', id).execute();
-    commit.announceChange(plant.id, 'plant');
+  /** False if a rule has changed meanwhile, so that the replay must start again. */
+  async apply(commit: Commit, plant: PlantState): Promise<boolean> {
+    const isAsReplayed = ({ rule }: RuleReplay): boolean => {
+      const now = plant.rules.get(rule.id);
+      return (
+        now?.enabled === 1 && now.parameter.slot === rule.parameter.slot && isDeepStrictEqual(now.limits, rule.limits)
+      );
+    };
+    if (!this.replays.every(isAsReplayed)) return false;
+    const until = Math.max(...this.replays.map(({ stoppedAt }) => stoppedAt ?? Number.MAX_SAFE_INTEGER - 1));
+    await this.readTo(commit.trx, plant, until);
+
+    for (const parameter of plant.parameters) {
+      const alerts: AlertRow[] = [];
+      for (const rule of parameter.rules) {
+        const replay = this.replays.find((one) => one.rule.id === rule.id);
+        if (!replay) continue;
+        if (replay.stoppedAt === null)
+          replay.finish(Math.max(parameter.signal.ts, parameterClock(parameter.signal, commit.now)));
+        const log = (await commit.ledger.take(this.logs.get(rule.id) ?? [])).map(({ alert }) => alert);
+        alerts.push(...(await correctLog(commit, plant, rule, replay, log)));
+      }
+      coverLateWarnings(commit, plant, alerts);
+    }
+    return true;
+  }
+
+  private get running(): RuleReplay[] {
+    return this.replays.filter(({ stoppedAt }) => stoppedAt === null);
+  }
+
+  /** Goes no further than each parameter's newest reading, past which lie only stamps that it has overruled. */
+  private async readTo(db: Queries, plant: PlantState, to: number): Promise<void> {
+    const from = Math.min(...this.replays.map((replay) => replay.from));
+    const ruleIds = this.replays.map(({ rule }) => rule.id);
+    this.logs = await readLogs(db, ruleIds, from, to);
+    const { running } = this;
+    for (const replay of running) replay.setLog(this.logs.get(replay.rule.id) ?? []);
+
+    const reads = this.series.flatMap((series) => {
+      const replays = running.filter(({ rule }) => rule.parameterId === series.id);
+      const after = this.readUntil.get(series.id) ?? Math.min(...replays.map((replay) => replay.from)) - 1;
+      const until = Math.min(to, plant.parametersById.get(series.id)?.signal.ts ?? -Infinity);
+      return replays.length > 0 && after < until ? [{ series, replays, after, until }] : [];
+    });
+    if (reads.length === 0) return;
+    await scanReadings(
+      db,
+      reads.map(({ series }) => series),
+      { from: Math.min(...reads.map(({ after }) => after)) + 1, to: Math.max(...reads.map(({ until }) => until)) + 1 },
+      (index, ts, value, quality) => {
+        const read = reads[index];
+        if (!read || ts <= read.after || ts > read.until) return;
+        for (const replay of read.replays) replay.take(ts, usableValue({ value, quality }));
+      },
+      () => this.running.length === 0,
+    );
+    for (const { series, until } of reads) this.readUntil.set(series.id, until);
   }
 }
 
-/** Enters the excursions among late readings in the log, as resolved alerts that notify nobody. */
-export function lateAlertsJob({ db, monitor }: Services): Job {
+/** Corrects the log for readings that came out of order, so that it ends as if they had come in order. */
+export function lateReadingsJob({ db, clock, monitor }: Services): Job {
+  async function replayPlant(plantId: string, spans: LateSpan[], stopping: AbortSignal): Promise<void> {
+    const plant = await loadPlantState(db.read, plantId, clock.now());
+    const series = await loadSeries(db.read, plantId);
+    for (const span of spans) {
+      if (stopping.aborted) return;
+      const replay = plant && (await SpanReplay.start(db.read, plant, series, span));
+      const isDone = await monitor.change([], async (commit) => {
+        const current = await commit.plant(plantId);
+        if (replay && current && !(await replay.apply(commit, current))) return false;
+        await commit.trx.deleteFrom('lateSpans').where('id', 'in', span.ids).execute();
+        return true;
+      });
+      if (!isDone) return;
+    }
+  }
+
   return {
     name: 'late alerts',
     everyMs: 2 * SECOND,
-    async run() {
-      const spans = await db.read
-        .selectFrom('lateSpans')
-        .selectAll()
-        .orderBy('plantId')
-        .orderBy('fromTs')
-        .limit(SPANS_PER_RUN)
-        .execute();
-      for (const work of joinSpans(spans)) {
-        const replays = await replay(db.read, work);
-        await monitor.change([], async (commit) => {
-          const plant = await commit.trx
-            .selectFrom('plants')
-            .selectAll()
-            .where('id', '=', work.plantId)
-            .executeTakeFirst();
-          if (plant?.deletedAt === null) for (const one of replays) await logExcursions(commit, plant, work, one);
-          await commit.trx.deleteFrom('lateSpans').where('id', 'in', work.spanIds).execute();
-        });
+    async run(stopping) {
+      const plants = await db.read.selectFrom('lateSpans').select('plantId').distinct().execute();
+      for (const { plantId } of plants) {
+        const rows = await db.read
+          .selectFrom('lateSpans')
+          .selectAll()
+          .where('plantId', '=', plantId)
+          .orderBy('fromTs')
+          .limit(SPANS_PER_RUN)
+          .execute();
+        await replayPlant(plantId, joinSpanRows(rows), stopping);
       }
     },
   };

@@ -1,6 +1,16 @@
-import { type Bounds, type EquipmentStatus, IDLE, matchKey, type PlantStatus, type RuleState } from '@biogas/core';
+import {
+  type Bounds,
+  type EquipmentStatus,
+  IDLE,
+  matchKey,
+  type PlantStatus,
+  type RuleLimits,
+  ruleLimits,
+  type RuleState,
+} from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
-import type { ParameterRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
+import { findRecentMutes } from '../alerts/mutes';
+import type { AlertRow, MuteRow, ParameterRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
 import { loadRowCursor, type RowCursor } from '../readings/rowWriter';
 import { decodeSignal, encodeSignals, type Signal } from '../readings/signal';
 
@@ -18,6 +28,10 @@ export interface PlantMemory {
   recoveredAt: number | null;
   /** The rules that are not idle. */
   ruleStates: Record<string, RuleState>;
+  /** The latest moment at which a rule's timer has ended, by its parameter's clock. */
+  timersRanUntil: number;
+  /** When the newest mute to have ended did so, as far as that has been acted on. */
+  mutesEndedAt: number;
   /** Parameters whose present silence has had its alert. */
   silentParameterIds: string[];
   /** When each item's collector status dates from. */
@@ -36,10 +50,12 @@ export interface WatchedParameter extends ParameterRow {
   /** Its enabled rules. */
   rules: WatchedRule[];
   /** The values that would change no rule. Null unless all are known to be idle. */
-  calm: Bounds | null;
+  idleWithin: Bounds | null;
 }
 
 export interface WatchedRule extends RuleRow {
+  parameter: WatchedParameter;
+  limits: RuleLimits;
   state: RuleState;
 }
 
@@ -53,16 +69,18 @@ export interface PlantState {
   /** By the tag as it was set up, and by its `matchKey`. */
   channelsByTag: Map<string, Channel>;
   parameters: WatchedParameter[];
+  parametersById: Map<string | null, WatchedParameter>;
   /** Disabled ones too. */
   rules: Map<string, WatchedRule>;
   /** By the `matchKey` of the name. */
   equipment: Map<string, { id: string; collectorStatus: EquipmentStatus }>;
   /** By subject. */
-  liveAlertIds: Map<string, string>;
+  liveAlerts: Map<string, AlertRow>;
+  mutes: MuteRow[];
 }
 
+/** A field that was not stored has its starting value. */
 export function readMemory(json: string | null | undefined): PlantMemory {
-  if (json) return JSON.parse(json) as PlantMemory;
   return {
     status: 'offline',
     lastReadingAt: null,
@@ -72,8 +90,11 @@ export function readMemory(json: string | null | undefined): PlantMemory {
     lostAt: null,
     recoveredAt: null,
     ruleStates: {},
+    timersRanUntil: 0,
+    mutesEndedAt: 0,
     silentParameterIds: [],
     equipmentTs: {},
+    ...(JSON.parse(json ?? '{}') as Partial<PlantMemory>),
   };
 }
 
@@ -84,6 +105,7 @@ export function addChannel(plant: PlantState, channel: Channel): void {
 
 export function setRuleState({ memory }: PlantState, rule: WatchedRule, state: RuleState): void {
   rule.state = state;
+  rule.parameter.idleWithin = null;
   if (state.phase === 'idle') delete memory.ruleStates[rule.id];
   else memory.ruleStates[rule.id] = state;
 }
@@ -93,7 +115,7 @@ export function toStateRow({ row, memory, channels }: PlantState): Tables['plant
 }
 
 /** Undefined for a deleted plant. */
-export async function loadPlantState(db: Queries, plantId: string): Promise<PlantState | undefined> {
+export async function loadPlantState(db: Queries, plantId: string, now: number): Promise<PlantState | undefined> {
   const row = await db
     .selectFrom('plants')
     .selectAll()
@@ -101,14 +123,15 @@ export async function loadPlantState(db: Queries, plantId: string): Promise<Plan
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
   if (!row) return undefined;
-  const [stored, cursor, channels, parameters, rules, equipment, liveAlerts] = await Promise.all([
+  const [stored, cursor, channels, parameters, rules, equipment, liveAlerts, mutes] = await Promise.all([
     db.selectFrom('plantStates').selectAll().where('plantSeq', '=', row.seq).executeTakeFirst(),
     loadRowCursor(db, row.seq),
     db.selectFrom('channels').selectAll().where('plantSeq', '=', row.seq).orderBy('slot').execute(),
     db.selectFrom('parameters').selectAll().where('plantId', '=', plantId).execute(),
     db.selectFrom('rules').selectAll().where('plantId', '=', plantId).execute(),
     db.selectFrom('equipment').select(['id', 'name', 'collectorStatus']).where('plantId', '=', plantId).execute(),
-    db.selectFrom('alerts').select(['id', 'subjectId']).where('plantId', '=', plantId).where(isLive).execute(),
+    db.selectFrom('alerts').selectAll().where('plantId', '=', plantId).where(isLive).execute(),
+    findRecentMutes(db, plantId, now),
   ]);
 
   const memory = readMemory(stored?.memory);
@@ -116,7 +139,7 @@ export async function loadPlantState(db: Queries, plantId: string): Promise<Plan
   const watched = new Map<string | null, WatchedParameter>(
     parameters.map((one) => [
       one.id,
-      Object.assign(one, { signal: decodeSignal(stored?.signals, one.slot), rules: [], calm: null }),
+      Object.assign(one, { signal: decodeSignal(stored?.signals, one.slot), rules: [], idleWithin: null }),
     ]),
   );
   const plant: PlantState = {
@@ -126,11 +149,20 @@ export async function loadPlantState(db: Queries, plantId: string): Promise<Plan
     channels: [],
     channelsByTag: new Map(),
     parameters: [...watched.values()],
-    rules: new Map(rules.map((rule) => [rule.id, Object.assign(rule, { state: memory.ruleStates[rule.id] ?? IDLE })])),
+    parametersById: watched,
+    rules: new Map(),
     equipment: new Map(equipment.map((item) => [matchKey(item.name), item])),
-    liveAlertIds: new Map(liveAlerts.map(({ subjectId, id }) => [subjectId, id])),
+    liveAlerts: new Map(liveAlerts.map((alert) => [alert.subjectId, alert])),
+    mutes,
   };
-  for (const rule of plant.rules.values()) if (rule.enabled) watched.get(rule.parameterId)?.rules.push(rule);
+  for (const row of rules) {
+    const parameter = watched.get(row.parameterId);
+    if (!parameter) continue;
+    const state = memory.ruleStates[row.id] ?? IDLE;
+    const rule = Object.assign(row, { parameter, limits: ruleLimits(row, parameter), state });
+    plant.rules.set(rule.id, rule);
+    if (rule.enabled) parameter.rules.push(rule);
+  }
   for (const { slot, tag, parameterId } of channels) {
     const parameter = watched.get(parameterId);
     const signal = parameter?.slot === slot ? parameter.signal : decodeSignal(stored?.signals, slot);

@@ -1,4 +1,7 @@
-import { IDLE, type Resolution, sameBounds, STALE_AFTER_MS } from '@biogas/core';
+import { isDeepStrictEqual } from 'node:util';
+import { currentValue, IDLE, type Resolution, sameBounds } from '@biogas/core';
+import { ofRule } from '../alerts/alertRows';
+import { hasReported, toLatest } from '../readings/signal';
 import type { Commit } from './commit';
 import { type PlantState, setRuleState, type WatchedRule } from './plantState';
 import { evaluateRule, runRuleTimers } from './thresholds';
@@ -6,34 +9,48 @@ import { evaluateRule, runRuleTimers } from './thresholds';
 function reasonToEnd(before: WatchedRule, after: WatchedRule | undefined): Resolution | null {
   if (!after) return 'rule_deleted';
   if (!after.enabled) return 'rule_disabled';
-  return sameBounds(before, after) ? null : 'rule_changed';
+  return sameBounds(before, after) && before.severity === after.severity ? null : 'rule_changed';
 }
 
-function isUnchanged(before: WatchedRule | undefined, after: WatchedRule): boolean {
-  if (!before?.enabled || !sameBounds(before, after)) return false;
-  return before.delayMin === after.delayMin && before.severity === after.severity;
+/** Ends the alerts of rules that have gone or changed, and re-arms a rule whose alert a person resolved. */
+function endChangedRules({ ledger, now }: Commit, before: PlantState, plant: PlantState): void {
+  for (const old of before.rules.values()) {
+    const rule = plant.rules.get(old.id);
+    const { state } = old;
+    const reason = reasonToEnd(old, rule);
+    if (reason) ledger.resolve(plant, old.id, now, reason);
+
+    // Where only the severity has changed, the time that the rule has been broken still counts.
+    const keepsLimits = rule?.enabled === 1 && sameBounds(old, rule);
+    if (reason && keepsLimits && state.phase === 'alerting' && state.backSince === null) {
+      const { startedAt, peak: peakValue } = state;
+      ledger.open(plant, { ...ofRule(rule.parameter, rule), startedAt, openedAt: now, peakValue });
+    }
+    const hasLostItsAlert = state.phase === 'alerting' && !plant.liveAlerts.has(old.id);
+    if (!keepsLimits || hasLostItsAlert) setRuleState(plant, rule ?? { ...old }, IDLE);
+  }
 }
 
 /** Carries a plant's rules and alerts across a change to its set-up. */
 export function reconcile(commit: Commit, before: PlantState | undefined, plant: PlantState): void {
-  for (const old of before?.rules.values() ?? []) {
-    const rule = plant.rules.get(old.id);
-    const reason = reasonToEnd(old, rule);
-    if (reason) commit.resolveAlert(plant, old.id, commit.now, reason);
-    const resolvedByHand = old.state.phase === 'alerting' && !plant.liveAlertIds.has(old.id);
-    if (reason || resolvedByHand) setRuleState(plant, rule ?? { ...old }, IDLE);
-  }
+  if (before) endChangedRules(commit, before, plant);
 
   for (const parameter of plant.parameters) {
-    const old = before?.parameters.find(({ id }) => id === parameter.id);
+    const { signal, intervalMin } = parameter;
+    const old = before?.parametersById.get(parameter.id);
     const retagged = old !== undefined && old.slot !== parameter.slot;
     // The last value holds until the new tag has a newer one.
-    const keepsOldValue = retagged && old.signal.usableTs >= parameter.signal.usableTs;
-    if (keepsOldValue) Object.assign(parameter.signal, old.signal);
-    if (commit.now - parameter.signal.usableTs >= STALE_AFTER_MS) continue;
+    const keepsOldValue = retagged && old.signal.usableTs >= signal.usableTs;
+    if (keepsOldValue) Object.assign(signal, old.signal);
+
+    const value = currentValue(hasReported(signal) ? toLatest(signal) : null, intervalMin, commit.now);
+    if (value === null) continue;
     for (const rule of parameter.rules) {
-      const hasNewValue = retagged && !keepsOldValue;
-      if (hasNewValue || !isUnchanged(before?.rules.get(rule.id), rule)) evaluateRule(commit, plant, parameter, rule);
+      const was = before?.rules.get(rule.id);
+      // A rule that has seen this value must not see it again: resolving by hand waits for the next.
+      const hasSeenValue = was?.enabled === 1 && (!retagged || keepsOldValue);
+      const isUnchanged = hasSeenValue && isDeepStrictEqual(was.limits, rule.limits);
+      if (!isUnchanged) evaluateRule(commit, plant, rule, value);
     }
   }
   runRuleTimers(commit, plant);

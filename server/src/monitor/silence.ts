@@ -1,4 +1,5 @@
 import { MINUTE, OFFLINE_AFTER_MS, plantStatusAt, silentAfterMs, staleAfterMs, toIso } from '@biogas/core';
+import { ofParameter } from '../alerts/alertRows';
 import type { Commit } from './commit';
 import type { PlantState, WatchedParameter } from './plantState';
 import { hasReported } from '../readings/signal';
@@ -23,7 +24,7 @@ export function updateStatus(commit: Commit, plant: PlantState): void {
   if (status === 'online' && memory.lostAt !== null) {
     memory.lostAt = null;
     memory.recoveredAt = commit.now;
-    commit.resolveAlert(plant, plant.row.id, commit.now, 'data_returned');
+    commit.ledger.resolve(plant, plant.row.id, commit.now, 'data_returned');
   }
 }
 
@@ -61,11 +62,16 @@ export function isSilenceCheckDue(plant: PlantState, now: number, listeningSince
 
 function endSilences(commit: Commit, plant: PlantState): void {
   plant.memory.silentParameterIds = plant.memory.silentParameterIds.filter((id) => {
-    const parameter = plant.parameters.find((candidate) => candidate.id === id);
+    const parameter = plant.parametersById.get(id);
     const watched = parameter !== undefined && parameter.rules.length > 0;
     if (watched && commit.now - parameter.signal.usableTs >= staleAfterMs(parameter.intervalMin)) return true;
     const hasRule = [...plant.rules.values()].some(({ parameterId }) => parameterId === id);
-    commit.resolveAlert(plant, id, commit.now, watched ? 'data_returned' : hasRule ? 'rule_disabled' : 'rule_deleted');
+    commit.ledger.resolve(
+      plant,
+      id,
+      commit.now,
+      watched ? 'data_returned' : hasRule ? 'rule_disabled' : 'rule_deleted',
+    );
     return false;
   });
 }
@@ -79,30 +85,26 @@ export function checkSilence(commit: Commit, plant: PlantState, listeningSince: 
 
   if (isDataLossDue(plant, now, listeningSince)) {
     memory.lossArmed = false;
-    if (!plant.liveAlertIds.has(row.id)) {
+    if (!plant.liveAlerts.has(row.id)) {
       const startedAt = memory.lastReadingAt ?? now;
-      commit.openAlert(
-        plant,
-        { kind: 'data_loss', subjectId: row.id, severity: 'critical', startedAt, openedAt: now },
-        now,
-      );
+      commit.ledger.open(plant, {
+        kind: 'data_loss',
+        subjectId: row.id,
+        severity: 'critical',
+        startedAt,
+        openedAt: now,
+      });
     }
   }
   for (const parameter of newlySilent(plant, now)) {
     memory.silentParameterIds.push(parameter.id);
-    commit.openAlert(
-      plant,
-      {
-        kind: 'sensor_silent',
-        subjectId: parameter.id,
-        parameterId: parameter.id,
-        parameterName: parameter.name,
-        unit: parameter.unit,
-        severity: parameter.rules.some(({ severity }) => severity === 'critical') ? 'critical' : 'warning',
-        startedAt: silentSince(parameter),
-        openedAt: now,
-      },
-      now,
-    );
+    commit.ledger.open(plant, {
+      ...ofParameter(parameter),
+      kind: 'sensor_silent',
+      subjectId: parameter.id,
+      severity: parameter.rules.some(({ severity }) => severity === 'critical') ? 'critical' : 'warning',
+      startedAt: silentSince(parameter),
+      openedAt: now,
+    });
   }
 }

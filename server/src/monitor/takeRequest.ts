@@ -7,9 +7,11 @@ import {
   matchKey,
   MINUTE,
   supersedes,
+  usableValue,
 } from '@biogas/core';
 import { MAX_SLOT } from '../readings/rowFormat';
 import type { Commit } from './commit';
+import { extendSpans, type LateSpan, toSpanRow } from './lateSpans';
 import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
 import { emptySignal, hasReported, toLatest } from '../readings/signal';
 import { evaluateRules } from './thresholds';
@@ -21,7 +23,7 @@ class Intake {
   readonly unmapped = new Set<string>();
   /** By slot. */
   readonly movedTiles: WatchedParameter[] = [];
-  readonly late = { parameterIds: new Set<string>(), fromTs: Infinity, toTs: -Infinity };
+  readonly late: LateSpan[] = [];
   private unmappedRoom: number | undefined;
 
   constructor(
@@ -66,27 +68,29 @@ class Intake {
     }
   }
 
-  private moveSignal({ signal, parameter }: Channel, ts: number, { value, quality }: CollectorReading): void {
+  private moveSignal({ signal, parameter }: Channel, ts: number, reading: CollectorReading): void {
     const { commit, plant } = this;
+    const usable = usableValue(reading);
+    const isNewest = supersedes(ts, signal.ts, commit.now);
     if (!hasReported(signal)) signal.firstTs = ts;
-    if (supersedes(ts, signal.ts, commit.now)) {
+    if (isNewest) {
       signal.ts = ts;
-      signal.value = value;
-      signal.quality = quality;
-      if (parameter) this.movedTiles[parameter.slot] = parameter;
+      signal.value = reading.value;
+      signal.quality = reading.quality;
     }
-    if (value === null || quality === 'bad') return;
-
-    if (supersedes(ts, signal.usableTs, commit.now)) {
+    if (usable !== null && supersedes(ts, signal.usableTs, commit.now)) {
       signal.usableTs = ts;
-      signal.usableValue = value;
+      signal.usableValue = usable;
       signal.usableArrivedAt = commit.now;
-      if (parameter) evaluateRules(commit, plant, parameter);
-    } else if (parameter?.rules.length) {
-      this.late.parameterIds.add(parameter.id);
-      this.late.fromTs = Math.min(this.late.fromTs, ts);
-      this.late.toTs = Math.max(this.late.toTs, ts);
     }
+    if (!parameter) return;
+
+    if (isNewest) {
+      this.movedTiles[parameter.slot] = parameter;
+      evaluateRules(commit, plant, parameter, usable);
+    }
+    const isLate = !isNewest || ts < plant.memory.timersRanUntil;
+    if (isLate && parameter.rules.length > 0) extendSpans(this.late, ts, ts).parameterIds.add(parameter.id);
   }
 
   /** Gives a new tag a channel while there is room, so that mapping it later finds its history. */
@@ -144,9 +148,7 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
   }
   const reachesBack = commit.now - (messages[0]?.ts ?? commit.now) > MINUTE;
   if (reachesBack && intake.accepted > movedTiles.length) commit.announceChange(plantId, 'backlog');
-  const { parameterIds, fromTs, toTs } = intake.late;
-  if (parameterIds.size > 0)
-    commit.lateSpans.push({ plantId, parameterIds: JSON.stringify([...parameterIds]), fromTs, toTs });
+  for (const span of intake.late) commit.lateSpans.push(toSpanRow(plantId, span));
   const refused = rejected[0];
   noteContact(commit, plant, refused?.tag ? `${refused.tag}: ${refused.reason}` : refused?.reason);
 

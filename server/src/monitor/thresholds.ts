@@ -1,49 +1,78 @@
-import { advanceRule, commonBounds, excess, ruleDeadline, type RuleStep, stepRule } from '@biogas/core';
-import { thresholdOpening } from '../alerts/alertRows';
+import {
+  advanceRule,
+  commonBounds,
+  excess,
+  ruleDeadline,
+  type RuleStep,
+  SECOND,
+  staleAfterMs,
+  stepRule,
+} from '@biogas/core';
+import { ofRule } from '../alerts/alertRows';
+import { parameterClock } from '../readings/signal';
 import type { Commit } from './commit';
 import { type PlantState, setRuleState, type WatchedParameter, type WatchedRule } from './plantState';
-import { parameterClock } from '../readings/signal';
 
-function apply(
-  commit: Commit,
-  plant: PlantState,
-  parameter: WatchedParameter,
-  rule: WatchedRule,
-  step: RuleStep,
-): void {
+const BACKLOG_HOLD_MS = 30 * SECOND;
+
+/** When an alert that rests on a reading of time `ts` is news. The next request of a backlog often resolves an old one. */
+export function raisedAt({ intervalMin }: WatchedParameter, ts: number, now: number): number {
+  return now - ts > staleAfterMs(intervalMin) ? now + BACKLOG_HOLD_MS : now;
+}
+
+function apply({ ledger, now }: Commit, plant: PlantState, rule: WatchedRule, step: RuleStep): void {
   if (step.state === rule.state) return;
   setRuleState(plant, rule, step.state);
   for (const event of step.events) {
-    if (event.type === 'opened') commit.openAlert(plant, thresholdOpening(parameter, rule, event), event.at);
-    else if (event.type === 'peaked') commit.raisePeak(plant, rule.id, event.peak);
-    else commit.resolveAlert(plant, rule.id, event.at, 'back_in_range');
+    const live = plant.liveAlerts.get(rule.id);
+    if (event.type === 'resolved') ledger.resolve(plant, rule.id, event.at, event.resolution);
+    if (event.type === 'peaked' && live) ledger.amend(plant, live, { peakValue: event.peak });
+    if (event.type !== 'opened') continue;
+    const { at: openedAt, startedAt, peak: peakValue } = event;
+    const times = { startedAt, openedAt, raisedAt: raisedAt(rule.parameter, openedAt, now) };
+    ledger.open(plant, { ...ofRule(rule.parameter, rule), ...times, peakValue });
   }
 }
 
-/** Shows a rule its parameter's newest usable reading. */
-export function evaluateRule(commit: Commit, plant: PlantState, parameter: WatchedParameter, rule: WatchedRule): void {
-  const { usableTs, usableValue } = parameter.signal;
-  apply(commit, plant, parameter, rule, stepRule(rule.state, rule, usableTs, usableValue));
+/** Shows a rule its parameter's newest reading, whose `value` is null unless it is usable. */
+export function evaluateRule(commit: Commit, plant: PlantState, rule: WatchedRule, value: number | null): void {
+  const isAcknowledged = plant.liveAlerts.get(rule.id)?.state === 'acknowledged';
+  apply(commit, plant, rule, stepRule(rule.state, rule.limits, rule.parameter.signal.ts, value, isAcknowledged));
 }
 
 /** As `evaluateRule`, for all of a parameter's rules. Nearly every reading concerns none of them. */
-export function evaluateRules(commit: Commit, plant: PlantState, parameter: WatchedParameter): void {
-  const { calm, rules, signal } = parameter;
-  if (calm && excess(signal.usableValue, calm) === 0) return;
-  for (const rule of rules) evaluateRule(commit, plant, parameter, rule);
-  parameter.calm = rules.every(({ state }) => state.phase === 'idle') ? commonBounds(rules) : null;
+export function evaluateRules(
+  commit: Commit,
+  plant: PlantState,
+  parameter: WatchedParameter,
+  value: number | null,
+): void {
+  const { idleWithin, rules } = parameter;
+  if (idleWithin && (value === null || excess(value, idleWithin) === 0)) return;
+  for (const rule of rules) evaluateRule(commit, plant, rule, value);
+  parameter.idleWithin = rules.every(({ state }) => state.phase === 'idle') ? commonBounds(rules) : null;
+}
+
+function rulesWithTimerDue({ memory, rules }: PlantState, now: number): WatchedRule[] {
+  return Object.keys(memory.ruleStates).flatMap((id) => {
+    const rule = rules.get(id);
+    return rule && ruleDeadline(rule.state, rule.limits) <= parameterClock(rule.parameter.signal, now) ? [rule] : [];
+  });
 }
 
 export function hasRuleTimerDue(plant: PlantState, now: number): boolean {
-  if (Object.keys(plant.memory.ruleStates).length === 0) return false;
-  return plant.parameters.some(({ rules, signal }) =>
-    rules.some((rule) => ruleDeadline(rule.state, rule) <= parameterClock(signal, now)),
-  );
+  return rulesWithTimerDue(plant, now).length > 0;
+}
+
+/** A timer assumes that the last value held. A reading that turns up from before its end must be replayed. */
+export function noteTimerRan({ memory }: PlantState, at: number): void {
+  memory.timersRanUntil = Math.max(memory.timersRanUntil, at);
 }
 
 export function runRuleTimers(commit: Commit, plant: PlantState): void {
-  for (const parameter of plant.parameters) {
-    const clock = parameterClock(parameter.signal, commit.now);
-    for (const rule of parameter.rules) apply(commit, plant, parameter, rule, advanceRule(rule.state, rule, clock));
+  for (const rule of rulesWithTimerDue(plant, commit.now)) {
+    const at = ruleDeadline(rule.state, rule.limits);
+    noteTimerRan(plant, at);
+    apply(commit, plant, rule, advanceRule(rule.state, rule.limits, at));
   }
 }

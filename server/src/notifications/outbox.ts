@@ -1,4 +1,4 @@
-import { can, MINUTE, SECOND } from '@biogas/core';
+import { can, MINUTE, type PlantMessage, SECOND } from '@biogas/core';
 import { type RawBuilder, sql } from 'kysely';
 import { batches } from '../db/batches';
 import type { Database } from '../db/database';
@@ -7,7 +7,6 @@ import { type Device, findDevices, isRecipient } from './recipients';
 
 export const REMINDER_EVERY_MS = 10 * MINUTE;
 export const MAX_BACK_OFF_MS = 30 * SECOND;
-const OLD_AFTER_MS = 5 * MINUTE;
 const OLD_ALERT_HOLD_MS = 30 * SECOND;
 
 // Rather than the present time, so that setting the server's clock back delays nothing.
@@ -39,14 +38,16 @@ async function insertPushes(trx: Queries, pushes: PushRow[]): Promise<void> {
 }
 
 /** Call in the transaction that opened these alerts, once they are stored. */
-export async function queuePushes(
-  trx: Queries,
-  opened: { row: AlertRow; trigger: string }[],
-  now: number,
-): Promise<void> {
-  const isOld = ({ kind, openedAt }: AlertRow): boolean => kind === 'threshold' && now - openedAt > OLD_AFTER_MS;
-  // Most of a backlog's alerts are over by the end of the same request.
-  const news = opened.filter(({ row }) => !(isOld(row) && row.state === 'resolved'));
+export async function queuePushes(trx: Queries, messages: PlantMessage[], now: number): Promise<void> {
+  const ids = messages.flatMap((one) =>
+    one.type === 'alert' && one.change === 'opened' && one.alert.needsAttention && one.alert.raisedAt
+      ? one.alertId
+      : [],
+  );
+  if (ids.length === 0) return;
+  const isOld = ({ raisedAt }: AlertRow): boolean => (raisedAt ?? 0) > now;
+  const rows = await trx.selectFrom('alerts').selectAll().where('id', 'in', ids).execute();
+  const news = rows.map((row) => ({ row, trigger: `${row.kind}:${row.parameterId ?? row.plantId}:${row.openedAt}` }));
   const devices = await findDevices(
     trx,
     news.map(({ row }) => row),
@@ -69,7 +70,12 @@ export async function queuePushes(
     for (const memberId of responders) reminders.push({ alertId, memberId, trigger, dueAt });
   }
   await insertPushes(trx, pushes);
-  for (const batch of batches(reminders)) await trx.insertInto('reminders').values(batch).execute();
+  for (const batch of batches(reminders))
+    await trx
+      .insertInto('reminders')
+      .values(batch)
+      .onConflict((row) => row.doNothing())
+      .execute();
 }
 
 /** A reminder belongs to a member, so it also reaches a phone on which they have signed in since. */

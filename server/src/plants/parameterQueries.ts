@@ -30,11 +30,12 @@ export async function listParameters(db: Queries, plantIds: string[], kind?: Par
     (kind ? all.where('kind', '=', kind) : all).execute(),
     signalsByPlant(db, plantIds),
   ]);
-  return rows.map(({ slot, position, enabledRules, ...shown }) => {
+  return rows.map(({ slot, position, keptDelays, enabledRules, ...shown }) => {
     const signal = decodeSignal(signals.get(shown.plantId), slot);
     return {
       ...shown,
       rangeAlerts: shown.rangeAlerts === 1,
+      alwaysNotify: shown.alwaysNotify === 1,
       watched: Boolean(enabledRules),
       latest: hasReported(signal) ? toLatest(signal) : null,
     };

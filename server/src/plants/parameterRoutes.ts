@@ -86,6 +86,7 @@ export function parameterRoutes(api: Api, { db }: Services): void {
           ...old,
           name: chosenName(old),
           rangeAlerts: old.rangeAlerts === 1,
+          alwaysNotify: old.alwaysNotify === 1,
           ...body,
         });
         await saveParameter(commit, plant, input, old);

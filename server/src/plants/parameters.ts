@@ -78,6 +78,8 @@ export async function saveParameter(
     name: input.name ?? defaultName(input),
     slot,
     rangeAlerts: flag(input.rangeAlerts),
+    alwaysNotify: flag(input.alwaysNotify),
+    keptDelays: old?.keptDelays ?? '{}',
   };
   await trx
     .insertInto('parameters')

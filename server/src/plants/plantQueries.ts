@@ -1,5 +1,6 @@
-import { currentValue, type Plant, plantStatusAt, toIso } from '@biogas/core';
+import { currentValue, DAY, type Plant, plantStatusAt, toIso } from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
+import { findMutesEndingAfter, toMute } from '../alerts/mutes';
 import type { Queries } from '../db/tables';
 import { notFound } from '../http/errors';
 import { readMemory } from '../monitor/plantState';
@@ -7,27 +8,28 @@ import { listParameters } from './parameterQueries';
 
 export async function listPlants(db: Queries, plantIds: string[], now: number): Promise<Plant[]> {
   if (plantIds.length === 0) return [];
-  const [rows, purityParameters] = await Promise.all([
+  const [rows, purityParameters, mutes] = await Promise.all([
     db
       .selectFrom('plants')
       .leftJoin('plantStates', 'plantStates.plantSeq', 'plants.seq')
       .selectAll('plants')
       .select('memory')
-      .select((eb) =>
-        eb
+      .select((eb) => {
+        const counted = eb
           .selectFrom('alerts')
           .select(eb.fn.countAll<number>().as('count'))
           .whereRef('alerts.plantId', '=', 'plants.id')
-          .where(isLive)
-          .as('openAlerts'),
-      )
+          .where('coveredBy', 'is', null);
+        return [counted.where(isLive).as('openAlerts'), counted.where('startedAt', '>', now - DAY).as('alertsLast24h')];
+      })
       .where('plants.id', 'in', plantIds)
       .orderBy('seq')
       .execute(),
     listParameters(db, plantIds, 'ch4'),
+    findMutesEndingAfter(db, plantIds, now),
   ]);
 
-  return rows.map(({ seq, ingestKeyHash, deletedAt, memory, openAlerts, ...shown }) => {
+  return rows.map(({ seq, ingestKeyHash, deletedAt, memory, openAlerts, alertsLast24h, ...shown }) => {
     const { lastReadingAt, lastContactAt, refusal } = readMemory(memory);
     const purityParameter = purityParameters.find(({ plantId }) => plantId === shown.id) ?? null;
     return {
@@ -37,6 +39,8 @@ export async function listPlants(db: Queries, plantIds: string[], now: number): 
       purity: purityParameter && currentValue(purityParameter.latest, purityParameter.intervalMin, now),
       purityParameter,
       openAlerts: openAlerts ?? 0,
+      alertsLast24h: alertsLast24h ?? 0,
+      mutes: mutes.filter(({ plantId }) => plantId === shown.id).map(toMute),
       lastContactAt: toIso(lastContactAt),
       lastRefusal: refusal && { at: toIso(refusal.at), reason: refusal.reason },
     };

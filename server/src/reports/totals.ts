@@ -8,6 +8,7 @@ import {
   type ParameterKind,
   type Summary,
   SUMMARY_MS,
+  usableValue,
 } from '@biogas/core';
 import { measure } from '../readings/figures';
 import { Measures } from '../readings/measures';
@@ -38,7 +39,7 @@ export async function hasReadings({ db, series, period }: ReportContext): Promis
     db,
     series,
     period.readingSpan,
-    (_index, _ts, value, quality) => (found ||= value !== null && quality !== 'bad'),
+    (_index, _ts, value, quality) => (found ||= usableValue({ value, quality }) !== null),
     () => found,
   );
   return found;

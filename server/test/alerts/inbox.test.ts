@@ -55,10 +55,10 @@ describe('acknowledging', () => {
     await server().advance(5 * MINUTE);
     expect((await plant.read()).openAlerts).toBe(0);
     expect((await operator.get('/alerts?needsAttention=true')).items).toMatchObject([{ state: 'resolved' }]);
-    expect(await operator.get('/alerts/counts')).toEqual({ needsAttention: 1, critical: 1 });
+    expect(await operator.get('/alerts/counts')).toEqual({ needsAttention: 1, critical: 1, acknowledged: 0, muted: 0 });
 
     expect(await operator.post(`${path}/acknowledge`)).toMatchObject({ state: 'resolved', ackByName: 'Olu' });
-    expect(await operator.get('/alerts/counts')).toEqual({ needsAttention: 0, critical: 0 });
+    expect(await operator.get('/alerts/counts')).toEqual({ needsAttention: 0, critical: 0, acknowledged: 0, muted: 0 });
   });
 
   it('is refused to a viewer', async () => {
@@ -107,7 +107,7 @@ describe('the inbox', () => {
     expect(await count(`plantId=${other.plant.id}`)).toBe(1);
     expect(await count('state=open')).toBe(3);
     expect(await count('state=resolved&severity=critical')).toBe(4);
-    expect(await count('needsAttention=false')).toBe(4);
+    expect(await count('needsAttention=false')).toBe(5);
     const assigned = await newMember(admin, 'operator', { plantIds: [other.plant.id] });
     expect(await count('', assigned)).toBe(1);
     expect(await count(`plantId=${plant.id}`, assigned)).toBe(0);

@@ -82,9 +82,9 @@ describe('changing a rule', () => {
     ]);
   });
 
-  it('leaves the alert, with its own name and severity, when only those change', async () => {
+  it('leaves the alert, with its own name, when only that and the delay change', async () => {
     const { admin, plant, ch4, rule } = await withOpenAlert();
-    await admin.patch(`/rules/${rule.id}`, { severity: 'critical', delayMin: 5 });
+    await admin.patch(`/rules/${rule.id}`, { delayMin: 5 });
     await admin.patch(`/parameters/${ch4.id}`, { name: 'Renamed' });
     expect(await plant.alerts()).toMatchObject([{ state: 'open', severity: 'warning', parameterName: ch4.name }]);
   });

@@ -101,14 +101,15 @@ describe('readings and alerts', () => {
     expect(await plant.alerts()).toMatchObject([{ state: 'resolved' }, { state: 'open' }]);
   });
 
-  it('lets a late reading into history, but not onto the tile or into a live alert', async () => {
+  it('lets a late reading into history, and into the log, but not onto the tile', async () => {
     const { plant, ch4, t0 } = await setUp();
     await plant.send({ CH4: 97.4 });
     await plant.send({ CH4: 93 }, t0 - 10 * MINUTE);
     await server().advance(5 * SECOND);
     expect((await plant.history(ch4, t0 - 20 * MINUTE, t0 + 1)).stats).toMatchObject({ count: 2, min: 93 });
     expect((await plant.latest(ch4)).value).toBe(97.4);
-    expect(await plant.alerts()).toMatchObject([{ state: 'resolved', late: true }]);
+    await server().advance(5 * MINUTE);
+    expect(await plant.alerts()).toMatchObject([{ late: true, raisedAt: null, resolvedAt: iso(t0 + 5 * MINUTE) }]);
   });
 
   it.each([

@@ -101,10 +101,7 @@ describe('a backlog', () => {
   test('whose critical alert ends during the wait still pushes the warning that opened with it', async () => {
     const { admin, plant, ch4, server } = await pushScene();
     await plant.rule(ch4, { low: 94, severity: 'critical' });
-    await plant.sendAll(
-      backlog(server.now(), (minute) => (minute < 50 ? 97 : Math.min(dip(minute), 95))),
-      60,
-    );
+    await plant.sendAll(backlog(server.now(), (minute) => (minute < 50 ? 97 : Math.min(dip(minute), 95))));
     await server.advance(30 * SECOND);
     expect(admin.pushes()).toMatchObject([{ channelId: 'warning' }]);
   });

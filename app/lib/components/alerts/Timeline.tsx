@@ -23,7 +23,7 @@ interface Step {
   note: string | null;
 }
 
-const ICONS = { opened: BellRing, acknowledged: Check, resolved: CheckCheck };
+const ICONS = { opened: BellRing, acknowledged: Check, note: Check, resolved: CheckCheck };
 
 export function Timeline({ alert }: { alert: AlertWithTimeline }): ReactElement {
   const now = useNow();

@@ -1,0 +1,204 @@
+import { type AlertChange, covers, needsAttention, type PlantMessage, type Resolution } from '@biogas/core';
+import { type AcknowledgementRow, type AlertRow, flag, type Queries } from '../db/tables';
+import { type AlertedPlant, isRecovering } from './alertedPlant';
+import { type AlertOpening, newAlertRow } from './alertRows';
+import { LedgerChanges, type NewEntry } from './ledgerChanges';
+import { isMuted } from './mutes';
+
+/** Who acknowledged an alert, and how. */
+export type Answer = Omit<AcknowledgementRow, 'alertId' | 'position' | 'type' | 'at'>;
+
+const DELETED_NAME = 'Deleted account';
+
+/**
+ * The only writer of alerts, for one transaction. Whoever opens, changes or ends an alert says what
+ * happened; what follows from it, such as covering, muting and needing attention, is worked out here.
+ */
+export class Ledger {
+  private readonly changes: LedgerChanges;
+
+  constructor(
+    readonly trx: Queries,
+    readonly now: number,
+    /** Undefined for a deleted plant. */
+    private readonly plantOf: (plantId: string) => Promise<AlertedPlant | undefined>,
+  ) {
+    this.changes = new LedgerChanges(trx);
+  }
+
+  /** Stored rows with their plants, each as the one object that this transaction changes. */
+  async take(rows: AlertRow[]): Promise<{ plant: AlertedPlant; alert: AlertRow }[]> {
+    const taken = [];
+    for (const row of rows) {
+      const plant = await this.plantOf(row.plantId);
+      const live = plant?.liveAlerts.get(row.subjectId);
+      if (plant) taken.push({ plant, alert: this.changes.rowOf(row.id) ?? (live?.id === row.id ? live : row) });
+    }
+    return taken;
+  }
+
+  /** It is news at once, unless the opening says otherwise. */
+  open(plant: AlertedPlant, opening: AlertOpening): AlertRow {
+    const alert = newAlertRow(plant.row, { raisedAt: this.now, ...opening });
+    this.changes.add(plant, alert, alert.resolvedAt === null ? 'opened' : 'resolved');
+    this.amend(plant, alert, this.muting(plant, alert));
+    return alert;
+  }
+
+  /** Changes an alert, and keeps its state and its plant's live alerts in step. */
+  amend(plant: AlertedPlant, alert: AlertRow, update: Partial<AlertRow>, change: AlertChange = 'updated'): void {
+    const next = { ...alert, ...update };
+    const hasEnded = next.resolvedAt !== null;
+    const isEnding = hasEnded && next.resolvedAt !== alert.resolvedAt;
+    if (isEnding) Object.assign(next, this.muting(plant, next));
+    // One that ends while it is being held back was never news.
+    if (hasEnded && alert.resolvedAt === null && (next.raisedAt ?? 0) > this.now) next.raisedAt = null;
+    next.state = hasEnded ? 'resolved' : next.ackAt === null ? 'open' : 'acknowledged';
+    next.needsAttention = flag(needsAttention(next, this.now));
+
+    if (!hasEnded) plant.liveAlerts.set(alert.subjectId, alert);
+    else if (plant.liveAlerts.get(alert.subjectId) === alert) plant.liveAlerts.delete(alert.subjectId);
+    if ((Object.keys(next) as (keyof AlertRow)[]).every((column) => next[column] === alert[column])) return;
+    this.changes.add(plant, alert, hasEnded && alert.resolvedAt === null ? 'resolved' : change);
+    Object.assign(alert, next);
+  }
+
+  /** Does nothing for a subject with no live alert. */
+  resolve(plant: AlertedPlant, subjectId: string, resolvedAt: number, resolution: Resolution): void {
+    const alert = plant.liveAlerts.get(subjectId);
+    if (!alert) return;
+    // A backlog can open and end both alerts of an excursion before any review.
+    this.linkCovered(plant);
+    this.amend(plant, alert, { resolvedAt, resolution });
+  }
+
+  /** The first acknowledgement stands, and later ones join the timeline. */
+  acknowledge(plant: AlertedPlant, alert: AlertRow, answer: Answer): void {
+    this.addEntry(plant, alert, { ...answer, type: 'acknowledged', at: this.now }, 'acknowledged');
+    if (alert.ackAt !== null) return;
+    const newestTs = plant.parametersById.get(alert.parameterId)?.signal.ts ?? -Infinity;
+    this.amend(plant, alert, {
+      ackBy: answer.byId,
+      ackByName: answer.byName,
+      ackAt: this.now,
+      ackTappedAt: answer.tappedAt,
+      ackNote: answer.note,
+      ackReadingTs: alert.resolvedAt === null && Number.isFinite(newestTs) ? newestTs : null,
+    });
+  }
+
+  addEntry(plant: AlertedPlant, alert: AlertRow, entry: NewEntry, change: AlertChange = 'updated'): void {
+    this.changes.add(plant, alert, change);
+    this.changes.addEntry(alert, entry);
+  }
+
+  /**
+   * For an alert that late readings show to be part of `heir`, or never to have been. What people wrote
+   * is not lost: it goes to the heir, or else the alert stays in the log.
+   */
+  async withdraw(plant: AlertedPlant, alert: AlertRow, heir?: AlertRow): Promise<void> {
+    const entries = await this.trx
+      .selectFrom('acknowledgements')
+      .selectAll()
+      .where('alertId', '=', alert.id)
+      .orderBy('position')
+      .execute();
+    if (!heir && entries.length > 0) {
+      return this.amend(plant, alert, { resolvedAt: alert.resolvedAt ?? alert.openedAt, resolution: 'corrected' });
+    }
+    if (heir) for (const entry of entries) this.addEntry(plant, heir, entry);
+    if (plant.liveAlerts.get(alert.subjectId) === alert) plant.liveAlerts.delete(alert.subjectId);
+    this.changes.remove(alert);
+    const covered = await this.trx.selectFrom('alerts').selectAll().where('coveredBy', '=', alert.id).execute();
+    for (const { alert: warning } of await this.take(covered)) {
+      if (!this.changes.isRemoved(warning)) this.amend(plant, warning, { coveredBy: heir?.id ?? null });
+    }
+  }
+
+  /** Brings a plant's live alerts into line with each other and with its mutes. Call it last in a commit. */
+  review(plant: AlertedPlant): void {
+    const covered = this.linkCovered(plant);
+    for (const alert of plant.liveAlerts.values()) {
+      const { muted, alwaysNotify } = this.muting(plant, alert);
+      // One that is on its way out is no news, so it stays as it was.
+      const isOut = !isRecovering(plant, alert);
+      const coveredBy = isOut && !covered.has(alert) ? null : alert.coveredBy;
+      const comesOut = muted < alert.muted || coveredBy !== alert.coveredBy || (isOut && alert.raisedAt === null);
+      if (comesOut) {
+        const raisedAt = Math.max(this.now, alert.raisedAt ?? 0);
+        this.amend(plant, alert, { muted, alwaysNotify, coveredBy, raisedAt, late: 0 });
+      } else if (muted !== alert.muted || alwaysNotify !== alert.alwaysNotify) {
+        this.amend(plant, alert, { muted, alwaysNotify });
+      }
+    }
+  }
+
+  /** Takes the names of deleted accounts off alerts and mutes, in organisations that these people have left too. */
+  async forgetPeople(userIds: string[]): Promise<void> {
+    const { trx } = this;
+    const named = [
+      ['alerts', 'ackBy', 'ackByName'],
+      ['alerts', 'resolvedBy', 'resolvedByName'],
+      ['acknowledgements', 'byId', 'byName'],
+      ['mutes', 'byId', 'byName'],
+      ['mutes', 'endedById', 'endedByName'],
+    ] as const;
+    const live = await trx
+      .selectFrom('alerts')
+      .selectAll()
+      .where((eb) => eb('ackBy', 'in', userIds).or('ownerId', 'in', userIds))
+      .where('state', '<>', 'resolved')
+      .execute();
+    for (const { plant, alert } of await this.take(live)) {
+      if (userIds.includes(alert.ackBy ?? '')) this.amend(plant, alert, { ackBy: null, ackByName: DELETED_NAME });
+      if (userIds.includes(alert.ownerId ?? '')) this.amend(plant, alert, { ownerName: DELETED_NAME });
+    }
+    await trx
+      .updateTable('alerts')
+      .set((eb) => ({ revision: eb('revision', '+', 1) }))
+      .where((eb) => eb('ackBy', 'in', userIds).or('resolvedBy', 'in', userIds).or('ownerId', 'in', userIds))
+      .execute();
+    // The owner's id stays, since without it the alert would pass for a plant-wide one.
+    await trx.updateTable('alerts').set({ ownerName: DELETED_NAME }).where('ownerId', 'in', userIds).execute();
+    for (const [table, id, name] of named) {
+      await trx
+        .updateTable(table)
+        .set({ [id]: null, [name]: DELETED_NAME })
+        .where(id, 'in', userIds)
+        .execute();
+    }
+  }
+
+  /** Writes all that has changed so far, and gives what to tell subscribers once it is on disk. */
+  save(): Promise<PlantMessage[]> {
+    return this.changes.save();
+  }
+
+  /** An alert that has ended is muted if it was so at its end. */
+  private muting(plant: AlertedPlant, alert: AlertRow): Pick<AlertRow, 'muted' | 'alwaysNotify'> {
+    const alwaysNotify = plant.parametersById.get(alert.parameterId)?.alwaysNotify ?? 0;
+    const at = Math.min(this.now, alert.resolvedAt ?? Infinity);
+    return { alwaysNotify, muted: flag(!alwaysNotify && isMuted(plant.mutes, alert.parameterId, at)) };
+  }
+
+  /** Gives the live warnings that a live critical alert covers. They take its acknowledgement too. */
+  private linkCovered(plant: AlertedPlant): Set<AlertRow> {
+    const covered = new Set<AlertRow>();
+    const criticals = new Map<string | null, AlertRow[]>();
+    for (const alert of plant.liveAlerts.values()) {
+      const { severity, parameterId } = alert;
+      if (severity === 'critical') criticals.set(parameterId, [...(criticals.get(parameterId) ?? []), alert]);
+    }
+    for (const warning of plant.liveAlerts.values()) {
+      const candidates = criticals.get(warning.parameterId)?.filter((critical) => covers(critical, warning));
+      const cover = candidates?.find(({ id }) => id === warning.coveredBy) ?? candidates?.[0];
+      if (!cover) continue;
+      covered.add(warning);
+      if (warning.coveredBy !== cover.id) this.amend(plant, warning, { coveredBy: cover.id });
+      if (cover.ackByName === null || warning.ackAt !== null) continue;
+      const { ackBy: byId, ackByName: byName, ackNote: note } = cover;
+      this.acknowledge(plant, warning, { byId, byName, note, actionId: null, tappedAt: null });
+    }
+    return covered;
+  }
+}
