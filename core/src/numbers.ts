@@ -4,12 +4,23 @@ export type ParsedNumber = { ok: true; value: number } | { ok: false; reason: st
 
 // No digit can match in two ways, so refusing a long run of them takes one pass.
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
-const THOUSANDS_OR_DECIMAL_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+
+function tidy(input: string): string {
+  return input.trim().replace(/^[−–]/, '-');
+}
+
+/** Both meanings of a number such as "1.100" or "1,100", whose mark could set off thousands. Null for any other. */
+export function thousandsDoubt(input: string): { decimal: number; thousands: number } | null {
+  const text = tidy(input);
+  if (!THOUSANDS_OR_DECIMAL.test(text)) return null;
+  return { decimal: Number(text.replace(',', '.')), thousands: Number(text.replace(/[.,]/, '')) };
+}
 
 /** Reads a number as people and gateways write it, with a point or a comma. */
 export function parseDecimal(input: string): ParsedNumber {
-  const text = input.trim().replace(/^[−–]/, '-');
-  if (THOUSANDS_OR_DECIMAL_COMMA.test(text)) {
+  const text = tidy(input);
+  if (text.includes(',') && THOUSANDS_OR_DECIMAL.test(text)) {
     const choices = `${text.replace(',', '.')} or ${text.replace(',', '')}`;
     return { ok: false, reason: `"${text}" is ambiguous: write ${choices}` };
   }

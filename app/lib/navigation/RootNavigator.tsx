@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback, useState } from 'react';
+import { needing } from '../components/commons/Permitted';
 import { Shell } from '../components/shell/Shell';
 import { useNotificationTap, useSessionStage } from '../hooks/data';
 import { AlertPage } from '../pages/AlertPage';
@@ -26,6 +27,8 @@ import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+
+const forAdministrators = needing('administer');
 
 const THEME = {
   ...DefaultTheme,
@@ -71,18 +74,18 @@ export function RootNavigator(): ReactElement {
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Alert" component={AlertPage} getId={({ params }) => params.alertId} />
-              <Stack.Screen name="PlantEditor" component={PlantEditorPage} />
+              <Stack.Screen name="PlantEditor" component={PlantEditorPage} layout={forAdministrators} />
               <Stack.Screen name="IngestKey" component={IngestKeyPage} />
-              <Stack.Screen name="ParameterEditor" component={ParameterEditorPage} />
+              <Stack.Screen name="ParameterEditor" component={ParameterEditorPage} layout={forAdministrators} />
               <Stack.Screen name="RuleEditor" component={RuleEditorPage} />
               <Stack.Screen name="EquipmentEditor" component={EquipmentEditorPage} />
               <Stack.Screen name="Report" component={ReportPage} />
               <Stack.Screen name="Profile" component={ProfilePage} />
               <Stack.Screen name="Password" component={PasswordPage} />
               <Stack.Screen name="QuietHours" component={QuietHoursPage} />
-              <Stack.Screen name="Members" component={MembersPage} />
-              <Stack.Screen name="Member" component={MemberPage} />
-              <Stack.Screen name="Invite" component={InvitePage} />
+              <Stack.Screen name="Members" component={MembersPage} layout={forAdministrators} />
+              <Stack.Screen name="Member" component={MemberPage} layout={forAdministrators} />
+              <Stack.Screen name="Invite" component={InvitePage} layout={forAdministrators} />
             </>
           )}
         </Stack.Navigator>

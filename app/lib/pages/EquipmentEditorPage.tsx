@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Permitted } from '../components/commons/Permitted';
 import { LoadedPage } from '../components/commons/States';
 import { EquipmentEditor } from '../components/equipment/EquipmentEditor';
 import { useEquipment } from '../hooks/data';
@@ -8,11 +9,10 @@ import type { RootPageProps } from '../navigation/routes';
 export function EquipmentEditorPage({ route }: RootPageProps<'EquipmentEditor'>): ReactElement {
   const { plantId, equipmentId } = route.params;
   return (
-    <LoadedPage title="Equipment" resource={useItem(useEquipment(plantId), equipmentId)}>
-      {({ items, item }) => (
-        // The collector's status goes on changing while the editor is open.
-        <EquipmentEditor plantId={plantId} equipment={items.find(({ id }) => id === equipmentId) ?? item} />
-      )}
-    </LoadedPage>
+    <Permitted needs={equipmentId ? 'operate' : 'administer'}>
+      <LoadedPage title="Equipment" resource={useItem(useEquipment(plantId), equipmentId)}>
+        {({ item }) => <EquipmentEditor plantId={plantId} equipment={item} />}
+      </LoadedPage>
+    </Permitted>
   );
 }

@@ -1,4 +1,6 @@
+import { matchKey } from '@biogas/core';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Section } from '../components/commons/Section';
 import { LoadedPage } from '../components/commons/States';
 import { NumberField, TextField } from '../components/forms/fields';
@@ -11,6 +13,8 @@ import type { RootPageProps } from '../navigation/routes';
 function PlantEditor({ plant }: { plant?: LivePlant }): ReactElement {
   const form = usePlantForm(plant);
   const { control } = form;
+  const siteCode = useWatch({ control, name: 'siteCode' });
+  const isRecoded = plant && matchKey(siteCode) !== matchKey(plant.siteCode);
   return (
     <FormPage title={plant ? 'Edit plant' : 'New plant'} form={form}>
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
@@ -20,11 +24,21 @@ function PlantEditor({ plant }: { plant?: LivePlant }): ReactElement {
         name="siteCode"
         label="Site code"
         hint="As the collector sends it, such as BM-02."
+        caution={
+          isRecoded ? `A collector that still sends ${plant.siteCode} will be refused. Change it there too.` : undefined
+        }
         autoCapitalize="characters"
       />
       <NumberField unsigned control={control} name="capacityNm3h" label="Nominal capacity" suffix="Nm³/h" />
       <Section title="Regulatory profile" caption="Compliance reports show the time at or above this purity.">
-        <NumberField unsigned control={control} name="purityThresholdPct" label="Purity threshold" suffix="% CH₄" />
+        <NumberField
+          unsigned
+          small
+          control={control}
+          name="purityThresholdPct"
+          label="Purity threshold"
+          suffix="% CH₄"
+        />
         <TextField control={control} name="standardName" label="Standard (optional)" placeholder="EN 16723-1" />
       </Section>
       <LocationFields form={form} />

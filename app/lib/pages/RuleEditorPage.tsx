@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Permitted } from '../components/commons/Permitted';
 import { LoadedPage } from '../components/commons/States';
 import { RuleEditor } from '../components/rules/RuleEditor';
 import { useParameters, useRules } from '../hooks/data';
@@ -13,7 +14,15 @@ export function RuleEditorPage({ route }: RootPageProps<'RuleEditor'>): ReactEle
       {(parameters) => (
         <LoadedPage title="Rule" resource={rules}>
           {({ items, item }) => (
-            <RuleEditor plantId={plantId} parameters={parameters} rules={items} rule={item} parameterId={parameterId} />
+            <Permitted needs={item?.plantWide ? 'administer' : 'operate'}>
+              <RuleEditor
+                plantId={plantId}
+                parameters={parameters}
+                rules={items}
+                rule={item}
+                parameterId={parameterId}
+              />
+            </Permitted>
           )}
         </LoadedPage>
       )}

@@ -8,8 +8,8 @@ export type EquipmentPatch = z.input<typeof equipmentPatchSchema>;
 export const equipmentService = {
   list: (plantId: string, signal?: AbortSignal): Promise<Equipment[]> =>
     request(equipmentSchema.array(), 'GET', route`/plants/${plantId}/equipment`, { signal }),
-  create: (plantId: string, data: EquipmentInput): Promise<Equipment> =>
-    request(equipmentSchema, 'POST', route`/plants/${plantId}/equipment`, { data }),
+  create: (plantId: string, data: EquipmentInput, actionId: string): Promise<Equipment> =>
+    request(equipmentSchema, 'POST', route`/plants/${plantId}/equipment`, { data, params: { actionId } }),
   update: (id: string, data: EquipmentPatch): Promise<Equipment> =>
     request(equipmentSchema, 'PATCH', route`/equipment/${id}`, { data }),
   remove: (id: string): Promise<void> => command('DELETE', route`/equipment/${id}`),

@@ -10,8 +10,8 @@ import { command, request, route } from './apiClient';
 export const parameterService = {
   list: (plantId: string, signal?: AbortSignal): Promise<Parameter[]> =>
     request(parameterSchema.array(), 'GET', route`/plants/${plantId}/parameters`, { signal }),
-  create: (plantId: string, data: ParameterInput): Promise<Parameter> =>
-    request(parameterSchema, 'POST', route`/plants/${plantId}/parameters`, { data }),
+  create: (plantId: string, data: ParameterInput, actionId: string): Promise<Parameter> =>
+    request(parameterSchema, 'POST', route`/plants/${plantId}/parameters`, { data, params: { actionId } }),
   update: (id: string, data: Partial<ParameterInput>): Promise<Parameter> =>
     request(parameterSchema, 'PATCH', route`/parameters/${id}`, { data }),
   remove: (id: string): Promise<void> => command('DELETE', route`/parameters/${id}`),

@@ -11,7 +11,11 @@ import { command, request, route } from './apiClient';
 
 export const plantService = {
   list: (signal?: AbortSignal): Promise<Plant[]> => request(plantSchema.array(), 'GET', '/plants', { signal }),
-  create: (data: PlantInput): Promise<CreatedPlant> => request(createdPlantSchema, 'POST', '/plants', { data }),
+  async create(data: PlantInput, actionId: string): Promise<CreatedPlant> {
+    const plant = await request(createdPlantSchema.or(plantSchema), 'POST', '/plants', { data, params: { actionId } });
+    // A repeat comes without the key, which was lost with the first answer.
+    return 'ingestKey' in plant ? plant : { ...plant, ...(await plantService.replaceIngestKey(plant.id)) };
+  },
   update: (id: string, data: Partial<PlantInput>): Promise<Plant> =>
     request(plantSchema, 'PATCH', route`/plants/${id}`, { data }),
   remove: (id: string, confirmName: string): Promise<void> =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { parseDecimal } from '../numbers';
+import { parseDecimal, thousandsDoubt } from '../numbers';
 
 export const id = z.uuid('Not a valid id');
 export const instant = z.iso.datetime({ offset: true, error: 'Give a time like 2026-02-03T10:15:00Z' });
@@ -30,26 +30,29 @@ export function optionalText(max: number): z.ZodType<string | null, string | nul
 
 export const note = optionalText(LIMITS.noteLength);
 
-function readTyped(input: number | string | null, context: z.RefinementCtx): number | null {
-  if (typeof input !== 'string') return input;
-  if (input.trim() === '') return null;
-  const parsed = parseDecimal(input);
-  if (parsed.ok) return parsed.value;
-  context.addIssue({ code: 'custom', message: parsed.reason });
-  return z.NEVER;
+function typedNumber(check: z.ZodNumber): z.ZodType<number | null, number | string | null> {
+  return z.union([z.number(), z.string(), z.null()], 'Enter a number').transform((input, context) => {
+    if (typeof input !== 'string') return input;
+    if (input.trim() === '') return null;
+    // A latitude of "48,137" cannot mean thousands.
+    const doubt = thousandsDoubt(input);
+    if (doubt && !check.safeParse(doubt.thousands).success) return doubt.decimal;
+    const parsed = parseDecimal(input);
+    if (parsed.ok) return parsed.value;
+    context.addIssue({ code: 'custom', message: parsed.reason });
+    return z.NEVER;
+  });
 }
-
-const typedNumber = z.union([z.number(), z.string(), z.null()], 'Enter a number').transform(readTyped);
 
 export const anyNumber = z.number('Enter a number');
 
 /** A number, or the text of a form's number field. */
 export function decimal(check: z.ZodNumber = anyNumber): z.ZodType<number, number | string | null> {
-  return typedNumber.pipe(check);
+  return typedNumber(check).pipe(check);
 }
 
 export function optionalDecimal(check: z.ZodNumber = anyNumber): z.ZodType<number | null, number | string | null> {
-  return typedNumber.pipe(check.nullable());
+  return typedNumber(check).pipe(check.nullable());
 }
 
 export function between(min: number, max: number): z.ZodNumber {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { IS_SERVER_FIXED } from '../../hooks/data';
-import { type Binding, TextField } from '../forms/fields';
+import type { Binding } from '../forms/Bound';
+import { TextField } from '../forms/fields';
 
 export function ServerField<Values extends FieldValues>(
   props: Binding<Values> & { onBlur?: () => void },

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useLateFailure } from '../../hooks/forms/useLateFailure';
 import { tw } from '../../utils/theme';
 import { Input } from '../forms/Input';
 import { Text } from '../primitives/Text';
@@ -23,14 +24,16 @@ export function ConfirmDialog(props: Confirmation & { onClose: () => void }): Re
   const [typed, setTyped] = useState('');
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
+  const showFailure = useLateFailure(({ message }) => setFailure(message));
 
   async function confirm(): Promise<void> {
     setBusy(true);
+    setFailure(undefined);
     try {
       await onConfirm();
       onClose();
     } catch (error) {
-      setFailure((error as Error).message);
+      showFailure(error as Error);
       setBusy(false);
     }
   }
@@ -38,17 +41,25 @@ export function ConfirmDialog(props: Confirmation & { onClose: () => void }): Re
   return (
     <Dialog
       title={title}
-      onClose={onClose}
+      // What has been sent cannot be called back, so nothing may look as if it did that.
+      onClose={() => busy || onClose()}
       actions={
         <>
-          <Button compact variant="outline" label={cancelLabel} onPress={onClose} style={tw`shrink grow`} />
+          <Button
+            compact
+            variant="outline"
+            label={cancelLabel}
+            disabled={busy}
+            onPress={onClose}
+            style={tw`shrink grow`}
+          />
           <Button
             compact
             variant={danger ? 'danger' : 'primary'}
             label={confirmLabel}
             busy={busy}
             disabled={typedName && typed.trim() !== typedName.name}
-            onPress={confirm}
+            onPress={() => void confirm()}
             style={tw`shrink grow`}
           />
         </>

@@ -25,7 +25,7 @@ const STATUSES = [
 
 /** Operators set the status by hand. Administrators also change the rest. */
 export function EquipmentEditor({ plantId, equipment }: { plantId: string; equipment?: Equipment }): ReactElement {
-  const { form, overriding, clearOverride, remove } = useEquipmentForm(plantId, equipment);
+  const { form, overriding, chooseStatus, clearOverride, remove } = useEquipmentForm(plantId, equipment);
   const { control } = form;
   const isAdmin = useCan('administer');
   const current = useCollectorIsCurrent(plantId);
@@ -71,6 +71,7 @@ export function EquipmentEditor({ plantId, equipment }: { plantId: string; equip
         label="Status"
         hint="One set by hand lasts until it is cleared."
         options={STATUSES}
+        onChange={chooseStatus}
       />
       {overriding && <TextField multiline control={control} name="note" label="Note" hint="Tell colleagues why." />}
       {isAdmin && <Section title="Details">{identity}</Section>}

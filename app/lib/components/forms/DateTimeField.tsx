@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+import { type Binding, Bound } from './Bound';
 import { DateTimeInput } from './DateTimeInput';
-import type { Binding } from './fields';
 import type { PickerProps } from './pickerProps';
 
 export function DateTimeField<Values extends FieldValues>({
@@ -9,6 +9,9 @@ export function DateTimeField<Values extends FieldValues>({
   name,
   ...props
 }: Binding<Values> & Pick<PickerProps, 'mode' | 'label'>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return <DateTimeInput value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...props} />;
+  return (
+    <Bound control={control} name={name}>
+      {(field) => <DateTimeInput {...field} {...props} />}
+    </Bound>
+  );
 }

@@ -6,22 +6,29 @@ import { Text } from '../primitives/Text';
 export interface FieldText {
   label: string;
   hint?: string;
+  /** Worth a second look, though it can be saved. */
+  caution?: string;
   error?: string;
 }
 
-/** A label over a control, with its error or else its hint beneath. */
-export function Field({ label, hint, error, children }: FieldText & { children: ReactNode }): ReactElement {
+/** What stands under a control: its error, or else its caution, or else its hint. */
+export function FieldNote({ hint, caution, error }: Omit<FieldText, 'label'>): ReactElement | null {
+  const warning = error || caution;
+  if (!warning) return hint ? <Text variant="caption">{hint}</Text> : null;
+  return (
+    <Text role="alert" variant="caption" colour={error ? 'alarm' : 'warn'}>
+      {warning}
+    </Text>
+  );
+}
+
+/** A label over a control, with its note beneath. */
+export function Field({ label, children, ...note }: FieldText & { children: ReactNode }): ReactElement {
   return (
     <View style={tw`gap-1.5`}>
       <Text variant="label">{label}</Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" colour="alarm">
-          {error}
-        </Text>
-      ) : hint ? (
-        <Text variant="caption">{hint}</Text>
-      ) : null}
+      <FieldNote {...note} />
     </View>
   );
 }

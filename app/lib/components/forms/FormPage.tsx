@@ -18,21 +18,32 @@ export function FormFailure({ form }: { form: FormStatus }): ReactElement | null
   );
 }
 
-/** Asks before the screen is left, `when` that would lose typed text. */
-export function LeaveQuestion({ when }: { when: boolean }): ReactElement | null {
+type Question = Omit<Confirmation, 'onConfirm'>;
+
+const UNSAVED: Question = {
+  title: 'Discard your changes?',
+  message: 'What you typed here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+const STILL_SAVING: Question = {
+  title: 'Still saving',
+  message: 'If you leave and the save fails, you will be told, but what you typed will be lost.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Wait',
+};
+
+/** Asks before the screen is left, `when` that would lose something: typed text, unless `question` says otherwise. */
+export function LeaveQuestion({
+  when,
+  question = UNSAVED,
+}: {
+  when: boolean;
+  question?: Question;
+}): ReactElement | null {
   const { asking, leave, stay } = useLeaveGuard(when);
-  if (!asking) return null;
-  return (
-    <ConfirmDialog
-      danger
-      title="Discard your changes?"
-      message="What you typed here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={leave}
-      onClose={stay}
-    />
-  );
+  return asking ? <ConfirmDialog danger {...question} onConfirm={leave} onClose={stay} /> : null;
 }
 
 interface Props {
@@ -66,12 +77,13 @@ export function FormPage({ title, form, submitLabel = 'Save', deletion, children
           variant="dangerOutline"
           icon={Trash}
           label={deletion.label}
-          disabled={offline}
+          disabled={offline || form.saving}
           onPress={() => setDeleting(true)}
         />
       )}
       {deletion && deleting && <ConfirmDialog danger {...deletion} onClose={() => setDeleting(false)} />}
-      <LeaveQuestion when={form.dirty && !form.saving && !deleting} />
+      {/* The key ends the question with the save, so that it does not cover a failure. */}
+      <LeaveQuestion key={String(form.saving)} when={form.dirty} question={form.saving ? STILL_SAVING : UNSAVED} />
     </FooterPage>
   );
 }

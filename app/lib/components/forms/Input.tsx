@@ -21,16 +21,17 @@ export interface InputProps extends FieldText, TextInputProps {
 // The box shows focus, so the browser's own ring is left out.
 const TYPED: TextStyle = { fontFamily: FONTS.regular, fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 };
 
-export function Input({ label, hint, error, suffix, secret, verbatim, onBlur, ...props }: InputProps): ReactElement {
+export function Input(input: InputProps): ReactElement {
+  const { label, hint, caution, error, suffix, secret, verbatim, onBlur, ...props } = input;
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} caution={caution} error={error}>
       <View style={outlineStyle(error, focused)}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={error ?? caution ?? hint}
           secureTextEntry={secret && !revealed}
           {...((verbatim || secret) && { autoCapitalize: 'none', autoCorrect: false })}
           placeholderTextColor={COLOURS.idle}

@@ -3,17 +3,19 @@ import { View } from 'react-native';
 import { tw } from '../../utils/theme';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { FieldNote } from './Field';
 
 export interface SwitchProps {
   label: string;
   hint?: string;
+  error?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
 }
 
 /** The whole row is the control, since the platform's switch alone is too small for a glove. */
-export function Switch({ label, hint, value, onChange, disabled }: SwitchProps): ReactElement {
+export function Switch({ label, hint, error, value, onChange, disabled }: SwitchProps): ReactElement {
   return (
     <Touchable
       role="switch"
@@ -25,7 +27,7 @@ export function Switch({ label, hint, value, onChange, disabled }: SwitchProps):
     >
       <View style={tw`flex-1`}>
         <Text variant="strong">{label}</Text>
-        {hint ? <Text variant="caption">{hint}</Text> : null}
+        <FieldNote hint={hint} error={error} />
       </View>
       <View style={tw`h-8 w-13 justify-center rounded-full px-1 ${value ? 'items-end bg-forest' : 'bg-idle'}`}>
         <View style={tw`h-6 w-6 rounded-full bg-white`} />

@@ -1,36 +1,26 @@
-import type { ReactElement } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { thousandsDoubt } from '@biogas/core';
+import { type ReactElement, useRef } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Platform, type TextInput } from 'react-native';
 import { type Segment, Segments } from '../commons/Segments';
+import { type Binding, Bound } from './Bound';
 import { Field } from './Field';
 import { Input, type InputProps } from './Input';
 import { Select, type SelectProps } from './Select';
 import { Switch, type SwitchProps } from './Switch';
-
-/** Ties a control to one value of a form from `useSchemaForm`. */
-export interface Binding<Values extends FieldValues> {
-  control: Control<Values, unknown, FieldValues>;
-  name: FieldPath<Values>;
-}
 
 export function TextField<Values extends FieldValues>({
   control,
   name,
   ...props
 }: Binding<Values> & InputProps): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
+  const input = useRef<TextInput>(null);
   return (
-    <Input
-      ref={ref}
-      value={String(value ?? '')}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={error?.message}
-      {...props}
-    />
+    <Bound control={control} name={name} input={input}>
+      {({ value, onChange, error }) => (
+        <Input ref={input} value={String(value ?? '')} onChangeText={onChange} error={error} {...props} />
+      )}
+    </Bound>
   );
 }
 
@@ -41,12 +31,33 @@ const SIGNED_KEYPAD = Platform.select({
   default: 'default',
 } as const);
 
-/** Keeps the text as typed; the form's schema reads it as a number. */
+interface NumberProps extends InputProps {
+  unsigned?: boolean;
+  /** It cannot reach a thousand, so "48.137" has one meaning. */
+  small?: boolean;
+}
+
+/** Keeps the text as typed; the form's schema reads it as a number. Says how, where a point could mean thousands. */
 export function NumberField<Values extends FieldValues>({
   unsigned,
+  small,
   ...props
-}: Binding<Values> & InputProps & { unsigned?: boolean }): ReactElement {
-  return <TextField verbatim keyboardType={unsigned ? 'decimal-pad' : SIGNED_KEYPAD} {...props} />;
+}: Binding<Values> & NumberProps): ReactElement {
+  const { field, fieldState } = useController({ control: props.control, name: props.name });
+  const typed = String(field.value ?? '');
+  const doubt = fieldState.isDirty && !small && typed.includes('.') ? thousandsDoubt(typed) : null;
+  return (
+    <TextField
+      verbatim
+      keyboardType={unsigned ? 'decimal-pad' : SIGNED_KEYPAD}
+      caution={doubt ? `Read as the decimal ${doubt.decimal}, not as ${doubt.thousands}.` : undefined}
+      {...props}
+    />
+  );
+}
+
+function labelIn(options: readonly { value: unknown; label: string }[]): (value: unknown) => string | undefined {
+  return (value) => options.find((option) => option.value === value)?.label;
 }
 
 type SelectFieldProps<Value> = Omit<SelectProps<Value>, 'value' | 'onChange'> & {
@@ -59,28 +70,35 @@ export function SelectField<Values extends FieldValues, Value>({
   name,
   ...props
 }: Binding<Values> & SelectFieldProps<Value>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return <Select<Value> value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...props} />;
+  return (
+    <Bound control={control} name={name} describe={labelIn(props.options)}>
+      {(field) => <Select<Value> {...field} {...props} />}
+    </Bound>
+  );
 }
 
-interface SegmentsFieldProps {
+interface SegmentsFieldProps<Value> {
   label: string;
   hint?: string;
-  options: readonly Segment<unknown>[];
+  options: readonly Segment<Value>[];
+  /** As for a `SelectField`. */
+  onChange?: (value: Value) => void;
 }
 
-export function SegmentsField<Values extends FieldValues>({
+export function SegmentsField<Values extends FieldValues, Value>({
   control,
   name,
-  label,
   hint,
-  options,
-}: Binding<Values> & SegmentsFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  ...props
+}: Binding<Values> & SegmentsFieldProps<Value>): ReactElement {
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Segments kind="radio" label={label} options={options} value={field.value} onChange={field.onChange} />
-    </Field>
+    <Bound control={control} name={name} describe={labelIn(props.options)}>
+      {({ error, ...field }) => (
+        <Field label={props.label} hint={hint} error={error}>
+          <Segments kind="radio" {...field} {...props} />
+        </Field>
+      )}
+    </Bound>
   );
 }
 
@@ -89,6 +107,9 @@ export function SwitchField<Values extends FieldValues>({
   name,
   ...props
 }: Binding<Values> & Omit<SwitchProps, 'value' | 'onChange'>): ReactElement {
-  const { field } = useController({ control, name });
-  return <Switch value={Boolean(field.value)} onChange={field.onChange} {...props} />;
+  return (
+    <Bound control={control} name={name} describe={(on) => (on ? 'on' : 'off')}>
+      {({ value, ...field }) => <Switch value={Boolean(value)} {...field} {...props} />}
+    </Bound>
+  );
 }

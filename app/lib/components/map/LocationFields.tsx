@@ -34,8 +34,8 @@ export function LocationFields({ form }: { form: PlantForm }): ReactElement {
       </Row>
       {trouble && <Banner tone="warn" title={trouble} />}
       <FieldPair>
-        <NumberField control={control} name="lat" label="Latitude" suffix="°" />
-        <NumberField control={control} name="lng" label="Longitude" suffix="°" />
+        <NumberField small control={control} name="lat" label="Latitude" suffix="°" />
+        <NumberField small control={control} name="lng" label="Longitude" suffix="°" />
       </FieldPair>
     </Section>
   );

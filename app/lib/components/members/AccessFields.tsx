@@ -1,10 +1,11 @@
 import { ROLES } from '@biogas/core';
 import type { ReactElement } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { usePlants } from '../../hooks/data';
 import type { AccessValues } from '../../hooks/members/useMemberForms';
 import { ROLE_WORDS } from '../../utils/members';
 import { Loaded } from '../commons/States';
+import { Bound } from '../forms/Bound';
 import { CheckList } from '../forms/CheckList';
 import { Field } from '../forms/Field';
 import { SegmentsField, SwitchField } from '../forms/fields';
@@ -15,8 +16,9 @@ const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_WORDS[value].lab
 export function AccessFields(): ReactElement {
   const { control } = useFormContext<AccessValues>();
   const [role, allPlants] = useWatch({ control, name: ['role', 'allPlants'] });
-  const { field, fieldState } = useController({ control, name: 'plantIds' });
   const plants = usePlants();
+  const nameAll = (ids: string[]): string | undefined =>
+    plants.data?.flatMap(({ id, name }) => (ids.includes(id) ? name : [])).join(', ');
   return (
     <>
       <SegmentsField control={control} name="role" label="Role" hint={ROLE_WORDS[role].detail} options={ROLE_OPTIONS} />
@@ -24,11 +26,13 @@ export function AccessFields(): ReactElement {
         <SwitchField control={control} name="allPlants" label="All plants" hint="Also those that are added later." />
       )}
       {role !== 'admin' && !allPlants && (
-        <Field label="Plants" error={fieldState.error?.message}>
-          <Loaded resource={plants}>
-            {(items) => <CheckList label="Plants" items={items} value={field.value} onChange={field.onChange} />}
-          </Loaded>
-        </Field>
+        <Bound control={control} name="plantIds" describe={nameAll}>
+          {({ error, ...field }) => (
+            <Field label="Plants" error={error}>
+              <Loaded resource={plants}>{(items) => <CheckList label="Plants" items={items} {...field} />}</Loaded>
+            </Field>
+          )}
+        </Bound>
       )}
     </>
   );

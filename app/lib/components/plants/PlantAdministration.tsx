@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { type LivePlant, showNotice, useDeletePlant, useReplaceIngestKey } from '../../hooks/data';
+import { type ApiError, type LivePlant, showNotice, useDeletePlant, useReplaceIngestKey } from '../../hooks/data';
 import { handOverKey } from '../../hooks/plants/useIngestKey';
 import { ConfirmRow } from '../commons/ConfirmRow';
 import { ListGroup } from '../commons/ListRow';
@@ -15,7 +15,11 @@ export function PlantAdministration({ plant, onDeleted }: { plant: LivePlant; on
   const deletion = useDeletePlant(plant.id);
 
   async function replace(): Promise<void> {
-    handOverKey(plant.id, await replaceKey.mutateAsync());
+    const key = await replaceKey.mutateAsync().catch((error: ApiError) => {
+      if (!error.isTemporary) throw error;
+      throw new Error(`${error.message} The old key may have stopped working, so replace it again.`);
+    });
+    handOverKey(plant.id, key);
     navigation.navigate('IngestKey', { plantId: plant.id });
   }
 

@@ -6,7 +6,6 @@ import { type RuleEditing, type RuleStart, useRuleForm } from '../../hooks/rules
 import { SEVERITIES, SEVERITY_OPTIONS } from '../../utils/alerts';
 import { ruleDetail } from '../../utils/rules';
 import { Banner } from '../commons/Banner';
-import { Segments } from '../commons/Segments';
 import { Field, FieldPair } from '../forms/Field';
 import { NumberField, SegmentsField, SelectField, SwitchField } from '../forms/fields';
 import { FormPage } from '../forms/FormPage';
@@ -25,9 +24,13 @@ function Limits({ editing }: { editing: RuleEditing }): ReactElement {
   const high = <NumberField key="high" control={form.control} name="high" label="Upper limit" suffix={unit} />;
   return (
     <>
-      <Field label="Condition">
-        <Segments kind="radio" label="Condition" options={CONDITIONS} value={condition} onChange={chooseCondition} />
-      </Field>
+      <SegmentsField
+        control={form.control}
+        name="condition"
+        label="Condition"
+        options={CONDITIONS}
+        onChange={chooseCondition}
+      />
       {condition === 'outside' ? <FieldPair>{[low, high]}</FieldPair> : condition === 'below' ? low : high}
       {covering && (
         <Banner tone="idle" icon={Info} title="A rule already covers this limit">
@@ -96,6 +99,7 @@ export function RuleEditor(start: RuleStart): ReactElement {
       )}
       <NumberField
         unsigned
+        small
         control={control}
         name="delayMin"
         label="Delay"

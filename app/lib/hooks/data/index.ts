@@ -1,5 +1,6 @@
 // Everything that screens know of the server, the cache and the connection.
 export { DataProvider } from './DataProvider';
+export { reread } from './reread';
 export type { Change, Resource } from './resource';
 export * from './useAccount';
 export * from './useAlerts';

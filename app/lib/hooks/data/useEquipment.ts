@@ -2,6 +2,7 @@ import type { Equipment } from '@biogas/core';
 import { type EquipmentInput, type EquipmentPatch, equipmentService } from '../../services/equipmentService';
 import { KEPT_OFFLINE, keys } from '../../stores/cache/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
+import { useCreation } from './useCreation';
 
 export function useEquipment(plantId: string): Resource<Equipment[]> {
   return useResource({
@@ -12,7 +13,9 @@ export function useEquipment(plantId: string): Resource<Equipment[]> {
 }
 
 export function useCreateEquipment(plantId: string): Change<EquipmentInput, Equipment> {
-  return useChange((input) => equipmentService.create(plantId, input), [keys.plant(plantId)]);
+  return useCreation((input, actionId) => equipmentService.create(plantId, input, actionId), equipmentService.update, [
+    keys.plant(plantId),
+  ]);
 }
 
 export function useUpdateEquipment(plantId: string): Change<EquipmentPatch & { id: string }, Equipment> {

@@ -4,6 +4,7 @@ import { parameterService } from '../../services/parameterService';
 import { type ParameterInfo, parametersQuery } from '../../stores/cache/queries';
 import { keys, plantAndItsAlerts } from '../../stores/cache/queryClient';
 import { type Change, type Resource, toResource, useChange, useResource } from './resource';
+import { useCreation } from './useCreation';
 
 /** Without their values, so that readings leave the list alone. Each row calls `useLiveValue`. */
 export function useParameters(plantId: string | undefined): Resource<ParameterInfo[]> {
@@ -25,7 +26,11 @@ export function useUnmappedTags(plantId: string, enabled = true): Resource<Unmap
 }
 
 export function useCreateParameter(plantId: string): Change<ParameterInput, Parameter> {
-  return useChange((input) => parameterService.create(plantId, input), plantAndItsAlerts(plantId));
+  return useCreation(
+    (input, actionId) => parameterService.create(plantId, input, actionId),
+    parameterService.update,
+    plantAndItsAlerts(plantId),
+  );
 }
 
 export function useUpdateParameter(plantId: string): Change<Partial<ParameterInput> & { id: string }, Parameter> {

@@ -25,6 +25,7 @@ import {
 } from '../../stores/cache/queries';
 import { keys, queryClient } from '../../stores/cache/queryClient';
 import { type Change, itemOf, type Resource, useChange, useResource } from './resource';
+import { useCreation } from './useCreation';
 
 interface Standing {
   /** Ages by itself. */
@@ -106,7 +107,7 @@ export function useDashboard(plantId: string, period: DashboardPeriod): Resource
 }
 
 export function useCreatePlant(): Change<PlantInput, CreatedPlant> {
-  return useChange(plantService.create, [keys.plants]);
+  return useCreation(plantService.create, plantService.update, [keys.plants]);
 }
 
 export function useUpdatePlant(plantId: string): Change<Partial<PlantInput>, Plant> {

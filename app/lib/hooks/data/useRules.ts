@@ -2,6 +2,7 @@ import type { AlertRule, RuleInput } from '@biogas/core';
 import { type RulePatch, ruleService } from '../../services/ruleService';
 import { KEPT_OFFLINE, keys, plantAndItsAlerts } from '../../stores/cache/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
+import { useCreation } from './useCreation';
 
 export function useRules(plantId: string): Resource<AlertRule[]> {
   return useResource({
@@ -12,7 +13,11 @@ export function useRules(plantId: string): Resource<AlertRule[]> {
 }
 
 export function useCreateRule(plantId: string): Change<RuleInput, AlertRule> {
-  return useChange((input) => ruleService.create(plantId, input), plantAndItsAlerts(plantId));
+  return useCreation(
+    (input, actionId) => ruleService.create(plantId, input, actionId),
+    ruleService.update,
+    plantAndItsAlerts(plantId),
+  );
 }
 
 export function useUpdateRule(plantId: string): Change<RulePatch & { id: string }, AlertRule> {

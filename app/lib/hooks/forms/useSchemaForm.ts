@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { type DefaultValues, type FieldPath, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError } from '../data';
+import { isFieldShown } from './shownFields';
+import { useLateFailure } from './useLateFailure';
 
 /** What a form's frame needs, whatever its fields are. */
 export interface FormStatus {
@@ -13,15 +15,30 @@ export interface FormStatus {
   failure: string | undefined;
 }
 
-export type SchemaForm<Input extends FieldValues> = UseFormReturn<Input, unknown, FieldValues> & FormStatus;
+type Fields<Input extends FieldValues> = UseFormReturn<Input, unknown, FieldValues>;
+export type SchemaForm<Input extends FieldValues> = Fields<Input> & FormStatus;
 
-/** A form checked by a schema of core's. What the server refuses lands on its field, or else in `failure`. */
+/** A form checked by a schema of core's. To change something that is stored, see `useEditForm`. */
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
   save: (values: Output) => Promise<unknown>,
 ): SchemaForm<Input> {
-  const form = useForm<Input, unknown, FieldValues>({ resolver: zodResolver(schema), defaultValues });
+  return useSubmit(useFields(schema, defaultValues), save);
+}
+
+export function useFields<Input extends FieldValues>(
+  schema: z.ZodType<FieldValues, Input>,
+  defaultValues: DefaultValues<Input>,
+): Fields<Input> {
+  return useForm<Input, unknown, FieldValues>({ resolver: zodResolver(schema), defaultValues });
+}
+
+/** What the server refuses lands on its field if that is shown, or else in `failure`. */
+export function useSubmit<Input extends FieldValues, Output extends FieldValues>(
+  form: Fields<Input>,
+  save: (values: Output) => Promise<unknown>,
+): SchemaForm<Input> {
   const { errors, isDirty, isSubmitting } = form.formState;
   const { subscribe, trigger } = form;
   const hasErrors = Object.keys(errors).length > 0;
@@ -32,17 +49,20 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       return subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && void trigger() });
   }, [hasErrors, subscribe, trigger]);
 
-  function showRefusal(error: Error): void {
+  const showRefusal = useLateFailure((error) => {
     const fields = Object.entries(error instanceof ApiError ? error.fields : {});
-    const own = fields.filter(([name]) => name in form.getValues());
-    own.forEach(([name, message], index) =>
+    const shown = fields.filter(([name]) => isFieldShown(form.control, name));
+    shown.forEach(([name, message], index) =>
       form.setError(name as FieldPath<Input>, { message }, { shouldFocus: index === 0 }),
     );
-    if (own.length === 0) form.setError('root', { message: fields[0]?.[1] ?? error.message });
-  }
+    if (shown.length === 0) form.setError('root', { message: fields[0]?.[1] ?? error.message });
+  });
 
   const submit = form.handleSubmit((values) => save(values as Output).catch(showRefusal));
-  const fieldFailure = hasErrors ? 'Check the fields marked in red.' : undefined;
+  const faults = Object.keys(errors);
+  const fieldFailure = faults.some((name) => isFieldShown(form.control, name))
+    ? 'Check the fields marked in red.'
+    : faults.map((name) => form.getFieldState(name as FieldPath<Input>).error?.message)[0];
   return {
     ...form,
     submit: () => void (isSubmitting || submit()),

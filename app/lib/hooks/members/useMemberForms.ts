@@ -2,7 +2,10 @@ import { type CreatedInvite, inviteInputSchema, type Member, reportFields, roleS
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 import type { RootNavigation } from '../../navigation/routes';
-import { showNotice, useCreateInvite, useMe, useRemoveMember, useUpdateMember } from '../data';
+import { reread, useCreateInvite, useMe, useRemoveMember, useUpdateMember } from '../data';
+import { useClose } from '../forms/useClose';
+import { useEditForm } from '../forms/useEditForm';
+import { leaveUnasked } from '../forms/useLeaveGuard';
 import { type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
 
 // The server takes an empty list as every plant, so unticking the last one must not save.
@@ -35,25 +38,25 @@ interface MemberEditing {
   remove: () => Promise<void>;
 }
 
-export function useMemberForm({ id, name, role, plantIds }: Member): MemberEditing {
+export function useMemberForm(member: Member): MemberEditing {
   const navigation = useNavigation<RootNavigation>();
+  const close = useClose();
+  const { id, name } = member;
   const isMe = useMe()?.user.id === id;
   const update = useUpdateMember();
   const removal = useRemoveMember();
-  const form = useSchemaForm(accessSchema, { role, plantIds, allPlants: plantIds.length === 0 }, async (values) => {
-    await update.mutateAsync({ id, ...toAccess(values) });
-    showNotice('Member saved');
-    // An administrator who steps down can no longer see the list of members.
-    if (isMe && values.role !== 'admin') navigation.popToTop();
-    else navigation.goBack();
-  });
-  return {
-    form,
-    isMe,
-    async remove() {
-      await removal.mutateAsync(id);
-      showNotice(`${name} was removed`);
-      navigation.goBack();
+  const form = useEditForm({
+    schema: accessSchema.transform(toAccess),
+    item: member,
+    toValues: ({ role, plantIds }: Member = member) => ({ role, plantIds, allPlants: plantIds.length === 0 }),
+    governs: { allPlants: ['plantIds'] },
+    reread: reread.member,
+    async update(changes) {
+      const { role } = await update.mutateAsync({ id, ...changes });
+      // An administrator who steps down can no longer see the list of members.
+      if (isMe && role !== 'admin' && navigation.isFocused()) leaveUnasked(navigation.popToTop);
     },
-  };
+    onSaved: () => close('Member saved'),
+  });
+  return { form, isMe, remove: () => removal.mutateAsync(id).then(() => close(`${name} was removed`)) };
 }

@@ -1,9 +1,10 @@
 import { chosenName, defaultName, KINDS, parameterInputSchema, type ParameterKind } from '@biogas/core';
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { type ParameterInfo, showNotice, useCreateParameter, useDeleteParameter, useUpdateParameter } from '../data';
-import { asTyped, type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
+import { type ParameterInfo, reread, useCreateParameter, useDeleteParameter, useUpdateParameter } from '../data';
+import { useClose } from '../forms/useClose';
+import { useEditForm } from '../forms/useEditForm';
+import { asTyped, type SchemaForm } from '../forms/useSchemaForm';
 
 const LIMIT_FIELDS = ['optMin', 'optMax', 'alarmMin', 'alarmMax'] as const;
 
@@ -32,23 +33,26 @@ interface ParameterEditing {
 }
 
 export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: ParameterStart): ParameterEditing {
-  const navigation = useNavigation();
+  const close = useClose();
   const create = useCreateParameter(plantId);
   const update = useUpdateParameter(plantId);
   const deletion = useDeleteParameter(plantId);
-  const start = parameter ?? { unit: firstKind && KINDS[firstKind].unit, ...suggestedLimits(firstKind) };
-  const defaults = {
-    ...asTyped(start, ['unit', 'intervalMin', ...LIMIT_FIELDS]),
-    name: (parameter && chosenName(parameter)) ?? '',
-    tag: tag ?? parameter?.tag ?? '',
-    kind: parameter?.kind ?? firstKind,
-    equipmentId: parameter?.equipmentId ?? null,
-    rangeAlerts: parameter?.rangeAlerts ?? true,
-  };
-  const form = useSchemaForm(parameterInputSchema, defaults, async (input) => {
-    await (parameter ? update.mutateAsync({ id: parameter.id, ...input }) : create.mutateAsync(input));
-    showNotice('Parameter saved');
-    navigation.goBack();
+  const blank = { unit: firstKind && KINDS[firstKind].unit, ...suggestedLimits(firstKind) };
+  const form = useEditForm({
+    schema: parameterInputSchema,
+    item: parameter,
+    toValues: (item) => ({
+      ...asTyped(item ?? blank, ['tag', 'unit', 'intervalMin', ...LIMIT_FIELDS]),
+      name: (item && chosenName(item)) ?? '',
+      kind: item?.kind ?? firstKind,
+      equipmentId: item?.equipmentId ?? null,
+      rangeAlerts: item?.rangeAlerts ?? true,
+    }),
+    prefilled: tag ? { tag } : undefined,
+    reread: reread.parameter,
+    create: create.mutateAsync,
+    update: (changes, { id }) => update.mutateAsync({ id, ...changes }),
+    onSaved: () => close('Parameter saved'),
   });
   const [kind, unit, typedTag] = useWatch({ control: form.control, name: ['kind', 'unit', 'tag'] });
   const typed = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
@@ -70,10 +74,6 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
     fallbackName: kind && defaultName({ kind, tag: typedTag }),
     chooseKind,
     chooseTag: (chosen) => form.setValue('tag', chosen, typed),
-    async remove(id) {
-      await deletion.mutateAsync(id);
-      showNotice('Parameter deleted');
-      navigation.goBack();
-    },
+    remove: (id) => deletion.mutateAsync(id).then(() => close('Parameter deleted')),
   };
 }

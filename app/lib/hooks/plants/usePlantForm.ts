@@ -1,10 +1,14 @@
-import { plantInputSchema } from '@biogas/core';
+import { type Plant, plantInputSchema } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import type { z } from 'zod';
 import type { RootNavigation } from '../../navigation/routes';
-import { type LivePlant, showNotice, useCreatePlant, useUpdatePlant } from '../data';
-import { asTyped, type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
+import { type LivePlant, reread, useCreatePlant, useUpdatePlant } from '../data';
+import { useClose } from '../forms/useClose';
+import { useEditForm } from '../forms/useEditForm';
+import { asTyped, type SchemaForm } from '../forms/useSchemaForm';
 import { handOverKey } from './useIngestKey';
+
+const FIELDS = ['name', 'siteCode', 'capacityNm3h', 'purityThresholdPct', 'standardName', 'lat', 'lng'] as const;
 
 export type PlantForm = SchemaForm<z.input<typeof plantInputSchema>>;
 
@@ -13,23 +17,18 @@ export function usePlantForm(plant: LivePlant | undefined): PlantForm {
   const navigation = useNavigation<RootNavigation>();
   const create = useCreatePlant();
   const update = useUpdatePlant(plant?.id ?? '');
-  const defaults = asTyped(plant ?? { purityThresholdPct: 96 }, [
-    'name',
-    'siteCode',
-    'capacityNm3h',
-    'purityThresholdPct',
-    'standardName',
-    'lat',
-    'lng',
-  ]);
-  return useSchemaForm(plantInputSchema, defaults, async (input) => {
-    if (plant) {
-      await update.mutateAsync(input);
-      showNotice('Plant saved');
-      return navigation.goBack();
-    }
-    const created = await create.mutateAsync(input);
-    handOverKey(created.id, created);
-    navigation.replace('IngestKey', { plantId: created.id });
+  const close = useClose();
+  return useEditForm({
+    schema: plantInputSchema,
+    item: plant as Pick<Plant, 'id' | (typeof FIELDS)[number]> | undefined,
+    toValues: (item) => asTyped(item ?? { purityThresholdPct: 96 }, FIELDS),
+    reread: reread.plant,
+    async create(input) {
+      const created = await create.mutateAsync(input);
+      handOverKey(created.id, created);
+      navigation.push('IngestKey', { plantId: created.id });
+    },
+    update: (changes) => update.mutateAsync(changes),
+    onSaved: () => close(plant && 'Plant saved'),
   });
 }

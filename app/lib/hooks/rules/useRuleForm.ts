@@ -1,10 +1,11 @@
 import { type AlertRule, type Condition, optionalDecimal, ruleInputSchema } from '@biogas/core';
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { coveringRule, likelyCondition } from '../../utils/rules';
-import { type ParameterInfo, showNotice, useCreateRule, useDeleteRule, useUpdateRule } from '../data';
-import { asTyped, type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
+import { type ParameterInfo, reread, useCreateRule, useDeleteRule, useUpdateRule } from '../data';
+import { useClose } from '../forms/useClose';
+import { useEditForm } from '../forms/useEditForm';
+import { asTyped, type SchemaForm } from '../forms/useSchemaForm';
 
 export interface RuleStart {
   plantId: string;
@@ -31,26 +32,28 @@ function readLimit(typed: unknown): number | null {
 }
 
 export function useRuleForm({ plantId, parameters, rules, rule, parameterId }: RuleStart): RuleEditing {
-  const navigation = useNavigation();
+  const close = useClose();
   const create = useCreateRule(plantId);
   const update = useUpdateRule(plantId);
   const deletion = useDeleteRule(plantId);
   const parameterOf = (id: string | undefined): ParameterInfo | undefined => parameters.find((one) => one.id === id);
   const firstId = rule?.parameterId ?? parameterId ?? (parameters.length === 1 ? parameters[0]?.id : undefined);
-  const defaults = {
-    ...asTyped(rule ?? { delayMin: 0 }, ['low', 'high', 'delayMin']),
-    parameterId: firstId,
-    condition: rule?.condition ?? likelyCondition(parameterOf(firstId)),
-    severity: rule?.severity ?? 'warning',
-    enabled: rule?.enabled ?? true,
-    plantWide: rule?.plantWide ?? false,
-  };
-  const form = useSchemaForm(ruleInputSchema, defaults, async (input) => {
-    const { parameterId, plantWide, ...patch } = input;
-    if (!rule) await create.mutateAsync(input);
-    else await update.mutateAsync({ id: rule.id, ...(rule.fromRange ? { delayMin: patch.delayMin } : patch) });
-    showNotice('Rule saved');
-    navigation.goBack();
+  const form = useEditForm({
+    schema: ruleInputSchema,
+    item: rule,
+    toValues: (item) => ({
+      ...asTyped(item ?? { delayMin: 0 }, ['low', 'high', 'delayMin']),
+      parameterId: firstId,
+      condition: item?.condition ?? likelyCondition(parameterOf(firstId)),
+      severity: item?.severity ?? 'warning',
+      enabled: item?.enabled ?? true,
+      plantWide: item?.plantWide ?? false,
+    }),
+    governs: { condition: ['low', 'high'] },
+    reread: reread.rule,
+    create: create.mutateAsync,
+    update: (changes, { id }) => update.mutateAsync({ id, ...changes }),
+    onSaved: () => close('Rule saved'),
   });
   const [chosenId, condition, low, high] = useWatch({
     control: form.control,
@@ -73,10 +76,6 @@ export function useRuleForm({ plantId, parameters, rules, rule, parameterId }: R
       form.clearErrors(['low', 'high']);
     },
     covering: coveringRule(others, chosenId, { low: readLimit(low), high: readLimit(high) }),
-    async remove(id) {
-      await deletion.mutateAsync(id);
-      showNotice('Rule deleted');
-      navigation.goBack();
-    },
+    remove: (id) => deletion.mutateAsync(id).then(() => close('Rule deleted')),
   };
 }

@@ -1,7 +1,8 @@
 import { mePatchSchema, passwordChangeSchema, reportFields } from '@biogas/core';
-import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
-import { showNotice, useChangePassword, useMe, useUpdateMe } from '../data';
+import { reread, useChangePassword, useMe, useUpdateMe } from '../data';
+import { useClose } from '../forms/useClose';
+import { useEditForm } from '../forms/useEditForm';
 import { type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
 
 const profileSchema = mePatchSchema.pick({ name: true });
@@ -14,33 +15,40 @@ const quietHoursSchema = z
   .transform(({ on, ...times }): z.input<typeof mePatchSchema> => (on ? times : { quietStart: null, quietEnd: null }))
   .pipe(mePatchSchema);
 
-/** Saves, says so and goes back to Settings. */
-function useSaveAndReturn<Input>(save: (input: Input) => Promise<unknown>, notice: string): typeof save {
-  const navigation = useNavigation();
-  return async (input) => {
-    await save(input);
-    showNotice(notice);
-    navigation.goBack();
-  };
-}
-
 export function useProfileForm(): SchemaForm<z.input<typeof profileSchema>> {
-  const save = useSaveAndReturn(useUpdateMe().mutateAsync, 'Profile saved');
-  return useSchemaForm(profileSchema, { name: useMe()?.user.name }, save);
+  const close = useClose();
+  const update = useUpdateMe();
+  return useEditForm({
+    schema: profileSchema,
+    item: useMe(),
+    toValues: (me) => ({ name: me?.user.name }),
+    reread: reread.me,
+    update: (changes) => update.mutateAsync(changes),
+    onSaved: () => close('Profile saved'),
+  });
 }
 
 export function usePasswordForm(): SchemaForm<z.input<typeof passwordChangeSchema>> {
-  const save = useSaveAndReturn(useChangePassword().mutateAsync, 'Password changed');
-  return useSchemaForm(passwordChangeSchema, { currentPassword: '', password: '' }, save);
+  const close = useClose();
+  const change = useChangePassword();
+  return useSchemaForm(passwordChangeSchema, { currentPassword: '', password: '' }, (input) =>
+    change.mutateAsync(input).then(() => close('Password changed')),
+  );
 }
 
 export function useQuietHoursForm(): SchemaForm<z.input<typeof quietHoursSchema>> {
-  const { quietStart, quietEnd } = useMe()?.member ?? {};
-  const save = useSaveAndReturn(useUpdateMe().mutateAsync, 'Quiet hours saved');
-  const defaults = {
-    on: Boolean(quietStart && quietEnd),
-    quietStart: quietStart ?? '22:00',
-    quietEnd: quietEnd ?? '07:00',
-  };
-  return useSchemaForm(quietHoursSchema, defaults, save);
+  const close = useClose();
+  const update = useUpdateMe();
+  return useEditForm({
+    schema: quietHoursSchema,
+    item: useMe(),
+    toValues(me) {
+      const { quietStart, quietEnd } = me?.member ?? {};
+      return { on: Boolean(quietStart && quietEnd), quietStart: quietStart ?? '22:00', quietEnd: quietEnd ?? '07:00' };
+    },
+    governs: { on: ['quietStart', 'quietEnd'] },
+    reread: reread.me,
+    update: (changes) => update.mutateAsync(changes),
+    onSaved: () => close('Quiet hours saved'),
+  });
 }
