@@ -1,4 +1,4 @@
-import { KINDS, PARAMETER_KINDS } from '@biogas/core';
+import { KINDS, naturalBounds, PARAMETER_KINDS } from '@biogas/core';
 import type { ReactElement } from 'react';
 import { useEquipment } from '../../hooks/data';
 import { type ParameterStart, useParameterForm } from '../../hooks/parameters/useParameterForm';
@@ -17,6 +17,7 @@ export function ParameterEditor(start: ParameterStart): ReactElement {
   const { control } = form;
   const info = kind && KINDS[kind];
   const equipment = useEquipment(plantId).data ?? [];
+  const inUnit = { control, suffix: unit, small: kind && (naturalBounds({ kind, unit }).high ?? Infinity) < 1000 };
   const rangesCaption = [
     'Amber outside optimal, red outside alarm. Leave a side empty for no limit.',
     !parameter && info?.suggested && 'These are suggestions: check them against your own contract.',
@@ -52,18 +53,33 @@ export function ParameterEditor(start: ParameterStart): ReactElement {
       </FieldPair>
       <Section title="Ranges" caption={rangesCaption.filter(Boolean).join(' ')}>
         <FieldPair>
-          <NumberField control={control} name="optMin" label="Optimal min" suffix={unit} />
-          <NumberField control={control} name="optMax" label="Optimal max" suffix={unit} />
+          <NumberField {...inUnit} name="optMin" label="Optimal min" />
+          <NumberField {...inUnit} name="optMax" label="Optimal max" />
         </FieldPair>
         <FieldPair>
-          <NumberField control={control} name="alarmMin" label="Alarm min" suffix={unit} />
-          <NumberField control={control} name="alarmMax" label="Alarm max" suffix={unit} />
+          <NumberField {...inUnit} name="alarmMin" label="Alarm min" />
+          <NumberField {...inUnit} name="alarmMax" label="Alarm max" />
         </FieldPair>
+      </Section>
+      <Section title="Alerts">
         <SwitchField
           control={control}
           name="rangeAlerts"
           label="Alert when outside these ranges"
           hint="A warning outside optimal, a critical alert outside alarm."
+        />
+        <NumberField
+          unsigned
+          {...inUnit}
+          name="deadband"
+          label="Deadband (optional)"
+          hint="An alert ends only once the value is this far back inside the limit. It stops a value that hovers there from raising one after another."
+        />
+        <SwitchField
+          control={control}
+          name="alwaysNotify"
+          label="Always notify"
+          hint="For a gas detector and the like. Its alerts are never muted or gathered with others."
         />
       </Section>
       <Section title="Sensor">

@@ -42,11 +42,12 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
     schema: parameterInputSchema,
     item: parameter,
     toValues: (item) => ({
-      ...asTyped(item ?? blank, ['tag', 'unit', 'intervalMin', ...LIMIT_FIELDS]),
+      ...asTyped(item ?? blank, ['tag', 'unit', 'intervalMin', 'deadband', ...LIMIT_FIELDS]),
       name: (item && chosenName(item)) ?? '',
       kind: item?.kind ?? firstKind,
       equipmentId: item?.equipmentId ?? null,
       rangeAlerts: item?.rangeAlerts ?? true,
+      alwaysNotify: item?.alwaysNotify ?? false,
     }),
     prefilled: tag ? { tag } : undefined,
     reread: reread.parameter,
