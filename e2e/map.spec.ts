@@ -32,6 +32,13 @@ test('the map shows each plant by its name as typed, follows its status and open
   await button(page, 'Back').click();
   await button(page, `${name}, Online`).press('Enter');
   await expect(page.getByRole('heading', { name })).toBeVisible();
+
+  // Two kilometres apart, the two share a pin at any zoom.
+  await button(page, 'Back').click();
+  await newPlant(admin, { name: 'Next door', lat: 52.518, lng: 13.4 });
+  await button(page, /Next door, Offline/).click();
+  await page.getByRole('radio', { name }).click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
 });
 
 test('with location refused, the pin is placed by coordinates and by hand', async ({ page, context, server }) => {
@@ -45,7 +52,19 @@ test('with location refused, the pin is placed by coordinates and by hand', asyn
   const map = page.getByRole('group', { name: 'Map for placing the plant' });
   await map.scrollIntoViewIfNeeded();
   await expect(map.getByRole('img', { name: 'The plant’s pin' })).toBeInViewport();
-  await map.click({ position: { x: 60, y: 40 } });
+  const pin = await map.getByRole('img', { name: 'pin' }).boundingBox();
+  await map.evaluate((element) => {
+    element.scrollIntoView({ block: 'end' });
+    let scroller = element.parentElement;
+    while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+    scroller.scrollTop -= 120;
+  });
+  // Half of the map is out of view, and the pin still lands under the first tap.
+  const { x, y } = await map.boundingBox();
+  await page.mouse.click(x + 60, y + 40);
+  await expect
+    .poll(() => map.getByRole('img', { name: 'pin' }).boundingBox())
+    .toMatchObject({ x: expect.closeTo(x + 60 - pin.width / 2, -1), y: expect.closeTo(y + 40 - pin.height / 2, -1) });
   const [lat, lng] = await savedPosition(page, plant);
   expect(lat).toBeGreaterThan(-33.9);
   expect(lat).toBeLessThan(0);

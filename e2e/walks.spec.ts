@@ -210,7 +210,7 @@ test('someone who has an account joins by code', async ({ page, server }) => {
   await admin.delete(`/members/${returning.id}`);
   const { code } = await admin.post('/invites', { email: returning.email, role: 'operator' });
   await signIn(page, returning);
-  await page.getByText('Join by code').click();
+  await expect(page.getByText('You were removed from Test Gas')).toBeVisible();
   await field(page, 'Invite code').fill(code);
   await button(page, 'Join organisation').click();
   await expect(page.getByText('Hello, Vera')).toBeVisible();

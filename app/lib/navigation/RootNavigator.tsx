@@ -11,6 +11,7 @@ import { IngestKeyPage } from '../pages/IngestKeyPage';
 import { InvitePage } from '../pages/InvitePage';
 import { MemberPage } from '../pages/MemberPage';
 import { MembersPage } from '../pages/MembersPage';
+import { OrganisationPage } from '../pages/OrganisationPage';
 import { ParameterEditorPage } from '../pages/ParameterEditorPage';
 import { PasswordPage } from '../pages/PasswordPage';
 import { PlantEditorPage } from '../pages/PlantEditorPage';
@@ -83,6 +84,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Profile" component={ProfilePage} />
               <Stack.Screen name="Password" component={PasswordPage} />
               <Stack.Screen name="QuietHours" component={QuietHoursPage} />
+              <Stack.Screen name="Organisation" component={OrganisationPage} layout={forAdministrators} />
               <Stack.Screen name="Members" component={MembersPage} layout={forAdministrators} />
               <Stack.Screen name="Member" component={MemberPage} layout={forAdministrators} />
               <Stack.Screen name="Invite" component={InvitePage} layout={forAdministrators} />

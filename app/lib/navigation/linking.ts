@@ -40,6 +40,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Profile: 'settings/profile',
       Password: 'settings/password',
       QuietHours: 'settings/quiet-hours',
+      Organisation: 'settings/organisation',
       Members: 'settings/members',
       Member: 'settings/members/:memberId',
       Invite: 'settings/invite',

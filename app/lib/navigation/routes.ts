@@ -38,6 +38,7 @@ export type RootRoutes = {
   Profile: undefined;
   Password: undefined;
   QuietHours: undefined;
+  Organisation: undefined;
   Members: undefined;
   Member: { memberId: string };
   Invite: undefined;

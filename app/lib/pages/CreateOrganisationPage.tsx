@@ -1,27 +1,46 @@
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { AuthPage, AuthSubmit } from '../components/auth/AuthPage';
+import { Banner } from '../components/commons/Banner';
 import { Button } from '../components/commons/Button';
+import { ConfirmDialog } from '../components/commons/ConfirmDialog';
 import { Segments } from '../components/commons/Segments';
 import { TextField } from '../components/forms/fields';
-import { useJoinForm, useOrganisationForm } from '../hooks/auth/useAuthForms';
+import { Row } from '../components/primitives/Row';
+import { OrganisationFields } from '../components/settings/OrganisationFields';
+import { useJoinForm } from '../hooks/auth/useAuthForms';
 import { useMe, useSignOut } from '../hooks/data';
+import { useAccountDeletion } from '../hooks/settings/useAccountDeletion';
+import { useNewOrganisationForm } from '../hooks/settings/useOrganisationForms';
+import { tw } from '../utils/theme';
 
-const WAYS_IN = [
-  { value: false, label: 'Create new' },
-  { value: true, label: 'Join by code' },
-];
+const CREATE = { value: false, label: 'Create new' };
+const JOIN = { value: true, label: 'Join by code' };
 
 export function CreateOrganisationPage(): ReactElement {
-  const [joining, setJoining] = useState(false);
-  const create = useOrganisationForm();
+  const { user, removedFrom } = useMe() ?? {};
+  const [joining, setJoining] = useState(Boolean(removedFrom));
+  const [deleting, setDeleting] = useState(false);
+  const deletion = useAccountDeletion();
+  const create = useNewOrganisationForm();
   const join = useJoinForm();
   const signOut = useSignOut();
   return (
     <AuthPage
       title={joining ? 'Join an organisation' : 'Create organisation'}
-      subtitle={`Signed in as ${useMe()?.user.email ?? ''}`}
+      subtitle={`Signed in as ${user?.email ?? ''}`}
     >
-      <Segments label="Organisation" options={WAYS_IN} value={joining} onChange={setJoining} />
+      {removedFrom && (
+        <Banner tone="warn" icon={UserMinus} title={`You were removed from ${removedFrom}`}>
+          You get none of its alerts. To come back, ask one of its administrators for an invite code.
+        </Banner>
+      )}
+      <Segments
+        label="Organisation"
+        options={removedFrom ? [JOIN, CREATE] : [CREATE, JOIN]}
+        value={joining}
+        onChange={setJoining}
+      />
       {joining && (
         <>
           <TextField
@@ -37,25 +56,15 @@ export function CreateOrganisationPage(): ReactElement {
       )}
       {!joining && (
         <>
-          <TextField
-            control={create.control}
-            name="name"
-            label="Organisation name"
-            hint="You will be its administrator."
-            autoCapitalize="words"
-            onSubmitEditing={create.submit}
-          />
-          <TextField
-            verbatim
-            control={create.control}
-            name="timeZone"
-            label="Time zone"
-            hint="Such as Europe/Berlin. Days, months and quiet hours follow it."
-          />
+          <OrganisationFields form={create} nameHint="You will be its administrator." />
           <AuthSubmit form={create} label="Create organisation" />
         </>
       )}
-      <Button variant="quiet" label="Sign out" busy={signOut.isPending} onPress={signOut.mutate} />
+      <Row style={tw`flex-wrap justify-center`}>
+        <Button variant="quiet" label="Sign out" busy={signOut.isPending} onPress={signOut.mutate} />
+        <Button variant="quiet" label="Delete my account" onPress={() => setDeleting(true)} />
+      </Row>
+      {deleting && <ConfirmDialog danger {...deletion} onClose={() => setDeleting(false)} />}
     </AuthPage>
   );
 }

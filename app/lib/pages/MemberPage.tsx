@@ -1,22 +1,28 @@
 import type { Member } from '@biogas/core';
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { Banner } from '../components/commons/Banner';
 import { LoadedPage } from '../components/commons/States';
 import { FormPage } from '../components/forms/FormPage';
 import { AccessFields } from '../components/members/AccessFields';
 import { ResetCode } from '../components/members/ResetCode';
 import { ProfileHeader } from '../components/settings/ProfileHeader';
-import { useMembers } from '../hooks/data';
+import { useInvites, useMembers } from '../hooks/data';
 import { useMemberForm } from '../hooks/members/useMemberForms';
 import { useItem } from '../hooks/useItem';
 import type { RootPageProps } from '../navigation/routes';
+import { counted } from '../utils/words';
 
 function MemberEditor({ member }: { member: Member }): ReactElement {
   const { form, isMe, remove } = useMemberForm(member);
+  const role = useWatch({ control: form.control, name: 'role' });
+  const invited = (useInvites().data ?? []).filter(({ issuedBy }) => issuedBy === member.id).map(({ email }) => email);
+  const invitesLost =
+    invited.length > 0 ? `This cancels ${counted(invited.length, 'invite')} that ${isMe ? 'you' : 'they'} sent` : null;
   const removal = {
     label: 'Remove member',
     title: `Remove ${member.name}?`,
-    message: 'They lose access at once, and get no more alerts. Their name stays on past alerts.',
+    message: `They lose access at once, and get no more alerts. Their name stays on past alerts.${invitesLost ? ` ${invitesLost}.` : ''}`,
     confirmLabel: 'Remove',
     onConfirm: remove,
   };
@@ -26,6 +32,11 @@ function MemberEditor({ member }: { member: Member }): ReactElement {
       <FormProvider {...form}>
         <AccessFields />
       </FormProvider>
+      {invitesLost && role !== 'admin' && (
+        <Banner tone="warn" title={invitesLost}>
+          An administrator would have to invite {invited.join(', ')} again.
+        </Banner>
+      )}
       {!isMe && <ResetCode member={member} />}
     </FormPage>
   );

@@ -16,6 +16,7 @@ import { ProfileHeader } from '../components/settings/ProfileHeader';
 import { SignOutButton } from '../components/settings/SignOutButton';
 import { useCan, useMe } from '../hooks/data';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { formatZone } from '../utils/timeZones';
 
 export function SettingsPage(): ReactElement | null {
   const navigation = useNavigation();
@@ -23,7 +24,9 @@ export function SettingsPage(): ReactElement | null {
   const isAdmin = useCan('administer');
   const offline = useIsOffline();
   if (!user || !member || !organisation) return null;
-  const opens = (page: 'Profile' | 'Password' | 'Members'): { disabled: boolean; onPress: () => void } => ({
+  const opens = (
+    page: 'Profile' | 'Password' | 'Organisation' | 'Members',
+  ): { disabled: boolean; onPress: () => void } => ({
     disabled: offline,
     onPress: () => navigation.navigate(page),
   });
@@ -36,7 +39,12 @@ export function SettingsPage(): ReactElement | null {
       <Section title="Organisation">
         <ListGroup>
           {isAdmin && <ListRow icon={Users} title="Members" detail="Invite, change and remove" {...opens('Members')} />}
-          <ListRow icon={Globe} title="Time zone" detail={organisation.timeZone} />
+          <ListRow
+            icon={Globe}
+            title="Name and time zone"
+            detail={`${organisation.name} · ${formatZone(organisation.timeZone)}`}
+            {...(isAdmin && opens('Organisation'))}
+          />
         </ListGroup>
       </Section>
       <Section title="Account">

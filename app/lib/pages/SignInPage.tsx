@@ -10,9 +10,9 @@ import type { RootPageProps } from '../navigation/routes';
 import { tw } from '../utils/theme';
 
 export function SignInPage({ navigation }: RootPageProps<'SignIn'>): ReactElement {
-  const { form, signUp, askServer } = useSignInForm();
+  const { form, status, askServer } = useSignInForm();
   const { control } = form;
-  const isNewServer = signUp?.startsWith('first_account');
+  const isNewServer = status?.hasAccounts === false;
   return (
     <AuthPage
       title="Biogas Monitor"

@@ -13,14 +13,15 @@ const CODE_FIELDS = {
 };
 
 export function SignUpPage({ navigation, route }: RootPageProps<'SignUp'>): ReactElement {
-  const { form, signUp = 'invite', askServer } = useSignUpForm(route.params?.server);
+  const { form, status, askServer } = useSignUpForm(route.params?.server);
   const { control } = form;
+  const signUp = status?.signUp ?? 'invite';
   return (
     <AuthPage
       title="Create an account"
       subtitle={
         signUp.startsWith('first_account')
-          ? 'It will be this server’s first.'
+          ? 'It will set up this server’s organisation.'
           : 'With an invite, use the address it is for.'
       }
     >

@@ -22,6 +22,7 @@ export type ResetInput = z.input<typeof resetSchema>;
 export type MePatch = z.input<typeof mePatchSchema>;
 export type PasswordChange = z.input<typeof passwordChangeSchema>;
 export type OrganisationInput = z.input<typeof organisationInputSchema>;
+export type OrganisationPatch = Partial<OrganisationInput>;
 
 async function obtainToken(server: string, path: string, data: unknown): Promise<string> {
   return (await request(tokenSchema, 'POST', path, { data, access: { server, token: null } })).token;
@@ -45,6 +46,8 @@ export const accountService = {
 
   createOrganisation: (data: OrganisationInput): Promise<Organisation> =>
     request(organisationSchema, 'POST', '/orgs', { data }),
+  updateOrganisation: (orgId: string, data: OrganisationPatch): Promise<Organisation> =>
+    request(organisationSchema, 'PATCH', route`/orgs/${orgId}`, { data }),
   acceptInvite: (code: string): Promise<Me> => request(meSchema, 'POST', '/invites/accept', { data: { code } }),
   requestDeletion: (orgId: string, confirmName: string): Promise<Organisation> =>
     request(organisationSchema, 'POST', route`/orgs/${orgId}/deletion-request`, { data: { confirmName } }),

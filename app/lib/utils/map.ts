@@ -39,3 +39,16 @@ export function hasPosition<Place extends { lat: number | null; lng: number | nu
 export function formatDegrees(degrees: number): string {
   return String(Number(degrees.toFixed(5)));
 }
+
+const GRAVITY: Record<Tone, number> = { ok: 0, idle: 1, warn: 2, alarm: 3 };
+
+/** Gathers the pins that would hide each other, each group under its gravest pin. */
+export function groupPins(pins: readonly Pin[], overlap: (one: Pin, other: Pin) => boolean): [Pin, ...Pin[]][] {
+  const groups: [Pin, ...Pin[]][] = [];
+  for (const pin of [...pins].sort((a, b) => GRAVITY[b.tone ?? 'ok'] - GRAVITY[a.tone ?? 'ok'])) {
+    const group = groups.find(([shown]) => overlap(shown, pin));
+    if (group) group.push(pin);
+    else groups.push([pin]);
+  }
+  return groups;
+}

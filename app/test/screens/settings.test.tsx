@@ -1,7 +1,9 @@
+import { CLOSE_CODES } from '@biogas/core';
 import { screen } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import { Linking, Share } from 'react-native';
-import { device, happen, newId, refusal, renderApp, server, setAppState } from '../support';
+import { showNotice } from '../../lib/hooks/data';
+import { device, happen, newId, pass, refusal, renderApp, server, setAppState } from '../support';
 import { button, tap, type } from './controls';
 import { pick } from './pickers';
 
@@ -36,6 +38,57 @@ test('a level that could not be saved says so, and is not shown as chosen', asyn
   await tap('Critical only', 'radio');
   expect(screen.getByText('The database is busy')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'All alerts' })).toBeChecked();
+
+  await tap('Send a test notification');
+  expect(screen.getByText(/^Test sent/)).toBeOnTheScreen();
+  await pass(5000);
+  expect(screen.queryByText('The database is busy')).toBeNull();
+});
+
+test('a failure that has yet to be read holds back no later notice, and outlasts it', async () => {
+  await openSettings();
+  await happen(() => showNotice('It was not acknowledged', 'error'));
+  await tap('Critical only', 'radio');
+  expect(screen.getByText('Notifications saved')).toBeOnTheScreen();
+  expect(screen.getByText('It was not acknowledged')).toBeOnTheScreen();
+  await pass(5000);
+  expect(screen.queryByText('Notifications saved')).toBeNull();
+  expect(screen.getByText('It was not acknowledged')).toBeOnTheScreen();
+});
+
+test('quiet hours come back on with the times that they had', async () => {
+  Object.assign(server.users.operator.member, { lastQuietStart: '20:30', lastQuietEnd: '05:15' });
+  await openSettings();
+  await tap(/^Quiet hours/);
+  await tap('Keep quiet hours', 'switch');
+  await tap('Save');
+  expect(lastBody('PATCH /me')).toEqual({ quietStart: '20:30', quietEnd: '05:15' });
+});
+
+test('a member who is removed while watching is told so, and is offered Join first', async () => {
+  await renderApp('operator');
+  Object.assign(server.users.operator, { member: null, organisation: null, removedFrom: 'Test Biogas' });
+  await happen(() => server.live.closeAll(CLOSE_CODES.signedOut));
+  expect(screen.getByText(/^You were removed at/)).toBeOnTheScreen();
+  expect(screen.getByText('You were removed from Test Biogas')).toBeOnTheScreen();
+  expect(button('Join organisation')).toBeOnTheScreen();
+});
+
+test('demoting an administrator names the invites that it cancels', async () => {
+  const { member } = server.users.operator;
+  member.role = 'admin';
+  const invite = { role: 'viewer', plantIds: [], expiresAt: '2026-02-10T10:15:00Z' };
+  server.invites.push(
+    { ...invite, id: newId(), email: 'theirs@example.test', issuedBy: member.id },
+    { ...invite, id: newId(), email: 'mine@example.test', issuedBy: server.users.admin.member.id },
+  );
+  await openSettings('admin');
+  await tap(/^Members/);
+  await tap(/^Otto/);
+  expect(screen.queryByText(/^This cancels/)).toBeNull();
+  await tap('Viewer', 'radio');
+  expect(screen.getByText('This cancels 1 invite that they sent')).toBeOnTheScreen();
+  expect(screen.getByText(/invite theirs@example.test again/)).toBeOnTheScreen();
 });
 
 test('denied push links to the system’s settings, and a test can be sent once it is allowed', async () => {
@@ -110,8 +163,16 @@ test('a reset code signs in, with the address that was typed at Sign-in', async 
 
 test('an invite’s code goes to the share sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const unmailed = { mailed: false, mailPending: false, hasAccount: false };
   const expiresAt = '2026-02-10T10:15:00Z';
-  server.on('POST /invites', ({ body }) => ({ ...body, id: newId(), expiresAt, code: 'JOIN-123', mailed: false }));
+  server.on('POST /invites', ({ body }) => ({
+    ...body,
+    ...unmailed,
+    id: newId(),
+    issuedBy: newId(),
+    expiresAt,
+    code: 'JOIN-123',
+  }));
   await openSettings('admin');
   await tap(/^Members/);
   await tap('Invite a member');
@@ -131,7 +192,7 @@ test('a member whose plants were all deleted gains none by a change of role', as
   member.plantIds = [deletedPlantId];
   server.addPlant();
   server.on('PATCH /members/:id', ({ body }) => Object.assign(member, body));
-  server.on('POST /members/:id/reset-code', () => ({ code: null }));
+  server.on('POST /members/:id/reset-code', () => ({ code: null, mailPending: false }));
   await openSettings('admin');
   await tap(/^Members/);
   await tap(/Operator · No plants/);

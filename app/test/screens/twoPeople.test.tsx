@@ -77,6 +77,15 @@ test.each([
     sent: { role: 'viewer' },
   },
   {
+    editor: 'organisation',
+    path: [SETTINGS, /^Name and time zone/],
+    before: () => server.on('PATCH /orgs/:id', ({ me, body }) => Object.assign(me.organisation, body)),
+    colleague: () => Object.assign(server.users.admin.organisation, { name: 'Moor Gas', timeZone: 'Europe/London' }),
+    edit: () => type('Organisation name', 'Fen Gas'),
+    theirs: 'Moor Gas',
+    sent: { name: 'Fen Gas' },
+  },
+  {
     editor: 'profile',
     path: [SETTINGS, 'Edit profile'],
     colleague: () => Object.assign(server.users.admin.user, { name: 'Ada Lovelace' }),

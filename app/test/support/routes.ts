@@ -21,7 +21,7 @@ function allowed(permission, handler) {
 }
 
 function addAccountRoutes(server) {
-  server.on('GET /auth/sign-up', () => ({ signUp: 'invite' }));
+  server.on('GET /auth/sign-up', () => ({ signUp: 'invite', hasAccounts: true }));
   server.on('POST /auth/sign-in', ({ body }) => {
     const user = Object.keys(USERS).find((name) => USERS[name].user.email === body.email.toLowerCase());
     if (!user || body.password !== PASSWORD) throw refusal(401, 'Wrong e-mail or password');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { id, instant, name, text } from './fields';
+import { timeZone } from './timeZone';
 
 export const ROLES = ['admin', 'operator', 'viewer'] as const;
 export const roleSchema = z.enum(ROLES);
@@ -23,16 +24,6 @@ const code = text(1, 100);
 const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time like 22:00');
 const plantIds = z.array(id).max(LIMITS.plantsPerOrganisation);
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    // Newer runtimes also take a bare offset, which would ignore summer time.
-    return /^[a-z]/i.test(timeZone);
-  } catch {
-    return false;
-  }
-}
-
 export const signInSchema = z.object({ email, password });
 export const signUpSchema = z.object({
   email: newEmail,
@@ -48,13 +39,13 @@ export const tokenSchema = z.object({ token: z.string() });
 /** What Sign-in may know about a server before anyone has signed in. */
 export const signUpStatusSchema = z.object({
   signUp: z.enum(['open', 'invite', 'first_account', 'first_account_with_code']),
+  /** A server counts as new until it has an organisation, which can be after it has accounts. */
+  hasAccounts: z.boolean(),
 });
 export type SignUpStatus = z.infer<typeof signUpStatusSchema>;
 
-export const organisationInputSchema = z.object({
-  name: text(2, 80),
-  timeZone: text(1, 64).refine(isTimeZone, 'Choose a time zone such as Europe/Berlin'),
-});
+export const organisationInputSchema = z.object({ name: text(2, 80), timeZone });
+export const organisationPatchSchema = organisationInputSchema.partial();
 export const organisationSchema = z.object({
   id,
   name: z.string(),
@@ -77,6 +68,9 @@ export const memberSchema = z.object({
   notifyLevel: notifyLevelSchema,
   quietStart: z.string().nullable(),
   quietEnd: z.string().nullable(),
+  /** What the quiet hours were when they were last switched off. */
+  lastQuietStart: z.string().nullable().default(null),
+  lastQuietEnd: z.string().nullable().default(null),
 });
 export type Member = z.infer<typeof memberSchema>;
 export const memberPatchSchema = z.object({ role: roleSchema, plantIds }).partial();
@@ -85,6 +79,8 @@ export const meSchema = z.object({
   user: z.object({ id, email: z.string(), name: z.string() }),
   organisation: organisationSchema.nullable(),
   member: memberSchema.nullable(),
+  /** The name of the organisation that removed this account, until it joins one again. */
+  removedFrom: z.string().nullable().default(null),
 });
 export type Me = z.infer<typeof meSchema>;
 export const mePatchSchema = z
@@ -104,12 +100,23 @@ export const inviteSchema = z.object({
   email: z.string(),
   role: roleSchema,
   plantIds: z.array(id),
+  issuedBy: id,
   expiresAt: instant,
 });
 export type Invite = z.infer<typeof inviteSchema>;
-export const createdInviteSchema = inviteSchema.extend({ code: z.string(), mailed: z.boolean() });
+
+/** The mail server had not answered yet. The server goes on trying. */
+const mailPending = z.boolean();
+
+export const createdInviteSchema = inviteSchema.extend({
+  code: z.string(),
+  mailed: z.boolean(),
+  mailPending,
+  /** Whoever has an account signs in and joins with the code, in place of signing up. */
+  hasAccount: z.boolean(),
+});
 export type CreatedInvite = z.infer<typeof createdInviteSchema>;
 export const inviteAcceptSchema = z.object({ code });
 
 /** `code` is null where it went by mail. */
-export const resetCodeSchema = z.object({ code: z.string().nullable() });
+export const resetCodeSchema = z.object({ code: z.string().nullable(), mailPending });

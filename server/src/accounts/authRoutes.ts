@@ -7,6 +7,7 @@ import { hashCode } from '../secrets';
 import type { Services } from '../services';
 import { signUpMode } from './firstAccount';
 import { checkInvite, redeemInvite } from './invites';
+import { hasAccount } from './members';
 import { checkPassword, hashPassword, isPasswordCurrent, replacePassword } from './passwords';
 import { checkResetCode } from './resetCodes';
 import { startSession } from './sessions';
@@ -16,32 +17,36 @@ const codeNeeded = (message: string): Error => new ApiError(403, 'invite_needed'
 
 export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAccountCode }: Services): void {
   /** Refuses anyone who may not sign up, and returns the invite of someone who has one. */
-  async function admit(
-    queries: Queries,
-    email: string,
-    code: string | null | undefined,
-  ): Promise<InviteRow | undefined> {
+  async function admit(queries: Queries, email: string, code?: string | null): Promise<InviteRow | undefined> {
+    const invite = await checkCode(queries, email, code);
+    // Last, so that only someone who may sign up with an address learns whether it has an account.
+    if (await hasAccount(queries, email)) {
+      const next = invite ? 'Sign in, then join with this code.' : 'Sign in instead.';
+      throw invalid({ email: `This address already has an account. ${next}` });
+    }
+    return invite;
+  }
+
+  async function checkCode(queries: Queries, email: string, code?: string | null): Promise<InviteRow | undefined> {
     const mode = await signUpMode(queries, config);
     if (mode === 'first_account_with_code') {
-      // The last account went while the server was running.
+      // The last organisation went while the server was running.
       if (!firstAccountCode) throw codeNeeded('Restart the server, and enter the code that it prints');
       if (!code) throw codeNeeded('Enter the code that the server printed when it started');
       if (hashCode(code) === hashCode(firstAccountCode)) return undefined;
       throw invalid({ inviteCode: 'This is not the code that the server printed when it last started' });
     }
     if (!code && mode === 'invite') throw codeNeeded('Ask an administrator for an invite code');
-    const invite = code ? await checkInvite(queries, { email, code, field: 'inviteCode' }, clock.now()) : undefined;
-    // Last, so that only someone who may sign up with an address learns whether it has an account.
-    if (await queries.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) {
-      throw invalid({ email: 'This address already has an account. Sign in instead.' });
-    }
-    return invite;
+    return code ? checkInvite(queries, { email, code, field: 'inviteCode' }, clock.now()) : undefined;
   }
 
   api.get(
     '/auth/sign-up',
     { config: access('anyone'), schema: { summary: 'Who may sign up here', response: { 200: signUpStatusSchema } } },
-    async () => ({ signUp: await signUpMode(db.read, config) }),
+    async () => ({
+      signUp: await signUpMode(db.read, config),
+      hasAccounts: Boolean(await db.read.selectFrom('users').select('id').limit(1).executeTakeFirst()),
+    }),
   );
 
   api.post(
@@ -97,6 +102,7 @@ export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAc
         await replacePassword(trx, userId, passwordHash);
         return startSession(trx, userId, clock.now());
       });
+      throttle.forgive('password', body.email);
       await hub.recheckUser(userId);
       return { token };
     },

@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import { visiblePlantIds } from './access';
 import { deleteAccounts } from './memberChanges';
 import { listMembers } from './members';
+import { dropOrganisationRow } from './organisations';
 import { SESSION_IDLE_MS } from './sessions';
 
 const DELETION_DELAY_MS = 30 * DAY;
@@ -13,7 +14,12 @@ async function dueForDeletion(db: Queries, now: number): Promise<string[]> {
   const due = await db
     .selectFrom('organisations')
     .select('id')
-    .where('deletionRequestedAt', '<=', now - DELETION_DELAY_MS)
+    .where((eb) =>
+      eb.or([
+        eb('deletionRequestedAt', '<=', now - DELETION_DELAY_MS),
+        eb('id', 'not in', eb.selectFrom('members').select('orgId')),
+      ]),
+    )
     .execute();
   return due.map(({ id }) => id);
 }
@@ -21,16 +27,13 @@ async function dueForDeletion(db: Queries, now: number): Promise<string[]> {
 /** Plants and accounts go in one transaction, so that nobody is left to cancel a deletion that is half done. */
 async function closeOrganisation({ db, monitor, hub }: Services, orgId: string): Promise<void> {
   const plantIds = await visiblePlantIds(db.read, { orgId, role: 'admin', plantIds: [] });
-  const userIds = await monitor.change(plantIds, async ({ trx, now }) => {
+  const userIds = await monitor.change(plantIds, async (commit) => {
+    const { trx, now } = commit;
     if (!(await dueForDeletion(trx, now)).includes(orgId)) return [];
     for (const id of plantIds) await trx.updateTable('plants').set({ deletedAt: now }).where('id', '=', id).execute();
     const memberIds = (await listMembers(trx, orgId)).map(({ id }) => id);
-    if (memberIds.length > 0) await deleteAccounts(trx, memberIds);
-
-    // The row itself waits for a later run, when the plant purge has done its work.
-    if (!(await trx.selectFrom('plants').select('id').where('orgId', '=', orgId).executeTakeFirst())) {
-      await trx.deleteFrom('organisations').where('id', '=', orgId).execute();
-    }
+    if (memberIds.length > 0) await deleteAccounts(commit, memberIds);
+    await dropOrganisationRow(trx, orgId);
     return memberIds;
   });
   await Promise.all(userIds.map((id) => hub.recheckUser(id)));

@@ -3,8 +3,9 @@ import type { Config } from '../config';
 import type { Queries } from '../db/tables';
 import { newCode } from '../secrets';
 
+/** Until the server has an organisation, nobody could send an invite, so each account counts as its first. */
 export async function signUpMode(db: Queries, config: Config): Promise<SignUpStatus['signUp']> {
-  if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return config.SIGN_UP;
+  if (await db.selectFrom('members').select('id').limit(1).executeTakeFirst()) return config.SIGN_UP;
   // Where anyone may sign up, being first gains nothing.
   const strangerCouldClaimIt = config.SIGN_UP === 'invite' && Boolean(config.TLS_CERT ?? config.TRUST_PROXY);
   return strangerCouldClaimIt ? 'first_account_with_code' : 'first_account';

@@ -13,11 +13,12 @@ import { invalid, notFound } from '../http/errors';
 import { hashCode, newCode } from '../secrets';
 import type { Services } from '../services';
 import { checkInvite, redeemInvite, toInvite } from './invites';
-import { inviteMail } from './accountMails';
+import { awaitBriefly, inviteMail } from './accountMails';
 import {
   checkPlantIds,
   findMe,
   findOrganisation,
+  hasAccount,
   listMembers,
   readPlantIds,
   refuseSecondOrganisation,
@@ -81,12 +82,12 @@ export function inviteRoutes(api: Api, { db, clock, hub, mailer, throttle }: Ser
         };
         mailer.reserve(orgId);
         await trx.insertInto('invites').values(row).execute();
-        return toInvite(row);
+        return { ...toInvite(row), hasAccount: await hasAccount(trx, row.email) };
       });
       hub.announceOrganisation(orgId);
       const names = { inviter: caller.user.name, organisation: organisation.name };
-      const mailed = await mailer.send(inviteMail(invite, names, code));
-      return reply.code(201).send({ ...invite, code, mailed });
+      const mail = await awaitBriefly(mailer.send(inviteMail(invite, names, code)));
+      return reply.code(201).send({ ...invite, ...mail, code });
     },
   );
 

@@ -7,8 +7,8 @@ import { addMember, readPlantIds } from './members';
 export const codeNotValid = (field: string): ApiError =>
   invalid({ [field]: 'This code is not valid for this e-mail address, or has expired or been used' });
 
-export function toInvite({ id, email, role, plantIds, expiresAt }: InviteRow): Invite {
-  return { id, email, role, plantIds: readPlantIds(plantIds), expiresAt: toIso(expiresAt) };
+export function toInvite({ id, email, role, plantIds, issuedBy, expiresAt }: InviteRow): Invite {
+  return { id, email, role, plantIds: readPlantIds(plantIds), issuedBy, expiresAt: toIso(expiresAt) };
 }
 
 /** `field` is where the request carried the code. */

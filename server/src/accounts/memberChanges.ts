@@ -7,7 +7,7 @@ import type { Membership } from './access';
 import { checkPlantIds } from './members';
 import { revokeResetCode } from './resetCodes';
 
-const DELETED_NAME = 'Deleted account';
+type Commit = Parameters<Parameters<FastifyRequest['change']>[1]>[0];
 
 async function plantsWithRulesOf(db: Queries, ownerId: string): Promise<string[]> {
   const rules = await db.selectFrom('rules').select('plantId').distinct().where('ownerId', '=', ownerId).execute();
@@ -19,13 +19,13 @@ export async function editMember(
   services: Services,
   change: FastifyRequest['change'],
   { id, orgId }: { id: string; orgId: string | undefined },
-  edit: (trx: Queries) => Promise<void>,
+  edit: (commit: Commit) => Promise<void>,
 ): Promise<void> {
   const { db, hub } = services;
   const plantIds = await plantsWithRulesOf(db.read, id);
-  const edited = await change(plantIds, async ({ trx }) => {
-    const addedRuleMeanwhile = (await plantsWithRulesOf(trx, id)).some((plantId) => !plantIds.includes(plantId));
-    if (!addedRuleMeanwhile) await edit(trx);
+  const edited = await change(plantIds, async (commit) => {
+    const addedRuleMeanwhile = (await plantsWithRulesOf(commit.trx, id)).some((plantId) => !plantIds.includes(plantId));
+    if (!addedRuleMeanwhile) await edit(commit);
     return !addedRuleMeanwhile;
   });
   if (!edited) return editMember(services, change, { id, orgId }, edit);
@@ -87,24 +87,15 @@ export async function changeAccess(
 }
 
 /** The account stays. Personal rules, the codes that they issued and queued pushes go with the member's row. */
-export async function removeMember(trx: Queries, id: string): Promise<void> {
+export async function removeMember(trx: Queries, { id, orgId }: Membership): Promise<void> {
   await refuseLastAdministrator(trx, id);
   await revokeResetCode(trx, id);
   await trx.deleteFrom('members').where('id', '=', id).execute();
+  await trx.updateTable('users').set({ removedFromOrgId: orgId }).where('id', '=', id).execute();
 }
 
-/** Also takes the names off alerts, in organisations that these people have left too. */
-export async function deleteAccounts(trx: Queries, userIds: string[]): Promise<void> {
-  await trx.updateTable('alerts').set({ ackBy: null, ackByName: DELETED_NAME }).where('ackBy', 'in', userIds).execute();
-  await trx
-    .updateTable('alerts')
-    .set({ resolvedBy: null, resolvedByName: DELETED_NAME })
-    .where('resolvedBy', 'in', userIds)
-    .execute();
-  await trx
-    .updateTable('acknowledgements')
-    .set({ byId: null, byName: DELETED_NAME })
-    .where('byId', 'in', userIds)
-    .execute();
+/** Also takes the names off alerts and mutes, in organisations that these people have left too. */
+export async function deleteAccounts({ trx, ledger }: Commit, userIds: string[]): Promise<void> {
+  await ledger.forgetPeople(userIds);
   await trx.deleteFrom('users').where('id', 'in', userIds).execute();
 }

@@ -3,7 +3,7 @@ import { access, type Api, NO_CONTENT } from '../http/api';
 import { unavailable } from '../http/errors';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
-import { resetMail } from './accountMails';
+import { awaitBriefly, resetMail } from './accountMails';
 import { changeAccess, editMember, removeMember } from './memberChanges';
 import { findMe, findMember, listMembers } from './members';
 import { revokeResetCode, storeResetCode } from './resetCodes';
@@ -37,7 +37,7 @@ export function memberRoutes(api: Api, services: Services): void {
     },
     async ({ member, params: { id }, body, change }) => {
       const { orgId } = member;
-      await editMember(services, change, { id, orgId }, async (trx) => {
+      await editMember(services, change, { id, orgId }, async ({ trx }) => {
         await changeAccess(trx, await findMember(trx, orgId, id), body);
       });
       return findMember(db.read, orgId, id);
@@ -49,8 +49,8 @@ export function memberRoutes(api: Api, services: Services): void {
     { config: access('administer'), schema: { summary: 'Remove a member', params: idParams, response: NO_CONTENT } },
     async ({ member, params: { id }, change }, reply) => {
       const { orgId } = member;
-      await editMember(services, change, { id, orgId }, async (trx) => {
-        await removeMember(trx, (await findMember(trx, orgId, id)).id);
+      await editMember(services, change, { id, orgId }, async ({ trx }) => {
+        await removeMember(trx, await findMember(trx, orgId, id));
       });
       return reply.code(204).send();
     },
@@ -71,14 +71,15 @@ export function memberRoutes(api: Api, services: Services): void {
       const code = newCode();
       mailer.reserve(member.orgId);
       // The mail goes first, so that a failure leaves the member's earlier code working.
-      if (config.SMTP_URL && !(await mailer.send(resetMail(holder.email, caller.user.name, code)))) {
+      const { mailed, mailPending } = await awaitBriefly(mailer.send(resetMail(holder.email, caller.user.name, code)));
+      if (config.SMTP_URL && !mailed && !mailPending) {
         throw unavailable('The mail was not sent, so no code was made. Try again, or ask whoever runs the server.');
       }
       await write(async (trx) => {
         const { id: userId } = await findMember(trx, member.orgId, holder.id);
         await storeResetCode(trx, { userId, issuedBy: member.id, code }, clock.now());
       });
-      return reply.code(201).send({ code: config.SMTP_URL ? null : code });
+      return reply.code(201).send({ code: config.SMTP_URL ? null : code, mailPending });
     },
   );
 

@@ -29,11 +29,17 @@ export async function addMember(
     .insertInto('members')
     .values({ ...member, notifyLevel: 'all', quietStart: null, quietEnd: null })
     .execute();
+  await trx.updateTable('users').set({ removedFromOrgId: null }).where('id', '=', member.id).execute();
 }
 
 export async function findMe(db: Queries, userId: string): Promise<Me> {
-  const [user, member, device] = await Promise.all([
-    db.selectFrom('users').select(['id', 'email', 'name']).where('id', '=', userId).executeTakeFirst(),
+  const [account, member, device] = await Promise.all([
+    db
+      .selectFrom('users')
+      .leftJoin('organisations', 'organisations.id', 'users.removedFromOrgId')
+      .select(['users.id', 'email', 'users.name', 'organisations.name as removedFrom'])
+      .where('users.id', '=', userId)
+      .executeTakeFirst(),
     db.selectFrom('members').selectAll().where('id', '=', userId).executeTakeFirst(),
     db
       .selectFrom('sessions')
@@ -43,10 +49,12 @@ export async function findMe(db: Queries, userId: string): Promise<Me> {
       .orderBy('pushTokenAt', 'desc')
       .executeTakeFirst(),
   ]);
-  if (!user) throw unauthorised();
-  if (!member) return { user, organisation: null, member: null };
+  if (!account) throw unauthorised();
+  const { removedFrom, ...user } = account;
+  if (!member) return { user, removedFrom, organisation: null, member: null };
   return {
     user,
+    removedFrom,
     organisation: await findOrganisation(db, member.orgId),
     member: toMember({ ...member, ...user }, device?.pushToken),
   };
@@ -73,6 +81,10 @@ export async function listMembers(db: Queries, orgId: string): Promise<Member[]>
 
 export async function findMember(db: Queries, orgId: string, id: string): Promise<Member> {
   return toMember(await selectMembers(db, orgId).where('members.id', '=', id).executeTakeFirstOrThrow(notFound));
+}
+
+export async function hasAccount(db: Queries, email: string): Promise<boolean> {
+  return Boolean(await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst());
 }
 
 export async function refuseSecondOrganisation(trx: Queries, userId: string, field: string): Promise<void> {

@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { confirmNameSchema, idParams, matchKey, organisationInputSchema, organisationSchema } from '@biogas/core';
+import {
+  confirmNameSchema,
+  idParams,
+  matchKey,
+  organisationInputSchema,
+  organisationPatchSchema,
+  organisationSchema,
+  toIso,
+} from '@biogas/core';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid, notFound } from '../http/errors';
 import type { Services } from '../services';
 import { addMember, findOrganisation, refuseSecondOrganisation, toOrganisation } from './members';
+import { closeIfEmpty } from './organisations';
 
-export function organisationRoutes(api: Api, { db, clock, hub }: Services): void {
+export function organisationRoutes(api: Api, { clock, hub }: Services): void {
   api.post(
     '/orgs',
     {
@@ -27,12 +36,36 @@ export function organisationRoutes(api: Api, { db, clock, hub }: Services): void
     },
   );
 
+  api.patch(
+    '/orgs/:id',
+    {
+      config: access('administer'),
+      schema: {
+        summary: 'Change the organisation’s name or time zone',
+        params: idParams,
+        body: organisationPatchSchema,
+        response: { 200: organisationSchema },
+      },
+    },
+    async ({ member, params: { id }, body, write }) => {
+      if (id !== member.orgId) throw notFound();
+      const organisation = await write(async (trx) => {
+        const { name, timeZone } = { ...(await findOrganisation(trx, id)), ...body };
+        await trx.updateTable('organisations').set({ name, timeZone }).where('id', '=', id).execute();
+        return findOrganisation(trx, id);
+      });
+      hub.announceOrganisation(id);
+      return organisation;
+    },
+  );
+
   api.post(
     '/orgs/:id/deletion-request',
     {
       config: access('administer'),
       schema: {
         summary: 'Have the organisation, its data and its members’ accounts deleted in 30 days',
+        description: 'One with no plants and no other member goes at once, and its administrator’s account stays.',
         params: idParams,
         body: confirmNameSchema,
         response: { 201: organisationSchema },
@@ -40,17 +73,21 @@ export function organisationRoutes(api: Api, { db, clock, hub }: Services): void
     },
     async ({ member, params: { id }, body, write }, reply) => {
       if (id !== member.orgId) throw notFound();
-      await write(async (trx) => {
-        const { name, deletionRequestedAt } = await findOrganisation(trx, id);
-        if (matchKey(body.confirmName) !== matchKey(name)) {
+      const requested = await write(async (trx) => {
+        const organisation = await findOrganisation(trx, id);
+        if (matchKey(body.confirmName) !== matchKey(organisation.name)) {
           throw invalid({ confirmName: 'This is not the organisation’s name' });
         }
+        const now = clock.now();
         // Asking again does not put the day off.
-        if (deletionRequestedAt !== null) return;
-        await trx.updateTable('organisations').set({ deletionRequestedAt: clock.now() }).where('id', '=', id).execute();
+        if (!(await closeIfEmpty(trx, id)) && organisation.deletionRequestedAt === null) {
+          await trx.updateTable('organisations').set({ deletionRequestedAt: now }).where('id', '=', id).execute();
+        }
+        return { ...organisation, deletionRequestedAt: organisation.deletionRequestedAt ?? toIso(now) };
       });
+      await hub.recheckUser(member.id);
       hub.announceOrganisation(id);
-      return reply.code(201).send(await findOrganisation(db.read, id));
+      return reply.code(201).send(requested);
     },
   );
 

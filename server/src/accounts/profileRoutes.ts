@@ -1,9 +1,11 @@
 import { type Member, mePatchSchema, meSchema, passwordChangeSchema } from '@biogas/core';
+import type { Queries } from '../db/tables';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid } from '../http/errors';
 import type { Services } from '../services';
 import { deleteAccounts, editMember, refuseLastAdministrator } from './memberChanges';
 import { findMe } from './members';
+import { closeIfEmpty } from './organisations';
 import { checkPassword, hashPassword, isPasswordCurrent, replacePassword } from './passwords';
 
 // Not a 401, which would sign the app out.
@@ -14,6 +16,15 @@ function checkQuietHours({ quietStart, quietEnd }: Pick<Member, 'quietStart' | '
   if (quietStart === null) throw invalid({ quietStart: 'Give both times, or neither' });
   if (quietEnd === null) throw invalid({ quietEnd: 'Give both times, or neither' });
   if (quietStart === quietEnd) throw invalid({ quietEnd: 'Choose an end that differs from the start' });
+}
+
+async function rememberQuietHours(trx: Queries, { id, quietStart, quietEnd }: Member): Promise<void> {
+  if (quietStart === null) return;
+  await trx
+    .updateTable('members')
+    .set({ lastQuietStart: quietStart, lastQuietEnd: quietEnd })
+    .where('id', '=', id)
+    .execute();
 }
 
 export function profileRoutes(api: Api, services: Services): void {
@@ -39,6 +50,7 @@ export function profileRoutes(api: Api, services: Services): void {
           if (!member) throw invalid({ [preference]: 'Create or join an organisation first' });
           checkQuietHours({ ...member, ...preferences });
           await trx.updateTable('members').set(preferences).where('id', '=', user.id).execute();
+          if (preferences.quietStart === null) await rememberQuietHours(trx, member);
         }
         if (name) await trx.updateTable('users').set({ name }).where('id', '=', user.id).execute();
         return findMe(trx, user.id);
@@ -77,9 +89,12 @@ export function profileRoutes(api: Api, services: Services): void {
     '/me',
     { config: access('account'), schema: { summary: 'Delete your account', response: NO_CONTENT } },
     async ({ caller: { user, member }, change }, reply) => {
-      await editMember(services, change, { id: user.id, orgId: member?.orgId }, async (trx) => {
+      await editMember(services, change, { id: user.id, orgId: member?.orgId }, async (commit) => {
+        const { trx } = commit;
+        const { organisation } = await findMe(trx, user.id);
+        if (organisation) await closeIfEmpty(trx, organisation.id);
         await refuseLastAdministrator(trx, user.id);
-        await deleteAccounts(trx, [user.id]);
+        await deleteAccounts(commit, [user.id]);
       });
       return reply.code(204).send();
     },

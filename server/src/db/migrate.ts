@@ -5,6 +5,7 @@ import { createAccountTables } from './migrations/accounts';
 import { createAlertTables } from './migrations/alerts';
 import type { Engine } from './migrations/columns';
 import { addLedgerColumns } from './migrations/ledger';
+import { addFormerSettings } from './migrations/formerSettings';
 import { createNotificationTables } from './migrations/notifications';
 import { createPlantTables } from './migrations/plants';
 import { createReadingTables } from './migrations/readings';
@@ -24,6 +25,7 @@ function migrations(engine: Engine): Record<string, Migration> {
     '005-notifications': up(createNotificationTables),
     '006-reports': up(createReportTables),
     '007-ledger': up(addLedgerColumns),
+    '009-former-settings': up(addFormerSettings),
   };
 }
 

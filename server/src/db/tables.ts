@@ -26,6 +26,8 @@ export interface UserRow {
   name: string;
   passwordHash: string;
   createdAt: number;
+  /** That organisation may since have been deleted. */
+  removedFromOrgId: string | null;
 }
 
 export interface SessionRow {
@@ -54,6 +56,8 @@ export interface MemberRow {
   notifyLevel: NotifyLevel;
   quietStart: string | null;
   quietEnd: string | null;
+  lastQuietStart: string | null;
+  lastQuietEnd: string | null;
 }
 
 export interface InviteRow {

@@ -31,6 +31,10 @@ export class Tally {
     this.entries.delete(key);
   }
 
+  clearWhere(matches: (key: string) => boolean): void {
+    for (const key of this.entries.keys()) if (matches(key)) this.clear(key);
+  }
+
   refuseAt(limit: number, key: string, reason = 'Too many attempts'): void {
     if (this.count(key) < limit) return;
     const waitMs = (this.entries.get(key)?.endsAt ?? 0) - this.clock.now();

@@ -6,6 +6,8 @@ import { Tally } from './tally';
 
 const WINDOW_MS = 15 * MINUTE;
 
+type Secret = 'password' | 'invite' | 'reset';
+
 const FAILURES_ALLOWED = {
   /** From one address, at one account's password or codes. */
   perPair: 10,
@@ -29,18 +31,19 @@ export class Throttle {
   }
 
   /** Runs `check`, and counts an ApiError from it as a failure. An address's attempts take turns, so a burst gains nothing. */
-  attempt<Result>(
-    ip: string,
-    secret: 'password' | 'invite' | 'reset',
-    email: string,
-    check: () => Promise<Result>,
-  ): Promise<Result> {
+  attempt<Result>(ip: string, secret: Secret, email: string, check: () => Promise<Result>): Promise<Result> {
     const address = networkOf(ip);
     const turns = this.turnsByAddress.get(address) ?? new Turns();
     this.turnsByAddress.set(address, turns);
     return turns
       .take(() => this.judge(address, `${secret} ${email}`, check))
       .finally(() => turns.isIdle && this.turnsByAddress.delete(address));
+  }
+
+  /** For a secret that has been replaced: guesses at the old one say nothing of the new, wherever they came from. */
+  forgive(secret: Secret, email: string): void {
+    const target = `${secret} ${email}`;
+    this.failures.clearWhere((key) => key === target || key.endsWith(` ${target}`));
   }
 
   private async judge<Result>(address: string, target: string, check: () => Promise<Result>): Promise<Result> {

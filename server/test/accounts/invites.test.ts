@@ -14,7 +14,7 @@ test('given at sign-up, however it is typed, a code joins at once with its role 
   const { id, email, code, mailed } = await invite(admin, { plantIds: [plant.id] });
   expect(mailed).toBe(false);
   expect(await admin.get('/invites')).toEqual([
-    { id, email, role: 'operator', plantIds: [plant.id], expiresAt: iso(server().now() + 7 * DAY) },
+    { id, email, role: 'operator', plantIds: [plant.id], issuedBy: admin.id, expiresAt: iso(server().now() + 7 * DAY) },
   ]);
   const inviteCode = code.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o');
   const operator = await signUp(server(), { email: email.toUpperCase(), inviteCode });

@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@biogas/core';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { lowerLimit } from '../operations/lowerLimit';
 import { newMember, newOrganisation, ownServer } from '../support';
 import { startMailServer } from '../support/mailServer';
@@ -62,13 +62,40 @@ test('nothing is sent in the clear where TLS is required', async () => {
 test('a reset code goes only by mail, and a failure to mail another leaves it working', async () => {
   const { mail, admin } = await withMail();
   const operator = await newMember(admin, 'operator');
-  expect(await admin.post(`/members/${operator.id}/reset-code`)).toEqual({ code: null });
+  expect(await admin.post(`/members/${operator.id}/reset-code`)).toEqual({ code: null, mailPending: false });
   const message = mail.received.at(-1);
   expect(message.recipients).toEqual([operator.email]);
 
   mail.refusing = true;
   expect((await admin.try('POST', `/members/${operator.id}/reset-code`)).status).toBe(503);
   expect((await tryReset(operator, codeIn(message))).status).toBe(200);
+});
+
+test('a former member is told to sign in, not to create an account', async () => {
+  const { mail, server, admin } = await withMail();
+  const { id, email } = await newMember(admin, 'operator');
+  expect(mail.received[0].text).toContain('Create an account');
+  await admin.delete(`/members/${id}`);
+  const { code, hasAccount } = await admin.post('/invites', { email, role: 'viewer' });
+  expect([hasAccount, (await invite(admin)).hasAccount]).toEqual([true, false]);
+  expect(mail.received[1].text).toContain(`Sign in as ${email}`);
+  const { body } = await trySignUp(server, { email, inviteCode: code });
+  expect(body.error.fields.email).toContain('Sign in, then join with this code');
+});
+
+test('while the mail server is slow, an invite and a reset code are answered, and work once they arrive', async () => {
+  const { mail, server, admin } = await withMail();
+  const operator = await newMember(admin, 'operator');
+  const { mailer } = server.services;
+  const send = mailer.send.bind(mailer);
+  const held = [];
+  vi.spyOn(mailer, 'send').mockImplementation((message) => new Promise(() => held.push(message)));
+  const [invited, reset] = await Promise.all([invite(admin), admin.post(`/members/${operator.id}/reset-code`)]);
+  expect([invited, reset]).toMatchObject([{ mailed: false, mailPending: true }, { mailPending: true }]);
+
+  await send(held.find(({ kind }) => kind === 'reset'));
+  expect((await tryReset(operator, codeIn(mail.received.at(-1)))).status).toBe(200);
+  expect((await trySignUp(server, { email: invited.email, inviteCode: invited.code })).status).toBe(201);
 });
 
 describe('past the daily limit', () => {

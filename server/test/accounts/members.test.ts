@@ -130,6 +130,7 @@ describe('the last administrator', () => {
   ])('remains when two %s at once', async (_what, act) => {
     const first = await newOrganisation(server());
     const second = await newMember(first, 'admin');
+    await newMember(first, 'viewer');
     await Promise.all([act(first, second), act(second, first)]);
     const statuses = [await statusOf(first, '/members'), await statusOf(second, '/members')];
     expect(statuses.filter((status) => status === 200)).toHaveLength(1);

@@ -32,6 +32,7 @@ test('no value in any field or query fails a request, or what is read afterwards
     ['PATCH /me', { name: 'Ada', notifyLevel: 'all', quietStart: '22:00', quietEnd: '07:00' }],
     ['PUT /me/push-token', { pushToken: 'token' }],
     ['POST /orgs', { name: 'Second', timeZone: 'UTC' }],
+    [`PATCH /orgs/${admin.organisation.id}`, { name: 'Renamed', timeZone: 'UTC' }],
     ['POST /invites', { email: account.email, role: 'viewer', plantIds: [] }],
     [`PATCH /members/${member.id}`, { role: 'operator', plantIds: [] }],
     [`PATCH ${plant.base}`, { name: 'A', siteCode: 'A', capacityNm3h: 1, purityThresholdPct: 96, lat: 0, lng: 0 }],

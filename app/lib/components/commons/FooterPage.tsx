@@ -7,6 +7,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeepNotesAbove } from '../../hooks/useFooterHeight';
 import { tw } from '../../utils/theme';
 import { Container, containerStyle } from '../primitives/Container';
 import { Page } from './Page';
@@ -26,6 +27,7 @@ export function FooterPage({
 }: ComponentProps<typeof Page> & { footer: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  useKeepNotesAbove(footer ? footerHeight : 0);
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
 

@@ -1,20 +1,18 @@
 import { latLngBounds, type LatLng, map as createMap, type Map as LeafletMap, marker, polygon } from 'leaflet';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { EUROPE, type Pin, type PinMapProps } from '../../utils/map';
+import { EUROPE, groupPins, type Pin, type PinMapProps } from '../../utils/map';
 import { COLOURS, tw } from '../../utils/theme';
 import { IconButton } from '../commons/IconButton';
+import { OptionDialog } from '../commons/OptionDialog';
 import { countryOutlines } from './countries';
 import './outlineMap.css';
-import { pinIcon } from './pinIcon';
+import { PIN_ROOM, pinIcon } from './pinIcon';
 
 const OUTLINES = countryOutlines();
 const LAND = { color: COLOURS.sage, weight: 1, fillColor: COLOURS.tint, fillOpacity: 1, interactive: false };
-
-// Where pins overlap, trouble is on top.
-const RAISED = { ok: 0, idle: 0, warn: 1000, alarm: 2000 };
 
 // Among more pins than this, only those in trouble are named.
 const MOST_CAPTIONS = 8;
@@ -27,7 +25,11 @@ export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): React
   const host = useRef<HTMLDivElement>(null);
   const map = useRef<LeafletMap>(null);
   const place = useEffectEvent((at: LatLng) => onPlace?.(at.wrap()));
-  const open = useEffectEvent((id: string) => onOpen?.(id));
+  const [zoom, setZoom] = useState<number>();
+  const [choices, setChoices] = useState<Pin[]>();
+  const open = useEffectEvent((group: [Pin, ...Pin[]]) =>
+    group.length > 1 ? setChoices(group) : onOpen?.(group[0].id),
+  );
   const frame = useEffectEvent((shown: LeafletMap) =>
     shown.fitBounds(latLngBounds(pins.length > 0 ? [...pins] : EUROPE), {
       padding: pins.length > 0 ? [72, 80] : [0, 0],
@@ -51,6 +53,7 @@ export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): React
     frame(shown);
     OUTLINES.forEach((rings) => polygon(rings, LAND).addTo(shown));
     shown.on('click', ({ latlng }) => place(latlng));
+    shown.on('zoomend', () => setZoom(shown.getZoom()));
     // A screen that is covered has no size, and gets it back with no event from the window.
     const resizes = new ResizeObserver(([entry]) => entry?.contentRect.width && shown.invalidateSize());
     resizes.observe(host.current);
@@ -68,34 +71,56 @@ export function OutlineMap({ label, pins, onOpen, onPlace }: PinMapProps): React
     const shown = map.current;
     if (!shown) return;
     const all = JSON.parse(pinsText) as Pin[];
-    const markers = all.map((pin) => {
-      const raised = RAISED[pin.tone ?? 'idle'];
+    const isCaptioned = ({ tone }: Pin): boolean => all.length <= MOST_CAPTIONS || tone === 'warn' || tone === 'alarm';
+    const groups = groupPins(all, (one, other) => {
+      const room = isCaptioned(one) ? PIN_ROOM.captioned : PIN_ROOM.bare;
+      const { x, y } = shown.project(one, zoom).subtract(shown.project(other, zoom));
+      return Math.abs(x) < room.x && Math.abs(y) < room.y;
+    });
+    const markers = groups.map((group) => {
+      const [pin] = group;
       const drawn = marker(pin, {
-        icon: pinIcon(pin, all.length <= MOST_CAPTIONS || raised > 0),
+        icon: pinIcon(group, isCaptioned(pin)),
         title: pin.name,
         draggable: placing,
         keyboard: !placing,
-        zIndexOffset: raised,
       })
-        .on('click', () => open(pin.id))
-        .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && open(pin.id))
+        .on('click', () => open(group))
+        .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && open(group))
         .on('dragend', () => place(drawn.getLatLng()))
         .addTo(shown);
       if (placing) drawn.getElement()?.setAttribute('role', 'img');
-      drawn.getElement()?.setAttribute('aria-label', pin.state ? `${pin.name}, ${pin.state}` : pin.name);
+      const names = group.map(({ name, state }) => (state ? `${name}, ${state}` : name));
+      drawn.getElement()?.setAttribute('aria-label', names.join('; '));
       if (placing && !shown.getBounds().contains(pin)) shown.panTo(pin, { animate: false });
       return drawn;
     });
     return () => markers.forEach((drawn) => drawn.remove());
-  }, [pinsText, placing]);
+  }, [pinsText, placing, zoom]);
 
   return (
     <>
-      <div ref={host} role="group" aria-label={label} style={{ flex: 1, zIndex: 0, background: COLOURS.sea }} />
+      <div
+        ref={host}
+        role="group"
+        aria-label={label}
+        // Leaflet would take the focus itself, and scroll a half-visible map away under the finger.
+        onPointerDownCapture={({ currentTarget }) => currentTarget.focus({ preventScroll: true })}
+        style={{ flex: 1, zIndex: 0, background: COLOURS.sea }}
+      />
       <View style={tw`absolute right-2 top-2 rounded-control border border-line bg-white`}>
         <IconButton icon={Plus} label="Zoom in" onPress={() => map.current?.zoomIn()} />
         <IconButton icon={Minus} label="Zoom out" onPress={() => map.current?.zoomOut()} />
       </View>
+      {choices && (
+        <OptionDialog
+          label="Plants here"
+          options={choices.map(({ id, name, state }) => ({ value: id, label: name, detail: state }))}
+          value=""
+          onChange={(id) => onOpen?.(id)}
+          onClose={() => setChoices(undefined)}
+        />
+      )}
     </>
   );
 }

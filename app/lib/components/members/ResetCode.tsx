@@ -1,4 +1,5 @@
 import type { Member } from '@biogas/core';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
@@ -16,14 +17,19 @@ export function ResetCode({ member: { id, email } }: { member: Member }): ReactE
   const offline = useIsOffline();
   const creation = useCreateResetCode();
   const revocation = useRevokeResetCode();
-  const code = creation.data?.code;
+  const { code, mailPending } = creation.data ?? {};
   return (
     <Section
       title="Forgotten password"
       caption="A reset code works once, within an hour. It is entered under “Forgot password?” at sign-in."
     >
       {code && <CopyBox name="reset code" text={code} />}
-      {code === null && <Banner tone="ok" icon={MailCheck} title={`A code was mailed to ${email}`} />}
+      {mailPending && (
+        <Banner tone="warn" icon={Hourglass} title={`A code is being mailed to ${email}`}>
+          The mail server is slow. If nothing arrives, make another.
+        </Banner>
+      )}
+      {code === null && !mailPending && <Banner tone="ok" icon={MailCheck} title={`A code was mailed to ${email}`} />}
       <Row style={tw`flex-wrap`}>
         <Button
           compact

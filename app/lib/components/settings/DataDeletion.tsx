@@ -3,12 +3,28 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
-import { showNotice, useCan, useCancelDeletion, useDeleteAccount, useRequestDeletion } from '../../hooks/data';
+import { showNotice, useCan, useCancelDeletion, useMembers, usePlants, useRequestDeletion } from '../../hooks/data';
 import { noticeOutcome } from '../../hooks/noticeOutcome';
+import { useAccountDeletion } from '../../hooks/settings/useAccountDeletion';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { ConfirmRow } from '../commons/ConfirmRow';
 import { ListGroup, ListRow } from '../commons/ListRow';
 import { Section } from '../commons/Section';
+
+const IN_30_DAYS = {
+  detail: 'The whole organisation, after 30 days',
+  message:
+    'In 30 days its plants, readings, alerts, reports and every member’s account are deleted for good. Monitoring goes on until then, and you can cancel.',
+  confirmLabel: 'Request deletion',
+  outcome: 'Deletion requested',
+};
+
+const AT_ONCE = {
+  detail: 'The whole organisation, at once',
+  message: 'It has no plants and no other member, so it goes at once. Your account stays, and can join another.',
+  confirmLabel: 'Delete now',
+  outcome: 'The organisation was deleted',
+};
 
 export function DataDeletion({ organisation }: { organisation: Organisation }): ReactElement {
   const { name, deletionRequestedAt } = organisation;
@@ -16,23 +32,26 @@ export function DataDeletion({ organisation }: { organisation: Organisation }): 
   const offline = useIsOffline();
   const request = useRequestDeletion();
   const cancellation = useCancelDeletion();
-  const accountDeletion = useDeleteAccount();
+  const [plants, members] = [usePlants().data, useMembers().data];
+  const isEmpty = plants?.length === 0 && members?.length === 1;
+  const { detail, message, confirmLabel, outcome } = isEmpty ? AT_ONCE : IN_30_DAYS;
+  const accountDeletion = useAccountDeletion(isEmpty ? name : undefined);
   return (
     <Section title="Your data">
       <ListGroup>
-        {isAdmin && !deletionRequestedAt && (
+        {isAdmin && (!deletionRequestedAt || isEmpty) && (
           <ConfirmRow
             danger
             icon={Trash}
             title="Request data deletion"
-            detail="The whole organisation, after 30 days"
+            detail={detail}
             question={{
               title: 'Delete this organisation?',
-              message:
-                'In 30 days its plants, readings, alerts, reports and every member’s account are deleted for good. Monitoring goes on until then, and you can cancel.',
+              message,
               typedName: { label: 'Organisation name', name },
-              confirmLabel: 'Request deletion',
-              onConfirm: () => request.mutateAsync({ confirmName: name }).then(() => showNotice('Deletion requested')),
+              confirmLabel,
+              onConfirm: () =>
+                request.mutateAsync({ confirmName: name, atOnce: isEmpty }).then(() => showNotice(outcome)),
             }}
           />
         )}
@@ -50,13 +69,7 @@ export function DataDeletion({ organisation }: { organisation: Organisation }): 
           icon={UserX}
           title="Delete my account"
           detail="Yours alone, at once"
-          question={{
-            title: 'Delete your account?',
-            message:
-              'Your sign-in and your own rules go, and your name is taken off past alerts. This cannot be undone.',
-            confirmLabel: 'Delete account',
-            onConfirm: () => accountDeletion.mutateAsync().then(() => showNotice('Your account was deleted')),
-          }}
+          question={accountDeletion}
         />
       </ListGroup>
     </Section>

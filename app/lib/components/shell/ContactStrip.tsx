@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useConnection, useContactAlarm, useNow, useWaitingCount } from '../../hooks/data';
+import { useConnection, useContactAlarm, useMe, useNow, useWaitingCount } from '../../hooks/data';
 import { formatMoment } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { counted } from '../../utils/words';
@@ -38,15 +38,16 @@ function Strip({ icon, title, detail, children }: StripProps): ReactElement {
   );
 }
 
-/** Says that the app is offline, or that it was signed out while it kept watch. */
+/** Says that the app is offline, or that it was signed out or removed while it kept watch. */
 export function ContactStrip(): ReactElement {
   const { offlineSince, reconnecting, reconnect } = useConnection();
   const { lost, silence } = useContactAlarm();
   const waiting = useWaitingCount();
   const now = useNow();
+  const ending = useMe()?.removedFrom ? 'removed' : 'signed out';
   const title =
     lost?.cause === 'signedOut'
-      ? `You were signed out at ${formatMoment(lost.at, now)}`
+      ? `You were ${ending} at ${formatMoment(lost.at, now)}`
       : `You are offline since ${formatMoment(offlineSince ?? now, now)}`;
   if (lost) {
     return (

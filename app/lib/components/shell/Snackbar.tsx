@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useNotice } from '../../hooks/data';
+import { type Notice, useNotice } from '../../hooks/data';
 import { tw } from '../../utils/theme';
 import { IconButton } from '../commons/IconButton';
 import { Icon } from '../primitives/Icon';
@@ -21,22 +21,18 @@ const LOOKS = {
 
 const touches = StyleSheet.create({ through: { pointerEvents: 'none' }, around: { pointerEvents: 'box-none' } });
 
-export function Snackbar(): ReactElement | null {
-  const { notice, dismiss } = useNotice();
+function Bar({ notice, dismiss }: { notice: Notice; dismiss: (id: number) => void }): ReactElement {
   useEffect(() => {
-    if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.text);
     const { lastsMs } = LOOKS[notice.tone];
-    const timer = lastsMs === null ? undefined : setTimeout(dismiss, lastsMs);
+    const timer = lastsMs === null ? undefined : setTimeout(() => dismiss(notice.id), lastsMs);
     return () => clearTimeout(timer);
   }, [notice, dismiss]);
-  if (!notice) return null;
   const { icon, ground } = LOOKS[notice.tone];
   const closable = notice.tone !== 'success';
   return (
     <View style={[tw`w-full items-center`, closable ? touches.around : touches.through]}>
       <Animated.View
-        key={notice.id}
         entering={FadeInDown.duration(150)}
         role={notice.tone === 'error' ? 'alert' : 'status'}
         style={tw`min-h-12 w-full max-w-form flex-row items-center gap-2.5 rounded-control pl-3.5 pr-1 bg-${ground}`}
@@ -45,8 +41,13 @@ export function Snackbar(): ReactElement | null {
         <Text variant="label" colour="white" style={tw`flex-1 py-3`}>
           {notice.text}
         </Text>
-        {closable && <IconButton icon={X} colour="white" label="Close message" onPress={dismiss} />}
+        {closable && <IconButton icon={X} colour="white" label="Close message" onPress={() => dismiss(notice.id)} />}
       </Animated.View>
     </View>
   );
+}
+
+export function Snackbar(): ReactElement {
+  const { notice, success, dismiss } = useNotice();
+  return <>{[success, notice].map((one) => one && <Bar key={one.id} notice={one} dismiss={dismiss} />)}</>;
 }

@@ -1,20 +1,7 @@
-import {
-  inviteAcceptSchema,
-  organisationInputSchema,
-  signInSchema,
-  signUpSchema,
-  type SignUpStatus,
-} from '@biogas/core';
+import { inviteAcceptSchema, signInSchema, signUpSchema, type SignUpStatus } from '@biogas/core';
 import { useState } from 'react';
 import { z } from 'zod';
-import {
-  useAcceptInvite,
-  useCreateOrganisation,
-  useServerAddress,
-  useSignIn,
-  useSignUp,
-  useSignUpStatus,
-} from '../data';
+import { useAcceptInvite, useServerAddress, useSignIn, useSignUp, useSignUpStatus } from '../data';
 import { type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
 
 /** The address is checked where it is used, and a wrong one comes back as this field's error. */
@@ -26,14 +13,14 @@ const signUpFormSchema = signUpSchema.extend(SERVER_FIELD);
 interface AuthForm<Schema extends z.ZodObject> {
   form: SchemaForm<z.input<Schema>>;
   /** Who may sign up, once the server has said. */
-  signUp: SignUpStatus['signUp'] | undefined;
+  status: SignUpStatus | undefined;
   /** Asks the typed server, when its address is complete rather than at every key. */
   askServer: () => void;
 }
 
 function useSignUpPolicy(initial: string, typed: () => string): Omit<AuthForm<z.ZodObject>, 'form'> {
   const [asked, setAsked] = useState(initial);
-  return { signUp: useSignUpStatus(asked).data?.signUp, askServer: () => setAsked(typed()) };
+  return { status: useSignUpStatus(asked).data, askServer: () => setAsked(typed()) };
 }
 
 export function useSignInForm(): AuthForm<typeof signInFormSchema> {
@@ -52,11 +39,6 @@ export function useSignUpForm(typedServer: string | undefined): AuthForm<typeof 
     (values) => mutateAsync({ ...values, inviteCode: values.inviteCode || null }),
   );
   return { form, ...useSignUpPolicy(server, () => form.getValues('server')) };
-}
-
-export function useOrganisationForm(): SchemaForm<z.input<typeof organisationInputSchema>> {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return useSchemaForm(organisationInputSchema, { name: '', timeZone }, useCreateOrganisation().mutateAsync);
 }
 
 export function useJoinForm(): SchemaForm<z.input<typeof inviteAcceptSchema>> {

@@ -3,6 +3,7 @@ import {
   accountService,
   type MePatch,
   type OrganisationInput,
+  type OrganisationPatch,
   type PasswordChange,
 } from '../../services/accountService';
 import { discardAcknowledgements } from '../../stores/alerts/acknowledgementStore';
@@ -19,6 +20,11 @@ async function thenRefetchMe(change: Promise<unknown>): Promise<void> {
 
 export function useCreateOrganisation(): Change<OrganisationInput> {
   return useChange((input) => thenRefetchMe(accountService.createOrganisation(input)));
+}
+
+export function useUpdateOrganisation(): Change<OrganisationPatch> {
+  const orgId = useMe()?.organisation?.id ?? '';
+  return useChange((patch) => thenRefetchMe(accountService.updateOrganisation(orgId, patch)));
 }
 
 export function useAcceptInvite(): Change<{ code: string }, Me> {
@@ -44,9 +50,13 @@ export function useDeleteAccount(): Change {
   });
 }
 
-export function useRequestDeletion(): Change<{ confirmName: string }> {
+export function useRequestDeletion(): Change<{ confirmName: string; atOnce: boolean }> {
   const orgId = useMe()?.organisation?.id ?? '';
-  return useChange(({ confirmName }) => thenRefetchMe(accountService.requestDeletion(orgId, confirmName)));
+  return useChange(({ confirmName, atOnce }) => {
+    // The socket goes with the organisation.
+    if (atOnce) disarmContactAlarm();
+    return thenRefetchMe(accountService.requestDeletion(orgId, confirmName));
+  });
 }
 
 export function useCancelDeletion(): Change {

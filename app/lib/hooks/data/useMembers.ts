@@ -2,13 +2,16 @@ import type { CreatedInvite, Invite, Member } from '@biogas/core';
 import { type InviteInput, type MemberPatch, memberService, type ResetCode } from '../../services/memberService';
 import { keys } from '../../stores/cache/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
+import { useCan } from './useSession';
 
+/** For administrators. Anyone else gets no data. */
 export function useMembers(): Resource<Member[]> {
-  return useResource({ queryKey: keys.members, queryFn: ({ signal }) => memberService.list(signal) });
+  const enabled = useCan('administer');
+  return useResource({ queryKey: keys.members, queryFn: ({ signal }) => memberService.list(signal), enabled });
 }
 
 export function useUpdateMember(): Change<MemberPatch & { id: string }, Member> {
-  return useChange(({ id, ...patch }) => memberService.update(id, patch), [keys.members]);
+  return useChange(({ id, ...patch }) => memberService.update(id, patch), [keys.members, keys.invites]);
 }
 
 export function useRemoveMember(): Change<string> {

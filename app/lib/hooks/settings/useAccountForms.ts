@@ -43,8 +43,12 @@ export function useQuietHoursForm(): SchemaForm<z.input<typeof quietHoursSchema>
     schema: quietHoursSchema,
     item: useMe(),
     toValues(me) {
-      const { quietStart, quietEnd } = me?.member ?? {};
-      return { on: Boolean(quietStart && quietEnd), quietStart: quietStart ?? '22:00', quietEnd: quietEnd ?? '07:00' };
+      const { quietStart, quietEnd, lastQuietStart, lastQuietEnd } = me?.member ?? {};
+      return {
+        on: Boolean(quietStart && quietEnd),
+        quietStart: quietStart ?? lastQuietStart ?? '22:00',
+        quietEnd: quietEnd ?? lastQuietEnd ?? '07:00',
+      };
     },
     governs: { on: ['quietStart', 'quietEnd'] },
     reread: reread.me,
