@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { AlertBell } from '../components/alerts/AlertBell';
 import { Icon } from '../components/primitives/Icon';
+import { withPageBoundary } from '../components/shell/PageBoundary';
 import { useAlertsLabel } from '../hooks/alerts/useAttention';
 import { AlertsPage } from '../pages/AlertsPage';
 import { PlantPage } from '../pages/PlantPage';
@@ -27,7 +28,7 @@ const Stack = createNativeStackNavigator<PlantsRoutes>();
 
 function PlantsStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={withPageBoundary} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Plants" component={PlantsPage} />
       <Stack.Screen name="Plant" component={PlantPage} />
       <Stack.Screen name="PlantSetup" component={PlantSetupPage} />
@@ -44,6 +45,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      screenLayout={withPageBoundary}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
