@@ -26,11 +26,22 @@ export class ApiError extends Error {
 
 export const FOREIGN_ANSWER = 'Something other than the monitoring server answered. Check the address and the network.';
 
+function whyUnreachable({ config, request }: AxiosError): string {
+  // A phone leaves the system's own reason here, in the system's language. A browser gives none.
+  if (!config?.responseType && /[cz]ertifi/i.test(String(request?.responseText))) {
+    return 'This device does not trust the server’s certificate. It may have expired, or come from an authority that the app does not know.';
+  }
+  const isFirstContact = config?.baseURL?.startsWith('https:') && !config.headers.has('Authorization');
+  return isFirstContact
+    ? 'The server cannot be reached. Check the address, your connection, and that this device trusts the server’s certificate.'
+    : 'The server cannot be reached. Check your connection.';
+}
+
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError(error)) return new ApiError(error instanceof Error ? error.message : String(error));
   if (error.code === AxiosError.ECONNABORTED) return new ApiError('The server took too long to answer.');
-  if (!error.response) return new ApiError('The server cannot be reached. Check your connection.');
+  if (!error.response) return new ApiError(whyUnreachable(error));
 
   // A Wi-Fi login page or a proxy can send any status, and must not sign anyone out or drop their work.
   const { status, data, config } = error.response;
