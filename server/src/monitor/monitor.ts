@@ -48,6 +48,10 @@ export class Monitor {
     const plants = await this.db.read.selectFrom('plants').select('id').execute();
     for (const { id } of plants) this.remember(id, await loadPlantState(this.db.read, id, this.clock.now()));
     this.listeningSince = this.clock.now();
+    // A mute may have ended, or an upgrade brought new rules, and nobody may be told before the ledger has looked.
+    // If that cannot be stored now, the timers try again.
+    const alerted = plants.filter(({ id }) => this.plants.get(id)?.liveAlerts.size);
+    await Promise.allSettled(alerted.map(({ id }) => this.enqueue({ plantId: id, run() {} })));
   }
 
   collectorOf(keyHash: string): Collector | undefined {

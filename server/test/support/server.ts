@@ -15,11 +15,12 @@ export const TEST_SETTINGS = {
 
 /**
  * The real server in this process, on a new database. Its clock stands still at `at` until it is moved.
- * With `at: 'now'` it also runs with real time, as a browser's does.
+ * With `at: 'now'` it also runs with real time, as a browser's does. `prepare` is given the settings first.
  */
-export async function startTestServer({ at = NOON as number | 'now', env = {} } = {}) {
+export async function startTestServer({ at = NOON as number | 'now', env = {}, prepare = undefined } = {}) {
   const storage = await newStorage();
   const settings = { ...TEST_SETTINGS, ...storage.settings, ...env };
+  await prepare?.(settings);
   let moved = 0;
   const clock = { now: () => (at === 'now' ? Date.now() : at) + moved };
   let running = await startServer(readConfig(settings), clock);
@@ -43,8 +44,11 @@ export async function startTestServer({ at = NOON as number | 'now', env = {} } 
       moved += ms;
       await running.jobs.runAll();
     },
-    /** Quicker than `advance(0)`, for a test that reads only alerts. */
-    settleAlerts: () => running.jobs.runAll(['alert timers', 'late alerts']),
+    /** Quicker than `advance`, for a test that reads only alerts. */
+    async settleAlerts(ms = 0) {
+      moved += ms;
+      await running.jobs.runAll(['alert timers', 'late alerts']);
+    },
     /** Stops the server, lets `downMs` pass, and starts it on the same port and database. */
     async restart(downMs = 0) {
       await running.stop();
