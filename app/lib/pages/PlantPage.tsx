@@ -1,5 +1,5 @@
 import Settings2 from 'lucide-react-native/icons/settings-2';
-import { Fragment, type ReactElement, useCallback } from 'react';
+import { Fragment, type ReactElement, useCallback, useState } from 'react';
 import { IconButton } from '../components/commons/IconButton';
 import { Page } from '../components/commons/Page';
 import { type Segment, Segments } from '../components/commons/Segments';
@@ -7,6 +7,7 @@ import { LoadedPage } from '../components/commons/States';
 import { PlantDashboard } from '../components/dashboard/PlantDashboard';
 import { PlantHistory } from '../components/history/PlantHistory';
 import { LiveParameters } from '../components/live/LiveParameters';
+import { MuteButton } from '../components/mutes/MuteButton';
 import { PlantSwitcher } from '../components/plants/PlantSwitcher';
 import { PlantRules } from '../components/rules/PlantRules';
 import { useCan, usePlant } from '../hooks/data';
@@ -22,6 +23,7 @@ const SEGMENTS: Segment<PlantSegment>[] = [
 export function PlantPage({ navigation, route }: PlantsPageProps<'Plant'>): ReactElement {
   const { plantId, segment = 'live' } = route.params;
   const maySetUp = useCan('operate');
+  const [filtered, setFiltered] = useState(false);
   const openHistory = useCallback(
     (parameterId: string) => navigation.setParams({ segment: 'history', parameterId }),
     [navigation],
@@ -52,12 +54,20 @@ export function PlantPage({ navigation, route }: PlantsPageProps<'Plant'>): Reac
               <PlantSwitcher
                 plant={plant}
                 onSwitch={(chosen) => navigation.setParams({ plantId: chosen, parameterId: undefined })}
-              />
+              >
+                <MuteButton
+                  compact
+                  plantId={plantId}
+                  parameterId={segment === 'history' ? route.params.parameterId : null}
+                />
+              </PlantSwitcher>
             </>
           }
         >
           <Fragment key={plantId}>
-            {segment === 'live' && <LiveParameters plant={plant} onOpen={openHistory} />}
+            {segment === 'live' && (
+              <LiveParameters plant={plant} filtered={filtered} onFilter={setFiltered} onOpen={openHistory} />
+            )}
             {segment === 'dashboard' && <PlantDashboard plant={plant} />}
             {segment === 'history' && (
               <PlantHistory plant={plant} parameterId={route.params.parameterId} onChoose={openHistory} />

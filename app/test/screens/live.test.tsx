@@ -63,6 +63,32 @@ test('suspect, bad and unwatched values say so', async () => {
   expect(screen.getByText('98')).toHaveStyle({ color: COLOURS.idle });
 });
 
+test('the filter shows what is out of range or grey, counts it, and moves no row', async () => {
+  const plant = server.addPlant();
+  const [a, b, c, d] = [...'ABCD'].map((name) =>
+    server.addParameter(plant, { kind: 'custom', name: `Sensor ${name}` }),
+  );
+  [a, b].forEach((sensor) => server.postReading(sensor, 97));
+  server.postReading(c, 93);
+  server.postReading(d, 97, { quality: 'bad' });
+  const shown = () =>
+    screen
+      .getAllByText(/^Sensor /)
+      .map(({ props }) => props.children.at(-1))
+      .join('');
+  await openPlant();
+  await tap('2 out of range or grey', 'radio');
+  expect(shown()).toBe('CD');
+
+  await happen(() => [server.postReading(a, 95), server.postReading(c, 97), server.postReading(d, 97)]);
+  expect(shown()).toBe('CDA');
+  await tap('All 4', 'radio');
+  await tap('1 out of range or grey', 'radio');
+  expect(shown()).toBe('A');
+  await pass(6 * MINUTE);
+  expect(shown()).toBe('ABCD');
+});
+
 test('plants are listed worst first', async () => {
   for (const name of ['Alder', 'Birch', 'Cedar'])
     server.postReading(server.addParameter(server.addPlant({ name })), 97);

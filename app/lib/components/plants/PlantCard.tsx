@@ -13,6 +13,7 @@ import { cardStyle } from '../primitives/Card';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { PlantNotes } from './PlantNotes';
 import { PlantStatusBadge } from './PlantStatusBadge';
 
 function Purity({ parameter }: { parameter: ParameterInfo | null }): ReactElement {
@@ -33,23 +34,27 @@ export function PlantCard({ plant, onPress }: { plant: RankedPlant; onPress: () 
   return (
     <Touchable
       onPress={onPress}
-      style={[cardStyle(), tw`grow flex-row gap-3 px-3.5 py-3`, alerting && tw`border-${tone}-band`]}
+      style={[cardStyle(), tw`grow gap-2.5 px-3.5 py-3`, alerting && tw`border-${tone}-band`]}
     >
-      <View style={tw`flex-1 justify-between gap-2`}>
-        <View>
-          <Text variant="strong" numberOfLines={2} style={tw`text-[16px]`}>
-            {plant.name}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {plant.siteCode}
-          </Text>
+      <View style={tw`flex-row gap-3`}>
+        <View style={tw`flex-1 justify-between gap-2`}>
+          <View>
+            <Text variant="strong" numberOfLines={2} style={tw`text-[16px]`}>
+              {plant.name}
+            </Text>
+            <Text variant="caption" numberOfLines={2}>
+              {plant.siteCode} · {plant.alertsLast24h > 0 ? counted(plant.alertsLast24h, 'alert') : 'No alerts'} in
+              24&nbsp;h
+            </Text>
+          </View>
+          <Row style={tw`flex-wrap gap-1.5`}>
+            <PlantStatusBadge plant={plant} />
+            {alerting && <Badge solid icon={Bell} tone={tone} label={counted(plant.openAlerts, 'alert')} />}
+          </Row>
         </View>
-        <Row style={tw`flex-wrap gap-1.5`}>
-          <PlantStatusBadge plant={plant} />
-          {alerting && <Badge solid icon={Bell} tone={tone} label={counted(plant.openAlerts, 'alert')} />}
-        </Row>
+        <Purity parameter={plant.purityParameter} />
       </View>
-      <Purity parameter={plant.purityParameter} />
+      <PlantNotes plant={plant} />
     </Touchable>
   );
 }

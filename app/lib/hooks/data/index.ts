@@ -10,6 +10,7 @@ export * from './useEquipment';
 export * from './useHistory';
 export * from './useLiveValue';
 export * from './useMembers';
+export * from './useMutes';
 export * from './useNotice';
 export * from './useNotifications';
 export * from './useParameters';
@@ -17,6 +18,7 @@ export * from './usePlants';
 export * from './useReports';
 export * from './useRules';
 export * from './useSession';
+export * from './useTroubledIds';
 
 export type { AlertFilter } from '../../services/alertService';
 export { ApiError } from '../../services/apiError';

@@ -1,0 +1,99 @@
+import { LIMITS } from '@biogas/core';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { type ParameterInfo, useNow } from '../../hooks/data';
+import { muteEnd, useMuteForm } from '../../hooks/mutes/useMuteForm';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { formatMoment } from '../../utils/dates';
+import { tw } from '../../utils/theme';
+import { Button } from '../commons/Button';
+import { Dialog } from '../commons/Dialog';
+import { OfflineReason } from '../commons/OfflineReason';
+import { SegmentsField, SelectField, TextField } from '../forms/fields';
+import { FormFailure } from '../forms/FormPage';
+import { Text } from '../primitives/Text';
+
+const LENGTHS = [
+  { value: 1, label: '1 h' },
+  { value: 4, label: '4 h' },
+  { value: 12, label: '12 h' },
+  { value: 48, label: '2 d' },
+  { value: 168, label: '7 d' },
+];
+
+interface Props {
+  plantId: string;
+  parameters: readonly ParameterInfo[];
+  /** What the dialog starts on. Null is the whole plant. */
+  parameterId: string | null;
+  onClose: () => void;
+}
+
+export function MuteDialog({ plantId, parameters, parameterId, onClose }: Props): ReactElement {
+  const form = useMuteForm(plantId, parameterId, onClose);
+  const { control } = form;
+  const [chosenId, hours] = useWatch({ control, name: ['parameterId', 'hours'] });
+  const now = useNow();
+  const offline = useIsOffline();
+  const exempt = parameters.filter(({ alwaysNotify }) => alwaysNotify).map(({ name }) => name);
+  const options = [
+    { value: null, label: 'The whole plant' },
+    ...parameters
+      .filter(({ alwaysNotify }) => !alwaysNotify)
+      .map(({ id, name, tag }) => ({ value: id, label: name, detail: tag })),
+  ];
+  const plantHint =
+    exempt.length > 0 ? `Includes data loss. Never muted: ${exempt.join(', ')}.` : 'Includes data loss.';
+  return (
+    <Dialog
+      title="Mute alerts"
+      onClose={() => form.saving || onClose()}
+      actions={
+        <>
+          <Button
+            compact
+            variant="outline"
+            label="Cancel"
+            disabled={form.saving}
+            onPress={onClose}
+            style={tw`shrink grow`}
+          />
+          <Button
+            compact
+            label="Mute"
+            busy={form.saving}
+            disabled={offline}
+            onPress={form.submit}
+            style={tw`shrink grow`}
+          />
+        </>
+      }
+    >
+      <Text style={tw`text-center`}>They are still logged, but nobody is told.</Text>
+      <SelectField
+        control={control}
+        name="parameterId"
+        label="What"
+        hint={chosenId ? undefined : plantHint}
+        options={options}
+      />
+      <SegmentsField
+        control={control}
+        name="hours"
+        label="For"
+        hint={`Until ${formatMoment(muteEnd(hours, now), now)}`}
+        options={LENGTHS}
+      />
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="Such as compressor service"
+        maxLength={LIMITS.muteReasonLength}
+        onSubmitEditing={form.submit}
+      />
+      <FormFailure form={form} />
+      <OfflineReason text="Muting needs a connection." />
+    </Dialog>
+  );
+}

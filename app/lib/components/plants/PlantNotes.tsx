@@ -1,0 +1,25 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { type LivePlant, useMutesInForce, useNow } from '../../hooks/data';
+import { describeMute } from '../../utils/mutes';
+import { tw } from '../../utils/theme';
+import { Note } from '../commons/Note';
+
+const MOST_MUTES = 2;
+
+/** The foot of a plant's card: what its values and alerts do not show. */
+export function PlantNotes({ plant }: { plant: LivePlant }): ReactElement | null {
+  const now = useNow();
+  // The whole plant's comes first, since it covers the others.
+  const mutes = [...useMutesInForce(plant)].sort((a, b) => Number(!!a.parameterId) - Number(!!b.parameterId));
+  const notes = [
+    ...mutes
+      .slice(0, MOST_MUTES)
+      .map((mute) => <Note key={mute.id} icon={BellOff} colour="slate" {...describeMute(mute, now)} />),
+    mutes.length > MOST_MUTES && (
+      <Note key="more" icon={BellOff} colour="slate" title={`${mutes.length - MOST_MUTES} more muted`} />
+    ),
+  ].filter(Boolean);
+  return notes.length > 0 ? <View style={tw`gap-1.5 border-t border-chalk pt-2`}>{notes}</View> : null;
+}

@@ -1,0 +1,19 @@
+import { type Mute, type MuteInput, type Plant } from '@biogas/core';
+import { useShallow } from 'zustand/react/shallow';
+import { muteService } from '../../services/muteService';
+import { keys } from '../../stores/cache/queryClient';
+import { useClockStore } from '../../stores/live/clockStore';
+import { type Change, useChange } from './resource';
+
+/** Each leaves the list when its time is up, offline too. */
+export function useMutesInForce({ mutes }: Pick<Plant, 'mutes'>): Mute[] {
+  return useClockStore(useShallow(({ now }) => mutes.filter(({ until }) => Date.parse(until) > now)));
+}
+
+export function useStartMute(plantId: string): Change<MuteInput, Mute> {
+  return useChange((input) => muteService.start(plantId, input), [keys.plants, keys.alerts]);
+}
+
+export function useEndMute(): Change<string> {
+  return useChange(muteService.end, [keys.plants, keys.alerts]);
+}
