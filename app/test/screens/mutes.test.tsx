@@ -25,11 +25,11 @@ test('a plant is muted with a reason by the server’s clock, says so on its pag
   await tap(/^Northfield/);
   await tap('Mute alerts');
   expect(screen.getByText(/Never muted: Gas detector/)).toBeOnTheScreen();
-  await tap('Mute');
+  await tap(/^Mute for/);
   expect(screen.getByText('Required')).toBeOnTheScreen();
   await type('Reason', ' Compressor service ');
   await tap('2 d', 'radio');
-  await tap('Mute');
+  await tap(/^Mute for/);
   expect(plant.mutes).toMatchObject([
     { parameterId: null, reason: 'Compressor service', until: '2026-02-05T10:15:00.000Z' },
   ]);
@@ -50,10 +50,10 @@ test('a parameter is muted from its history, and a refusal keeps what was typed'
   await type('Reason', 'Calibration');
   let refusing = true;
   server.on('POST /plants/:id/mutes', ({ usual }) => (refusing ? Promise.reject(refusal(503, 'Busy')) : usual()));
-  await tap('Mute');
+  await tap(/^Mute for/);
   expect(screen.getByText('Busy')).toBeOnTheScreen();
   refusing = false;
-  await tap('Mute');
+  await tap(/^Mute for/);
   expect(plant.mutes).toMatchObject([{ parameterId: methane.id, reason: 'Calibration' }]);
 });
 

@@ -60,7 +60,7 @@ export function MuteDialog({ plantId, parameters, parameterId, onClose }: Props)
           />
           <Button
             compact
-            label="Mute"
+            label={`Mute for ${LENGTHS.find(({ value }) => value === hours)?.label}`}
             busy={form.saving}
             disabled={offline}
             onPress={form.submit}
