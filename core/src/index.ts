@@ -18,6 +18,7 @@ export * from './readings/freshness';
 export * from './readings/kinds';
 export * from './readings/possible';
 export * from './readings/ranges';
+export * from './readings/reach';
 export * from './schemas/accounts';
 export * from './schemas/alerts';
 export * from './schemas/equipment';

@@ -27,6 +27,7 @@ export function buildPlant(fields: Partial<Plant> = {}): Plant {
     mutes: [],
     lastContactAt: null,
     lastRefusal: null,
+    droppedTag: null,
     ...fields,
   };
 }

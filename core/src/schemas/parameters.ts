@@ -56,7 +56,20 @@ export const parameterInputSchema = z
     }
   });
 export type ParameterInput = z.infer<typeof parameterInputSchema>;
-export const parameterPatchSchema = z.object(parameterFields).partial();
+
+export const retagSchema = z
+  .object({
+    keepHistory: z
+      .boolean()
+      .describe(
+        'Whether it shows its former tags’ readings from before its tag’s first. It does unless this is false, or tags are swapped.',
+      ),
+    swapTags: z.boolean().describe('If another parameter has the new tag, that one gets the old tag'),
+  })
+  .partial();
+export type Retag = z.infer<typeof retagSchema>;
+export const parameterPatchSchema = z.object(parameterFields).partial().extend(retagSchema.shape);
+export type ParameterPatch = z.infer<typeof parameterPatchSchema>;
 
 export const parameterSchema = z.object({
   id,
@@ -81,6 +94,8 @@ export const parameterSchema = z.object({
   latest: latestSchema.nullable(),
 });
 export type Parameter = z.infer<typeof parameterSchema>;
+
+export const tagQuerySchema = z.object({ tag: parameterFields.tag });
 
 export const unmappedTagSchema = z.object({
   tag: z.string(),

@@ -66,6 +66,8 @@ export const plantSchema = z.object({
   mutes: z.array(muteSchema),
   lastContactAt: instant.nullable(),
   lastRefusal: z.object({ at: instant, reason: z.string() }).nullable(),
+  /** An unknown tag whose readings were dropped, for as long as the plant has no room for more. */
+  droppedTag: z.string().nullable(),
 });
 export type Plant = z.infer<typeof plantSchema>;
 

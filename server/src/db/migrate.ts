@@ -4,6 +4,7 @@ import { VERSION } from '../version';
 import { createAccountTables } from './migrations/accounts';
 import { createAlertTables } from './migrations/alerts';
 import type { Engine } from './migrations/columns';
+import { addFormerTags } from './migrations/formerTags';
 import { addLedgerColumns } from './migrations/ledger';
 import { addFormerSettings } from './migrations/formerSettings';
 import { createNotificationTables } from './migrations/notifications';
@@ -26,6 +27,7 @@ function migrations(engine: Engine): Record<string, Migration> {
     '006-reports': up(createReportTables),
     '007-ledger': up(addLedgerColumns),
     '009-former-settings': up(addFormerSettings),
+    '010-former-tags': up(addFormerTags),
   };
 }
 

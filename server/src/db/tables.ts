@@ -107,6 +107,8 @@ export interface ParameterRow extends Ranges {
   tag: string;
   /** The channel of its present tag. */
   slot: number;
+  /** JSON: a `FormerTag` for each tag that it keeps as history, oldest first. */
+  formerTags: string;
   unit: string;
   equipmentId: string | null;
   intervalMin: number | null;
@@ -117,13 +119,20 @@ export interface ParameterRow extends Ranges {
   alwaysNotify: Flag;
 }
 
-/** A tag's number within its plant's reading rows. */
+export interface FormerTag {
+  slot: number;
+  /** Its readings from this time on are not the parameter's. */
+  until: number;
+}
+
+/** A tag's number within its plant's reading rows, which it keeps for good. */
 export interface ChannelRow {
   plantSeq: number;
   slot: number;
-  /** Null once its parameter has moved on to another tag, keeping these readings as history. */
+  /** Null for a former tag whose name version 0.1.0 wiped. */
   tag: string | null;
-  parameterId: string | null;
+  /** Left off the list of unmapped tags. */
+  dismissed: Flag;
 }
 
 export interface RuleRow {

@@ -25,6 +25,10 @@ export function invalid(fields: FieldErrors): ApiError {
   return new ApiError(422, 'invalid', field ? `${field}: ${message}` : `${message}`, { fields });
 }
 
+export function refuseIfAny(fields: FieldErrors): void {
+  if (Object.keys(fields).length > 0) throw invalid(fields);
+}
+
 export function invalidInput({ issues }: z.ZodError): ApiError {
   const fields = new Map<string, string>();
   for (const { path, message } of issues) {

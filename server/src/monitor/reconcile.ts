@@ -4,12 +4,18 @@ import { ofRule } from '../alerts/alertRows';
 import { hasReported, toLatest } from '../readings/signal';
 import type { Commit } from './commit';
 import { type PlantState, setRuleState, type WatchedRule } from './plantState';
+import { hasOtherValues, lendSignals, unmappedRoom } from './retagging';
 import { evaluateRule, runRuleTimers } from './thresholds';
+
+/** Whether it is the same rule, with the same limits, on the same instrument's values. */
+function watchesTheSame(before: WatchedRule, after: WatchedRule): boolean {
+  return sameBounds(before, after) && !hasOtherValues(before.parameter, after.parameter);
+}
 
 function reasonToEnd(before: WatchedRule, after: WatchedRule | undefined): Resolution | null {
   if (!after) return 'rule_deleted';
   if (!after.enabled) return 'rule_disabled';
-  return sameBounds(before, after) && before.severity === after.severity ? null : 'rule_changed';
+  return watchesTheSame(before, after) && before.severity === after.severity ? null : 'rule_changed';
 }
 
 /** Ends the alerts of rules that have gone or changed, and re-arms a rule whose alert a person resolved. */
@@ -21,7 +27,7 @@ function endChangedRules({ ledger, now }: Commit, before: PlantState, plant: Pla
     if (reason) ledger.resolve(plant, old.id, now, reason);
 
     // Where only the severity has changed, the time that the rule has been broken still counts.
-    const keepsLimits = rule?.enabled === 1 && sameBounds(old, rule);
+    const keepsLimits = rule?.enabled === 1 && watchesTheSame(old, rule);
     if (reason && keepsLimits && state.phase === 'alerting' && state.backSince === null) {
       const { startedAt, peak: peakValue } = state;
       ledger.open(plant, { ...ofRule(rule.parameter, rule), startedAt, openedAt: now, peakValue });
@@ -33,22 +39,20 @@ function endChangedRules({ ledger, now }: Commit, before: PlantState, plant: Pla
 
 /** Carries a plant's rules and alerts across a change to its set-up. */
 export function reconcile(commit: Commit, before: PlantState | undefined, plant: PlantState): void {
-  if (before) endChangedRules(commit, before, plant);
+  if (before) {
+    lendSignals(before, plant);
+    endChangedRules(commit, before, plant);
+  }
+  if (unmappedRoom(plant) > 0) plant.memory.droppedTag = null;
 
   for (const parameter of plant.parameters) {
     const { signal, intervalMin } = parameter;
-    const old = before?.parametersById.get(parameter.id);
-    const retagged = old !== undefined && old.slot !== parameter.slot;
-    // The last value holds until the new tag has a newer one.
-    const keepsOldValue = retagged && old.signal.usableTs >= signal.usableTs;
-    if (keepsOldValue) Object.assign(signal, old.signal);
-
     const value = currentValue(hasReported(signal) ? toLatest(signal) : null, intervalMin, commit.now);
     if (value === null) continue;
     for (const rule of parameter.rules) {
       const was = before?.rules.get(rule.id);
       // A rule that has seen this value must not see it again: resolving by hand waits for the next.
-      const hasSeenValue = was?.enabled === 1 && (!retagged || keepsOldValue);
+      const hasSeenValue = was?.enabled === 1 && !hasOtherValues(was.parameter, parameter);
       const isUnchanged = hasSeenValue && isDeepStrictEqual(was.limits, rule.limits);
       if (!isUnchanged) evaluateRule(commit, plant, rule, value);
     }

@@ -10,10 +10,12 @@ import {
   usableValue,
 } from '@biogas/core';
 import { MAX_SLOT } from '../readings/rowFormat';
+import { emptySignal, hasOwnReading, toLatest } from '../readings/signal';
+import { invalidateSummaries } from '../readings/summariser';
 import type { Commit } from './commit';
 import { extendSpans, type LateSpan, toSpanRow } from './lateSpans';
 import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
-import { emptySignal, hasReported, toLatest } from '../readings/signal';
+import { takesOver, unmappedRoom } from './retagging';
 import { evaluateRules } from './thresholds';
 
 /** Applies one collector request to its plant: stores each reading, moves tiles and runs rules. */
@@ -24,6 +26,8 @@ class Intake {
   /** By slot. */
   readonly movedTiles: WatchedParameter[] = [];
   readonly late: LateSpan[] = [];
+  /** By slot: the first readings of tags, where this request brought them. */
+  readonly starts = new Map<number, number>();
   private unmappedRoom: number | undefined;
 
   constructor(
@@ -33,11 +37,9 @@ class Intake {
   ) {}
 
   takeReadings({ ts, readings }: CollectorMessage): void {
-    const { channels, cursor } = this.plant;
-    const entries = this.commit.rows.entriesAt(cursor, ts);
-    // A parameter has one reading for each timestamp, under whichever of its tags.
+    const entries = this.commit.rows.entriesAt(this.plant.cursor, ts);
     const taken: boolean[] = [];
-    for (const { slot } of entries) taken[channels[slot]?.parameter?.slot ?? slot] = true;
+    for (const { slot } of entries) taken[slot] = true;
     for (const reading of readings) {
       const channel = this.channelOf(reading.tag);
       if (!channel?.parameter) this.unmapped.add(channel?.tag ?? reading.tag);
@@ -68,11 +70,16 @@ class Intake {
     }
   }
 
-  private moveSignal({ signal, parameter }: Channel, ts: number, reading: CollectorReading): void {
+  private moveSignal({ slot, signal, parameter }: Channel, ts: number, reading: CollectorReading): void {
     const { commit, plant } = this;
     const usable = usableValue(reading);
+    if (ts < signal.firstTs || !hasOwnReading(signal)) {
+      // A value that was lent by a former tag gives way, even to an older one.
+      if (!hasOwnReading(signal)) Object.assign(signal, emptySignal());
+      signal.firstTs = ts;
+      this.starts.set(slot, ts);
+    }
     const isNewest = supersedes(ts, signal.ts, commit.now);
-    if (!hasReported(signal)) signal.firstTs = ts;
     if (isNewest) {
       signal.ts = ts;
       signal.value = reading.value;
@@ -99,19 +106,20 @@ class Intake {
     const known = plant.channelsByTag.get(tag) ?? plant.channelsByTag.get(matchKey(tag));
     if (known) return known;
 
-    const isUnmapped = (channel: Channel): boolean => channel.tag !== null && !channel.parameter;
-    this.unmappedRoom ??= LIMITS.unmappedTagsPerPlant - plant.channels.filter(isUnmapped).length;
+    this.unmappedRoom ??= unmappedRoom(plant);
     const slot = plant.channels.length;
     if (this.unmappedRoom <= 0 || slot > MAX_SLOT) {
       this.warnings.add(
         `Readings of some unknown tags were dropped: a plant keeps ${LIMITS.unmappedTagsPerPlant} such tags`,
       );
+      if (plant.memory.droppedTag === null) commit.announceChange(plant.row.id, 'collector');
+      plant.memory.droppedTag ??= tag;
       return undefined;
     }
     this.unmappedRoom -= 1;
-    const channel: Channel = { slot, tag, parameter: undefined, signal: emptySignal() };
+    const channel: Channel = { slot, tag, dismissed: false, parameter: undefined, signal: emptySignal() };
     addChannel(plant, channel);
-    commit.channels.push({ plantSeq: plant.row.seq, slot, tag, parameterId: null });
+    commit.channels.push({ plantSeq: plant.row.seq, slot, tag, dismissed: 0 });
     commit.announceChange(plant.row.id, 'collector');
     return channel;
   }
@@ -140,6 +148,10 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
     intake.takeReadings(message);
     intake.takeEquipment(message);
   }
+
+  // From there on a former tag's readings no longer count, also in hours that this request did not touch.
+  const takeovers = [...intake.starts].flatMap(([slot, ts]) => (takesOver(plant, slot) ? ts : []));
+  if (takeovers.length > 0) await invalidateSummaries(commit.trx, plant.row.seq, Math.min(...takeovers));
 
   const movedTiles = intake.movedTiles.filter(Boolean);
   for (const { id, signal } of movedTiles) {

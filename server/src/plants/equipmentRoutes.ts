@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { can, equipmentInputSchema, equipmentPatchSchema, equipmentSchema, idParams } from '@biogas/core';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { forbidden, notFound } from '../http/errors';
 import type { Services } from '../services';
 import { editPlant } from './editPlant';
 import { listEquipment, saveEquipment } from './equipment';
+import { newId, repeatableQuery } from './newId';
 
 export function equipmentRoutes(api: Api, { db }: Services): void {
   api.get(
@@ -23,22 +23,19 @@ export function equipmentRoutes(api: Api, { db }: Services): void {
       schema: {
         summary: 'Add equipment',
         params: idParams,
+        querystring: repeatableQuery,
         body: equipmentInputSchema,
-        response: { 201: equipmentSchema },
+        response: { 200: equipmentSchema, 201: equipmentSchema },
       },
     },
-    async ({ plantId, body, change }, reply) => {
-      const item = await editPlant(change, plantId, ({ trx }) =>
-        saveEquipment(trx, {
-          ...body,
-          id: randomUUID(),
-          plantId,
-          collectorStatus: 'unknown',
-          manualStatus: null,
-          note: null,
-        }),
-      );
-      return reply.code(201).send(item);
+    async ({ plantId, query, body, change }, reply) => {
+      const id = newId(query, 'equipment', plantId);
+      const { made, isNew } = await editPlant(change, plantId, async ({ trx }) => {
+        const earlier = (await listEquipment(trx, plantId)).find((item) => item.id === id);
+        const row = { ...body, id, plantId, collectorStatus: 'unknown', manualStatus: null, note: null } as const;
+        return { made: earlier ?? (await saveEquipment(trx, row)), isNew: !earlier };
+      });
+      return reply.code(isNew ? 201 : 200).send(made);
     },
   );
 

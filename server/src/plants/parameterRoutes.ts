@@ -1,18 +1,20 @@
 import {
-  chosenName,
   idParams,
   type Parameter,
   parameterInputSchema,
   parameterPatchSchema,
   parameterSchema,
+  tagQuerySchema,
   unmappedTagSchema,
 } from '@biogas/core';
 import { access, type Api, NO_CONTENT } from '../http/api';
-import { notFound, parseOrRefuse } from '../http/errors';
+import { notFound } from '../http/errors';
 import type { Services } from '../services';
 import { editPlant } from './editPlant';
-import { listParameters, listUnmappedTags } from './parameterQueries';
-import { deleteParameter, saveParameter } from './parameters';
+import { newId, repeatableQuery } from './newId';
+import { listParameters } from './parameterQueries';
+import { addParameter, changeParameter } from './parameters';
+import { dismissTag, listUnmappedTags } from './tags';
 
 export function parameterRoutes(api: Api, { db }: Services): void {
   async function findParameter(plantId: string, id: string): Promise<Parameter> {
@@ -47,6 +49,23 @@ export function parameterRoutes(api: Api, { db }: Services): void {
     ({ plantId }) => listUnmappedTags(db.read, plantId),
   );
 
+  api.delete(
+    '/plants/:id/unmapped-tags',
+    {
+      config: access('administer', 'plant'),
+      schema: {
+        summary: 'Dismiss an unmapped tag. Its readings are kept.',
+        params: idParams,
+        querystring: tagQuerySchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ plantId, query, change }, reply) => {
+      await editPlant(change, plantId, (commit, plant) => dismissTag(commit, plant, query.tag));
+      return reply.code(204).send();
+    },
+  );
+
   api.post(
     '/plants/:id/parameters',
     {
@@ -54,13 +73,15 @@ export function parameterRoutes(api: Api, { db }: Services): void {
       schema: {
         summary: 'Add a parameter',
         params: idParams,
+        querystring: repeatableQuery,
         body: parameterInputSchema,
-        response: { 201: parameterSchema },
+        response: { 200: parameterSchema, 201: parameterSchema },
       },
     },
-    async ({ plantId, body, change }, reply) => {
-      const id = await editPlant(change, plantId, (commit, plant) => saveParameter(commit, plant, body));
-      return reply.code(201).send(await findParameter(plantId, id));
+    async ({ plantId, query, body, change }, reply) => {
+      const id = newId(query, 'parameter', plantId);
+      const isNew = await editPlant(change, plantId, (commit, plant) => addParameter(commit, plant, id, body));
+      return reply.code(isNew ? 201 : 200).send(await findParameter(plantId, id));
     },
   );
 
@@ -76,21 +97,7 @@ export function parameterRoutes(api: Api, { db }: Services): void {
       },
     },
     async ({ plantId, params, body, change }) => {
-      await editPlant(change, plantId, async (commit, plant) => {
-        const old = await commit.trx
-          .selectFrom('parameters')
-          .selectAll()
-          .where('id', '=', params.id)
-          .executeTakeFirstOrThrow(notFound);
-        const input = parseOrRefuse(parameterInputSchema, {
-          ...old,
-          name: chosenName(old),
-          rangeAlerts: old.rangeAlerts === 1,
-          alwaysNotify: old.alwaysNotify === 1,
-          ...body,
-        });
-        await saveParameter(commit, plant, input, old);
-      });
+      await editPlant(change, plantId, (commit, plant) => changeParameter(commit, plant, params.id, body));
       return findParameter(plantId, params.id);
     },
   );
@@ -99,10 +106,14 @@ export function parameterRoutes(api: Api, { db }: Services): void {
     '/parameters/:id',
     {
       config: access('administer', 'parameter'),
-      schema: { summary: 'Delete a parameter and its rules', params: idParams, response: NO_CONTENT },
+      schema: {
+        summary: 'Delete a parameter and its rules. Its tag keeps its readings.',
+        params: idParams,
+        response: NO_CONTENT,
+      },
     },
     async ({ plantId, params, change }, reply) => {
-      await editPlant(change, plantId, ({ trx }, plant) => deleteParameter(trx, plant, params.id));
+      await editPlant(change, plantId, ({ trx }) => trx.deleteFrom('parameters').where('id', '=', params.id).execute());
       return reply.code(204).send();
     },
   );

@@ -1,11 +1,26 @@
-import { randomUUID } from 'node:crypto';
-import { defaultName, KINDS, LIMITS, matchKey, optimalBounds, type ParameterInput, sameBounds } from '@biogas/core';
-import { syncRangeRules } from './rules';
+import {
+  chosenName,
+  defaultName,
+  KINDS,
+  LIMITS,
+  matchKey,
+  optimalBounds,
+  type ParameterInput,
+  parameterInputSchema,
+  type ParameterPatch,
+  reachErrors,
+  sameBounds,
+} from '@biogas/core';
 import { flag, type ParameterRow, type PlantRow, type Queries } from '../db/tables';
-import { invalid } from '../http/errors';
+import { invalid, notFound, parseOrRefuse, refuseIfAny } from '../http/errors';
 import type { Commit } from '../monitor/commit';
-import { MAX_SLOT } from '../readings/rowFormat';
 import { invalidateSummaries } from '../readings/summariser';
+import { syncRangeRules } from './rules';
+import { formerTagsAfter, openChannel } from './tags';
+
+function parametersOf(trx: Queries, plantId: string): Promise<ParameterRow[]> {
+  return trx.selectFrom('parameters').selectAll().where('plantId', '=', plantId).execute();
+}
 
 async function checkInput(trx: Queries, plantId: string, input: ParameterInput, others: ParameterRow[]): Promise<void> {
   const sameTag = others.find(({ tag }) => matchKey(tag) === matchKey(input.tag));
@@ -26,50 +41,26 @@ async function checkInput(trx: Queries, plantId: string, input: ParameterInput, 
     .executeTakeFirstOrThrow(() => invalid({ equipmentId: 'Choose one of this plant’s equipment' }));
 }
 
-/** Gives the tag's channel to a parameter. `adopted` says that the tag may bring history with it. */
-async function claimChannel(
-  trx: Queries,
-  plantSeq: number,
-  parameterId: string,
-  tag: string,
-): Promise<{ slot: number; adopted: boolean }> {
-  const channels = await trx.selectFrom('channels').selectAll().where('plantSeq', '=', plantSeq).execute();
-  const known = channels.find((channel) => channel.tag !== null && matchKey(channel.tag) === matchKey(tag));
-  const slot = known?.slot ?? channels.length;
-  if (slot > MAX_SLOT) throw invalid({ tag: 'This plant has had too many tags' });
-  // Its former tag is freed; what was stored under it stays the parameter's history.
-  await trx
-    .updateTable('channels')
-    .set({ tag: null })
-    .where('plantSeq', '=', plantSeq)
-    .where('parameterId', '=', parameterId)
-    .execute();
-  await trx
-    .insertInto('channels')
-    .values({ plantSeq, slot, tag, parameterId })
-    .onConflict((row) => row.columns(['plantSeq', 'slot']).doUpdateSet({ tag, parameterId }))
-    .execute();
-  return { slot, adopted: known !== undefined && known.parameterId === null };
+interface Target {
+  id: string;
+  /** What it replaces. */
+  old?: ParameterRow;
+  keepHistory?: boolean;
 }
 
-/** Adds a parameter, or replaces `old`. Returns its id. */
-export async function saveParameter(
+async function saveParameter(
   commit: Commit,
   plant: PlantRow,
   input: ParameterInput,
-  old?: ParameterRow,
-): Promise<string> {
+  { id, old, keepHistory }: Target,
+): Promise<void> {
   const { trx } = commit;
-  const id = old?.id ?? randomUUID();
-  const others = await trx
-    .selectFrom('parameters')
-    .selectAll()
-    .where('plantId', '=', plant.id)
-    .where('id', '<>', id)
-    .execute();
+  const others = (await parametersOf(trx, plant.id)).filter((other) => other.id !== id);
   await checkInput(trx, plant.id, input, others);
+  const measuresTheSame = old?.kind === input.kind && old.unit === input.unit;
+  refuseIfAny(reachErrors(input, input, measuresTheSame ? old : undefined));
 
-  const { slot, adopted } = await claimChannel(trx, plant.seq, id, input.tag);
+  const { slot, isKnown } = await openChannel(trx, plant.seq, input.tag);
   const row: ParameterRow = {
     ...input,
     id,
@@ -77,6 +68,7 @@ export async function saveParameter(
     position: old?.position ?? Math.max(0, ...others.map(({ position }) => position)) + 1,
     name: input.name ?? defaultName(input),
     slot,
+    formerTags: JSON.stringify(old && keepHistory ? await formerTagsAfter(commit, old, slot) : []),
     rangeAlerts: flag(input.rangeAlerts),
     alwaysNotify: flag(input.alwaysNotify),
     keptDelays: old?.keptDelays ?? '{}',
@@ -90,21 +82,57 @@ export async function saveParameter(
 
   const figuresChange = old
     ? old.slot !== slot ||
+      old.formerTags !== row.formerTags ||
       old.kind !== row.kind ||
       old.intervalMin !== row.intervalMin ||
       !sameBounds(optimalBounds(old), optimalBounds(row))
-    : adopted || KINDS[row.kind].fixedUnit !== undefined;
+    : isKnown || KINDS[row.kind].fixedUnit !== undefined;
   if (figuresChange) await invalidateSummaries(trx, plant.seq);
-  return id;
 }
 
-/** Its tag becomes unmapped again, so adding it back finds that tag's history. */
-export async function deleteParameter(trx: Queries, plant: PlantRow, id: string): Promise<void> {
-  await trx
-    .updateTable('channels')
-    .set({ parameterId: null })
-    .where('plantSeq', '=', plant.seq)
-    .where('parameterId', '=', id)
-    .execute();
-  await trx.deleteFrom('parameters').where('id', '=', id).execute();
+/** False for a repeat, which changes nothing. */
+export async function addParameter(
+  commit: Commit,
+  plant: PlantRow,
+  id: string,
+  input: ParameterInput,
+): Promise<boolean> {
+  if ((await parametersOf(commit.trx, plant.id)).some((made) => made.id === id)) return false;
+  await saveParameter(commit, plant, input, { id });
+  return true;
+}
+
+export async function changeParameter(
+  commit: Commit,
+  plant: PlantRow,
+  id: string,
+  patch: ParameterPatch,
+): Promise<void> {
+  const { swapTags, keepHistory: asked, ...fields } = patch;
+  const all = await parametersOf(commit.trx, plant.id);
+  const old = all.find((parameter) => parameter.id === id);
+  if (!old) throw notFound();
+  const hasWantedTag = (other: ParameterRow): boolean =>
+    other !== old && matchKey(other.tag) === matchKey(fields.tag ?? old.tag);
+  const partner = swapTags ? all.find(hasWantedTag) : undefined;
+  // After a swap, each one's former tag is the other's instrument.
+  const keepHistory = asked ?? !partner;
+
+  function save(row: ParameterRow, changes: typeof fields): Promise<void> {
+    const stored = {
+      ...row,
+      name: chosenName(row),
+      rangeAlerts: row.rangeAlerts === 1,
+      alwaysNotify: row.alwaysNotify === 1,
+    };
+    const input = parseOrRefuse(parameterInputSchema, { ...stored, ...changes });
+    return saveParameter(commit, plant, input, { id: row.id, old: row, keepHistory });
+  }
+
+  if (partner) {
+    // It lets go of its tag first, since no two parameters may hold one.
+    await commit.trx.updateTable('parameters').set({ tag: '', slot: -1 }).where('id', '=', id).execute();
+    await save(partner, { tag: old.tag });
+  }
+  await save(old, fields);
 }

@@ -30,7 +30,7 @@ export async function listPlants(db: Queries, plantIds: string[], now: number): 
   ]);
 
   return rows.map(({ seq, ingestKeyHash, deletedAt, memory, openAlerts, alertsLast24h, ...shown }) => {
-    const { lastReadingAt, lastContactAt, refusal } = readMemory(memory);
+    const { lastReadingAt, lastContactAt, refusal, droppedTag } = readMemory(memory);
     const purityParameter = purityParameters.find(({ plantId }) => plantId === shown.id) ?? null;
     return {
       ...shown,
@@ -43,6 +43,7 @@ export async function listPlants(db: Queries, plantIds: string[], now: number): 
       mutes: mutes.filter(({ plantId }) => plantId === shown.id).map(toMute),
       lastContactAt: toIso(lastContactAt),
       lastRefusal: refusal && { at: toIso(refusal.at), reason: refusal.reason },
+      droppedTag,
     };
   });
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   confirmNameSchema,
   createdPlantSchema,
@@ -18,6 +17,7 @@ import { invalid, parseOrRefuse } from '../http/errors';
 import { hashSecret, newSecret } from '../secrets';
 import type { Services } from '../services';
 import { editPlant } from './editPlant';
+import { newId, repeatableQuery } from './newId';
 import { findPlant, listPlants } from './plantQueries';
 
 async function checkAgainstOthers(trx: Queries, plant: Pick<PlantRow, 'id' | 'orgId' | 'siteCode'>): Promise<void> {
@@ -56,23 +56,29 @@ export function plantRoutes(api: Api, { db, clock, config, hub }: Services): voi
       config: access('administer'),
       schema: {
         summary: 'Add a plant. Its ingest key is shown once.',
+        querystring: repeatableQuery,
         body: plantInputSchema,
-        response: { 201: createdPlantSchema },
+        response: { 200: plantSchema, 201: createdPlantSchema },
       },
     },
-    async ({ member, body, change }, reply) => {
+    async ({ member, query, body, change }, reply) => {
       const key = newIngestKey();
-      const plant = { ...body, id: randomUUID(), orgId: member.orgId, ingestKeyHash: hashSecret(key.ingestKey) };
-      await change([plant.id], async ({ trx }) => {
+      const id = newId(query, 'plant', member.id, member.orgId);
+      const plant = { ...body, id, orgId: member.orgId, ingestKeyHash: hashSecret(key.ingestKey) };
+      const isNew = await change([id], async ({ trx }) => {
+        // A repeat leaves the key alone: it may be a first try that was held up, arriving after its retry.
+        if (await trx.selectFrom('plants').select('id').where('id', '=', id).executeTakeFirst()) return false;
         await checkAgainstOthers(trx, plant);
         const last = await trx.selectFrom('plants').select('seq').orderBy('seq', 'desc').limit(1).executeTakeFirst();
         await trx
           .insertInto('plants')
           .values({ ...plant, seq: (last?.seq ?? 0) + 1 })
           .execute();
+        return true;
       });
       hub.announceOrganisation(member.orgId);
-      return reply.code(201).send({ ...(await findPlant(db.read, plant.id, clock.now())), ...key });
+      const made = await findPlant(db.read, id, clock.now());
+      return isNew ? reply.code(201).send({ ...made, ...key }) : reply.code(200).send(made);
     },
   );
 

@@ -1,10 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import { canChangeRule, idParams, LIMITS, ruleInputSchema, rulePatchSchema, ruleSchema } from '@biogas/core';
+import {
+  type Bounds,
+  canChangeRule,
+  idParams,
+  LIMITS,
+  reachErrors,
+  ruleInputSchema,
+  rulePatchSchema,
+  ruleSchema,
+} from '@biogas/core';
 import type { Membership } from '../accounts/access';
 import { flag, type Queries, type RuleRow } from '../db/tables';
 import { access, type Api, NO_CONTENT } from '../http/api';
-import { forbidden, invalid, notFound, parseOrRefuse } from '../http/errors';
+import { forbidden, invalid, notFound, parseOrRefuse, refuseIfAny } from '../http/errors';
 import { editPlant } from './editPlant';
+import { newId, repeatableQuery } from './newId';
 import type { Services } from '../services';
 import { toRule } from './rules';
 
@@ -14,6 +23,15 @@ async function findOwnRule(trx: Queries, id: string, member: Membership): Promis
   const rule = await trx.selectFrom('rules').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
   if (canChangeRule(member, rule)) return rule;
   throw rule.ownerId === null ? forbidden() : notFound();
+}
+
+async function checkReach(trx: Queries, parameterId: string, limits: Bounds, stored?: Bounds): Promise<void> {
+  const quantity = await trx
+    .selectFrom('parameters')
+    .select(['kind', 'unit'])
+    .where('id', '=', parameterId)
+    .executeTakeFirstOrThrow(notFound);
+  refuseIfAny(reachErrors(quantity, limits, stored));
 }
 
 export function ruleRoutes(api: Api, { db }: Services): void {
@@ -41,12 +59,22 @@ export function ruleRoutes(api: Api, { db }: Services): void {
     '/plants/:id/rules',
     {
       config: access('operate', 'plant'),
-      schema: { summary: 'Add a rule', params: idParams, body: ruleInputSchema, response: { 201: ruleSchema } },
+      schema: {
+        summary: 'Add a rule',
+        params: idParams,
+        querystring: repeatableQuery,
+        body: ruleInputSchema,
+        response: { 200: ruleSchema, 201: ruleSchema },
+      },
     },
-    async ({ plantId, member, body: { plantWide, enabled, ...input }, change }, reply) => {
+    async ({ plantId, member, query, body: { plantWide, enabled, ...input }, change }, reply) => {
       const ownerId = plantWide ? null : member.id;
-      const rule = await editPlant(change, plantId, async ({ trx, now }) => {
+      // Neither the parameter nor the owner of a rule can be changed, so with another it is another rule.
+      const id = newId(query, 'rule', plantId, input.parameterId, ownerId);
+      const { made, isNew } = await editPlant(change, plantId, async ({ trx, now }) => {
         if (!canChangeRule(member, { ownerId })) throw forbidden();
+        const earlier = await trx.selectFrom('rules').selectAll().where('id', '=', id).executeTakeFirst();
+        if (earlier) return { made: earlier, isNew: false };
         const ofParameter = await trx
           .selectFrom('parameters')
           .leftJoin('rules', 'rules.parameterId', 'parameters.id')
@@ -58,19 +86,12 @@ export function ruleRoutes(api: Api, { db }: Services): void {
         if (ofParameter.length >= LIMITS.rulesPerParameter) {
           throw invalid({ parameterId: `A parameter can have at most ${LIMITS.rulesPerParameter} rules` });
         }
-        const row = {
-          ...input,
-          id: randomUUID(),
-          plantId,
-          ownerId,
-          fromRange: null,
-          enabled: flag(enabled),
-          createdAt: now,
-        };
+        await checkReach(trx, input.parameterId, input);
+        const row = { ...input, id, plantId, ownerId, fromRange: null, enabled: flag(enabled), createdAt: now };
         await trx.insertInto('rules').values(row).execute();
-        return toRule(row);
+        return { made: row, isNew: true };
       });
-      return reply.code(201).send(rule);
+      return reply.code(isNew ? 201 : 200).send(toRule(made));
     },
   );
 
@@ -90,6 +111,7 @@ export function ruleRoutes(api: Api, { db }: Services): void {
         const update = { ...limits, enabled: flag(enabled) };
         const fixed = (['condition', 'low', 'high', 'severity'] as const).find((field) => update[field] !== old[field]);
         if (old.fromRange && fixed) throw invalid({ [fixed]: FOLLOWS_RANGES });
+        await checkReach(trx, parameterId, update, old);
         await trx.updateTable('rules').set(update).where('id', '=', old.id).execute();
         return toRule({ ...old, ...update });
       }),

@@ -1,15 +1,30 @@
 import type { Quality, Span } from '@biogas/core';
 import { visitRows } from '../db/joinedRows';
-import type { ParameterRow, Queries } from '../db/tables';
+import type { FormerTag, ParameterRow, Queries } from '../db/tables';
 import { forEachEntryBetween } from './rowFormat';
+import { decodeSignal, hasOwnReading, loadSignals } from './signal';
 
 const ROWS_PER_PAGE = 2000;
 
 /** A parameter, with where its readings are stored. */
 export interface Series extends ParameterRow {
   plantSeq: number;
-  /** The channels of every tag that it has had. */
-  slots: number[];
+  /** Where its readings from before its tag's first are found. No two cover the same time. */
+  earlier: FormerTag[];
+}
+
+export function formerTagsOf({ formerTags }: ParameterRow): FormerTag[] {
+  return JSON.parse(formerTags) as FormerTag[];
+}
+
+/** Ends each former tag at the first reading of any later one. */
+function earlierOf(parameter: ParameterRow, signals: Uint8Array | undefined): FormerTag[] {
+  const formerTags = formerTagsOf(parameter);
+  const starts = [...formerTags, parameter].map(({ slot }) => {
+    const signal = decodeSignal(signals, slot);
+    return hasOwnReading(signal) ? signal.firstTs : Infinity;
+  });
+  return formerTags.map(({ slot, until }, index) => ({ slot, until: Math.min(until, ...starts.slice(index + 1)) }));
 }
 
 /** A plant's parameters, in the order in which they were added. */
@@ -17,19 +32,14 @@ export async function loadSeries(db: Queries, plantId: string): Promise<Series[]
   const rows = await db
     .selectFrom('parameters')
     .innerJoin('plants', 'plants.id', 'parameters.plantId')
-    .innerJoin('channels', (join) =>
-      join.onRef('channels.plantSeq', '=', 'plants.seq').onRef('channels.parameterId', '=', 'parameters.id'),
-    )
     .selectAll('parameters')
-    .select(['channels.plantSeq', 'channels.slot as channelSlot'])
+    .select('plants.seq as plantSeq')
     .where('plants.id', '=', plantId)
     .orderBy('position')
     .execute();
-  const byId = new Map<string, Series>();
-  for (const { channelSlot, ...row } of rows) {
-    byId.set(row.id, { ...row, slots: [...(byId.get(row.id)?.slots ?? []), channelSlot] });
-  }
-  return [...byId.values()];
+  const isRetagged = rows.some((row) => formerTagsOf(row).length > 0);
+  const signals = isRetagged ? (await loadSignals(db, [plantId])).get(plantId) : undefined;
+  return rows.map((row) => ({ ...row, earlier: earlierOf(row, signals) }));
 }
 
 export type ReadingVisitor = (seriesIndex: number, ts: number, value: number | null, quality: Quality) => void;
@@ -47,9 +57,13 @@ export async function scanReadings(
 ): Promise<void> {
   const plantSeq = series[0]?.plantSeq;
   if (plantSeq === undefined) return;
-  const indexBySlot: number[] = [];
-  series.forEach(({ slots }, index) => slots.forEach((slot) => (indexBySlot[slot] = index)));
-  const lastTs = series.map(() => NaN);
+  // A tag can be one parameter's now, and the earlier history of others.
+  const readersBySlot: { index: number; until: number }[][] = [];
+  series.forEach(({ slot, earlier }, index) => {
+    for (const source of [{ slot, until: Infinity }, ...earlier]) {
+      (readersBySlot[source.slot] ??= []).push({ index, until: source.until });
+    }
+  });
 
   for (let from = span.from; ;) {
     const page = db
@@ -62,11 +76,8 @@ export async function scanReadings(
       .limit(ROWS_PER_PAGE);
     const rowCount = await visitRows(db, page, (ts, view, start, end) => {
       forEachEntryBetween(view, start, end, (slot, value, quality) => {
-        const index = indexBySlot[slot];
-        // Where a parameter's old and new tags share a timestamp, the first stands.
-        if (index === undefined || lastTs[index] === ts) return;
-        lastTs[index] = ts;
-        visit(index, ts, value, quality);
+        const readers = readersBySlot[slot];
+        if (readers) for (const { index, until } of readers) if (ts < until) visit(index, ts, value, quality);
       });
       from = ts + 1;
     });

@@ -1,4 +1,5 @@
 import { type Latest, type Quality, toIso } from '@biogas/core';
+import type { Queries } from '../db/tables';
 import { QUALITY_CODES, viewOf } from './rowFormat';
 
 /** What is current on one channel. Times are -Infinity until there has been such a reading. */
@@ -11,7 +12,7 @@ export interface Signal {
   usableTs: number;
   usableValue: number;
   usableArrivedAt: number;
-  /** Starts the count of silence for a sensor that has only ever been bad. */
+  /** The tag's earliest reading, at which it takes over from a former tag. */
   firstTs: number;
 }
 
@@ -30,6 +31,11 @@ export function emptySignal(): Signal {
 
 export function hasReported(signal: Signal): boolean {
   return signal.ts !== -Infinity;
+}
+
+/** False too while a parameter's new tag holds the former one's last value. */
+export function hasOwnReading(signal: Signal): boolean {
+  return signal.firstTs !== -Infinity;
 }
 
 // A message's readings share their time, and writing it out costs more than the rest of a reading's work.
@@ -77,4 +83,15 @@ export function decodeSignal(bytes: Uint8Array | null | undefined, slot: number)
     usableArrivedAt: field(5),
     firstTs: field(6),
   };
+}
+
+/** Each plant's stored signals, for `decodeSignal`. */
+export async function loadSignals(db: Queries, plantIds: string[]): Promise<Map<string, Uint8Array>> {
+  const rows = await db
+    .selectFrom('plants')
+    .innerJoin('plantStates', 'plantStates.plantSeq', 'plants.seq')
+    .select(['id', 'signals'])
+    .where('id', 'in', plantIds)
+    .execute();
+  return new Map(rows.map(({ id, signals }) => [id, signals]));
 }

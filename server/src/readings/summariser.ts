@@ -19,11 +19,12 @@ const LONGEST_PAUSE_MS = SECOND;
 const BUSY_SHARE = 0.25;
 
 /** After a change of ranges, kinds, tags or intervals. Readings answer for each hour until it has been redone. */
-export async function invalidateSummaries(trx: Queries, plantSeq: number): Promise<void> {
+export async function invalidateSummaries(trx: Queries, plantSeq: number, from = 0): Promise<void> {
   await trx
     .updateTable('readingHours')
     .set((eb) => ({ pending: eb('pending', '+', 1) }))
     .where('plantSeq', '=', plantSeq)
+    .where('hour', '>=', Math.floor(from / HOUR))
     .execute();
 }
 

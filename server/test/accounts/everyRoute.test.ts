@@ -97,6 +97,7 @@ const ROUTES = {
   'PATCH /parameters/{id}': [plantAdmin(200), ({ ch4 }) => ({ id: ch4.id, body: { name: 'Renamed' } })],
   'DELETE /parameters/{id}': [plantAdmin(204), ({ ch4 }) => ch4],
   'GET /plants/{id}/unmapped-tags': [plantViewers(200), plant],
+  'DELETE /plants/{id}/unmapped-tags': [plantAdmin(404), ({ plant: { id } }) => ({ id, query: { tag: 'NONE' } })],
   'GET /plants/{id}/equipment': [plantViewers(200), plant],
   'POST /plants/{id}/equipment': [plantAdmin(201), withBody(plant, { name: 'Flare', type: 'flare' })],
   'PATCH /equipment/{id}': [plantOperators(200), ({ dryer }) => ({ id: dryer.id, body: { status: 'fault' } })],

@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { MINUTE, SECOND } from '@biogas/core';
+import { DAY, MINUTE, SECOND } from '@biogas/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { restore } from '../../src/commands/restore';
 import { copyFileToPostgres } from '../../src/db/copy';
@@ -63,6 +63,22 @@ describe('what the first release stored', () => {
     expect(await unanswered()).toEqual(['LATE critical', 'OPEN critical', 'P critical']);
     expect(await operator.get(`/reports/${V1.report.id}`)).toMatchObject(V1.report);
     expect((await operator.get(`/reports/${V1.report.id}/file`)).slice(0, 5)).toBe('%PDF-');
+  });
+
+  it('gives a mended parameter its present tag’s readings, on its tile and in its figures', async () => {
+    const { server, operator, send } = await upgraded();
+    const base = `/plants/${V1.plants.Figures.id}`;
+    const [methane] = await operator.get(`${base}/parameters`);
+    expect(methane).toMatchObject({ tag: 'AT101', latest: { value: 97.4 } });
+    const span = `from=${iso(V1.now - 3 * DAY)}&to=${iso(V1.now)}`;
+    const { stats } = await operator.get(`${base}/readings?parameterId=${methane.id}&${span}&bucket=3600`);
+    expect(stats).toMatchObject({ count: 289, min: 97.4, max: 97.4 });
+
+    const day = { periodStart: '2026-02-02', periodEnd: '2026-02-02' };
+    const { id } = await operator.post('/reports', { plantId: V1.plants.Figures.id, type: 'compliance', ...day });
+    await server.advance();
+    expect((await operator.get(`/reports/${id}`)).summary.aboveThresholdPct).toBe(100);
+    expect(await send('Figures', { AT001: 55, AT101: 97.4 })).toMatchObject({ accepted: 1, unmapped: ['AT001'] });
   });
 
   it('has its waiting push sent, and no other', async () => {
