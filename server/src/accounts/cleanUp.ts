@@ -8,7 +8,7 @@ import { listMembers } from './members';
 import { dropOrganisationRow } from './organisations';
 import { SESSION_IDLE_MS } from './sessions';
 
-const DELETION_DELAY_MS = 30 * DAY;
+export const DELETION_DELAY_MS = 30 * DAY;
 
 async function dueForDeletion(db: Queries, now: number): Promise<string[]> {
   const due = await db

@@ -2,7 +2,9 @@ import { createReadStream, createWriteStream, existsSync, mkdtempSync, renameSyn
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { DAY } from '@biogas/core';
 import { sql } from 'kysely';
+import { DELETION_DELAY_MS } from '../accounts/cleanUp';
 import { systemClock } from '../clock';
 import { StartupError } from '../config';
 import { copyFileToPostgres } from '../db/copy';
@@ -11,6 +13,7 @@ import { DatabaseInUse } from '../db/faults';
 import { migrate, schemaOf } from '../db/migrate';
 import { connectSqlite } from '../db/sqlite';
 import { lockFolder, sqliteFile } from '../db/sqliteFolder';
+import type { Queries } from '../db/tables';
 import { takeBackupTime } from './backupTime';
 import { putInPlace, withDraft } from './files';
 
@@ -22,12 +25,22 @@ export interface RestoreOptions {
 const WHAT_TO_CHECK = `Whatever was changed after that is undone. Once the server runs, check:
   Members      Those removed since are back, with their old roles and passwords, and so are withdrawn invites.
   Ingest keys  A key replaced since works again, and its successor does not. Replace it once more.
-  Deletions    Deleted plants and accounts are back, and a cancelled deletion of an organisation is pending again.
+  Deletions    Deleted plants and accounts are back. An organisation's cancelled deletion is pending again, maybe for a day.
   Alerts       Ranges, rules, mutes and acknowledgements are as they were then.`;
 const SESSIONS_KEPT = `Devices that were signed in then are signed in again and get pushes, those of removed members too.
 To sign everyone out, restore again with --replace --end-sessions.`;
 const SESSIONS_ENDED =
   'Every session has been ended. Nobody gets a push until they have signed in again, so tell the crew.';
+
+/** A deletion may have been cancelled since the backup, so none is carried out before there is a day to cancel it again. */
+async function holdDeletions(db: Queries, now: number): Promise<void> {
+  const earliest = now - DELETION_DELAY_MS + DAY;
+  await db
+    .updateTable('organisations')
+    .set({ deletionRequestedAt: earliest })
+    .where('deletionRequestedAt', '<', earliest)
+    .execute();
+}
 
 /**
  * Checks a copy of the backup and brings it up to date, before anything of the present database is touched.
@@ -42,6 +55,7 @@ async function prepare(source: string, draft: string, { endSessions }: RestoreOp
     if (!(await schemaOf(db, 'sqlite')).last) throw new Error('it has none of this product’s tables');
     await migrate(db, 'sqlite');
     if (endSessions) await db.deleteFrom('sessions').execute();
+    await holdDeletions(db, systemClock.now());
     return await takeBackupTime(db, systemClock.now());
   } catch (error) {
     if (error instanceof StartupError) throw error;
