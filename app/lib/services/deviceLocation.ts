@@ -23,13 +23,16 @@ export function readLocationPermission(): Promise<LocationPermission> {
   );
 }
 
-/** Asks for permission where the system still allows that. */
-export async function findPosition(): Promise<Position | 'denied'> {
+/** Asks for permission where the system still allows that. The position may be out by `withinMetres`. */
+export async function findPosition(): Promise<(Position & { withinMetres: number | null }) | 'denied'> {
   if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('No position in time')), PATIENCE_MS);
     getCurrentPositionAsync(FRESH_FIX)
-      .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }), reject)
+      .then(
+        ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude, withinMetres: coords.accuracy }),
+        reject,
+      )
       .finally(() => clearTimeout(timer));
   });
 }

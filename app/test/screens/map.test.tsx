@@ -69,3 +69,22 @@ test('a denied permission, or a fix that never comes, says to place the pin by h
   expect(screen.getByText(/^This device could not find its position/)).toBeOnTheScreen();
   expect(button('Use my location')).toBeEnabled();
 });
+
+test('location that is switched off, or allowed only roughly, says so', async () => {
+  await addPlant();
+  const unsatisfied = new Error('Location request failed due to unsatisfied device settings');
+  getCurrentPositionAsync.mockRejectedValueOnce(
+    Object.assign(unsatisfied, { code: 'ERR_LOCATION_SETTINGS_UNSATISFIED' }),
+  );
+  await tap('Use my location');
+  expect(screen.getByText(/^This device could not find its position/)).toBeOnTheScreen();
+
+  const fix = { latitude: 52.5315315, longitude: 13.3894231, altitude: 0, altitudeAccuracy: 0, heading: 0, speed: 0 };
+  device.position = { ...fix, accuracy: 2000 };
+  await tap('Use my location');
+  expect(typed()).toEqual(['52.53153', '13.38942']);
+  expect(screen.getByText(/only a rough position/)).toBeOnTheScreen();
+  device.position = { ...fix, accuracy: 12.4 };
+  await tap('Use my location');
+  expect(screen.queryByText(/only a rough position/)).toBeNull();
+});

@@ -11,12 +11,16 @@ interface PlantPin {
   place: (position: Position | null) => void;
   locate: () => void;
   locating: boolean;
-  /** Why the device gave no position. */
+  /** Why the device gave no position, or no good one. */
   trouble: string | null;
 }
 
+// Someone who allows only an approximate location gets a fix that can be kilometres out.
+const ROUGH_METRES = 500;
+
 const TROUBLES = {
   denied: 'Location is not allowed on this device. Place the pin by hand.',
+  rough: 'This device gave only a rough position. Check the pin, and move it by hand.',
   failed: 'This device could not find its position. Place the pin by hand.',
 };
 
@@ -40,8 +44,9 @@ export function usePlantPin({ control, setValue, clearErrors }: PlantForm): Plan
     setLocating(true);
     const found = await findPosition().catch(() => 'failed' as const);
     setLocating(false);
-    if (typeof found === 'string') setTrouble(TROUBLES[found]);
-    else place(found);
+    if (typeof found === 'string') return setTrouble(TROUBLES[found]);
+    place(found);
+    if ((found.withinMetres ?? 0) > ROUGH_METRES) setTrouble(TROUBLES.rough);
   }
 
   return { position: hasPosition(typed) ? typed : null, place, locate: () => void locate(), locating, trouble };
