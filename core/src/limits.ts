@@ -36,6 +36,9 @@ export const LIMITS = {
   mailsPerOrganisation: 100,
   /** In a day: this many invites, and as many reset codes. */
   mailsPerServer: 500,
+  /** In a day, apart from those above. A trip that nobody answers makes about 150. */
+  alertMailsPerMember: 500,
+  alertMailsPerOrganisation: 5000,
   socketFrameBytes: 32 * 1024,
   socketsPerAccount: 250,
 } as const;

@@ -16,6 +16,12 @@ const urlWithLogin = (protocol: RegExp, example: string): z.ZodURL => {
   const hint = `${example}, with a password’s / ? # % written as %2F %3F %23 %25`;
   return url(protocol, hint).regex(/^(?!.*\/\/[^@=]*[/?#][^@=]*@)/, `must be an address like ${hint}`);
 };
+/** Other programs take a bare host and port here, so people write that. */
+const proxy = z
+  .string()
+  .transform((address) => (address.includes('://') ? address : `http://${address}`))
+  .pipe(urlWithLogin(/^https?$/, 'http://user:password@proxy.example.com:3128'))
+  .optional();
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
 
 const settings = z
@@ -35,6 +41,9 @@ const settings = z
       .string()
       .regex(/^[!-~]+$/, 'must be the access token alone, with no spaces')
       .optional(),
+    HTTPS_PROXY: proxy,
+    HTTP_PROXY: proxy,
+    NO_PROXY: z.string().optional(),
     MAIL_FROM: z.email('must be an e-mail address like monitor@example.com').optional(),
     SMTP_URL: urlWithLogin(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     PUBLIC_URL: url(/^https?$/, 'https://monitor.example.com')
@@ -67,7 +76,11 @@ export type Config = z.infer<typeof settings>;
 export class StartupError extends Error {}
 
 export function readConfig(env: Record<string, string | undefined>): Config {
-  const given = Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
+  // By custom, the proxy's settings may be in lower case.
+  const lowerCase = { HTTPS_PROXY: env.https_proxy, HTTP_PROXY: env.http_proxy, NO_PROXY: env.no_proxy };
+  const given = [...Object.entries(lowerCase), ...Object.entries(env)].flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
   const parsed = settings.safeParse(Object.fromEntries(given));
   if (parsed.success) return parsed.data;
   const faults = new Set(parsed.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`));

@@ -14,9 +14,9 @@ import { ingestRoutes } from './ingest/routes';
 import type { Job } from './jobs';
 import { liveRoutes } from './live/routes';
 import { lateReadingsJob } from './monitor/lateReadings';
+import type { Notifier } from './notifications/notifier';
 import { pushReceiptsJob } from './notifications/receipts';
 import { notificationRoutes } from './notifications/routes';
-import { PushSender } from './notifications/sender';
 import { dashboardRoutes } from './plants/dashboard';
 import { equipmentRoutes } from './plants/equipmentRoutes';
 import { muteRoutes } from './plants/muteRoutes';
@@ -59,13 +59,13 @@ export async function addRoutes(api: Api, services: Services): Promise<void> {
   });
 }
 
-export function backgroundJobs(services: Services): Job[] {
+export function backgroundJobs(services: Services, notifier: Notifier): Job[] {
   const { db, clock, monitor, hub } = services;
   return [
     monitor.timersJob(),
     lateReadingsJob(services),
     attentionLapseJob(services),
-    new PushSender(services),
+    ...notifier.jobs(),
     pushReceiptsJob(services),
     hub.heartbeatJob(),
     summariserJob(db, clock),

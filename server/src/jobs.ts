@@ -23,6 +23,11 @@ export class JobRunner {
     for (const job of this.jobs) void this.run(job);
   }
 
+  /** Runs a job without waiting for its interval, unless it is running already. */
+  runSoon(job: Job): void {
+    if (this.timers.length > 0 && !this.stopping.signal.aborted) void this.run(job);
+  }
+
   /** Runs every job afresh, or those `named`, in order, so that all that is due has happened. */
   async runAll(named?: string[]): Promise<void> {
     for (const job of this.jobs.filter(({ name }) => named?.includes(name) ?? true)) {

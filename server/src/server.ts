@@ -14,6 +14,9 @@ import { JobRunner } from './jobs';
 import { Hub } from './live/hub';
 import { acceptSockets } from './live/routes';
 import { Monitor } from './monitor/monitor';
+import { AlertMailer } from './notifications/alertMailer';
+import { Notifier } from './notifications/notifier';
+import { PushService } from './notifications/pushService';
 import type { Services } from './services';
 
 const DRAIN_MS = 10 * SECOND;
@@ -40,7 +43,12 @@ export async function startServerOn(
   try {
     const api = createApi(config);
     const hub = new Hub(db, clock);
-    const monitor = new Monitor(db, clock, (messages) => hub.publish(messages));
+    const monitor = new Monitor(db, clock, (messages) => {
+      notifier.hear(messages);
+      hub.publish(messages);
+    });
+    const mailer = new Mailer(config, clock, api.log);
+    const pushService = new PushService(config, clock);
     const services: Services = {
       config,
       clock,
@@ -49,12 +57,16 @@ export async function startServerOn(
       monitor,
       hub,
       throttle: new Throttle(clock),
-      mailer: new Mailer(config, clock, api.log),
+      mailer,
+      alertMailer: new AlertMailer(mailer, clock),
+      pushService,
       firstAccountCode: await newFirstAccountCode(db.read, config),
     };
-    const jobs = new JobRunner(backgroundJobs(services), api.log);
+    const notifier: Notifier = new Notifier(services, (job) => jobs.runSoon(job));
+    const jobs = new JobRunner(backgroundJobs(services, notifier), api.log);
 
     await monitor.start();
+    await notifier.start();
     await acceptSockets(api);
     await describeApi(api);
     await addRoutes(api, services);
@@ -66,7 +78,7 @@ export async function startServerOn(
 
     const stop = async (graceMs = DRAIN_MS): Promise<void> => {
       const drained = drain(api, graceMs);
-      const closed = Promise.all([drained, jobs.stop()]).then(() => db.close());
+      const closed = Promise.all([drained, jobs.stop()]).then(() => Promise.all([db.close(), pushService.close()]));
       // Once the lock has gone nothing more can be written, and reads that hang on a dead network can end later.
       await Promise.all([drained, Promise.race([closed, db.lost])]);
     };

@@ -6,6 +6,8 @@ import type { Config } from './config';
 import type { Database } from './db/database';
 import type { Hub } from './live/hub';
 import type { Monitor } from './monitor/monitor';
+import type { AlertMailer } from './notifications/alertMailer';
+import type { PushService } from './notifications/pushService';
 
 /** What routes and jobs are given to work with. */
 export interface Services {
@@ -17,6 +19,8 @@ export interface Services {
   hub: Hub;
   throttle: Throttle;
   mailer: Mailer;
+  alertMailer: AlertMailer;
+  pushService: PushService;
   /** For start-up to print. Null unless the first account needs it. */
   firstAccountCode: string | null;
 }

@@ -25,6 +25,7 @@ export function buildPlant(fields: Partial<Plant> = {}): Plant {
     openAlerts: 0,
     alertsLast24h: 0,
     mutes: [],
+    responders: 1,
     lastContactAt: null,
     lastRefusal: null,
     droppedTag: null,

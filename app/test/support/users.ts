@@ -7,9 +7,18 @@ const ORGANISATION_ID = '00000000-0000-4000-8000-0000000000a0';
 function account(digit: number, name: string, role: Role | null): Me {
   const id = `00000000-0000-4000-8000-0000000000a${digit}`;
   const user = { id, name, email: `${role ?? 'newcomer'}@example.test` };
-  const preferences = { pushToken: null, notifyLevel: 'all', quietStart: null, quietEnd: null } as const;
+  const preferences = {
+    pushToken: null,
+    onCall: true,
+    alertEmail: null,
+    reachable: false,
+    notifyLevel: 'all',
+    quietStart: null,
+    quietEnd: null,
+  } as const;
   return {
     user,
+    serverSendsMail: false,
     member: role && { ...user, ...preferences, orgId: ORGANISATION_ID, userId: id, role, plantIds: [] },
     organisation: role && {
       id: ORGANISATION_ID,

@@ -23,6 +23,8 @@ export interface PushData {
 }
 
 /** A push takes the place of an earlier one with its tag. Apple allows 64 bytes. */
-export function pushTag(alert: Pick<Alert, 'id' | 'plantId' | 'severity'> & { alwaysNotify: boolean }): string {
+export function pushTag(
+  alert: Pick<Alert, 'id' | 'plantId' | 'severity'> & { alwaysNotify: boolean | number },
+): string {
   return alert.alwaysNotify ? `alert-${alert.id}` : `${alert.severity}-${alert.plantId}`;
 }

@@ -65,6 +65,11 @@ export const memberSchema = z.object({
   role: roleSchema,
   plantIds: z.array(id),
   pushToken: z.string().nullable(),
+  onCall: z.boolean().default(true),
+  /** Gets their critical alerts by mail, on a server that sends mail. */
+  alertEmail: z.string().nullable().default(null),
+  /** Whether they have a phone or an alert address that the server can send to. */
+  reachable: z.boolean().default(false),
   notifyLevel: notifyLevelSchema,
   quietStart: z.string().nullable(),
   quietEnd: z.string().nullable(),
@@ -73,26 +78,39 @@ export const memberSchema = z.object({
   lastQuietEnd: z.string().nullable().default(null),
 });
 export type Member = z.infer<typeof memberSchema>;
-export const memberPatchSchema = z.object({ role: roleSchema, plantIds }).partial();
+export const memberPatchSchema = z.object({ role: roleSchema, plantIds, onCall: z.boolean() }).partial();
 
 export const meSchema = z.object({
   user: z.object({ id, email: z.string(), name: z.string() }),
+  /** Whether the server has a mail server, without which there are no alert addresses. */
+  serverSendsMail: z.boolean().default(false),
   organisation: organisationSchema.nullable(),
   member: memberSchema.nullable(),
   /** The name of the organisation that removed this account, until it joins one again. */
   removedFrom: z.string().nullable().default(null),
 });
 export type Me = z.infer<typeof meSchema>;
+/** An empty field means none. */
+export const alertEmailSchema = z.preprocess(
+  (given) => (typeof given === 'string' && given.trim() === '' ? null : given),
+  newEmail.nullable(),
+);
 export const mePatchSchema = z
   .object({
     name,
+    onCall: z.boolean(),
+    alertEmail: alertEmailSchema,
     notifyLevel: notifyLevelSchema,
     quietStart: clockTime.nullable(),
     quietEnd: clockTime.nullable(),
   })
   .partial();
 
-export const pushTokenSchema = z.object({ pushToken: text(1, 300) });
+export const pushTokenSchema = z.object({
+  pushToken: text(1, 300),
+  /** Whether this iPhone has allowed the app Apple's critical alerts, which sound on silent. */
+  criticalAlerts: z.boolean().default(false),
+});
 
 export const inviteInputSchema = z.object({ email: newEmail, role: roleSchema, plantIds: plantIds.default([]) });
 export const inviteSchema = z.object({

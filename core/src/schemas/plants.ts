@@ -64,6 +64,8 @@ export const plantSchema = z.object({
   alertsLast24h: z.number(),
   /** Those in force. */
   mutes: z.array(muteSchema),
+  /** The administrators and operators on call for it who can be reached. At 0, nobody on call would be woken. */
+  responders: z.number(),
   lastContactAt: instant.nullable(),
   lastRefusal: z.object({ at: instant, reason: z.string() }).nullable(),
   /** An unknown tag whose readings were dropped, for as long as the plant has no room for more. */

@@ -112,8 +112,12 @@ export function authRoutes(api: Api, { db, clock, config, hub, throttle, firstAc
     '/auth/sign-out',
     { config: access('account'), schema: { summary: 'End this session', response: NO_CONTENT } },
     async ({ caller, write }, reply) => {
-      await write((trx) => trx.deleteFrom('sessions').where('id', '=', caller.sessionId).execute());
+      const ended = await write((trx) =>
+        trx.deleteFrom('sessions').where('id', '=', caller.sessionId).returning('pushToken').executeTakeFirst(),
+      );
       await hub.recheckUser(caller.user.id);
+      // A plant may now have nobody to wake.
+      if (ended?.pushToken && caller.member) hub.announceOrganisation(caller.member.orgId);
       return reply.code(204).send();
     },
   );

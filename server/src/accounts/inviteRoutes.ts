@@ -26,7 +26,7 @@ import {
 
 const INVITE_VALID_MS = 7 * DAY;
 
-export function inviteRoutes(api: Api, { db, clock, hub, mailer, throttle }: Services): void {
+export function inviteRoutes(api: Api, { db, clock, config, hub, mailer, throttle }: Services): void {
   api.get(
     '/invites',
     {
@@ -124,7 +124,7 @@ export function inviteRoutes(api: Api, { db, clock, hub, mailer, throttle }: Ser
         }),
       );
       hub.announceOrganisation(accepted.orgId);
-      return findMe(db.read, user.id);
+      return findMe(db.read, config, user.id);
     },
   );
 }

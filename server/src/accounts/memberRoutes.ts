@@ -1,11 +1,12 @@
 import { idParams, memberPatchSchema, memberSchema, resetCodeSchema } from '@biogas/core';
+import { flag } from '../db/tables';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { unavailable } from '../http/errors';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
 import { awaitBriefly, resetMail } from './accountMails';
 import { changeAccess, editMember, removeMember } from './memberChanges';
-import { findMe, findMember, listMembers } from './members';
+import { findMe, findMember, listMembers, withReachable } from './members';
 import { revokeResetCode, storeResetCode } from './resetCodes';
 
 export function memberRoutes(api: Api, services: Services): void {
@@ -18,9 +19,13 @@ export function memberRoutes(api: Api, services: Services): void {
       schema: { summary: 'The organisation’s members', response: { 200: memberSchema.array() } },
     },
     async ({ member }) => {
-      const [members, me] = await Promise.all([listMembers(db.read, member.orgId), findMe(db.read, member.id)]);
+      const [members, me, complete] = await Promise.all([
+        listMembers(db.read, member.orgId),
+        findMe(db.read, config, member.id),
+        withReachable(db.read, config, member.orgId),
+      ]);
       // A push token is shown only to its owner.
-      return members.map((one) => (one.id === me.member?.id ? me.member : one));
+      return members.map((one) => (one.id === me.member?.id ? me.member : complete(one)));
     },
   );
 
@@ -29,7 +34,7 @@ export function memberRoutes(api: Api, services: Services): void {
     {
       config: access('administer'),
       schema: {
-        summary: 'Change a member’s role or plants',
+        summary: 'Change a member’s role or plants, or whether they are on call',
         params: idParams,
         body: memberPatchSchema,
         response: { 200: memberSchema },
@@ -39,8 +44,14 @@ export function memberRoutes(api: Api, services: Services): void {
       const { orgId } = member;
       await editMember(services, change, { id, orgId }, async ({ trx }) => {
         await changeAccess(trx, await findMember(trx, orgId, id), body);
+        if (body.onCall === undefined) return;
+        await trx
+          .updateTable('members')
+          .set({ onCall: flag(body.onCall) })
+          .where('id', '=', id)
+          .execute();
       });
-      return findMember(db.read, orgId, id);
+      return (await withReachable(db.read, config, orgId))(await findMember(db.read, orgId, id));
     },
   );
 

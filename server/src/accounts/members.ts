@@ -1,5 +1,6 @@
 import { type Me, type Member, type Organisation, type Role, toIso } from '@biogas/core';
 import type { SelectQueryBuilder } from 'kysely';
+import type { Config } from '../config';
 import type { MemberRow, OrganisationRow, Queries, Tables } from '../db/tables';
 import { invalid, notFound, unauthorised } from '../http/errors';
 
@@ -17,8 +18,30 @@ export async function findOrganisation(db: Queries, id: string): Promise<Organis
   );
 }
 
-function toMember(row: MemberRow & { email: string; name: string }, pushToken: string | null = null): Member {
-  return { ...row, userId: row.id, plantIds: readPlantIds(row.plantIds), pushToken };
+/** Whether they can be reached also depends on the server's settings. */
+type StoredMember = Omit<Member, 'reachable'>;
+
+function toMember(row: MemberRow & { email: string; name: string }, pushToken: string | null = null): StoredMember {
+  return { ...row, userId: row.id, plantIds: readPlantIds(row.plantIds), onCall: row.onCall === 1, pushToken };
+}
+
+/** The members who have a phone, or an alert address on a server that sends mail. */
+export async function listReachable(db: Queries, { SMTP_URL }: Config, orgId: string): Promise<StoredMember[]> {
+  const phones = db.selectFrom('sessions').select('userId').where('pushToken', 'is not', null);
+  const rows = await selectMembers(db, orgId)
+    .where((eb) => eb.or([eb('members.id', 'in', phones), ...(SMTP_URL ? [eb('alertEmail', 'is not', null)] : [])]))
+    .execute();
+  return rows.map((row) => toMember(row));
+}
+
+/** Gives a function that completes the organisation's members for the app. */
+export async function withReachable(
+  db: Queries,
+  config: Config,
+  orgId: string,
+): Promise<(member: StoredMember) => Member> {
+  const ids = new Set((await listReachable(db, config, orgId)).map(({ id }) => id));
+  return (member) => ({ ...member, reachable: ids.has(member.id) });
 }
 
 export async function addMember(
@@ -27,12 +50,12 @@ export async function addMember(
 ): Promise<void> {
   await trx
     .insertInto('members')
-    .values({ ...member, notifyLevel: 'all', quietStart: null, quietEnd: null })
+    .values({ ...member, onCall: 1, notifyLevel: 'all', quietStart: null, quietEnd: null })
     .execute();
   await trx.updateTable('users').set({ removedFromOrgId: null }).where('id', '=', member.id).execute();
 }
 
-export async function findMe(db: Queries, userId: string): Promise<Me> {
+export async function findMe(db: Queries, config: Config, userId: string): Promise<Me> {
   const [account, member, device] = await Promise.all([
     db
       .selectFrom('users')
@@ -51,12 +74,15 @@ export async function findMe(db: Queries, userId: string): Promise<Me> {
   ]);
   if (!account) throw unauthorised();
   const { removedFrom, ...user } = account;
-  if (!member) return { user, removedFrom, organisation: null, member: null };
+  const serverSendsMail = Boolean(config.SMTP_URL);
+  if (!member) return { user, removedFrom, serverSendsMail, organisation: null, member: null };
+  const complete = await withReachable(db, config, member.orgId);
   return {
     user,
     removedFrom,
+    serverSendsMail,
     organisation: await findOrganisation(db, member.orgId),
-    member: toMember({ ...member, ...user }, device?.pushToken),
+    member: complete(toMember({ ...member, ...user }, device?.pushToken)),
   };
 }
 
@@ -72,14 +98,14 @@ function selectMembers(
     .where('orgId', '=', orgId);
 }
 
-export async function listMembers(db: Queries, orgId: string): Promise<Member[]> {
+export async function listMembers(db: Queries, orgId: string): Promise<StoredMember[]> {
   const rows = await selectMembers(db, orgId).execute();
   return rows
     .map((row) => toMember(row))
     .sort((a, b) => a.name.localeCompare(b.name) || a.email.localeCompare(b.email));
 }
 
-export async function findMember(db: Queries, orgId: string, id: string): Promise<Member> {
+export async function findMember(db: Queries, orgId: string, id: string): Promise<StoredMember> {
   return toMember(await selectMembers(db, orgId).where('members.id', '=', id).executeTakeFirstOrThrow(notFound));
 }
 

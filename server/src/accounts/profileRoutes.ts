@@ -1,5 +1,5 @@
 import { type Member, mePatchSchema, meSchema, passwordChangeSchema } from '@biogas/core';
-import type { Queries } from '../db/tables';
+import { flag, type Queries } from '../db/tables';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid } from '../http/errors';
 import type { Services } from '../services';
@@ -28,12 +28,12 @@ async function rememberQuietHours(trx: Queries, { id, quietStart, quietEnd }: Me
 }
 
 export function profileRoutes(api: Api, services: Services): void {
-  const { db, hub, throttle } = services;
+  const { db, config, hub, throttle } = services;
 
   api.get(
     '/me',
     { config: access('account'), schema: { summary: 'Your account and organisation', response: { 200: meSchema } } },
-    ({ caller }) => findMe(db.read, caller.user.id),
+    ({ caller }) => findMe(db.read, config, caller.user.id),
   );
 
   api.patch(
@@ -46,14 +46,22 @@ export function profileRoutes(api: Api, services: Services): void {
       const me = await write(async (trx) => {
         const [preference] = Object.keys(preferences);
         if (preference) {
-          const { member } = await findMe(trx, user.id);
+          const { member } = await findMe(trx, config, user.id);
           if (!member) throw invalid({ [preference]: 'Create or join an organisation first' });
           checkQuietHours({ ...member, ...preferences });
-          await trx.updateTable('members').set(preferences).where('id', '=', user.id).execute();
+          if (preferences.alertEmail && !config.SMTP_URL) {
+            throw invalid({ alertEmail: 'This server sends no mail. Whoever runs it can set SMTP_URL.' });
+          }
+          const onCall = flag(preferences.onCall ?? member.onCall);
+          await trx
+            .updateTable('members')
+            .set({ ...preferences, onCall })
+            .where('id', '=', user.id)
+            .execute();
           if (preferences.quietStart === null) await rememberQuietHours(trx, member);
         }
         if (name) await trx.updateTable('users').set({ name }).where('id', '=', user.id).execute();
-        return findMe(trx, user.id);
+        return findMe(trx, config, user.id);
       });
       if (me.member) hub.announceOrganisation(me.member.orgId);
       return me;
@@ -91,7 +99,7 @@ export function profileRoutes(api: Api, services: Services): void {
     async ({ caller: { user, member }, change }, reply) => {
       await editMember(services, change, { id: user.id, orgId: member?.orgId }, async (commit) => {
         const { trx } = commit;
-        const { organisation } = await findMe(trx, user.id);
+        const { organisation } = await findMe(trx, config, user.id);
         if (organisation) await closeIfEmpty(trx, organisation.id);
         await refuseLastAdministrator(trx, user.id);
         await deleteAccounts(commit, [user.id]);

@@ -19,7 +19,7 @@ export async function startSession(trx: Queries, userId: string, now: number): P
   const token = newSecret();
   await trx
     .insertInto('sessions')
-    .values({ id: hashSecret(token), userId, lastUsedAt: now, pushToken: null, pushTokenAt: null })
+    .values({ id: hashSecret(token), userId, lastUsedAt: now, pushToken: null, pushTokenAt: null, criticalAlerts: 0 })
     .execute();
   return token;
 }

@@ -11,6 +11,7 @@ import { createNotificationTables } from './migrations/notifications';
 import { createPlantTables } from './migrations/plants';
 import { createReadingTables } from './migrations/readings';
 import { createReportTables } from './migrations/reports';
+import { createSentLogs } from './migrations/sentLogs';
 import type { Queries } from './tables';
 
 // A released migration never changes. Add a new one below.
@@ -26,6 +27,7 @@ function migrations(engine: Engine): Record<string, Migration> {
     '005-notifications': up(createNotificationTables),
     '006-reports': up(createReportTables),
     '007-ledger': up(addLedgerColumns),
+    '008-sent-logs': up(createSentLogs),
     '009-former-settings': up(addFormerSettings),
     '010-former-tags': up(addFormerTags),
   };

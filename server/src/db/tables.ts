@@ -37,6 +37,8 @@ export interface SessionRow {
   lastUsedAt: number;
   pushToken: string | null;
   pushTokenAt: number | null;
+  /** Whether Apple lets this phone's app sound on silent. */
+  criticalAlerts: Flag;
 }
 
 export interface OrganisationRow {
@@ -53,6 +55,8 @@ export interface MemberRow {
   orgId: string;
   role: Role;
   plantIds: string;
+  onCall: Flag;
+  alertEmail: string | null;
   notifyLevel: NotifyLevel;
   quietStart: string | null;
   quietEnd: string | null;
@@ -243,20 +247,6 @@ export interface ReportRow {
   summary: string | null;
 }
 
-/** A push that waits to be sent to one device. */
-export interface PushRow {
-  alertId: string;
-  sessionId: string;
-  memberId: string;
-  /** Shared by the alerts that one reading or timer opened together, which make one push. */
-  trigger: string;
-  /** `backlog` is for an alert that was already old when its readings arrived. */
-  reason: 'opened' | 'backlog' | 'reminder';
-  queuedAt: number;
-  dueAt: number;
-  failures: number;
-}
-
 export interface Tables {
   users: UserRow;
   sessions: SessionRow;
@@ -273,9 +263,8 @@ export interface Tables {
   alerts: AlertRow;
   acknowledgements: AcknowledgementRow;
   mutes: MuteRow;
-  pushes: PushRow;
-  /** When a member next hears of a critical alert that nobody has acknowledged. */
-  reminders: { alertId: string; memberId: string; trigger: string; dueAt: number };
+  /** What each phone and alert address has been sent of a plant's recent alerts (`notifications/sentLogs.ts`). */
+  sentLogs: { plantId: string; logs: string };
   /** Pushes that the service has taken, until their receipts are in. */
   pushTickets: { id: string; sessionId: string; sentAt: number; checkAt: number };
   reports: ReportRow;

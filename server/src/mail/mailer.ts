@@ -21,11 +21,14 @@ const STEP_TIMEOUT_MS = 10 * SECOND;
 /** Options in the address's query win over these defaults. */
 function withDefaults(smtpUrl: string): URL {
   const url = new URL(smtpUrl);
+  const isLocal = isLoopback(url.hostname);
   const defaults = {
     connectionTimeout: STEP_TIMEOUT_MS,
     greetingTimeout: STEP_TIMEOUT_MS,
     socketTimeout: STEP_TIMEOUT_MS,
-    requireTLS: !isLoopback(url.hostname),
+    requireTLS: !isLocal,
+    // A relay on this machine offers STARTTLS with a certificate that it made itself, and nothing can come between.
+    'tls.rejectUnauthorized': !isLocal,
   };
   for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
@@ -70,17 +73,19 @@ export class Mailer {
     try {
       this.byKind.refuseAt(LIMITS.mailsPerServer, kind, `This server has reached its daily limit of ${kind} mails`);
       this.byKind.add(kind);
-      const url = withDefaults(SMTP_URL);
-      await createTransport(url.href).sendMail({
-        from: { name: PRODUCT, address: senderAddress(this.config, url) },
-        to: { name: '', address: to },
-        subject,
-        text: [...paragraphs, ...link].join('\n\n'),
-      });
+      await this.transmit(to, subject, [...paragraphs, ...link].join('\n\n'));
       return true;
     } catch (error) {
       this.log.warn({ reason: (error as Error).message }, 'Mail was not sent');
       return false;
     }
+  }
+
+  /** For a caller with limits of its own. It throws unless the mail server takes the message. */
+  async transmit(to: string, subject: string, text: string): Promise<void> {
+    if (!this.config.SMTP_URL) throw new Error('This server has no SMTP_URL');
+    const url = withDefaults(this.config.SMTP_URL);
+    const from = { name: PRODUCT, address: senderAddress(this.config, url) };
+    await createTransport(url.href).sendMail({ from, to: { name: '', address: to }, subject, text });
   }
 }

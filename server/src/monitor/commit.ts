@@ -4,7 +4,6 @@ import { batches } from '../db/batches';
 import { executeWithNext } from '../db/batchingDriver';
 import type { ChannelRow, Queries, Tables } from '../db/tables';
 import { Upsert } from '../db/upsert';
-import { queuePushes } from '../notifications/outbox';
 import { RowWriter } from '../readings/rowWriter';
 import { type PlantState, toStateRow } from './plantState';
 
@@ -58,8 +57,6 @@ export class Commit {
   }
 
   async saveAlerts(): Promise<void> {
-    const messages = await this.ledger.save();
-    for (const message of messages) this.messages.push(message);
-    await queuePushes(this.trx, messages, this.now);
+    for (const message of await this.ledger.save()) this.messages.push(message);
   }
 }

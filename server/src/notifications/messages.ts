@@ -1,45 +1,50 @@
-import { alertPeak, alertTitle, DAY, HOUR, SECOND, type Severity } from '@biogas/core';
-import type { AlertRow, PushRow } from '../db/tables';
-import { REMINDER_EVERY_MS } from './outbox';
+import { ALARM_SOUND, DAY, HOUR, MINUTE, PUSH_CHANNELS, pushTag, SECOND, type Severity } from '@biogas/core';
+import type { Letter } from './carrier';
 import type { PushMessage } from './pushService';
+import type { Destination } from './recipients';
 
-const HEADINGS: Record<Severity, string> = { critical: 'Critical', warning: 'Warning' };
-const KEPT_FOR_MS: Record<Severity, number> = { critical: DAY, warning: HOUR };
+type Phone = Pick<Destination, 'address' | 'criticalAlerts'>;
+type Loudness = Pick<PushMessage, 'sound' | 'interruptionLevel'>;
 
-function envelope(to: string, severity: Severity, keptForMs: number): Omit<PushMessage, 'title' | 'body' | 'data'> {
+function loudness({ criticalAlerts }: Phone, severity: Severity): Loudness {
+  if (severity === 'warning') return { sound: 'default', interruptionLevel: 'active' };
+  if (!criticalAlerts) return { sound: ALARM_SOUND, interruptionLevel: 'time-sensitive' };
+  return { sound: { critical: true, name: ALARM_SOUND, volume: 1 }, interruptionLevel: 'critical' };
+}
+
+function envelope(
+  phone: Phone,
+  severity: Severity,
+  tag: string,
+  keptForMs: number,
+): Omit<PushMessage, 'title' | 'body' | 'data'> {
   return {
-    to,
+    to: phone.address,
     // Android holds anything less back while the phone dozes.
     priority: 'high',
-    sound: 'default',
-    channelId: severity,
-    interruptionLevel: severity === 'critical' ? 'time-sensitive' : 'active',
+    channelId: PUSH_CHANNELS[severity],
+    ...loudness(phone, severity),
+    tag,
+    collapseId: tag,
     ttl: keptForMs / SECOND,
   };
 }
 
-/** It is worded when it is sent, so one that an outage delayed says what has happened since. */
-export function alertMessage(
-  to: string,
-  alert: AlertRow & { plantName: string },
-  reason: PushRow['reason'],
-): PushMessage {
-  const { id: alertId, severity, state, plantName } = alert;
-  const isReminder = reason === 'reminder';
-  const peak = alertPeak(alert);
+export function alertMessage({ to, notice: { lead, alerts }, words }: Letter): PushMessage {
+  const { id: alertId, plantId, severity } = lead;
+  const tag = pushTag(lead);
   return {
-    // The next reminder takes this one's place, so a phone that was out of reach is not flooded.
-    ...envelope(to, severity, isReminder ? REMINDER_EVERY_MS : KEPT_FOR_MS[severity]),
-    title: `${HEADINGS[severity]}${isReminder ? ', not yet acknowledged' : ''}: ${plantName}`,
-    body: `${alertTitle(alert)}${peak ? `, reached ${peak}` : ''}${state === 'open' ? '' : ` (since ${state})`}`,
-    data: { alertId },
+    ...envelope(to, severity, tag, severity === 'critical' || words.carriesCritical ? DAY : HOUR),
+    title: words.title,
+    body: words.body,
+    data: { alertId, plantId, count: alerts.length, tag },
   };
 }
 
 /** It takes a critical alert's path, since that is the one that must wake someone. */
-export function testMessage(to: string): PushMessage {
+export function testMessage(phone: Phone): PushMessage {
   return {
-    ...envelope(to, 'critical', REMINDER_EVERY_MS),
+    ...envelope(phone, 'critical', 'test', 10 * MINUTE),
     title: 'Test notification',
     body: 'Critical alerts will reach this device like this.',
     data: {},

@@ -1,57 +1,69 @@
-import { type Member, seesPlant } from '@biogas/core';
+import { type Recipient, takesWarnings } from '@biogas/core';
 import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 import { readPlantIds } from '../accounts/members';
-import type { AlertRow, Queries } from '../db/tables';
+import type { Config } from '../config';
+import type { Queries } from '../db/tables';
+import { hashSecret } from '../secrets';
 
-/** A signed-in device that can be pushed to, with its member's access and wishes as they are now. */
-export interface Device extends Pick<Member, 'orgId' | 'role' | 'plantIds'> {
-  sessionId: string;
-  memberId: string;
-  pushToken: string;
-  takesWarnings: boolean;
+export type Way = 'push' | 'mail';
+
+export interface Destination extends Recipient {
+  /** Its name in the log of what was sent, which starts with its way. */
+  id: string;
+  way: Way;
+  /** A push token or a mail address. */
+  address: string;
+  sessionId: string | null;
+  /** Whether Apple lets this phone's app sound on silent. */
+  criticalAlerts: boolean;
 }
 
-/** The start is quiet and the end is not. */
-function isQuiet(
-  { quietStart, quietEnd }: Pick<Member, 'quietStart' | 'quietEnd'>,
-  timeZone: string,
+/** Every signed-in phone and alert address of these organisations, always in the same order. */
+export async function findDestinations(
+  db: Queries,
+  { SMTP_URL }: Config,
+  orgIds: string[],
   now: number,
-): boolean {
-  if (quietStart === null || quietEnd === null) return false;
-  const time = lightFormat(new TZDate(now, timeZone), 'HH:mm');
-  return quietStart < quietEnd ? quietStart <= time && time < quietEnd : quietStart <= time || time < quietEnd;
-}
-
-/** Every device of the organisations that these alerts belong to. */
-export async function findDevices(db: Queries, alerts: Pick<AlertRow, 'orgId'>[], now: number): Promise<Device[]> {
-  if (alerts.length === 0) return [];
+): Promise<Destination[]> {
+  if (orgIds.length === 0) return [];
   const rows = await db
     .selectFrom('members')
-    .innerJoin('sessions', 'sessions.userId', 'members.id')
     .innerJoin('organisations', 'organisations.id', 'members.orgId')
-    .select(['sessions.id as sessionId', 'members.id as memberId', 'pushToken', 'orgId', 'role', 'plantIds'])
+    .leftJoin('sessions', (join) => join.onRef('sessions.userId', '=', 'members.id').on('pushToken', 'is not', null))
+    .select(['members.id as memberId', 'orgId', 'role', 'plantIds', 'onCall', 'alertEmail'])
     .select(['notifyLevel', 'quietStart', 'quietEnd', 'timeZone'])
-    .where('orgId', 'in', [...new Set(alerts.map(({ orgId }) => orgId))])
-    .where('pushToken', 'is not', null)
-    .$narrowType<{ pushToken: string }>()
+    .select(['sessions.id as sessionId', 'pushToken', 'criticalAlerts'])
+    .where('orgId', 'in', orgIds)
+    .orderBy('members.id')
+    .orderBy('sessions.id')
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    plantIds: readPlantIds(row.plantIds),
-    takesWarnings: row.notifyLevel === 'all' && !isQuiet(row, row.timeZone, now),
-  }));
-}
+  const zones = new Set(rows.map(({ timeZone }) => timeZone));
+  const times = new Map([...zones].map((zone) => [zone, lightFormat(new TZDate(now, zone), 'HH:mm')]));
 
-/** Asked when a push is queued and again when it is sent, so that a change of access holds at once. */
-export function isRecipient(
-  device: Device,
-  alert: Pick<AlertRow, 'orgId' | 'plantId' | 'ownerId' | 'severity'>,
-): boolean {
-  return (
-    device.orgId === alert.orgId &&
-    seesPlant(device, alert.plantId) &&
-    (alert.ownerId === null || alert.ownerId === device.memberId) &&
-    (alert.severity === 'critical' || device.takesWarnings)
-  );
+  const destinations = new Map<string, Destination>();
+  for (const row of rows) {
+    const { memberId, orgId, role, sessionId, pushToken, alertEmail } = row;
+    const add = (way: Way, name: string, address: string): void => {
+      const isPush = way === 'push';
+      const id = `${way} ${name}`;
+      destinations.set(id, {
+        id,
+        way,
+        address,
+        memberId,
+        orgId,
+        role,
+        plantIds: readPlantIds(row.plantIds),
+        onCall: row.onCall === 1,
+        takesWarnings: isPush && takesWarnings(row, times.get(row.timeZone) ?? ''),
+        sessionId: isPush ? sessionId : null,
+        criticalAlerts: isPush && row.criticalAlerts === 1,
+      });
+    };
+    if (sessionId && pushToken) add('push', sessionId, pushToken);
+    // A corrected address is a new one, and is told of what is still open.
+    if (SMTP_URL && alertEmail) add('mail', hashSecret(`${memberId} ${alertEmail}`), alertEmail);
+  }
+  return [...destinations.values()];
 }

@@ -1,109 +1,198 @@
-import { SECOND } from '@biogas/core';
-import type { Queries } from '../db/tables';
+import { MINUTE, type Notice, PlantPolicy, pushTag, SECOND, type Waits } from '@biogas/core';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
-import { findDuePushes, type Outgoing } from './duePushes';
-import { AT_ONCE, MAX_BACK_OFF_MS, queueReminders } from './outbox';
-import { type Delivery, MESSAGES_PER_REQUEST, MESSAGES_PER_SECOND, sendMessages } from './pushService';
-import { noteDelivery } from './receipts';
+import type { Carrier, Delivery } from './carrier';
+import { Pace } from './pace';
+import { findCurrentValues, findRecentAlerts, findUnanswered, type RecentAlert, type Unanswered } from './plantAlerts';
+import { type Destination, findDestinations } from './recipients';
+import type { SentLogs } from './sentLogs';
+import { type Watch, Watchlist } from './watchlist';
+import { wordsFor } from './wording';
 
-interface Attempt extends Outgoing {
-  sentAt: number;
-  delivery: Delivery;
+const LONGEST_BACK_OFF_MS = 30 * SECOND;
+const AFTER_REFUSAL_MS = 10 * MINUTE;
+/** With nothing due, a plant is still looked at this often, so that its old alerts leave the log. */
+const TIDY_EVERY_MS = 10 * MINUTE;
+
+interface Outgoing {
+  watch: Watch;
+  to: Destination;
+  notice: Notice<RecentAlert>;
+  /** Notices in one lane take each other's place on the phone, so only one of them is on its way at a time. */
+  lane: string;
+  what: string;
 }
 
-async function recordAttempt(trx: Queries, { push, sentAt, delivery }: Attempt, now: number): Promise<void> {
-  const { sessionId, trigger, failures, queuedAt } = push;
-  await noteDelivery(trx, { sessionId, sentAt }, delivery);
-  const together = { sessionId, trigger, queuedAt };
-  if (delivery.status !== 'failed') {
-    await trx
-      .deleteFrom('pushes')
-      .where((eb) => eb.and(together))
-      .execute();
-    return;
-  }
-  await trx
-    .updateTable('pushes')
-    .set({ failures: failures + 1, dueAt: now + Math.min(SECOND * 2 ** failures, MAX_BACK_OFF_MS) })
-    .where((eb) => eb.and(together))
-    .execute();
+function toOutgoing(watch: Watch, to: Destination, notice: Notice<RecentAlert>): Outgoing {
+  const { reason, lead, news } = notice;
+  const lane = `${to.id} ${pushTag(lead)}`;
+  return { watch, to, notice, lane, what: `${to.address} ${reason} ${news.length} ${news.at(-1)?.id}` };
 }
 
-/** Empties the outbox. A row goes only after the service has taken its push, so a crash can repeat one but not lose it. */
-export class PushSender implements Job {
-  readonly name = 'pushes';
+/** Asks the policy what is due at the plants on its watchlist, hands that to one carrier, and logs what became of it. */
+export class Sender implements Job {
+  readonly name: string;
   readonly everyMs = 200;
+  readonly watchlist = new Watchlist();
 
-  private hasResumed = false;
-  private lastSecond: { at: number; messages: number }[] = [];
-  /** Held until they are on disk, so that a failing database does not have the same pushes sent over and over. */
-  private unrecorded: Attempt[] = [];
+  private readonly pace: Pace;
+  private readonly busyLanes = new Set<string>();
+  private readonly requests = new Set<Promise<void>>();
+  private endPause: (() => void) | undefined;
 
-  constructor(private readonly services: Services) {}
+  constructor(
+    private readonly services: Services,
+    private readonly carrier: Carrier,
+    private readonly logs: SentLogs,
+    /** One carrier's failure can make something due for another. */
+    private readonly onResult: (plantId: string) => void,
+  ) {
+    this.name = `notices by ${carrier.way}`;
+    this.pace = new Pace(carrier.limits);
+  }
 
+  /** Goes on until nothing is due or on its way. Requests overlap, so a slow answer holds up no other. */
   async run(stopping: AbortSignal): Promise<void> {
-    const { db } = this.services;
-    if (!this.hasResumed) {
-      await db.write((trx) => trx.updateTable('pushes').set({ dueAt: AT_ONCE }).where('failures', '>', 0).execute());
-      this.hasResumed = true;
-    }
-    await this.record();
-    // Each round reads afresh, so a new critical alert overtakes a queue of warnings.
-    while (!stopping.aborted && (await this.sendRound())) await this.record();
-  }
-
-  /** False when there is nothing more to do for now. */
-  private async sendRound(): Promise<boolean> {
-    const { db, clock, config } = this.services;
-    const sentAt = clock.now();
-    await queueReminders(db, sentAt);
-    const room = Math.min(MESSAGES_PER_REQUEST, this.roomThisSecond(sentAt));
-    if (room === 0) return false;
-    const { outgoing, unwanted } = await findDuePushes(db.read, sentAt);
-    if (unwanted.length > 0) {
-      await db.write(async (trx) => {
-        for (const { alertId, sessionId } of unwanted) {
-          await trx.deleteFrom('pushes').where('alertId', '=', alertId).where('sessionId', '=', sessionId).execute();
-        }
-      });
-    }
-    const batch = outgoing.slice(0, room);
-    if (batch.length === 0) return unwanted.length > 0;
-
-    const deliveries = await sendMessages(
-      config,
-      batch.map(({ message }) => message),
-    );
-    this.lastSecond.push({ at: clock.now(), messages: batch.length });
-    this.unrecorded = deliveries.flatMap((delivery, index) => {
-      const sent = batch[index];
-      return sent ? [{ ...sent, sentAt, delivery }] : [];
-    });
-    this.logFaults(this.unrecorded);
-    return true;
-  }
-
-  private async record(): Promise<void> {
     const { db, clock } = this.services;
-    if (this.unrecorded.length === 0) return;
-    await db.write(async (trx) => {
-      for (const attempt of this.unrecorded) await recordAttempt(trx, attempt, clock.now());
+    try {
+      while (!stopping.aborted) {
+        if (this.watchlist.hasStrangers) await this.watchlist.placeStrangers(db.read);
+        const now = clock.now();
+        const watches = this.watchlist.take(now, (orgId) => this.room(now, orgId));
+        if (watches.length > 0) await this.sendRound(watches);
+        else if (this.requests.size > 0) await this.pause();
+        else if (!this.watchlist.hasStrangers) break;
+      }
+    } finally {
+      await Promise.all(this.requests);
+    }
+  }
+
+  /** Has a run that is only waiting for answers look again now. */
+  nudge(): void {
+    this.endPause?.();
+  }
+
+  private pause(): Promise<void> {
+    let timer: NodeJS.Timeout;
+    return new Promise<void>((resolve) => {
+      this.endPause = resolve;
+      timer = setTimeout(resolve, this.everyMs);
+    }).finally(() => clearTimeout(timer));
+  }
+
+  private room(now: number, orgId?: string): number {
+    return this.carrier.isResting?.() ? 0 : this.pace.room(now, orgId);
+  }
+
+  /** Reads everything afresh, so that access and answers hold at the moment of sending. */
+  private async sendRound(watches: Watch[]): Promise<void> {
+    const { db, clock, config } = this.services;
+    const plantIds = watches.map(({ id }) => id);
+    const orgIds = [...new Set(watches.map(({ orgId }) => orgId))];
+    const [alerts, destinations, unanswered] = await Promise.all([
+      findRecentAlerts(db.read, plantIds, clock.now()),
+      findDestinations(db.read, config, orgIds, clock.now()),
+      findUnanswered(db.read, orgIds, clock.now()),
+    ]).catch((error: unknown) => {
+      for (const id of plantIds) this.watchlist.wake(id);
+      throw error;
     });
-    this.unrecorded = [];
+    this.watchlist.noteAudiences(orgIds, destinations);
+
+    const now = clock.now();
+    const batch: Outgoing[] = [];
+    for (const watch of watches) {
+      const ofPlant = alerts.filter(({ plantId }) => plantId === watch.id);
+      const due = this.look(watch, ofPlant, destinations, now);
+      const taken = batch.filter(({ to }) => to.orgId === watch.orgId).length;
+      const room = Math.max(0, Math.min(this.room(now) - batch.length, this.room(now, watch.orgId) - taken));
+      batch.push(...due.slice(0, room));
+      if (due.length > room) this.watchlist.wake(watch.id);
+    }
+    if (batch.length === 0) return;
+    const request = this.deliver(batch, unanswered, now).finally(() => {
+      this.requests.delete(request);
+      this.nudge();
+    });
+    this.requests.add(request);
   }
 
-  private roomThisSecond(now: number): number {
-    this.lastSecond = this.lastSecond.filter(({ at }) => Math.abs(now - at) < SECOND);
-    return this.lastSecond.reduce((room, { messages }) => room - messages, MESSAGES_PER_SECOND);
+  /** What can go now for one plant, critical first. It also sets when to look again. */
+  private look(watch: Watch, alerts: RecentAlert[], destinations: Destination[], now: number): Outgoing[] {
+    const { logs, carrier } = this;
+    const policy = new PlantPolicy(watch, alerts, destinations, (to) => logs.of(watch.id, to), now);
+    const mine = policy.recipients.filter(({ way }) => way === carrier.way);
+    logs.keepOnly(watch.id, carrier.way, mine, alerts);
+
+    const due = mine.flatMap((to) => {
+      const { notices, unwanted } = policy.dueFor(to);
+      logs.add(watch.id, to, unwanted, 'skipped', now);
+      return notices.map((notice) => toOutgoing(watch, to, notice));
+    });
+    const lanes = new Set(due.map(({ lane }) => lane));
+    for (const lane of watch.retries.keys()) if (!lanes.has(lane)) watch.retries.delete(lane);
+    const ready = due.filter((outgoing) => this.isReady(outgoing, policy.waits));
+
+    const hasCritical = alerts.some(({ severity, state }) => severity === 'critical' && state !== 'resolved');
+    if (alerts.length === 0) this.watchlist.forget(watch);
+    else this.watchlist.sleep(watch, Math.min(policy.waits.nextEnd, now + TIDY_EVERY_MS), hasCritical);
+    const isCritical = ({ notice }: Outgoing): number => Number(notice.lead.severity === 'critical');
+    return ready.sort((a, b) => isCritical(b) - isCritical(a));
   }
 
-  /** Once for each push, not once for each try. */
-  private logFaults(attempts: Attempt[]): void {
-    const reasons = attempts.flatMap(({ push, delivery }) =>
-      'reason' in delivery && (push.failures === 0 || delivery.status === 'refused') ? [delivery.reason] : [],
-    );
-    if (reasons.length === 0) return;
-    this.services.log.warn({ pushes: reasons.length, reasons: [...new Set(reasons)] }, 'Pushes were not sent');
+  private isReady({ watch, lane, what }: Outgoing, waits: Waits): boolean {
+    const retry = watch.retries.get(lane);
+    return !this.busyLanes.has(lane) && (retry?.what !== what || waits.isOver(retry.waitMs, retry.at));
+  }
+
+  private async deliver(batch: Outgoing[], unanswered: Unanswered[], sentAt: number): Promise<void> {
+    const { db, log } = this.services;
+    for (const { lane } of batch) this.busyLanes.add(lane);
+    const orgIds = batch.map(({ to }) => to.orgId);
+    const deliveries = await this.pace.during(orgIds, sentAt, async () => {
+      const stillOut = batch.flatMap(({ notice }) => (notice.reason === 'still_out' ? notice.alerts : []));
+      // A repeat without its value is better than none.
+      const currentValues = await findCurrentValues(db.read, stillOut, sentAt).catch(() => new Map<string, number>());
+      const context = { unanswered, currentValues };
+      return this.carrier.send(batch.map(({ to, notice }) => ({ to, notice, words: wordsFor(to, notice, context) })));
+    });
+
+    const results = batch.flatMap((outgoing, index) => {
+      const delivery = deliveries[index];
+      return delivery ? [{ ...outgoing, delivery }] : [];
+    });
+    const reasons = results.flatMap((result) => this.record(result, sentAt));
+    if (reasons.length > 0) {
+      log.warn(
+        { by: this.carrier.way, count: reasons.length, reasons: [...new Set(reasons)] },
+        'Notices were not sent',
+      );
+    }
+    for (const plantId of new Set(batch.map(({ watch }) => watch.id))) this.onResult(plantId);
+    // The log's own job tries again, and reports a failing disk.
+    await this.logs.save().catch(() => {});
+    await this.carrier
+      .afterwards?.(results, sentAt)
+      .catch((err: unknown) => log.warn({ err }, 'Tickets were not kept'));
+  }
+
+  /** Gives the reason of a first failure, so that each notice is reported once and not for each try. */
+  private record(
+    { watch, to, notice, lane, what, delivery }: Outgoing & { delivery: Delivery },
+    sentAt: number,
+  ): string[] {
+    this.busyLanes.delete(lane);
+    if (delivery.status === 'accepted') {
+      this.logs.add(watch.id, to, notice.alerts, 'sent', sentAt);
+      watch.retries.delete(lane);
+      return [];
+    }
+    this.logs.add(watch.id, to, notice.news, 'failed', sentAt);
+    const failures = watch.retries.get(lane)?.failures ?? 0;
+    const backOffMs = Math.min(SECOND * 2 ** failures, LONGEST_BACK_OFF_MS);
+    const waitMs = delivery.status === 'refused' ? AFTER_REFUSAL_MS : backOffMs;
+    watch.retries.set(lane, { what, failures: failures + 1, at: this.services.clock.now(), waitMs });
+    return failures === 0 ? [delivery.reason] : [];
   }
 }

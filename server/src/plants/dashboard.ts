@@ -52,7 +52,7 @@ async function efficiencyOf(db: Queries, plantId: string, period: Measures, now:
   return { efficiencyPct: null, efficiencyLacks: neverRead.length > 0 ? neverRead : notCurrent };
 }
 
-export function dashboardRoutes(api: Api, { db, clock }: Services): void {
+export function dashboardRoutes(api: Api, { db, clock, config }: Services): void {
   api.get(
     '/plants/:id/dashboard',
     {
@@ -67,7 +67,7 @@ export function dashboardRoutes(api: Api, { db, clock }: Services): void {
     async ({ plantId, member, query }): Promise<Dashboard> => {
       const now = clock.now();
       const [plant, series, equipment, { timeZone }] = await Promise.all([
-        findPlant(db.read, plantId, now),
+        findPlant(db.read, config, plantId, now),
         loadSeries(db.read, plantId),
         listEquipment(db.read, plantId),
         db.read.selectFrom('organisations').select('timeZone').where('id', '=', member.orgId).executeTakeFirstOrThrow(),

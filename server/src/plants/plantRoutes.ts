@@ -47,7 +47,7 @@ export function plantRoutes(api: Api, { db, clock, config, hub }: Services): voi
       config: access('view'),
       schema: { summary: 'The plants that you may see', response: { 200: plantSchema.array() } },
     },
-    async ({ member }) => listPlants(db.read, await visiblePlantIds(db.read, member), clock.now()),
+    async ({ member }) => listPlants(db.read, config, await visiblePlantIds(db.read, member), clock.now()),
   );
 
   api.post(
@@ -77,7 +77,7 @@ export function plantRoutes(api: Api, { db, clock, config, hub }: Services): voi
         return true;
       });
       hub.announceOrganisation(member.orgId);
-      const made = await findPlant(db.read, id, clock.now());
+      const made = await findPlant(db.read, config, id, clock.now());
       return isNew ? reply.code(201).send({ ...made, ...key }) : reply.code(200).send(made);
     },
   );
@@ -88,7 +88,7 @@ export function plantRoutes(api: Api, { db, clock, config, hub }: Services): voi
       config: access('view', 'plant'),
       schema: { summary: 'A plant', params: idParams, response: { 200: plantSchema } },
     },
-    ({ plantId }) => findPlant(db.read, plantId, clock.now()),
+    ({ plantId }) => findPlant(db.read, config, plantId, clock.now()),
   );
 
   api.patch(
@@ -103,7 +103,7 @@ export function plantRoutes(api: Api, { db, clock, config, hub }: Services): voi
         await checkAgainstOthers(trx, { ...plant, ...update });
         await trx.updateTable('plants').set(update).where('id', '=', plantId).execute();
       });
-      return findPlant(db.read, plantId, clock.now());
+      return findPlant(db.read, config, plantId, clock.now());
     },
   );
 

@@ -68,6 +68,7 @@ const ROUTES = {
   'PUT /me/push-token': [account(204), body({ pushToken: 'ExponentPushToken[x]' })],
   'DELETE /me/push-token': [account(204)],
   'POST /me/test-notification': [account(422)],
+  'POST /me/test-mail': [members(503)],
 
   'POST /orgs': [[401, 201, 422, 422, 422, 422, 422], body({ name: 'New Gas', timeZone: 'UTC' })],
   'PATCH /orgs/{id}': [ownAdmin(200), withBody(organisation, { name: 'Renamed' })],

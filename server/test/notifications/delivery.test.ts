@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@biogas/core';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { signInAgain } from '../accounts/helpers';
-import { newMember, subscribe } from '../support';
+import { startSession } from '../../src/accounts/sessions';
+import { client, newMember, newOrganisation, newWatchedPlant, subscribe, until } from '../support';
 import { counts, CRITICAL, pushScene } from './scene';
 
 const tokenOf = async (member) => (await member.get('/me')).member.pushToken;
@@ -54,15 +54,20 @@ describe('while the push service is failing', () => {
     expect(admin.pushes()).toHaveLength(1);
   });
 
-  test('a delayed push says what has happened to its alert since', async () => {
-    const { admin, push, server, post } = await pushScene(CRITICAL);
+  test.each([
+    ['critical', 'resolved'],
+    ['critical', 'acknowledged'],
+    ['warning', 'resolved'],
+  ])('a delayed %s push says that its alert has since been %s, also after a restart', async (severity, state) => {
+    const { admin, plant, push, server, post } = await pushScene({ rule: { severity } });
     push.outage = 503;
     await post(95.5);
-    await post(97, MINUTE);
+    if (state === 'resolved') await post(97, MINUTE);
+    else await admin.post(`/alerts/${(await plant.alerts())[0].id}/acknowledge`);
     await server.advance(6 * MINUTE);
     push.outage = null;
-    await server.advance(30 * SECOND);
-    expect(admin.pushes()).toMatchObject([{ body: expect.stringMatching(/\(since resolved\)$/) }]);
+    await server.restart();
+    expect(admin.pushes()).toMatchObject([{ body: expect.stringContaining(`(since ${state})`) }]);
   });
 
   test('after a day only an unacknowledged critical alert is still sent', async () => {
@@ -73,8 +78,38 @@ describe('while the push service is failing', () => {
     await post(93, SECOND);
     push.outage = null;
     await server.advance(DAY);
-    const bodies = admin.pushes().map(({ body }) => /below 9\d|Data loss/.exec(body)[0]);
-    expect(bodies.sort()).toEqual(['Data loss', 'below 94']);
+    expect([...new Set(admin.pushes().flatMap(({ body }) => body.match(/below 9\d|Data loss/g)))].sort()).toEqual([
+      'Data loss',
+      'below 94',
+    ]);
+  });
+
+  test.each([
+    ['seconds', () => '45'],
+    ['a date', (now) => new Date(now + 45 * SECOND).toUTCString()],
+  ])('Retry-After, as %s, holds back every call', async (_form, header) => {
+    const { admin, push, server, withPhone, post } = await pushScene();
+    const neighbour = await withPhone(await newOrganisation(server));
+    const other = await newWatchedPlant(neighbour);
+    Object.assign(push, { outage: 429, retryAfter: header(server.now()) });
+    await post(95.5);
+    push.outage = null;
+    await other.plant.send({ CH4: 90 });
+    await server.advance(45 * SECOND - 1);
+    expect([(await admin.try('POST', '/me/test-notification')).status, push.requests.length]).toEqual([503, 1]);
+    await server.advance(1);
+    expect(counts(admin, neighbour)).toEqual([1, 1]);
+  });
+
+  test('the log has the service’s code and message once, and no token', async () => {
+    const { admin, push, server, join, post } = await pushScene();
+    const warn = vi.spyOn(server.services.log, 'warn');
+    for (const { phone } of [admin, await join('viewer')]) push.ticketErrors.set(phone, 'MessageRateExceeded');
+    await post(95.5);
+    await server.advance(SECOND);
+    expect(warn.mock.calls).toMatchObject([
+      [{ count: 2, reasons: ['MessageRateExceeded: "[token]" was not reached'] }, expect.any(String)],
+    ]);
   });
 });
 
@@ -102,22 +137,61 @@ test('a push that cannot be recorded as sent is not sent again', async () => {
   expect(admin.pushes()).toHaveLength(1);
 });
 
-test('a flood goes at most 100 a request and 600 a second, critical first', async () => {
-  const { admin, plant, push, server, withPhone } = await pushScene();
-  for (let device = 1; device < 26; device += 1) await withPhone(await signInAgain(admin));
-  const tags = Array.from({ length: 25 }, (_, index) => `T${index}`);
-  for (const tag of tags)
-    await plant.rule(await plant.parameter(tag), { severity: tag === 'T24' ? 'critical' : 'warning' });
-  await plant.send(Object.fromEntries(tags.map((tag) => [tag, 0])));
-  await server.advance();
-  expect(push.requests.map(({ body }) => body.length)).toEqual(Array(6).fill(100));
-  expect(push.sent.findLastIndex(({ channelId }) => channelId === 'critical')).toBe(25);
-  await server.advance(SECOND);
-  expect(new Set(push.sent.map(({ to, data }) => to + data.alertId)).size).toBe(650);
-  expect(push.sent).toHaveLength(650);
+describe('in a storm', () => {
+  /** 26 phones and 25 plants, of which the last has the critical alert. */
+  async function storm() {
+    const scene = await pushScene();
+    const { admin, server, withPhone } = scene;
+    for (let device = 1; device < 26; device += 1) {
+      const token = await server.db.write((trx) => startSession(trx, admin.id, server.now()));
+      await withPhone(client(server, { authorization: `Bearer ${token}` }));
+    }
+    const plants = [];
+    for (let plant = 0; plant < 25; plant += 1) {
+      plants.push((await newWatchedPlant(admin, { severity: plant === 24 ? 'critical' : 'warning' })).plant);
+    }
+    const neighbour = await withPhone(await newOrganisation(server));
+    return { ...scene, plants, neighbour, calmPlant: (await newWatchedPlant(neighbour, CRITICAL.rule)).plant };
+  }
+
+  test('an organisation gets 100 a request and 500 a second, critical first, and leaves room for another', async () => {
+    const { push, server, plants, neighbour, calmPlant } = await storm();
+    Object.assign(push, { outage: 429, retryAfter: '1' });
+    await plants[0].send({ CH4: 0 });
+    await server.advance();
+    push.outage = null;
+    for (const plant of plants) await plant.send({ CH4: 0 });
+    await server.advance(SECOND);
+    expect([push.sent.length, Math.max(...push.requests.map(({ body }) => body.length))]).toEqual([500, 100]);
+    expect(
+      push.requests.slice(1, 3).flatMap(({ body }) => body.filter(({ sound }) => sound !== 'default')),
+    ).toHaveLength(26);
+
+    await calmPlant.send({ CH4: 0 });
+    await server.advance();
+    expect([push.sent.length, neighbour.pushes().length]).toEqual([501, 1]);
+    await server.advance(SECOND);
+    expect([push.sent.length, new Set(push.sent.map(({ to, data }) => to + data.plantId)).size]).toEqual([651, 651]);
+  });
+
+  test('requests overlap, and one organisation cannot take them all', async () => {
+    const { push, server, plants, neighbour, calmPlant } = await storm();
+    const answers = [];
+    push.onRequest = () => new Promise((answer) => answers.push(answer));
+    for (const plant of plants) await plant.send({ CH4: 0 });
+    await until(() => answers.length === 6);
+    await calmPlant.send({ CH4: 0 });
+    await until(() => answers.length === 7);
+    expect(push.requests[6].body).toMatchObject([{ to: neighbour.phone }]);
+    push.onRequest = () => undefined;
+    for (const answer of answers) answer();
+    await server.advance();
+    await server.advance(SECOND);
+    expect(push.sent).toHaveLength(651);
+  });
 });
 
-test('a malformed token, or one of another project, blocks nobody and is not tried again', async () => {
+test('a malformed token, or one of another project, blocks nobody and is not tried again for a while', async () => {
   const { admin, push, server, join, withPhone, post } = await pushScene();
   await withPhone(await newMember(admin, 'operator'), 'not a token');
   const [foreign, operator] = [await join('operator'), await join('operator')];
@@ -165,9 +239,10 @@ describe('receipts', () => {
   });
 
   test('that are not ready are asked for again, for a day at most', async () => {
-    const { admin, push, server } = await pushScene();
+    const { admin, push, server, post } = await pushScene();
     push.receiptsReady = false;
-    await admin.post('/me/test-notification');
+    await post(95.5);
+    await admin.delete('/me/push-token');
     for (const wait of [15 * MINUTE, MINUTE, 14 * MINUTE, DAY, DAY]) await server.advance(wait);
     expect(calls(push, 'getReceipts')).toHaveLength(3);
   });

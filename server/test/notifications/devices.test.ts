@@ -31,6 +31,18 @@ test('a phone that changes hands stops getting its last user’s alerts', async 
   expect([push.sent, (await admin.get('/me')).member.pushToken]).toEqual([[], null]);
 });
 
+test('an iPhone that allows critical alerts gets them for what is critical, and only for that', async () => {
+  const { admin, plant, ch4, post } = await pushScene();
+  await plant.rule(ch4, { low: 94, severity: 'critical' });
+  await admin.put('/me/push-token', { pushToken: admin.phone, criticalAlerts: true });
+  await post(95);
+  await post(93, SECOND);
+  expect(admin.pushes()).toMatchObject([
+    { interruptionLevel: 'active', sound: 'default' },
+    { interruptionLevel: 'critical', sound: { critical: true, name: 'alarm.wav', volume: 1 } },
+  ]);
+});
+
 describe('a test notification', () => {
   const sendTest = (member) => member.try('POST', '/me/test-notification');
 
@@ -38,7 +50,7 @@ describe('a test notification', () => {
     const { admin, push, withPhone } = await pushScene();
     await withPhone(await signInAgain(admin));
     expect((await sendTest(admin)).status).toBe(204);
-    expect(push.sent).toMatchObject([{ to: admin.phone, channelId: 'critical', sound: 'default', data: {} }]);
+    expect(push.sent).toMatchObject([{ to: admin.phone, channelId: 'critical-alarm', sound: 'alarm.wav', data: {} }]);
   });
 
   test('says why it was not sent', async () => {
@@ -52,6 +64,20 @@ describe('a test notification', () => {
     push.ticketErrors.set(admin.phone, 'DeviceNotRegistered');
     expect(refusedField(await sendTest(admin))).toBe('pushToken');
     expect((await admin.get('/me')).member.pushToken).toBeNull();
+  });
+
+  test('reads its receipt before it claims success', async () => {
+    const { admin, push, server } = await pushScene();
+    push.receiptErrors.set(admin.phone, 'InvalidCredentials');
+    expect((await sendTest(admin)).body.error.message).toBe(
+      'The test was not delivered. InvalidCredentials: "[token]" was not reached',
+    );
+    push.receiptErrors.set(admin.phone, 'DeviceNotRegistered');
+    push.receiptsReady = false;
+    push.onRequest = ({ ids }) => ids && server.advance(10 * SECOND);
+    expect((await sendTest(admin)).status).toBe(202);
+    Object.assign(push, { receiptsReady: true, onRequest: () => undefined });
+    expect(refusedField(await sendTest(admin))).toBe('pushToken');
   });
 
   test('cannot use up the service’s rate', async () => {

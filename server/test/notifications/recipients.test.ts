@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@biogas/core';
 import { describe, expect, test } from 'vitest';
 import { signInAgain } from '../accounts/helpers';
-import { newOrganisation, newPlant } from '../support';
+import { newOrganisation, newPlant, newWatchedPlant } from '../support';
 import { counts, CRITICAL, pushScene } from './scene';
 
 test('a plant-wide alert reaches every device of everyone who sees the plant, and nobody else', async () => {
@@ -13,6 +13,29 @@ test('a plant-wide alert reaches every device of everyone who sees the plant, an
   const neighbour = await withPhone(await newOrganisation(server));
   await post(95.5);
   expect(counts(admin, tablet, operator, viewer, elsewhere, neighbour)).toEqual([1, 1, 1, 1, 0, 0]);
+});
+
+test('where two organisations alert in one commit, each hears only of its own plant', async () => {
+  const { server, admin, plant, withPhone } = await pushScene(CRITICAL);
+  const neighbour = await withPhone(await newOrganisation(server));
+  const other = (await newWatchedPlant(neighbour, CRITICAL.rule)).plant;
+  await server.advance();
+  await Promise.all([plant.send({ CH4: 97 }), other.send({ CH4: 97 })]);
+  // Both fall silent together, and one run of the timers is one commit.
+  await server.advance(31 * MINUTE);
+  const body = 'Data loss: the plant stopped reporting';
+  expect(admin.pushes()).toMatchObject([{ body, data: { plantId: plant.id } }]);
+  expect(neighbour.pushes()).toMatchObject([{ body, data: { plantId: other.id } }]);
+});
+
+test('a phone that signs in, or an operator who takes over the plant, during a critical alert is told', async () => {
+  const { server, admin, plant, join, withPhone, post } = await pushScene(CRITICAL);
+  const relief = await join('operator', { plantIds: [(await newPlant(admin)).id] });
+  await post(95.5);
+  const tablet = await withPhone(await signInAgain(admin));
+  await admin.patch(`/members/${relief.id}`, { plantIds: [plant.id] });
+  await server.advance();
+  expect(counts(admin, tablet, relief)).toEqual([1, 1, 1]);
 });
 
 test('a personal rule notifies only its owner', async () => {
@@ -30,18 +53,18 @@ test('alerts that one reading opens together make one push a device, at the high
   const critical = await plant.rule(ch4, { low: 94, severity: 'critical', plantWide: false }, owner);
   await post(93);
   const { id: alertId } = (await plant.alerts()).find(({ ruleId }) => ruleId === critical.id);
-  expect(owner.pushes()).toMatchObject([{ channelId: 'critical', data: { alertId } }]);
+  expect(owner.pushes()).toMatchObject([{ channelId: 'critical-alarm', data: { alertId } }]);
   expect(admin.pushes()).toMatchObject([{ channelId: 'warning' }]);
 });
 
-test('a warning that turns critical, or a second parameter, is pushed in its own right', async () => {
+test('a warning that turns critical is pushed in its own right', async () => {
   const { admin, plant, ch4, server, post } = await pushScene();
   await plant.rule(ch4, { low: 94, severity: 'critical' });
   await plant.rule(await plant.parameter('P'));
   await plant.send({ CH4: 95, P: 1 });
   await server.advance();
   await post(93, SECOND);
-  expect(admin.pushes().map(({ channelId }) => channelId)).toEqual(['warning', 'warning', 'critical']);
+  expect(admin.pushes().map(({ channelId }) => channelId)).toEqual(['warning', 'critical-alarm']);
 });
 
 test('"critical only" leaves warnings out', async () => {
@@ -50,7 +73,7 @@ test('"critical only" leaves warnings out', async () => {
   await admin.patch('/me', { notifyLevel: 'critical' });
   await post(95);
   await post(93, SECOND);
-  expect(admin.pushes()).toMatchObject([{ channelId: 'critical' }]);
+  expect(admin.pushes()).toMatchObject([{ channelId: 'critical-alarm' }]);
 });
 
 describe('quiet hours', () => {
@@ -64,7 +87,7 @@ describe('quiet hours', () => {
     expect([admin.pushes(), (await plant.alerts()).length]).toEqual([[], 1]);
     await post(93, SECOND);
     await server.advance(8 * HOUR);
-    expect(new Set(admin.pushes().map(({ channelId }) => channelId))).toEqual(new Set(['critical']));
+    expect(new Set(admin.pushes().map(({ channelId }) => channelId))).toEqual(new Set(['critical-alarm']));
   });
 
   test.each([
@@ -88,6 +111,8 @@ describe('quiet hours', () => {
     await post(95.5);
     push.outage = null;
     await server.advance(2 * MINUTE);
+    await admin.patch('/me', { quietStart: null, quietEnd: null });
+    await server.advance(MINUTE);
     expect(admin.pushes()).toEqual([]);
   });
 });
@@ -116,18 +141,19 @@ test('a deleted plant’s queued pushes and reminders are dropped', async () => 
 });
 
 describe('reminders', () => {
-  test('repeat every 10 minutes to the administrators and operators first notified', async () => {
+  test('repeat every 10 minutes to the administrators and operators', async () => {
     const { admin, server, join, post } = await pushScene(CRITICAL);
     const [operator, viewer, demoted] = [await join('operator'), await join('viewer'), await join('operator')];
     await post(95.5);
     const newcomer = await join('operator');
     await admin.patch(`/members/${demoted.id}`, { role: 'viewer' });
+    await server.advance();
     await post(95, 10 * MINUTE - 1);
     expect(counts(admin, operator)).toEqual([1, 1]);
     await server.advance(1);
     await server.restart();
     await server.advance(10 * MINUTE);
-    expect(counts(admin, operator, viewer, demoted, newcomer)).toEqual([3, 3, 1, 1, 0]);
+    expect(counts(admin, operator, viewer, demoted, newcomer)).toEqual([3, 3, 1, 1, 3]);
     const [first, reminder] = admin.pushes();
     expect(reminder).toMatchObject({ title: expect.stringContaining('not yet acknowledged'), data: first.data });
   });
@@ -164,8 +190,9 @@ describe('reminders', () => {
     await post(95.5);
     await admin.post('/auth/sign-out');
     const again = await withPhone(await signInAgain(admin));
+    await server.advance();
     await server.advance(10 * MINUTE);
-    expect(counts(admin, again)).toEqual([1, 1]);
+    expect(counts(admin, again)).toEqual([1, 2]);
   });
 
   test('do not pile up during an outage', async () => {

@@ -1,0 +1,94 @@
+import { currentValue, logKey, NEWS_FOR_MS } from '@biogas/core';
+import { isLive } from '../alerts/alertQueries';
+import type { AlertRow, Queries } from '../db/tables';
+import { decodeSignal, hasReported, toLatest } from '../readings/signal';
+
+const COLUMNS = [
+  'alerts.id',
+  'plantId',
+  'kind',
+  'ownerId',
+  'parameterId',
+  'parameterName',
+  'unit',
+  'low',
+  'high',
+  'peakValue',
+  'severity',
+  'state',
+  'resolution',
+  'coveredBy',
+  'muted',
+  'alwaysNotify',
+  'startedAt',
+  'raisedAt',
+  'ackAt',
+] as const;
+
+export type RecentAlert = Pick<AlertRow, 'id' | Exclude<(typeof COLUMNS)[number], 'alerts.id'>> & {
+  plantName: string;
+  /** Its name in the log of what was sent. */
+  key: string;
+};
+
+/** The alerts of these plants that anyone may still have to be told of. A deleted plant has none. */
+export async function findRecentAlerts(db: Queries, plantIds: string[], now: number): Promise<RecentAlert[]> {
+  const raised = db
+    .selectFrom('alerts')
+    .innerJoin('plants', 'plants.id', 'alerts.plantId')
+    .select([...COLUMNS, 'plants.name as plantName'])
+    .where('plantId', 'in', plantIds)
+    .where('deletedAt', 'is', null);
+  // Two halves, so that each has its index.
+  const rows = await raised
+    .where(isLive)
+    .unionAll(raised.where('state', '=', 'resolved').where('raisedAt', '>', now - NEWS_FOR_MS))
+    .execute();
+  return rows.map((row) => Object.assign(row, { key: logKey(row) }));
+}
+
+/** How many critical alerts are open and unanswered at a plant, for everyone or for one rule's owner. */
+export interface Unanswered {
+  orgId: string;
+  plantId: string;
+  plantName: string;
+  ownerId: string | null;
+  count: number;
+}
+
+export function findUnanswered(db: Queries, orgIds: string[], now: number): Promise<Unanswered[]> {
+  return db
+    .selectFrom('alerts')
+    .innerJoin('plants', 'plants.id', 'alerts.plantId')
+    .select((eb) => ['plants.orgId', 'plantId', 'name as plantName', 'ownerId', eb.fn.countAll<number>().as('count')])
+    .where('plants.orgId', 'in', orgIds)
+    .where('deletedAt', 'is', null)
+    .where(isLive)
+    .where((eb) => eb.and({ state: 'open', severity: 'critical', muted: 0 }))
+    .where('raisedAt', '<=', now)
+    .groupBy(['plants.orgId', 'plantId', 'name', 'ownerId'])
+    .orderBy('name')
+    .execute();
+}
+
+/** By parameter id, for those of the alerts' parameters that have one. */
+export async function findCurrentValues(db: Queries, alerts: RecentAlert[], now: number): Promise<Map<string, number>> {
+  const values = new Map<string, number>();
+  for (const plantId of new Set(alerts.map((alert) => alert.plantId))) {
+    const [parameters, state] = await Promise.all([
+      db.selectFrom('parameters').select(['id', 'slot', 'intervalMin']).where('plantId', '=', plantId).execute(),
+      db
+        .selectFrom('plantStates')
+        .innerJoin('plants', 'plants.seq', 'plantSeq')
+        .select('signals')
+        .where('id', '=', plantId)
+        .executeTakeFirst(),
+    ]);
+    for (const { id, slot, intervalMin } of parameters) {
+      const signal = decodeSignal(state?.signals, slot);
+      const value = hasReported(signal) ? currentValue(toLatest(signal), intervalMin, now) : null;
+      if (value !== null) values.set(id, value);
+    }
+  }
+  return values;
+}
