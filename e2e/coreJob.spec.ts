@@ -159,8 +159,8 @@ test('check 5: an operator acknowledges with a note, which a colleague sees at o
   await button(page, 'Acknowledge').click();
   for (const screen of [page, colleague]) {
     await expect(shown(screen, /^Acknowledged$/)).toBeVisible();
-    await expect(shown(screen, /Acknowledged by Olu Operator/)).toBeVisible();
-    await expect(shown(screen, /Membrane check/)).toBeVisible();
+    await expect(shown(screen, /Acknowledged by Olu Operator/).first()).toBeInViewport();
+    await expect(shown(screen, /Membrane check/).first()).toBeInViewport();
   }
   await colleague.close();
 });

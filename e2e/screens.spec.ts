@@ -47,16 +47,16 @@ for (const viewport of [
 
       await open('Plants');
       await button(page, 'Show map').click();
-      await check(page, 'Map', 'Online · 3 alerts');
+      await check(page, 'Map', 'Online · 2 alerts');
       await page.getByRole('tab', { name: /^Alerts/ }).click();
       await button(page, 'Plant').click();
       await check(page, 'A choice', 'All plants');
       await button(page, 'Cancel').click();
 
       await plant.rule((await admin.get(`${plant.base}/parameters`))[0], { low: 99, severity: 'critical' });
-      await check(page, 'A new alert', 'New critical alert');
+      await check(page, 'New alerts', 'Also: ');
       await page.context().setOffline(true);
-      await button(page, 'Acknowledge the new alert').click();
+      await button(page, /^Acknowledge all \d new alerts/).click();
       await check(page, 'Offline', 'Waiting to send');
     });
 

@@ -66,6 +66,7 @@ export async function newCrowdedSite(server) {
     'Rule editor': [`${at}/rule?parameterId=${h2s.id}`, 'Severity'],
     'Equipment editor': [`${at}/equipment?equipmentId=${equipment.id}`, 'Clear override'],
     Inbox: ['alerts', 'With note'],
+    'A plant’s alerts': [`${at}/alerts`, 'Oldest first'],
     'Open alert': [`alerts/${critical.id}`, 'Limit 3'],
     'Acknowledged alert': [`alerts/${handled.id}`, 'Limit 2'],
     Reports: ['reports', 'Ready'],

@@ -3,7 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback, useState } from 'react';
 import { needing } from '../components/commons/Permitted';
 import { Shell } from '../components/shell/Shell';
-import { useNotificationTap, useSessionStage } from '../hooks/data';
+import type { ShownAlerts } from '../hooks/alerts/useAttention';
+import { type PushTap, useNotificationTap, useSessionStage } from '../hooks/data';
 import { AlertPage } from '../pages/AlertPage';
 import { CreateOrganisationPage } from '../pages/CreateOrganisationPage';
 import { EquipmentEditorPage } from '../pages/EquipmentEditorPage';
@@ -14,6 +15,7 @@ import { MembersPage } from '../pages/MembersPage';
 import { OrganisationPage } from '../pages/OrganisationPage';
 import { ParameterEditorPage } from '../pages/ParameterEditorPage';
 import { PasswordPage } from '../pages/PasswordPage';
+import { PlantAlertsPage } from '../pages/PlantAlertsPage';
 import { PlantEditorPage } from '../pages/PlantEditorPage';
 import { ProfilePage } from '../pages/ProfilePage';
 import { QuietHoursPage } from '../pages/QuietHoursPage';
@@ -36,17 +38,23 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: COLOURS.forest, background: COLOURS.white },
 };
 
+const NONE_SHOWN: ShownAlerts = {};
+
 export function RootNavigator(): ReactElement {
   const stage = useSessionStage();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [ready, setReady] = useState(false);
-  const [shownAlertId, setShownAlertId] = useState<string>();
-  const openAlert = useCallback((alertId: string) => navigation.navigate('Alert', { alertId }), [navigation]);
-  useNotificationTap(openAlert, ready);
+  const [shown, setShown] = useState(NONE_SHOWN);
+  const openTapped = useCallback(
+    ({ alertId, plantId }: PushTap) =>
+      plantId ? navigation.navigate('PlantAlerts', { plantId }) : navigation.navigate('Alert', { alertId }),
+    [navigation],
+  );
+  useNotificationTap(openTapped, ready);
 
   function noteShownAlert(): void {
-    const params = navigation.getCurrentRoute()?.params;
-    setShownAlertId(params && 'alertId' in params ? String(params.alertId) : undefined);
+    const { name, params } = navigation.getCurrentRoute() ?? {};
+    setShown(name === 'Alert' || name === 'PlantAlerts' ? (params as ShownAlerts) : NONE_SHOWN);
   }
 
   return (
@@ -61,7 +69,7 @@ export function RootNavigator(): ReactElement {
       }}
       onStateChange={noteShownAlert}
     >
-      <Shell signedIn={stage === 'ready'} shownAlertId={shownAlertId}>
+      <Shell signedIn={stage === 'ready'} shown={shown}>
         <Stack.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{ headerShown: false }}>
           {stage === 'signedOut' && (
             <>
@@ -74,6 +82,7 @@ export function RootNavigator(): ReactElement {
           {stage === 'ready' && (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="PlantAlerts" component={PlantAlertsPage} getId={({ params }) => params.plantId} />
               <Stack.Screen name="Alert" component={AlertPage} getId={({ params }) => params.alertId} />
               <Stack.Screen name="PlantEditor" component={PlantEditorPage} layout={forAdministrators} />
               <Stack.Screen name="IngestKey" component={IngestKeyPage} />

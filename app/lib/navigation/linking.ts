@@ -31,6 +31,7 @@ export const linking: LinkingOptions<RootRoutes> = {
         },
       },
       Alert: 'alerts/:alertId',
+      PlantAlerts: 'plants/:plantId/alerts',
       PlantEditor: 'plant-editor',
       IngestKey: 'plants/:plantId/ingest-key',
       ParameterEditor: 'plants/:plantId/parameter',

@@ -28,6 +28,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `focus` opens it with the keyboard on the note. */
   Alert: { alertId: string; focus?: 'note' };
+  PlantAlerts: { plantId: string; focus?: 'note' };
   PlantEditor: { plantId?: string } | undefined;
   IngestKey: { plantId: string };
   /** `tag` is an unmapped tag to start from. */

@@ -22,7 +22,7 @@ import type { PlantsPageProps } from '../navigation/routes';
 
 export function PlantsPage({ navigation }: PlantsPageProps<'Plants'>): ReactElement {
   const me = useMe();
-  const { plants, attention } = usePlantOverview();
+  const plants = usePlantOverview();
   const mayAdd = useCan('administer');
   const columns = useColumns();
   const add = {
@@ -48,11 +48,7 @@ export function PlantsPage({ navigation }: PlantsPageProps<'Plants'>): ReactElem
     <BandPage
       title={`Hello, ${me?.user.name ?? ''}`}
       subtitle={me?.organisation?.name}
-      band={
-        hasPlants && (
-          <AttentionRow attention={attention} onSeeAll={() => navigation.navigate('Tabs', { screen: 'Alerts' })} />
-        )
-      }
+      band={hasPlants && <AttentionRow onSeeAll={() => navigation.navigate('Tabs', { screen: 'Alerts' })} />}
     >
       <DeletionBanner />
       <Section title="Plants" action={hasPlants && actions}>

@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { AuthPage, AuthSubmit } from '../components/auth/AuthPage';
 import { EmailField, ServerField } from '../components/auth/fields';
+import { WaitingBanner } from '../components/auth/WaitingBanner';
 import { Banner } from '../components/commons/Banner';
 import { Button } from '../components/commons/Button';
 import { TextField } from '../components/forms/fields';
@@ -20,6 +21,7 @@ export function SignInPage({ navigation }: RootPageProps<'SignIn'>): ReactElemen
         isNewServer ? 'Live readings and alerts for biomethane plants.' : 'Sign in with your organisation’s account.'
       }
     >
+      <WaitingBanner />
       <ServerField control={control} name="server" onBlur={askServer} />
       {isNewServer ? (
         <Banner tone="ok" icon={Info} title="This server has no accounts yet">

@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
+import { z } from 'zod';
+import { parseStored } from './storedJson';
 
 const KEY = 'biogas.cache';
+/** A new field in an answer needs no new format: see `addedFields.ts`. */
 const FORMAT = 1;
+
+const headerSchema = z.object({ format: z.literal(FORMAT), owner: z.string(), checksum: z.number() });
 
 /** Android cannot read back an entry of 2 MB or more. */
 export const CACHE_LIMIT_BYTES = 1_800_000;
@@ -14,20 +18,17 @@ function checksum(text: string): number {
   return sum >>> 0;
 }
 
-/** Another version of the app may keep its answers in other shapes. */
-function header(owner: string, body: string): string {
-  return JSON.stringify({ format: FORMAT, app: Constants.expoConfig?.version, owner, checksum: checksum(body) });
-}
-
 /** `body` is JSON on one line. */
 export function writeCache(owner: string, body: string): Promise<void> {
-  return AsyncStorage.setItem(KEY, `${header(owner, body)}\n${body}`);
+  const header = JSON.stringify({ format: FORMAT, owner, checksum: checksum(body) });
+  return AsyncStorage.setItem(KEY, `${header}\n${body}`);
 }
 
-/** Null when there is none. One that is damaged, or another owner's or version's, is deleted. */
+/** Null when there is none. One that is damaged, another owner's or in a later format is deleted. */
 export async function readCache<Contents>(owner: string): Promise<Contents | null> {
-  const [first, body = ''] = (await AsyncStorage.getItem(KEY).catch(() => null))?.split('\n') ?? [];
-  if (first === header(owner, body)) return JSON.parse(body) as Contents;
+  const [first = null, body = ''] = (await AsyncStorage.getItem(KEY).catch(() => null))?.split('\n') ?? [];
+  const header = parseStored(headerSchema, first);
+  if (header?.owner === owner && header.checksum === checksum(body)) return JSON.parse(body) as Contents;
   await deleteCache();
   return null;
 }

@@ -3,7 +3,7 @@ import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
-import type { PushAbility, PushDevice } from './pushTypes';
+import type { PushAbility, PushDevice, PushTap } from './pushTypes';
 
 const VIBRATIONS: Record<Severity, number[]> = { critical: [0, 600, 200, 600, 200, 600], warning: [0, 300] };
 
@@ -62,14 +62,17 @@ async function presentInOpenApp({ request }: Notifications.Notification): Promis
   return { shouldShowBanner: !soundOnly, shouldShowList: !soundOnly, shouldPlaySound: !isEcho, shouldSetBadge: false };
 }
 
-function listen(onTap: (alertId: string) => void): () => void {
+function listen(onTap: (tap: PushTap) => void): () => void {
   let lastTapped: string | undefined;
   // The tap that starts the app can be both the last response and an event.
   const take = (response: Notifications.NotificationResponse | null): void => {
     if (!response) return;
     Notifications.clearLastNotificationResponse();
     const { identifier, content } = response.notification.request;
-    if (identifier !== lastTapped && typeof content.data?.alertId === 'string') onTap(content.data.alertId);
+    const { alertId, plantId, count } = content.data ?? {};
+    if (identifier !== lastTapped && typeof alertId === 'string') {
+      onTap({ alertId, plantId: Number(count) > 1 && typeof plantId === 'string' ? plantId : null });
+    }
     lastTapped = identifier;
   };
   Notifications.setNotificationHandler({ handleNotification: presentInOpenApp });

@@ -1,6 +1,7 @@
 import { type Me, meSchema } from '@biogas/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
+import { withAddedFields } from './addedFields';
 import { deleteSecret, readSecret, writeSecret } from './secretStorage';
 import { parseStored } from './storedJson';
 
@@ -11,6 +12,14 @@ const LAST_SERVER_KEY = 'biogas.server';
 
 const accessSchema = z.object({ server: z.string(), token: z.string() });
 const credentialsSchema = accessSchema.extend({ userId: z.string() });
+const storedMeSchema = z.preprocess(
+  (me: Me) => ({
+    ...withAddedFields('me', me),
+    member: withAddedFields('member', me.member),
+    organisation: withAddedFields('organisation', me.organisation),
+  }),
+  meSchema,
+);
 
 /** One that was signed out of here, and that its server has yet to hear of. */
 export type EndedSession = z.infer<typeof accessSchema>;
@@ -24,7 +33,7 @@ export interface Session {
 export async function loadSession(): Promise<Session | null> {
   const [secret, account] = await Promise.all([readSecret(CREDENTIALS_KEY), AsyncStorage.getItem(ACCOUNT_KEY)]);
   const credentials = parseStored(credentialsSchema, secret);
-  const me = parseStored(meSchema, account);
+  const me = parseStored(storedMeSchema, account);
   // The iOS keychain outlives an uninstall, so a token counts only beside its account.
   if (!credentials || me?.user.id !== credentials.userId) return null;
   return { server: credentials.server, token: credentials.token, me };

@@ -1,14 +1,14 @@
 import { SECOND } from '@biogas/core';
 import { keepAppFiles } from '../services/appFiles';
-import { onAppState } from '../services/appState';
 import { deleteCache } from '../services/cacheStorage';
-import { onNetworkChange } from '../services/networkChanges';
 import type { Session } from '../services/sessionStorage';
+import { loadWasWatching } from '../services/watchStorage';
 import { startAcknowledgements } from './alerts/acknowledgementStore';
+import { alertBatch } from './alerts/alertMessages';
 import { useAlertStore } from './alerts/alertStore';
 import { restoreClock, tickClock } from './live/clockStore';
 import { useConnectionStore } from './live/connectionStore';
-import { startContactAlarm } from './alerts/contactAlarm';
+import { resumeWatch, startContactAlarm } from './alerts/contactAlarm';
 import { resetLive } from './live/liveStore';
 import { startLiveSync } from './live/liveSync';
 import { useNoticeStore } from './noticeStore';
@@ -16,7 +16,7 @@ import { keepCacheSaved, restoreCache } from './cache/offlineCache';
 import { listenForTaps, startPush } from './alerts/pushStore';
 import { clearQueries } from './cache/queryClient';
 import { ownerOf, refreshMe, restoreSession, useSessionStore } from './session/sessionStore';
-import { finishSignOuts } from './session/signOut';
+import { startFinishingSignOuts } from './session/signOut';
 
 type Stop = () => void;
 
@@ -42,6 +42,7 @@ function forgetData(): void {
   clearQueries();
   resetLive();
   restoreClock(null);
+  alertBatch.clear();
   useAlertStore.setState({ known: {} });
   useNoticeStore.setState({ notices: [] });
   useConnectionStore.setState(useConnectionStore.getInitialState());
@@ -74,25 +75,20 @@ function followSessions(): Stop {
 export function startApp(): Stop {
   let stopped = false;
   const ticker = setInterval(tickClock, SECOND);
-  const stops = [
-    listenForTaps(),
-    startContactAlarm(),
-    onNetworkChange(finishSignOuts),
-    onAppState('foreground', finishSignOuts),
-    () => clearInterval(ticker),
-  ];
+  const stops = [listenForTaps(), startContactAlarm(), startFinishingSignOuts(), () => clearInterval(ticker)];
 
   async function open(): Promise<void> {
+    const wasWatching = await loadWasWatching().catch(() => false);
     const session = await restoreSession();
     if (session) await restoreCache(cacheOwner(session));
     else dropCache();
     if (stopped) return;
+    if (wasWatching) resumeWatch();
     stops.push(followSessions());
     useSessionStore.setState({ restored: true });
   }
 
   void open();
-  finishSignOuts();
   // Without them, only reloading the web app needs the server.
   keepAppFiles().catch(() => undefined);
   return () => {

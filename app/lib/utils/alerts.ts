@@ -24,17 +24,10 @@ export function criticalFirst(alerts: readonly Alert[]): Alert[] {
   return [...alerts].sort((a, b) => urgency(b) - urgency(a));
 }
 
-/** For a warning that lasts, the critical alert that the same value has raised by going further the same way. */
-export function criticalCounterpart(alert: Alert, among: readonly Alert[]): Alert | undefined {
-  const lasts = ({ kind, state }: Alert): boolean => kind === 'threshold' && state !== 'resolved';
-  if (alert.severity !== 'warning' || !lasts(alert)) return undefined;
-  return among.find(
-    (other) =>
-      other.severity === 'critical' &&
-      lasts(other) &&
-      other.parameterId === alert.parameterId &&
-      peakLabel(other) === peakLabel(alert),
-  );
+/** Of those that began together, critical ones come first. */
+export function oldestFirst(alerts: readonly Alert[]): Alert[] {
+  const order = ({ startedAt, severity, id }: Alert): string => `${startedAt} ${severity} ${id}`;
+  return [...alerts].sort((a, b) => (order(a) < order(b) ? -1 : 1));
 }
 
 /** Whether the peak is the lowest value or the highest. */
@@ -43,9 +36,12 @@ export function peakLabel(alert: Alert): string {
 }
 
 /** What the alert itself records, for when its timeline has not been fetched. */
-export function knownEntries({ startedAt, ackAt, ackByName, ackNote, resolvedAt }: Alert): TimelineEntry[] {
+export function knownEntries(alert: Alert): TimelineEntry[] {
+  const { startedAt, ackAt, ackTappedAt, ackByName, ackNote, resolvedAt, resolvedByName, resolveNote } = alert;
   const entries: TimelineEntry[] = [{ type: 'opened', at: startedAt, tappedAt: null, byName: null, note: null }];
-  if (ackAt) entries.push({ type: 'acknowledged', at: ackAt, tappedAt: null, byName: ackByName, note: ackNote });
-  if (resolvedAt) entries.push({ type: 'resolved', at: resolvedAt, tappedAt: null, byName: null, note: null });
+  if (ackAt) entries.push({ type: 'acknowledged', at: ackAt, tappedAt: ackTappedAt, byName: ackByName, note: ackNote });
+  if (resolvedAt) {
+    entries.push({ type: 'resolved', at: resolvedAt, tappedAt: null, byName: resolvedByName, note: resolveNote });
+  }
   return entries.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }

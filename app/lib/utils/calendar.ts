@@ -37,6 +37,11 @@ export function dateIn(at: number, timeZone: string): string {
   return utcDate(wallClock(at, timeZone));
 }
 
+/** "14:05" */
+export function clockIn(at: number, timeZone: string): string {
+  return toIso(wallClock(at, timeZone)).slice(11, 16);
+}
+
 export function addDays(date: string, days: number): string {
   return utcDate(Date.parse(date) + days * DAY);
 }

@@ -26,6 +26,11 @@ export function formatMoment(at: Instant, now: number): string {
   return `${isSameYear(at, now) ? formatDay(at) : formatDate(at)}, ${formatClock(at)}`;
 }
 
+/** The same with seconds, which tell a trip's cause from its effects. */
+export function formatToSecond(at: Instant, now: number): string {
+  return `${formatMoment(at, now)}:${format(at, 'ss')}`;
+}
+
 /** "just now" or "6 min ago" */
 export function formatAge(at: Instant, now: number): string {
   const age = now - new Date(at).getTime();

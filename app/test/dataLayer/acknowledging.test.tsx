@@ -1,4 +1,4 @@
-import { SECOND } from '@biogas/core';
+import { HOUR, LIMITS, SECOND, toIso } from '@biogas/core';
 import {
   useAcknowledge,
   useAlert,
@@ -6,12 +6,12 @@ import {
   useSessionStage,
   useSignIn,
   useSignOut,
-  useWaitingAcknowledgement,
+  useWaitingAcknowledgements,
   useWaitingCount,
 } from '../../lib/hooks/data';
 import { device, happen, pass, refusal, renderData, server, signInAs } from '../support';
 
-const ACKNOWLEDGE = 'POST /alerts/:id/acknowledge';
+const ACKNOWLEDGE = 'POST /alerts/acknowledge';
 
 let alerts;
 let app;
@@ -20,7 +20,7 @@ function useApp() {
   return {
     stage: useSessionStage(),
     first: useAlert(alerts[0].id).data,
-    firstWaiting: useWaitingAcknowledgement(alerts[0].id),
+    firstWaiting: useWaitingAcknowledgements().get(alerts[0].id) ?? null,
     waiting: useWaitingCount(),
     notice: useNotice().notice,
     acknowledge: useAcknowledge(),
@@ -29,7 +29,8 @@ function useApp() {
   };
 }
 
-const acknowledge = (alert, note?) => happen(() => app.result.current.acknowledge.mutateAsync({ alert, note }));
+const acknowledge = (alert, note?) =>
+  happen(() => app.result.current.acknowledge.mutateAsync({ alerts: [alert].flat(), note }));
 const notesOf = (alert) => alert.timeline.filter(({ type }) => type === 'acknowledged').map(({ note }) => note);
 
 async function acknowledgeOffline(...notes) {
@@ -97,12 +98,41 @@ test('when a colleague was first, the sender is told who, and the note is kept',
   expect(app.result.current.first.timeline.at(-1).note).toBe('On my way');
 });
 
+test('several are one entry, which answers only those and passes over one that has gone', async () => {
+  await happen(() => server.setLink('cut'));
+  await acknowledge(alerts, 'Compressor trip');
+  expect(app.result.current.waiting).toBe(1);
+  const later = server.openAlert(server.parameters[0]);
+  server.alerts = server.alerts.filter((alert) => alert !== alerts[1]);
+  await reconnect();
+  expect([...alerts, later].map(notesOf)).toEqual([['Compressor trip'], [], ['Compressor trip'], []]);
+  expect(server.callsTo(ACKNOWLEDGE)).toHaveLength(1);
+  expect(app.result.current.waiting).toBe(0);
+});
+
+test('more than one call may carry are all answered', async () => {
+  const many = Array.from({ length: LIMITS.alertsPerAcknowledgement + 1 }, () =>
+    server.openAlert(server.parameters[0]),
+  );
+  await acknowledge(many);
+  expect(many.filter(({ state }) => state !== 'acknowledged')).toEqual([]);
+});
+
+test('the time of the tap goes by the server’s clock, though the phone’s is wrong', async () => {
+  jest.setSystemTime(Date.now() - 5 * HOUR);
+  const tappedAt = toIso(server.now() + SECOND / 2);
+  await acknowledgeOffline('one');
+  await pass(2 * HOUR);
+  await reconnect();
+  expect(server.callsTo(ACKNOWLEDGE)[0].body.tappedAt).toBe(tappedAt);
+});
+
 test.each([
-  [403, /^Not permitted\. “Northfield: .*” was not acknowledged/],
-  [404, /^The alert is gone/],
-])('a %d drops that entry with a notice, and the next is sent', async (status, text) => {
+  ['a refusal', () => Promise.reject(refusal(403)), /^Not permitted\. “Northfield: .*” was not acknowledged/],
+  ['an alert that is gone', () => ({ items: [] }), /^The alert is gone/],
+])('%s drops that entry with a notice, and the next is sent', async (_name, answer, text) => {
   await acknowledgeOffline('one', 'two');
-  server.on(ACKNOWLEDGE, ({ id, usual }) => (id === alerts[0].id ? Promise.reject(refusal(status)) : usual()));
+  server.on(ACKNOWLEDGE, ({ body, usual }) => (body.ids[0] === alerts[0].id ? answer() : usual()));
   await reconnect();
   expect(app.result.current).toMatchObject({
     waiting: 0,

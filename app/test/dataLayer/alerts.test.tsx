@@ -1,6 +1,7 @@
 import { HOUR, LIMITS, MINUTE, SECOND, toIso } from '@biogas/core';
 import { Vibration } from 'react-native';
 import { useAlert, useAlertCounts, useAlerts, useAnnouncement, usePlants } from '../../lib/hooks/data';
+import { useAlertStore } from '../../lib/stores/alerts/alertStore';
 import { silenceContactAlarm } from '../../lib/stores/alerts/contactAlarm';
 import { happen, holdAnswer, pass, renderData, server, setAppState, tapNotification } from '../support';
 
@@ -16,7 +17,7 @@ function useInbox() {
   return {
     attention: useAlerts({ needsAttention: true }),
     resolved: useAlerts({ state: 'resolved' }).data,
-    counts: useAlertCounts().data,
+    counts: useAlertCounts(),
     plants: usePlants().data,
   };
 }
@@ -61,13 +62,65 @@ describe('the inbox', () => {
     expect(result.current.hasMore).toBe(false);
   });
 
-  test('takes a burst of 100 alerts with one refetch of the counts and one of the plants', async () => {
+  test('takes a burst of 100 alerts with one write and one refetch', async () => {
     const { result } = await renderData(useInbox, 'operator');
+    const written = jest.fn();
+    const stop = useAlertStore.subscribe(written);
     server.calls = [];
     await happen(() => Array.from({ length: 100 }, () => server.openAlert(methane)));
+    stop();
     expect(result.current.attention.data).toHaveLength(100);
     expect(result.current.counts.needsAttention).toBe(100);
-    expect(server.calls.map(({ route }) => route).sort()).toEqual(['GET /alerts/counts', 'GET /plants']);
+    expect(server.calls.map(({ route }) => route).sort()).toEqual(['GET /plants']);
+    expect(written).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the highest revision, whichever way it moves the alert', async () => {
+    const alert = server.openAlert(methane);
+    const { result } = await renderData(useInbox, 'operator');
+    const resolved = { ...(await happen(() => server.resolve(alert))) };
+    await happen(() => server.update(alert, { resolvedAt: null, resolution: null }));
+    await happen(() => server.publish(resolved, 'resolved'));
+    expect(result.current.attention.data).toMatchObject([{ state: 'open', revision: 3 }]);
+  });
+
+  test('believes a server that was restored from a backup, though its revisions are lower', async () => {
+    const alert = server.openAlert(methane);
+    const backup = JSON.stringify(server.alerts);
+    const { result } = await renderData(useInbox, 'operator');
+    await happen(() => server.acknowledge(alert, server.users.admin));
+    server.alerts = JSON.parse(backup);
+    await happen(() => server.live.closeAll());
+    await pass(3 * SECOND);
+    expect(ids(result.current.attention.data)).toEqual([alert.id]);
+  });
+
+  test('drops every alert that ended during an outage, and one that a backlog deleted', async () => {
+    const ending = [{}, { muted: true }, { ackAt: toIso(server.now()) }].map((fields) =>
+      server.openAlert(methane, fields),
+    );
+    const deleted = server.openAlert(methane);
+    const held = () => Object.keys(useAlertStore.getState().known);
+    await renderData(useAlertCounts, 'operator');
+    expect(held()).toHaveLength(4);
+    await happen(() => server.setLink('cut'));
+    ending.forEach((alert) => server.resolve(alert));
+    server.setLink('up');
+    await pass(3 * SECOND);
+    expect(held()).toEqual([deleted.id]);
+
+    server.alerts = [];
+    await happen(() => server.live.emit({ type: 'changed', topic: 'plant', plantId: methane.plantId }));
+    expect(held()).toEqual([]);
+  });
+
+  test('holds all that need attention, also beyond a page', async () => {
+    for (let ago = LIMITS.alertsPerPage + 60; ago > 0; ago--)
+      server.openAlert(methane, { startedAt: toIso(server.now() - ago * SECOND) });
+    const { result } = await renderData(useInbox, 'operator');
+    expect(result.current.attention.data).toHaveLength(560);
+    await happen(() => result.current.attention.refetch());
+    expect(result.current.counts.needsAttention).toBe(560);
   });
 
   test('loses the alerts of a plant that the member may no longer see', async () => {
@@ -147,7 +200,7 @@ describe('the open app announces', () => {
   test('the member’s own personal rule, but no colleague’s and no late alert', async () => {
     const { result } = await renderData(useAnnouncement, 'operator');
     await happen(() => server.openAlert(methane, { ownerId: server.users.admin.user.id }));
-    await happen(() => server.openAlert(methane, { late: true }));
+    await happen(() => server.openAlert(methane, { late: true, raisedAt: null }));
     expect(Vibration.vibrate).not.toHaveBeenCalled();
     const own = await happen(() => server.openAlert(methane, { ownerId: server.users.operator.user.id }));
     expect(ids(result.current.alerts)).toEqual([own.id]);
@@ -155,14 +208,13 @@ describe('the open app announces', () => {
 
   test('of a backlog only what is still open after 30 s', async () => {
     const { result } = await renderData(useAnnouncement, 'operator');
-    const at = server.now() - HOUR;
-    await happen(() => server.postReading(methane, 95.5, { at }));
-    const [passing, lasting] = await happen(() =>
-      [1, 2].map(() => server.openAlert(methane, { startedAt: toIso(at) })),
-    );
+    const backlog = { startedAt: toIso(server.now() - HOUR), raisedAt: toIso(server.now() + 30 * SECOND) };
+    const [passing, lasting] = await happen(() => [1, 2].map(() => server.openAlert(methane, backlog)));
     await happen(() => server.resolve(passing));
     expect(Vibration.vibrate).not.toHaveBeenCalled();
-    await pass(30 * SECOND);
+    await pass(25 * SECOND);
+    expect(result.current.alerts).toEqual([]);
+    await pass(5 * SECOND);
     expect(ids(result.current.alerts)).toEqual([lasting.id]);
   });
 
@@ -173,7 +225,7 @@ describe('the open app announces', () => {
     expect(result.current.alerts).toHaveLength(1);
   });
 
-  test('no old alert that moves up into the first page', async () => {
+  test('no old alert when the list is fetched again', async () => {
     for (let ago = LIMITS.alertsPerPage + 5; ago > 0; ago--)
       server.openAlert(methane, { startedAt: toIso(server.now() - ago * MINUTE) });
     const { result } = await renderData(useAnnouncement, 'operator');

@@ -5,14 +5,16 @@ import {
   serverNow,
   useAlertCounts,
   useConnection,
+  useContactAlarm,
   useCreatePlant,
   useLiveValue,
   useMembers,
+  useParameters,
   usePlants,
   useSessionStage,
 } from '../../lib/hooks/data';
 import { backOffMs } from '../../lib/services/liveSocket';
-import { happen, pass, refusal, renderData, server, setAppState, setNetwork } from '../support';
+import { happen, holdAnswer, pass, refusal, renderData, server, setAppState, setNetwork } from '../support';
 
 const netInfoSettings = NetInfo.configure.mock.calls[0][0];
 
@@ -28,7 +30,7 @@ function useApp() {
     ...useConnection(),
     stage: useSessionStage(),
     value: useLiveValue(usePlants().data?.[0]?.purityParameter),
-    counts: useAlertCounts().data,
+    counts: useAlertCounts(),
     createPlant: useCreatePlant(),
   };
 }
@@ -133,18 +135,51 @@ test('an outage signs nobody out, and a token refused during one does', async ()
   expect(server.live.handshakes).toHaveLength(attempts);
 });
 
-test('a catch-up that fails is tried again by itself', async () => {
-  const { result } = await renderData(useApp, 'operator');
+test.each([
+  ['GET /alerts', 'fails', () => Promise.reject(refusal(503))],
+  ['GET /alerts', 'hangs', () => new Promise(() => {})],
+  ['GET /plants', 'hangs', () => new Promise(() => {})],
+  ['GET /plants/:id/parameters', 'hangs', () => new Promise(() => {})],
+])('while %s %s the app is not online, and it tries again by itself', async (route, _name, answer) => {
+  const { result } = await renderData(
+    () => ({ ...useApp(), ...useContactAlarm(), _: useParameters(methane.plantId) }),
+    'operator',
+  );
   await happen(() => server.setLink('cut'));
+  const { offlineSince } = result.current;
   server.openAlert(methane);
   let busy = true;
-  server.on('GET /alerts/counts', ({ usual }) => (busy ? Promise.reject(refusal(503)) : usual()));
+  server.on(route, ({ usual }) => (busy ? answer() : usual()));
+  server.setLink('up');
+  await pass(2 * MINUTE);
+  expect(server.live.openCount()).toBe(1);
+  expect(result.current).toMatchObject({
+    status: 'offline',
+    offlineSince,
+    value: { current: null },
+    lost: { cause: 'offline' },
+  });
+  busy = false;
+  await pass(45 * SECOND);
+  expect(result.current).toMatchObject({ status: 'online', counts: { needsAttention: 1 }, lost: null });
+});
+
+test('after an outage, a plant that was not on screen shows no value as live until it is fetched again', async () => {
+  const pressure = server.addParameter(server.plants[0], { kind: 'pressure' });
+  server.postReading(pressure, 97);
+  let plantId = methane.plantId;
+  const app = await renderData(() => [useLiveValue(pressure), useParameters(plantId)], 'operator');
+  const show = (id) => happen(() => app.rerender((plantId = id)));
+  await show(undefined);
+  await happen(() => server.setLink('cut'));
+  server.postReading(pressure, 90);
   server.setLink('up');
   await pass(3 * SECOND);
-  expect(result.current).toMatchObject({ status: 'online', counts: { needsAttention: 0 } });
-  busy = false;
-  await pass(15 * SECOND);
-  expect(result.current.counts.needsAttention).toBe(1);
+  const release = holdAnswer('GET /plants/:id/parameters');
+  await show(methane.plantId);
+  expect(app.result.current[0]).toMatchObject({ current: null, latest: { value: 97 } });
+  await happen(release);
+  expect(app.result.current[0].current).toBe(90);
 });
 
 test('a change is refused offline, with the reason', async () => {

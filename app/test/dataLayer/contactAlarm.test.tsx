@@ -56,12 +56,29 @@ test('a silenced outage stays silent, and the next one sounds', async () => {
   expect(result.current.lost.cause).toBe('offline');
 });
 
+test('a screen that restarts during an outage sounds if it was watching, unless that outage was silenced', async () => {
+  (await renderData(useApp, 'operator')).unmount();
+  server.setLink('cut');
+  const app = await renderData(useApp);
+  await pass(2 * MINUTE);
+  expect(await soundsInAMinute()).toBe(3);
+  await happen(() => app.result.current.silence());
+  app.unmount();
+
+  await renderData(useApp);
+  await pass(2 * MINUTE);
+  expect(await soundsInAMinute()).toBe(0);
+});
+
 describe.each([
   ['no signal', () => server.setLink('cut')],
   ['an ended session', () => server.endSessions()],
 ])('finding %s makes no sound', (_name, lose) => {
-  test('on starting the app', async () => {
-    (await renderData(useApp, 'operator')).unmount();
+  test('on starting an app that had been put away', async () => {
+    const app = await renderData(useApp, 'operator');
+    await happen(() => setAppState('background'));
+    app.unmount();
+    setAppState('active');
     lose();
     await renderData(useApp);
     await pass(5 * MINUTE);

@@ -80,7 +80,7 @@ describe('a live value', () => {
 });
 
 describe('a plant’s status', () => {
-  test('ages by itself, and is marked unknown only while the app is out of touch', async () => {
+  test('ages by itself, and stays what it was while the app is out of touch', async () => {
     server.postReading(methane, 97.4);
     const { result } = await renderData(useMethane, 'operator');
     await pass(6 * MINUTE);
@@ -88,7 +88,7 @@ describe('a plant’s status', () => {
 
     await happen(() => server.setLink('cut'));
     await pass(25 * MINUTE);
-    expect(result.current.plant.data).toMatchObject({ status: 'offline', statusKnown: false });
+    expect(result.current.plant.data).toMatchObject({ status: 'stale', statusKnown: false });
   });
 
   test('stays unknown after a reconnect until the server has said', async () => {
@@ -155,6 +155,13 @@ test('a sparkline fills in once a backlog has arrived', async () => {
   await happen(() => server.live.emit({ type: 'changed', plantId: plant.id, topic: 'backlog' }));
   await pass(4 * SECOND);
   expect(result.current.minutes).toContainEqual([93, 94]);
+
+  server.calls = [];
+  for (let posts = 0; posts < 12; posts++) {
+    server.live.emit({ type: 'changed', plantId: plant.id, topic: 'backlog' });
+    await pass(5 * SECOND);
+  }
+  expect(server.callsTo(`GET /plants/${plant.id}/sparklines`)).toHaveLength(2);
 });
 
 test('among 200 rows, one reading redraws one, and the clock redraws none', async () => {

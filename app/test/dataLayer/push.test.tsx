@@ -23,9 +23,10 @@ import {
 } from '../support';
 
 const openAlert = jest.fn();
+const onTap = ({ alertId }) => openAlert(alertId);
 
 function useApp() {
-  useNotificationTap(openAlert);
+  useNotificationTap(onTap);
   return { push: usePushStatus(), stage: useSessionStage(), signIn: useSignIn() };
 }
 

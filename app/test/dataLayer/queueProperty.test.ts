@@ -24,7 +24,7 @@ function createWorld(fates) {
     }
     if (!world.applied.includes(actionId)) world.applied.push(actionId);
     if (fate === 'replyLost') throw new ApiError(fate);
-    return {};
+    return [];
   }
 
   world.openTab = () => {
@@ -48,7 +48,13 @@ function createWorld(fates) {
   return world;
 }
 
-const entry = (actionId) => ({ actionId, alertId: `alert-${actionId}`, title: 'Methane', note: actionId });
+const entry = (actionId) => ({
+  actionId,
+  alertIds: [`alert-${actionId}`],
+  title: 'Methane',
+  note: actionId,
+  tappedAt: null,
+});
 
 const steps = fc.array(
   fc.record({
@@ -110,7 +116,7 @@ test('a damaged entry, or one in a later format, is left alone and holds up no o
   device.storage.set('biogas.acknowledgement.x', '{"version":1,"own');
   device.storage.set(
     'biogas.acknowledgement.y',
-    JSON.stringify({ ...entry('y'), version: 2, owner: 'otto', position: 1 }),
+    JSON.stringify({ ...entry('y'), version: 3, owner: 'otto', position: 1 }),
   );
   await queue.add(entry('a'));
   await queue.flush();

@@ -1,3 +1,4 @@
+import { MINUTE } from '@biogas/core';
 import {
   useCan,
   useCreateOrganisation,
@@ -13,6 +14,7 @@ import { parseServerAddress } from '../../lib/services/serverAddress';
 import {
   device,
   happen,
+  pass,
   PASSWORD,
   refusal,
   renderData,
@@ -125,6 +127,16 @@ test('a sign-out made offline reaches the server later, so that its pushes stop'
   await happen(() => setNetwork('cellular'));
   expect(server.accepts('token-admin-0')).toBe(false);
   expect(device.keychain.size).toBe(0);
+});
+
+test('a sign-out made while the server is down is tried until it is done', async () => {
+  const { result } = await renderData(useApp, 'admin');
+  await happen(() => server.setLink('cut'));
+  await happen(() => result.current.signOut.mutateAsync());
+  await pass(10 * MINUTE);
+  server.setLink('up');
+  await pass(MINUTE);
+  expect(server.accepts('token-admin-0')).toBe(false);
 });
 
 test('a late 401 for an earlier session does not end the next', async () => {

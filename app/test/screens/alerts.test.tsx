@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from '@biogas/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MINUTE, SECOND, toIso } from '@biogas/core';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { device, happen, pass, refusal, renderApp, server, tapNotification } from '../support';
 import { button, tap, type } from './controls';
 
@@ -12,6 +12,7 @@ beforeEach(() => {
 async function openInbox(user = 'operator') {
   await renderApp(user);
   await tap(/^Alerts/, 'tab');
+  await pass(SECOND);
 }
 
 test('an alert is acknowledged in one tap, and the tab’s count follows', async () => {
@@ -21,8 +22,12 @@ test('an alert is acknowledged in one tap, and the tab’s count follows', async
   await tap(/^Acknowledge Methane below 96/);
   await pass();
   expect(alert.ackByName).toBe('Otto Operator');
-  expect(screen.getByText('Nothing needs attention')).toBeOnTheScreen();
   expect(screen.getByLabelText('Alerts')).toBeOnTheScreen();
+  expect(screen.getByText('1 acknowledged, still out of range')).toBeOnTheScreen();
+  const muted = await happen(() => server.openAlert(methane, { muted: true }));
+  expect(screen.getByText('1 acknowledged and 1 muted, still out of range')).toBeOnTheScreen();
+  await happen(() => [alert, muted].map((one) => server.resolve(one)));
+  expect(screen.getByText('Nothing needs attention')).toBeOnTheScreen();
 });
 
 test('an inbox that could not be refreshed says so, until Retry works', async () => {
@@ -30,9 +35,7 @@ test('an inbox that could not be refreshed says so, until Retry works', async ()
   await openInbox();
   let failing = true;
   server.on('GET /alerts', ({ usual }) => (failing ? Promise.reject(refusal(500)) : usual()));
-  await happen(() => server.setLink('cut'));
-  await happen(() => server.setLink('up'));
-  await pass(5 * SECOND);
+  await happen(() => server.live.emit({ type: 'changed', topic: 'plant', plantId: methane.plantId }));
   expect(screen.getByText('Alerts may be missing')).toBeOnTheScreen();
   failing = false;
   await tap('Retry');
@@ -41,7 +44,7 @@ test('an inbox that could not be refreshed says so, until Retry works', async ()
 });
 
 test('a double tap does not also acknowledge the alert that moves under the finger', async () => {
-  const alerts = [server.openAlert(methane), server.openAlert(methane, { low: 97 })];
+  const alerts = [server.openAlert(methane), server.openAlert(server.addParameter(server.addPlant()))];
   await openInbox();
   for (let taps = 0; taps < 2; taps += 1) {
     fireEvent.press(screen.getAllByRole('button', { name: /^Acknowledge / })[0]);
@@ -57,7 +60,7 @@ test('a note is sent with the acknowledgement, even if a colleague gets there wh
   await tap(/^With note/);
   await type('Note (optional)', 'Membrane check');
   await happen(() => server.acknowledge(alert, server.users.admin));
-  expect(screen.getByText('Acknowledged by Ada Admin')).toBeOnTheScreen();
+  expect(screen.getAllByText('Acknowledged by Ada Admin')).toHaveLength(2);
 
   await tap('Acknowledge');
   expect(screen.getByText('Membrane check')).toBeOnTheScreen();
@@ -81,15 +84,78 @@ test('offline, an acknowledgement waits and resolving is disabled', async () => 
   expect(screen.getByText('Acknowledged')).toBeOnTheScreen();
 });
 
-test('resolving says first that the value is still out', async () => {
-  const alert = server.openAlert(methane);
+test('resolving says what will follow and keeps the typed note, and notes can be added afterwards', async () => {
+  const alert = server.openAlert(methane, {
+    delayMin: 15,
+    ownerId: server.users.admin.user.id,
+    ownerName: 'Ada Admin',
+  });
   await openInbox();
   await tap(/^With note/);
+  expect(screen.getByText('From Ada Admin’s personal rule')).toBeOnTheScreen();
+  await type('Note (optional)', 'Analyser in service');
   await tap('Resolve');
-  expect(screen.getByText(/still out of range/)).toBeOnTheScreen();
+  expect(screen.getByText(/still out of range.*delay of 15 min/)).toBeOnTheScreen();
   await happen(() => fireEvent.press(screen.getAllByRole('button', { name: 'Resolve' }).at(-1)));
-  expect(alert.state).toBe('resolved');
-  expect(screen.getByText('Resolved by Otto Operator')).toBeOnTheScreen();
+  expect(alert).toMatchObject({ state: 'resolved', resolveNote: 'Analyser in service' });
+  expect(screen.getByText('“Analyser in service”')).toBeOnTheScreen();
+
+  await tap('Add note');
+  await type('Note', 'Back at noon');
+  let lost = true;
+  server.on('POST /alerts/:id/notes', ({ usual }) => [usual(), lost && Promise.reject(refusal(504))].findLast(Boolean));
+  await tap('Save note');
+  lost = false;
+  await tap('Save note');
+  expect(screen.getByText('Note by Otto Operator')).toBeOnTheScreen();
+  expect(screen.getByText('Back at noon')).toBeOnTheScreen();
+});
+
+test('what only a newer server knows shows in general words', async () => {
+  const alert = server.openAlert(methane, { kind: 'drifting', severity: 'critical' });
+  server.update(alert, { resolvedAt: toIso(server.now()), resolution: 'recalibrated' });
+  alert.timeline.push({ type: 'escalated', at: alert.startedAt, tappedAt: null, byName: 'Ada Admin', note: 'To Eve' });
+  await openInbox();
+  await tap('With note: Alert on Methane at Northfield');
+  expect(screen.getByText('Updated by Ada Admin')).toBeOnTheScreen();
+  expect(within(screen.getByLabelText('Timeline')).getByText('Resolved')).toBeOnTheScreen();
+});
+
+describe('a trip', () => {
+  const openAt = (secondsAgo, parameterName, fields = {}) =>
+    server.openAlert(methane, { parameterName, startedAt: toIso(server.now() - secondsAgo * SECOND), ...fields });
+
+  test('is opened by its gathered push, oldest first, and an alert that comes while typing is left out', async () => {
+    const trip = [openAt(30, 'Pressure', { severity: 'critical' }), openAt(10, 'Purity'), openAt(20, 'Flow')];
+    tapNotification(trip[1].id, 'gathered', { plantId: methane.plantId, count: 3 });
+    await renderApp('operator');
+    await pass(SECOND);
+    const names = screen.getAllByText(/ below 96/).map(({ props }) => props.children.split(' ')[0]);
+    expect(names).toEqual(['Pressure', 'Flow', 'Purity']);
+
+    await type('Note (optional)', 'Compressor tripped');
+    const gas = await happen(() => openAt(0, 'Gas', { severity: 'critical' }));
+    expect(screen.getByText(/^Not included: 1 alert/)).toBeOnTheScreen();
+    await tap('Acknowledge all 3');
+    expect(trip.map(({ ackNote }) => ackNote)).toEqual(Array(3).fill('Compressor tripped'));
+    expect(gas.state).toBe('open');
+  });
+
+  test('pauses its button for a gas alarm, which it names, and not for another warning', async () => {
+    await renderApp('operator');
+    await happen(() => [openAt(5, 'Pressure', { severity: 'critical' }), openAt(4, 'Flow')]);
+    await pass(SECOND);
+    await happen(() => openAt(0, 'Purity'));
+    expect(button('Acknowledge all 3 new alerts')).toBeEnabled();
+
+    const gas = await happen(() => openAt(0, 'Gas', { severity: 'critical', alwaysNotify: true }));
+    expect(button(/^2 critical, 2 warnings at Northfield: [\d:]{8} · Pressure .*Also: Gas/)).toBeOnTheScreen();
+    expect(button('Acknowledge all 4 at Northfield')).toBeDisabled();
+    await tap('Acknowledge all 4 new alerts');
+    expect(gas.state).toBe('open');
+    await tap('Acknowledge all 4 new alerts');
+    expect(screen.getByText('4 acknowledged, still out of range')).toBeOnTheScreen();
+  });
 });
 
 test('a tapped push opens the alert with its chart, and a viewer gets no actions', async () => {
@@ -111,21 +177,30 @@ test('a new alert is announced over any screen until a colleague takes it', asyn
   expect(screen.queryByText(/^New critical alert/)).toBeNull();
 });
 
-test('a spike’s critical alert comes first, and its warning says that they go together', async () => {
+test('a covered warning has no card of its own, and says in the log what covers it', async () => {
   const critical = server.openAlert(methane, { severity: 'critical', low: 94, peakValue: 93 });
-  server.openAlert(methane, { peakValue: 93 });
+  server.openAlert(methane, { peakValue: 93, coveredBy: critical.id });
   await openInbox();
   await tap('Dismiss');
   const titles = () => screen.getAllByText(/^Methane below/).map(({ props }) => props.children);
-  expect(titles()).toEqual(['Methane below 94\u00a0%', 'Methane below 96\u00a0%']);
+  expect(titles()).toEqual(['Methane below 94\u00a0%']);
   await tap('All alerts', 'tab');
   expect(titles()).toEqual(['Methane below 94\u00a0%', 'Methane below 96\u00a0%']);
-  expect(screen.getByText('Also critical, below 94 %')).toBeOnTheScreen();
+  expect(screen.getByText('Covered by a critical alert, below 94 %')).toBeOnTheScreen();
+});
 
-  await tap(/^Acknowledge Methane below 94/);
-  expect(screen.getByText('Its critical alert is acknowledged')).toBeOnTheScreen();
-  await happen(() => server.resolve(critical));
-  expect(screen.queryByText(/critical alert is|Also critical/)).toBeNull();
+test('the inbox’s count follows its filters, and a filter on a deleted plant clears', async () => {
+  const other = server.addPlant({ name: 'Southfield' });
+  [methane, methane, server.addParameter(other)].forEach((parameter) => server.openAlert(parameter));
+  await openInbox();
+  await tap('Plant');
+  await tap('Southfield', 'radio');
+  expect(screen.getByRole('tab', { name: 'Needs attention, 1' })).toBeOnTheScreen();
+  server.plants.pop();
+  server.alerts.shift();
+  await happen(() => server.live.emit({ type: 'changed', topic: 'organisation', plantId: null }));
+  expect(button('Plant')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Needs attention, 2' })).toBeOnTheScreen();
 });
 
 test('the inbox filters by severity and state', async () => {

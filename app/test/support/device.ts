@@ -5,7 +5,6 @@ function newPhone() {
     storage: new Map<string, string>(),
     storageFull: false,
     keychain: new Map<string, string>(),
-    appVersion: '0.1.0',
     /** The build's `extra` settings. */
     extra: { eas: { projectId: 'test-project' }, googleMapsApiKey: 'test-key' },
     appState: 'active',
@@ -48,8 +47,8 @@ export function setNetwork(type: 'wifi' | 'cellular' | 'none') {
 }
 
 /** Works with the app open or closed. Gives the push’s identifier, so that a test can deliver it again. */
-export function tapNotification(alertId: string, identifier = `push-${++taps}`) {
-  device.lastNotificationTap = { notification: { request: { identifier, content: { data: { alertId } } } } };
+export function tapNotification(alertId: string, identifier = `push-${++taps}`, more = {}) {
+  device.lastNotificationTap = { notification: { request: { identifier, content: { data: { alertId, ...more } } } } };
   events.emit('notificationTap', device.lastNotificationTap);
   return identifier;
 }

@@ -18,7 +18,7 @@ beforeEach(() => {
   server.reset();
   global.WebSocket = server.live.WebSocket;
   useNoticeStore.setState({ notices: [] });
-  usePushStore.setState({ tappedAlertId: null });
+  usePushStore.setState({ tapped: null });
 });
 
 afterEach(() => {

@@ -59,7 +59,7 @@ jest.mock('expo-constants', () => {
     __esModule: true,
     default: {
       get expoConfig() {
-        return { version: device.appVersion, extra: device.extra };
+        return { extra: device.extra };
       },
     },
   };

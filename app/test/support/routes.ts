@@ -111,21 +111,26 @@ function addAlertRoutes(server) {
     const all = visible(me).filter((alert) =>
       Object.entries(filter).every(([field, value]) => value === undefined || alert[field] === value),
     );
+    all.sort((a, b) => b.startedAt.localeCompare(a.startedAt));
     const start = all.findIndex(({ id }) => id === cursor) + 1;
     const items = all.slice(start, start + limit);
     return { items, nextCursor: start + limit < all.length ? items.at(-1).id : null };
   });
-  server.on('GET /alerts/counts', ({ me }) => {
-    const alerts = visible(me).filter(({ needsAttention }) => needsAttention);
-    return { needsAttention: alerts.length, critical: alerts.filter(({ severity }) => severity === 'critical').length };
-  });
   server.on(
-    'POST /alerts/:id/acknowledge',
-    allowed('operate', ({ id, me, body }) => server.acknowledge(found(visible(me), id), me, body)),
+    'POST /alerts/acknowledge',
+    allowed('operate', ({ me, body }) => ({
+      items: visible(me)
+        .filter(({ id }) => body.ids.includes(id))
+        .map((alert) => server.acknowledge(alert, me, body)),
+    })),
+  );
+  server.on(
+    'POST /alerts/:id/notes',
+    allowed('operate', ({ id, me, body }) => server.addNote(found(visible(me), id), me, body)),
   );
   server.on(
     'POST /alerts/:id/resolve',
-    allowed('operate', ({ id, me }) => server.resolve(found(visible(me), id), me)),
+    allowed('operate', ({ id, me, body }) => server.resolve(found(visible(me), id), me, body)),
   );
 }
 

@@ -1,4 +1,12 @@
-import { type AlertChange, type AlertDetail, CLOSE_CODES, type Parameter, type Plant, toIso } from '@biogas/core';
+import {
+  type AlertChange,
+  type AlertDetail,
+  CLOSE_CODES,
+  needsAttention,
+  type Parameter,
+  type Plant,
+  toIso,
+} from '@biogas/core';
 import { AxiosError, CanceledError } from 'axios';
 import { buildAlert, buildParameter, buildPlant, DASHBOARD_FIGURES } from './builders';
 import { createLiveEmitter } from './liveEmitter';
@@ -12,6 +20,7 @@ export const START = Date.parse('2026-02-03T10:15:00Z');
 class StandInServer {
   /** `cut` fails every call at once, and `silent` swallows traffic without a word. */
   link: 'up' | 'cut' | 'silent';
+  address: string;
   users: typeof USERS;
   tokens: Map<string, UserName>;
   plants: Plant[];
@@ -32,7 +41,7 @@ class StandInServer {
 
   reset() {
     Object.assign(this, { plants: [], parameters: [], alerts: [], rules: [], equipment: [], reports: [] });
-    Object.assign(this, { invites: [], unmappedTags: [], calls: [], routes: [], link: 'up' });
+    Object.assign(this, { invites: [], unmappedTags: [], calls: [], routes: [], link: 'up', address: SERVER_ADDRESS });
     this.users = JSON.parse(JSON.stringify(USERS));
     this.tokens = new Map();
     this.actionIds = new Set();
@@ -103,36 +112,51 @@ class StandInServer {
   }
 
   openAlert(parameter: Parameter, fields: Partial<AlertDetail> = {}) {
-    const alert = buildAlert(this.plantOf(parameter), parameter, toIso(this.now()), fields);
+    const alert = buildAlert(this.plantOf(parameter), parameter, toIso(this.now()), { ...fields, revision: 0 });
     this.alerts.unshift(alert);
-    return this.publish(alert, 'opened');
+    return this.update(alert, {}, 'opened');
   }
 
-  acknowledge(alert: AlertDetail, { user }, { note = null, actionId = null } = {}) {
-    if (actionId && this.actionIds.has(actionId)) return alert;
-    this.actionIds.add(actionId);
-    const at = toIso(this.now());
-    alert.timeline.push({ type: 'acknowledged', at, tappedAt: null, byName: user.name, note });
-    if (!alert.ackAt) Object.assign(alert, { ackAt: at, ackBy: user.id, ackByName: user.name, ackNote: note });
-    Object.assign(alert, { state: alert.resolvedAt ? 'resolved' : 'acknowledged', needsAttention: false });
-    return this.publish(alert, 'acknowledged');
+  /** Changes an alert's facts, and what follows from them. */
+  update(alert: AlertDetail, fields: Partial<AlertDetail>, change: AlertChange = 'updated') {
+    Object.assign(alert, fields);
+    const [raisedAt, ackAt, resolvedAt] = [alert.raisedAt, alert.ackAt, alert.resolvedAt].map(
+      (at) => at && Date.parse(at),
+    );
+    alert.needsAttention = needsAttention({ ...alert, raisedAt, ackAt, resolvedAt }, this.now());
+    alert.state = resolvedAt ? 'resolved' : ackAt ? 'acknowledged' : 'open';
+    alert.revision++;
+    return this.publish(alert, change);
   }
 
-  resolve(alert: AlertDetail, by = null) {
-    const at = toIso(this.now());
-    alert.timeline.push({ type: 'resolved', at, tappedAt: null, byName: by?.user.name ?? null, note: null });
-    const needsAttention = alert.severity === 'critical' && !alert.ackAt;
-    Object.assign(alert, {
-      state: 'resolved',
-      resolvedAt: at,
-      resolution: by ? 'by_hand' : 'back_in_range',
-      needsAttention,
-    });
-    return this.publish(alert, 'resolved');
+  acknowledge(alert: AlertDetail, { user }, body = {}) {
+    const entry = this.addEntry(alert, 'acknowledged', user, body);
+    if (!entry) return alert;
+    const first = { ackAt: entry.at, ackBy: user.id, ackByName: user.name, ackNote: entry.note };
+    return this.update(alert, alert.ackAt ? {} : first, 'acknowledged');
+  }
+
+  addNote(alert: AlertDetail, { user }, body) {
+    return this.addEntry(alert, 'note', user, body) ? this.update(alert, {}) : alert;
+  }
+
+  resolve(alert: AlertDetail, by = null, body = {}) {
+    const { at, byName, note } = this.addEntry(alert, 'resolved', by?.user, body);
+    const resolution = by ? 'by_hand' : 'back_in_range';
+    return this.update(alert, { resolvedAt: at, resolution, resolvedByName: byName, resolveNote: note }, 'resolved');
+  }
+
+  /** Null for an action that has been seen before. */
+  private addEntry(alert: AlertDetail, type, user, { note = null, actionId = null }) {
+    if (actionId && this.actionIds.has(alert.id + actionId)) return null;
+    this.actionIds.add(alert.id + actionId);
+    const entry = { type, at: toIso(this.now()), tappedAt: null, byName: user?.name ?? null, note };
+    alert.timeline.push(entry);
+    return entry;
   }
 
   publish(detail: AlertDetail, change: AlertChange) {
-    const { timeline, ...alert } = detail;
+    const { timeline, delayMin, ...alert } = detail;
     this.live.emit({ type: 'alert', plantId: alert.plantId, alertId: alert.id, state: alert.state, change, alert });
     return detail;
   }
@@ -141,7 +165,7 @@ class StandInServer {
   adapter = (config) =>
     new Promise((resolve, reject) => {
       const fail = (code, response?) => reject(new AxiosError(code, code, config, null, response));
-      if (this.link === 'cut' || config.baseURL !== SERVER_ADDRESS) return fail(AxiosError.ERR_NETWORK);
+      if (this.link === 'cut' || config.baseURL !== this.address) return fail(AxiosError.ERR_NETWORK);
       const timeout = setTimeout(() => fail(AxiosError.ECONNABORTED), config.timeout);
       config.signal?.addEventListener('abort', () => reject(new CanceledError()));
       if (this.link === 'silent') return;

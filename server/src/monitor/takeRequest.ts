@@ -5,7 +5,6 @@ import {
   type IngestResult,
   LIMITS,
   matchKey,
-  MINUTE,
   supersedes,
   usableValue,
 } from '@biogas/core';
@@ -158,8 +157,7 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
     const { ts, value, quality } = toLatest(signal);
     commit.messages.push({ type: 'reading', plantId, parameterId: id, ts, value, quality });
   }
-  const reachesBack = commit.now - (messages[0]?.ts ?? commit.now) > MINUTE;
-  if (reachesBack && intake.accepted > movedTiles.length) commit.announceChange(plantId, 'backlog');
+  if (intake.accepted > movedTiles.length) commit.announceChange(plantId, 'backlog');
   for (const span of intake.late) commit.lateSpans.push(toSpanRow(plantId, span));
   const refused = rejected[0];
   noteContact(commit, plant, refused?.tag ? `${refused.tag}: ${refused.reason}` : refused?.reason);

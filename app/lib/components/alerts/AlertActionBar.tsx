@@ -1,69 +1,80 @@
-import { LIMITS } from '@biogas/core';
-import { type ReactElement, useState } from 'react';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactElement } from 'react';
 import type { AlertActions } from '../../hooks/alerts/useAlertActions';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { tw } from '../../utils/theme';
 import { Button } from '../commons/Button';
-import { ConfirmDialog } from '../commons/ConfirmDialog';
+import { Dialog } from '../commons/Dialog';
 import { OfflineReason } from '../commons/OfflineReason';
-import { TextField } from '../forms/fields';
-import { FormFailure } from '../forms/FormPage';
 import { Row } from '../primitives/Row';
+import { Text } from '../primitives/Text';
+import { NoteField } from './NoteField';
+
+function ResolveDialog({ actions: { form, cancel, resolveWarning } }: { actions: AlertActions }): ReactElement {
+  return (
+    <Dialog
+      title="Resolve this alert?"
+      onClose={() => form.saving || cancel()}
+      actions={
+        <>
+          <Button
+            compact
+            variant="outline"
+            label="Cancel"
+            disabled={form.saving}
+            onPress={cancel}
+            style={tw`shrink grow`}
+          />
+          <Button compact label="Resolve" busy={form.saving} onPress={form.submit} style={tw`shrink grow`} />
+        </>
+      }
+    >
+      <Text style={tw`text-center`}>{resolveWarning}</Text>
+      <NoteField form={form} placeholder="What was done" />
+    </Dialog>
+  );
+}
+
+const MAIN = { flexGrow: 3, flexShrink: 1 };
 
 export function AlertActionBar({ actions, focusNote }: { actions: AlertActions; focusNote: boolean }): ReactElement {
-  const { form, mayAcknowledge, mayResolve, resolve, resolveWarning } = actions;
+  const { form, action, choose, mayResolve } = actions;
   const offline = useIsOffline();
-  const [resolving, setResolving] = useState(false);
+  const submit = { largestScale: 1.3, busy: form.saving, onPress: form.submit, style: MAIN };
   return (
     <>
-      {mayAcknowledge && (
-        <TextField
-          control={form.control}
-          name="note"
-          label="Note (optional)"
-          placeholder="What you found, or will do"
-          maxLength={LIMITS.noteLength}
-          autoFocus={focusNote}
-          returnKeyType="send"
-          onSubmitEditing={form.submit}
-        />
+      {action === 'acknowledge' && <NoteField form={form} autoFocus={focusNote} />}
+      {action === 'note' && <NoteField form={form} label="Note" autoFocus />}
+      {action !== 'acknowledge' && (
+        <OfflineReason text={mayResolve ? 'Notes and resolving need a connection.' : 'Notes need a connection.'} />
       )}
-      <FormFailure form={form} />
-      {mayResolve && (
-        <OfflineReason
-          text={mayAcknowledge ? 'Offline, you can acknowledge but not resolve.' : 'Resolving needs a connection.'}
-        />
-      )}
+      {action === 'acknowledge' && mayResolve && <OfflineReason text="Offline, you can acknowledge but not resolve." />}
       <Row style={tw`gap-3`}>
         {mayResolve && (
           <Button
             variant="outline"
             label="Resolve"
             largestScale={1.3}
-            disabled={offline}
-            onPress={() => setResolving(true)}
+            disabled={offline || form.saving}
+            onPress={() => choose('resolve')}
             style={tw`shrink grow`}
           />
         )}
-        {mayAcknowledge && (
+        {action === 'acknowledge' && <Button label="Acknowledge" {...submit} />}
+        {action === 'note' && <Button label="Save note" disabled={offline} {...submit} />}
+        {action === null && (
           <Button
-            label="Acknowledge"
+            variant="outline"
+            icon={MessageSquareText}
+            label="Add note"
             largestScale={1.3}
-            busy={form.saving}
-            onPress={form.submit}
-            style={{ flexGrow: 3, flexShrink: 1 }}
+            disabled={offline}
+            onPress={() => choose('note')}
+            style={tw`shrink grow`}
           />
         )}
       </Row>
-      {resolving && (
-        <ConfirmDialog
-          title="Resolve this alert?"
-          message={resolveWarning}
-          confirmLabel="Resolve"
-          onConfirm={resolve}
-          onClose={() => setResolving(false)}
-        />
-      )}
+      {action === 'resolve' && <ResolveDialog actions={actions} />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Icon } from '../primitives/Icon';
 
 /** A bell with the number of alerts that need attention: red if any is critical, else amber. */
 export function AlertBell({ size }: { size: number }): ReactElement {
-  const { needsAttention = 0, critical = 0 } = useAlertCounts().data ?? {};
+  const { needsAttention, critical } = useAlertCounts();
   return (
     <View>
       <Icon glyph={Bell} colour="white" size={size} />

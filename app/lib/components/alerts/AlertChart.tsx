@@ -47,9 +47,9 @@ function Missing({ resource: { error, isLoading, refetch } }: { resource: Resour
 /** The readings for an hour either side of the alert's start, with the limit that it broke. */
 export function AlertChart({ alert }: { alert: Alert }): ReactElement | null {
   const parameters = useParameters(alert.plantId);
-  // A data loss has no parameter of its own, so purity shows where the readings stop.
+  // An alert on the whole feed has no parameter of its own, so purity shows where the readings stop.
   const parameter = parameters.data?.find(({ id, kind }) =>
-    alert.kind === 'data_loss' ? kind === 'ch4' : id === alert.parameterId,
+    alert.kind === 'data_loss' || alert.kind === 'values_frozen' ? kind === 'ch4' : id === alert.parameterId,
   );
   if (parameters.data && !parameter) return null;
   return (

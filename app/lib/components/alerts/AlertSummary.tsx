@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ParameterInfo, useNow } from '../../hooks/data';
 import { useReading } from '../../hooks/live/useReading';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { isActive, peakLabel, SEVERITIES } from '../../utils/alerts';
 import { formatMoment } from '../../utils/dates';
 import { tw } from '../../utils/theme';
@@ -12,8 +11,9 @@ import { ReadingState } from '../live/ReadingState';
 import { Card } from '../primitives/Card';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
+import { AlertAnswers } from './AlertAnswers';
 import { AlertBadges } from './AlertBadges';
-import { CriticalCounterpart } from './CriticalCounterpart';
+import { AlertRemarks } from './AlertRemarks';
 
 function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
@@ -27,9 +27,8 @@ function Fact({ label, children }: { label: string; children: ReactNode }): Reac
 function ValueNow({ parameter }: { parameter: ParameterInfo }): ReactElement {
   const reading = useReading(parameter);
   const { text, tone, current } = reading;
-  const offline = useIsOffline();
   return (
-    <Fact label={current === null || offline ? 'Last value' : 'Now'}>
+    <Fact label={current === null ? 'Last value' : 'Now'}>
       <Quantity text={text} unit={parameter.unit} colour={tone} />
       <ReadingState reading={reading} />
     </Fact>
@@ -60,8 +59,9 @@ export function AlertSummary({
         <Text variant="caption">
           Started {formatMoment(alert.startedAt, now)} · {alert.resolvedAt ? `lasted ${lasted}` : `${lasted} ago`}
         </Text>
-        <CriticalCounterpart alert={alert} />
+        <AlertRemarks alert={alert} />
       </View>
+      <AlertAnswers alert={alert} />
       {(parameter || alert.peakValue !== null) && (
         <Row style={tw`items-stretch`}>
           {parameter && <ValueNow parameter={parameter} />}
@@ -77,6 +77,7 @@ export function AlertSummary({
           )}
         </Row>
       )}
+      {alert.muted && !alert.resolvedAt && <Text variant="caption">Nobody is notified while it is muted.</Text>}
       {alert.late && <Text variant="caption">Found in readings that arrived late, so nobody was notified.</Text>}
     </Card>
   );

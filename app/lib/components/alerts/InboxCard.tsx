@@ -1,31 +1,31 @@
 import { type Alert, alertPeak, alertTitle } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
 import { peakLabel, SEVERITIES } from '../../utils/alerts';
 import { tw } from '../../utils/theme';
 import { Ago } from '../commons/Ago';
-import { Button } from '../commons/Button';
 import { Card } from '../primitives/Card';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { AlertBadges } from './AlertBadges';
-import { CriticalCounterpart } from './CriticalCounterpart';
+import { AlertRemarks } from './AlertRemarks';
+import { CardButtons } from './CardButtons';
 
 function handling({ ackByName, ackAt, ackNote, needsAttention, state }: Alert): string | null {
   if (ackAt) return `Acknowledged by ${ackByName}${ackNote ? `: “${ackNote}”` : ''}`;
   return needsAttention && state === 'resolved' ? 'It ended with nobody acknowledging it.' : null;
 }
 
-export const InboxCard = memo(function InboxCard({ alert }: { alert: Alert }) {
+/** `place` is the card's place in its list. */
+export function InboxCard({ alert, place }: { alert: Alert; place: number }): ReactElement {
   const navigation = useNavigation();
-  const { offered, paused, waiting, acknowledge } = useAcknowledgement(alert);
+  const acknowledgement = useAcknowledgement([alert], place);
   const title = alertTitle(alert);
   const peak = alertPeak(alert);
-  const footnote = waiting ? 'Your acknowledgement is saved on this device.' : handling(alert);
+  const footnote = acknowledgement.waiting ? 'Your acknowledgement is saved on this device.' : handling(alert);
   const subject = `${title} at ${alert.plantName}`;
   return (
     <Card
@@ -51,7 +51,7 @@ export const InboxCard = memo(function InboxCard({ alert }: { alert: Alert }) {
             </Text>
             {peak && <Text variant="caption">{`${peakLabel(alert)} ${peak}`}</Text>}
           </Row>
-          <CriticalCounterpart alert={alert} />
+          <AlertRemarks alert={alert} />
           {footnote && (
             <Text variant="caption" colour="ink" numberOfLines={2}>
               {footnote}
@@ -59,27 +59,11 @@ export const InboxCard = memo(function InboxCard({ alert }: { alert: Alert }) {
           )}
         </View>
       </Touchable>
-      {offered && (
-        <Row style={tw`flex-wrap px-3.5 pb-3.5`}>
-          <Button
-            compact
-            label="Acknowledge"
-            spokenLabel={`Acknowledge ${subject}`}
-            disabled={paused}
-            onPress={acknowledge}
-            style={{ flexGrow: 4 }}
-          />
-          <Button
-            compact
-            variant="outline"
-            icon={MessageSquareText}
-            label="With note"
-            spokenLabel={`With note: ${subject}`}
-            onPress={() => navigation.navigate('Alert', { alertId: alert.id, focus: 'note' })}
-            style={tw`grow`}
-          />
-        </Row>
-      )}
+      <CardButtons
+        acknowledgement={acknowledgement}
+        subject={subject}
+        onWithNote={() => navigation.navigate('Alert', { alertId: alert.id, focus: 'note' })}
+      />
     </Card>
   );
-});
+}

@@ -1,16 +1,16 @@
-import { RESOLUTION_TEXT } from '@biogas/core';
+import { resolutionText, type TimelineEntry } from '@biogas/core';
 import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Info from 'lucide-react-native/icons/info';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type AlertWithTimeline, useNow, useWaitingAcknowledgement } from '../../hooks/data';
+import { type AlertWithTimeline, useNow } from '../../hooks/data';
 import { knownEntries, SEVERITIES } from '../../utils/alerts';
 import { formatMoment } from '../../utils/dates';
 import { type Colour, tw } from '../../utils/theme';
-import { capitalised } from '../../utils/words';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
@@ -20,36 +20,41 @@ interface Step {
   ground: Colour;
   title: string;
   time: string;
+  /** For an acknowledgement that waited for a connection. */
+  tapped: string | null;
   note: string | null;
 }
 
-const ICONS = { opened: BellRing, acknowledged: Check, note: Check, resolved: CheckCheck };
+const LOOKS: Record<TimelineEntry['type'], { icon: LucideIcon; word: string }> = {
+  opened: { icon: BellRing, word: 'Opened' },
+  acknowledged: { icon: Check, word: 'Acknowledged' },
+  note: { icon: MessageSquareText, word: 'Note' },
+  resolved: { icon: CheckCheck, word: 'Resolved' },
+};
+/** For an entry that only a newer server knows. */
+const GENERAL_LOOK = { icon: Info, word: 'Updated' };
 
 export function Timeline({ alert }: { alert: AlertWithTimeline }): ReactElement {
   const now = useNow();
-  const waiting = useWaitingAcknowledgement(alert.id);
   const known = knownEntries(alert);
-  const entries = alert.timeline && alert.timeline.length >= known.length ? alert.timeline : known;
-  const reason = alert.resolution && RESOLUTION_TEXT[alert.resolution];
-  const steps = entries.map(({ type, at, byName, note }): Step => ({
-    icon: ICONS[type],
-    ground: type === 'opened' ? SEVERITIES[alert.severity].tone : 'forest',
-    title: capitalised(byName ? `${type} by ${byName}` : type),
-    time: formatMoment(at, now),
-    note: note ?? (type === 'resolved' && !byName ? reason : null),
-  }));
-  if (waiting) {
-    steps.push({
-      icon: CloudUpload,
-      ground: 'idle',
-      title: 'Your acknowledgement',
-      time: 'Not sent yet',
-      note: waiting.note,
-    });
-  }
+  const { timeline = [] } = alert;
+  // A saved timeline can be older than the alert.
+  const entries = [...timeline, ...known.filter(({ type }) => !timeline.some((entry) => entry.type === type))];
+  const reason = alert.resolution && resolutionText(alert.resolution);
+  const steps = entries.map(({ type, at, tappedAt, byName, note }): Step => {
+    const { icon, word } = LOOKS[type] ?? GENERAL_LOOK;
+    return {
+      icon,
+      ground: type === 'opened' ? SEVERITIES[alert.severity].tone : 'forest',
+      title: byName ? `${word} by ${byName}` : word,
+      time: formatMoment(at, now),
+      tapped: tappedAt && `Tapped at ${formatMoment(tappedAt, now)}, and sent later`,
+      note: note ?? (type === 'resolved' && !byName && reason !== word ? reason : null),
+    };
+  });
   return (
     <View role="list" aria-label="Timeline">
-      {steps.map(({ icon, ground, title, time, note }, index) => (
+      {steps.map(({ icon, ground, title, time, tapped, note }, index) => (
         <View key={index} role="listitem" style={tw`flex-row gap-3`}>
           <View style={tw`items-center`}>
             <View style={tw`h-7 w-7 items-center justify-center rounded-full bg-${ground}`}>
@@ -64,6 +69,7 @@ export function Timeline({ alert }: { alert: AlertWithTimeline }): ReactElement 
               </Text>
               <Text variant="caption">{time}</Text>
             </Row>
+            {tapped && <Text variant="caption">{tapped}</Text>}
             {note && (
               <View style={tw`rounded-control bg-tint px-3 py-2`}>
                 <Text selectable>{note}</Text>

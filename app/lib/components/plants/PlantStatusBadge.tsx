@@ -13,7 +13,8 @@ export function statusTone({ status, statusKnown, hasReported }: LivePlant): Ton
 }
 
 export function statusLabel({ status, statusKnown }: LivePlant): string {
-  return statusKnown ? capitalised(status) : 'Status unknown';
+  if (statusKnown) return capitalised(status);
+  return status === 'online' ? 'Status unknown' : `Was ${status}`;
 }
 
 export function PlantStatusBadge({ plant }: { plant: LivePlant }): ReactElement {

@@ -2,8 +2,8 @@ import { SECOND, STALE_AFTER_MS } from '@biogas/core';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type LivePlant, useLastReadingAt, useNow } from '../../hooks/data';
-import { formatAge } from '../../utils/dates';
+import { type LivePlant, useConnection, useLastReadingAt, useNow } from '../../hooks/data';
+import { formatAge, formatMoment } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { Banner } from '../commons/Banner';
 import { statusLabel, statusTone } from './PlantStatusBadge';
@@ -41,17 +41,34 @@ function NotReporting({
   );
 }
 
+/** Out of touch, the app knows only how things stood. */
+function WasNotReporting({ plant, at, now }: { plant: LivePlant; at: number; now: number }): ReactElement {
+  const lastReadingAt = useLastReadingAt(plant.id);
+  const before =
+    lastReadingAt === null
+      ? 'It had not reported yet'
+      : `Its last reading was from ${formatMoment(lastReadingAt, now)}`;
+  return (
+    <Banner tone="idle" icon={Unplug} title={`This plant was ${plant.status} at ${formatMoment(at, now)}`}>
+      {`${before}. The app has heard nothing since.`}
+    </Banner>
+  );
+}
+
 /** Why a plant has no current values, or what of its collector's was lately refused. */
 export function ReportingBanner({ plant }: { plant: LivePlant }): ReactElement | null {
   const now = useNow(SECOND);
   const { lastRefusal, status, statusKnown } = plant;
   const refusal = lastRefusal && `Refused ${formatAge(lastRefusal.at, now)}: ${lastRefusal.reason}`;
-  const silent = statusKnown && status !== 'online';
+  const { offlineSince } = useConnection();
+  const silent = status !== 'online' && (statusKnown || offlineSince !== null);
   const refusedLately = lastRefusal !== null && now - Date.parse(lastRefusal.at) < STALE_AFTER_MS;
   if (!silent && !refusedLately) return null;
   return (
     <View style={tw`pb-2.5`}>
-      {silent ? (
+      {silent && offlineSince !== null ? (
+        <WasNotReporting plant={plant} at={offlineSince} now={now} />
+      ) : silent ? (
         <NotReporting plant={plant} now={now} refusal={refusal} />
       ) : (
         <Banner tone="idle" title="Some of the collector’s data was refused">

@@ -2,7 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement, useContactAlarm, useIsSoundLocked } from '../../hooks/data';
+import { type ShownAlerts, useStrip } from '../../hooks/alerts/useAttention';
+import { useContactAlarm, useIsSoundLocked } from '../../hooks/data';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { SEVERITIES } from '../../utils/alerts';
 import { tw } from '../../utils/theme';
@@ -16,20 +17,18 @@ const touches = StyleSheet.create({ around: { pointerEvents: 'box-none' } });
 
 interface Props {
   signedIn: boolean;
-  /** The alert whose detail is open, which needs no announcing. */
-  shownAlertId: string | undefined;
+  shown: ShownAlerts;
   children: ReactNode;
 }
 
 /** What shows on every screen. The strips at the top move the page down, so that they hide none of it. */
-export function Shell({ signedIn, shownAlertId, children }: Props): ReactElement {
+export function Shell({ signedIn, shown, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { lost } = useContactAlarm();
   const outOfTouch = (useIsOffline() && signedIn) || lost !== null;
   const soundLocked = useIsSoundLocked() && signedIn;
-  const { alerts, dismiss } = useAnnouncement();
-  const [first, ...others] = signedIn ? alerts.filter(({ id }) => id !== shownAlertId) : [];
-  const ground = outOfTouch ? 'slate' : first && SEVERITIES[first.severity].tone;
+  const strip = useStrip(shown);
+  const ground = outOfTouch ? 'slate' : strip && SEVERITIES[strip.group.lead.severity].tone;
   const pageInsets = useMemo(() => (ground ? { ...insets, top: 0 } : insets), [ground, insets]);
   return (
     <View style={tw`flex-1 bg-white`}>
@@ -39,7 +38,7 @@ export function Shell({ signedIn, shownAlertId, children }: Props): ReactElement
           style={[tw`bg-${ground}`, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
         >
           {outOfTouch && <ContactStrip />}
-          {first && <Announcement key={first.id} alert={first} others={others.length} onDismiss={dismiss} />}
+          {strip && <Announcement strip={strip} />}
         </View>
       )}
       <SafeAreaInsetsContext.Provider value={pageInsets}>{children}</SafeAreaInsetsContext.Provider>

@@ -1,56 +1,77 @@
-import { acknowledgeSchema, type Alert, excess } from '@biogas/core';
-import { useEffect } from 'react';
-import type { z } from 'zod';
+import { excess } from '@biogas/core';
+import { useState } from 'react';
+import { isActive } from '../../utils/alerts';
 import {
+  type AlertWithTimeline,
   type ParameterInfo,
   showNotice,
   useAcknowledge,
+  useAddNote,
   useCan,
   useLiveValue,
   useResolveAlert,
-  useWaitingAcknowledgement,
+  useWaitingAcknowledgements,
 } from '../data';
-import { type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
+import { type NoteForm, useNoteForm } from './useNoteForm';
 
-const noteSchema = acknowledgeSchema.pick({ note: true });
+type Action = 'acknowledge' | 'note' | 'resolve';
 
 export interface AlertActions {
-  form: SchemaForm<z.input<typeof noteSchema>>;
-  /** Stays true under a half-typed note when a colleague gets there first, so that the note can still be sent. */
-  mayAcknowledge: boolean;
+  /** One note serves every action, so that what was typed for one is not lost on choosing another. */
+  form: NoteForm;
+  /** What submitting the form does; null while there is nothing to submit. */
+  action: Action | null;
+  choose: (action: 'note' | 'resolve') => void;
+  cancel: () => void;
   mayResolve: boolean;
-  resolve: () => Promise<void>;
   /** What resolving will lead to, to be said first. */
   resolveWarning: string;
 }
 
-const WARNINGS = {
-  stillOut: 'The value is still out of range, so the next reading will start a new alert.',
-  threshold: 'It will be marked as resolved for everyone. The rule goes on watching.',
-  silence: 'There is still no data. No new alert will be raised until the data has come back and stopped again.',
-};
+function resolveWarning(alert: AlertWithTimeline, value: number | null): string {
+  const { kind, delayMin } = alert;
+  if (kind === 'data_loss' || kind === 'sensor_silent') {
+    return 'There is still no data. No new alert will be raised until the data has come back and stopped again.';
+  }
+  if (kind !== 'threshold') return 'It will be marked as resolved for everyone, though its cause may last.';
+  if (value === null || excess(value, alert) <= 0) {
+    const delay = delayMin ? `, with its delay of ${delayMin} min` : '';
+    return `It will be marked as resolved for everyone. The rule goes on watching${delay}.`;
+  }
+  if (delayMin === 0) return 'The value is still out of range, so the next reading will start a new alert.';
+  const delay = delayMin ? ` of ${delayMin} min` : '';
+  return `The value is still out of range. If it stays so, a new alert will open after the rule’s delay${delay}.`;
+}
 
-export function useAlertActions(alert: Alert, parameter: ParameterInfo | undefined): AlertActions {
+/** Null for a member who may only look. */
+export function useAlertActions(alert: AlertWithTimeline, parameter: ParameterInfo | undefined): AlertActions | null {
   const mayOperate = useCan('operate');
-  const waiting = useWaitingAcknowledgement(alert.id);
+  const isWaiting = useWaitingAcknowledgements().has(alert.id);
   const acknowledge = useAcknowledge();
-  const resolve = useResolveAlert();
+  const addNote = useAddNote(alert.id);
+  const resolve = useResolveAlert(alert.id);
   const value = useLiveValue(parameter).latest?.value ?? null;
-  const form = useSchemaForm(noteSchema, { note: '' }, ({ note }) => acknowledge.mutateAsync({ alert, note }));
-  const { reset, formState } = form;
-  const { isSubmitSuccessful } = formState;
-  useEffect(() => {
-    if (isSubmitSuccessful) reset();
-  }, [isSubmitSuccessful, reset]);
-  const stillOut = value !== null && excess(value, alert) > 0;
+  const [chosen, setChosen] = useState<Action | null>(null);
+  const isUnanswered = alert.ackAt === null && isActive(alert) && !isWaiting;
+
+  const form = useNoteForm(async (note) => {
+    if (chosen === null) return acknowledge.mutateAsync({ alerts: [alert], note });
+    if (chosen === 'resolve') await resolve.mutateAsync({ note }).then(() => showNotice('Alert resolved'));
+    else if (note !== null) await addNote.mutateAsync({ note }).then(() => showNotice('Note added'));
+    setChosen(null);
+  });
+
+  if (!mayOperate) return null;
   return {
     form,
-    mayAcknowledge: mayOperate && ((alert.ackAt === null && !waiting) || form.dirty),
-    mayResolve: mayOperate && alert.state !== 'resolved',
-    async resolve() {
-      await resolve.mutateAsync(alert.id);
-      showNotice('Alert resolved');
+    // A half-typed note can still be sent when a colleague gets there first.
+    action: chosen ?? (isUnanswered || form.dirty ? 'acknowledge' : null),
+    choose: setChosen,
+    cancel() {
+      form.clearErrors();
+      setChosen(form.dirty && !isUnanswered ? 'note' : null);
     },
-    resolveWarning: WARNINGS[alert.kind !== 'threshold' ? 'silence' : stillOut ? 'stillOut' : 'threshold'],
+    mayResolve: alert.state !== 'resolved',
+    resolveWarning: resolveWarning(alert, value),
   };
 }

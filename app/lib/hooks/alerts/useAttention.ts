@@ -1,17 +1,74 @@
 import type { Alert } from '@biogas/core';
 import { useMemo } from 'react';
-import { criticalFirst } from '../../utils/alerts';
-import { type Resource, useAlertCounts, useAlerts } from '../data';
+import { type AlertGroup, describeLasting, groupByPlant, groupOf, secondMention } from '../../utils/alertGroups';
+import type { Tone } from '../../utils/theme';
+import {
+  type AlertFilter,
+  type Resource,
+  useActiveAlerts,
+  useAlertCounts,
+  useAlerts,
+  useAnnouncement,
+  useWaitingAcknowledgements,
+} from '../data';
 
-/** The alerts that need attention, critical ones first. */
-export function useAttention(): Resource<Alert[]> {
+/** The alerts that need attention, a group for each plant. */
+export function useAttention(): Resource<AlertGroup[]> {
   const list = useAlerts({ needsAttention: true });
-  const data = useMemo(() => list.data && criticalFirst(list.data), [list.data]);
+  const data = useMemo(() => list.data && groupByPlant(list.data), [list.data]);
   return { ...list, data };
+}
+
+export interface Lasting {
+  text: string;
+  tone: Tone;
+  alerts: Alert[];
+}
+
+/** The alerts that last though they need no attention, in a line. While there are any, nothing may say "all is well". */
+export function useLasting(filter: AlertFilter = {}): Lasting | null {
+  const alerts = useActiveAlerts({ ...filter, needsAttention: false });
+  const text = describeLasting(alerts);
+  if (text === null) return null;
+  return {
+    text,
+    tone: alerts.some(({ severity }) => severity === 'critical') ? 'alarm' : 'warn',
+    alerts,
+  };
+}
+
+/** The alert, or the plant's list of alerts, whose page is open and so needs no announcing. */
+export interface ShownAlerts {
+  alertId?: string;
+  plantId?: string;
+}
+
+export interface Strip {
+  /** All that needs attention at the plant with the gravest news. */
+  group: AlertGroup;
+  /** What is new there, besides the group's lead. */
+  mention: Alert | undefined;
+  /** How many more plants have news. */
+  otherPlants: number;
+  dismiss: () => void;
+}
+
+/** What the strip over every screen shows, if anything. */
+export function useStrip(shown: ShownAlerts): Strip | null {
+  const { alerts, dismiss } = useAnnouncement();
+  const waiting = useWaitingAcknowledgements();
+  const isHidden = ({ id, plantId }: Alert): boolean => id === shown.alertId || plantId === shown.plantId;
+  const [news, ...others] = groupByPlant(alerts.filter((alert) => !isHidden(alert)));
+  const [first, ...rest] = useActiveAlerts({ plantId: news?.id ?? '', needsAttention: true }).filter(
+    (alert) => !isHidden(alert) && !waiting.has(alert.id),
+  );
+  if (!news || !first) return null;
+  const group = groupOf([first, ...rest]);
+  return { group, mention: secondMention(group.lead, news.alerts), otherPlants: others.length, dismiss };
 }
 
 /** The Alerts tab's name for screen readers, which cannot see its count. */
 export function useAlertsLabel(): string {
-  const count = useAlertCounts().data?.needsAttention;
+  const count = useAlertCounts().needsAttention;
   return count ? `Alerts, ${count} ${count === 1 ? 'needs' : 'need'} attention` : 'Alerts';
 }

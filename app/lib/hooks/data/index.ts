@@ -22,6 +22,7 @@ export * from './useTroubledIds';
 
 export type { AlertFilter } from '../../services/alertService';
 export { ApiError } from '../../services/apiError';
+export type { PushTap } from '../../services/pushTypes';
 export type { HistoryRequest } from '../../services/readingService';
 export { IS_SERVER_FIXED } from '../../services/serverAddress';
 export { serverNow } from '../../stores/live/clockStore';

@@ -1,15 +1,22 @@
-import type { Alert, AlertCounts, TimelineEntry } from '@biogas/core';
+import type { Alert, AlertCounts } from '@biogas/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import type { QueuedAcknowledgement } from '../../services/acknowledgementStorage';
+import { countStoredAcknowledgements } from '../../services/acknowledgementStorage';
 import { type AlertFilter, alertService } from '../../services/alertService';
-import { acknowledge, useAcknowledgementStore } from '../../stores/alerts/acknowledgementStore';
-import { listAlerts, useAlertStore } from '../../stores/alerts/alertStore';
-import { useConnectionStore } from '../../stores/live/connectionStore';
-import { alertListQuery, alertTimelineQuery, recordAlertDetail } from '../../stores/cache/queries';
-import { KEPT_OFFLINE, keys } from '../../stores/cache/queryClient';
-import { nextSequence } from '../../stores/sequence';
-import { criticalCounterpart } from '../../utils/alerts';
+import { randomUUID } from '../../services/randomId';
+import { acknowledge, useAcknowledgementStore, type WaitingByAlert } from '../../stores/alerts/acknowledgementStore';
+import { type KnownAlerts, listAlerts, matches, useAlertStore } from '../../stores/alerts/alertStore';
+import {
+  type AlertExtras,
+  alertListQuery,
+  alertTimelineQuery,
+  askForAlert,
+  NEEDING_ATTENTION,
+} from '../../stores/cache/alertQueries';
+import { keys } from '../../stores/cache/queryClient';
+import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
+import { isActive } from '../../utils/alerts';
 import { type Change, type Resource, useAction, useChange, useResource } from './resource';
 
 export interface AlertList extends Resource<Alert[]> {
@@ -18,15 +25,15 @@ export interface AlertList extends Resource<Alert[]> {
   loadMore: () => void;
 }
 
-/** The timeline is null until it has been fetched, which offline it may never have been. */
-export type AlertWithTimeline = Alert & { timeline: TimelineEntry[] | null };
+/** The extras are missing until they have been fetched, which offline they may never have been. */
+export type AlertWithTimeline = Alert & Partial<AlertExtras>;
 
 /** Newest first, and live. Offline, a filter that was never fetched shows the saved alerts that match it. */
 export function useAlerts(filter: AlertFilter = {}): AlertList {
-  const query = useInfiniteQuery(alertListQuery(filter));
+  // All that need attention are held anyway, so narrowing them takes no call.
+  const query = useInfiniteQuery(alertListQuery(filter.needsAttention ? NEEDING_ATTENTION : filter));
   const isOffline = useConnectionStore(({ status }) => status === 'offline');
-  const askedAt = query.data?.pages[0]?.sequence ?? 0;
-  const isCurrent = useConnectionStore(({ status, onlineFrom }) => status === 'online' && askedAt > onlineFrom);
+  const isCurrent = useConnectionStore((connection) => isUpToDate(connection, query.data?.pages[0]?.sequence));
   const alerts = useAlertStore(useShallow(({ known }) => listAlerts(known, query.data?.pages ?? [], filter)));
   // An empty list reads as "all is well", which only the server may say. Offline, the screens say that it is saved.
   const hasAnswer = query.data ? alerts.length > 0 || isCurrent || isOffline : isOffline && alerts.length > 0;
@@ -44,54 +51,91 @@ export function useAlerts(filter: AlertFilter = {}): AlertList {
   };
 }
 
-export function useAlertCounts(): Resource<AlertCounts> {
-  return useResource({
-    ...KEPT_OFFLINE,
-    queryKey: keys.alertCounts,
-    queryFn: ({ signal }) => alertService.counts(signal),
-  });
+/** The store holds every alert that lasts or needs attention. A covered warning counts as part of its critical alert. */
+function activeAlerts(known: KnownAlerts, filter: AlertFilter): Alert[] {
+  return Object.values(known)
+    .map(({ alert }) => alert)
+    .filter((alert) => isActive(alert) && alert.coveredBy === null && matches(alert, filter));
+}
+
+/** Those that last or need attention, in no order. */
+export function useActiveAlerts(filter: AlertFilter): Alert[] {
+  return useAlertStore(useShallow(({ known }) => activeAlerts(known, filter)));
+}
+
+/** Counted from the same alerts as the lists, so that the two never differ. Redraws only when a count changes. */
+export function useAlertCounts(filter: AlertFilter = {}): Pick<AlertCounts, 'needsAttention' | 'critical'> {
+  return useAlertStore(
+    useShallow(({ known }) => {
+      const alerts = activeAlerts(known, { ...filter, needsAttention: true });
+      return {
+        needsAttention: alerts.length,
+        critical: alerts.filter(({ severity }) => severity === 'critical').length,
+      };
+    }),
+  );
+}
+
+/** The plants where a critical alert lasts, answered or not. */
+export function useCriticalPlantIds(): ReadonlySet<string> {
+  return useAlertStore(
+    useShallow(({ known }) => {
+      const lasting = activeAlerts(known, { severity: 'critical' }).filter(({ state }) => state !== 'resolved');
+      return new Set(lasting.map(({ plantId }) => plantId).sort());
+    }),
+  );
+}
+
+/** An alert as the app holds it, with no call to the server. */
+export function useKnownAlert(alertId: string | null): Alert | undefined {
+  return useAlertStore(({ known }) => known[alertId ?? '']?.alert);
 }
 
 /** An alert that any list has shown opens at once, offline too. */
 export function useAlert(alertId: string): Resource<AlertWithTimeline> {
-  const { data: timeline = null, error, isLoading, refetch } = useResource(alertTimelineQuery(alertId));
-  const alert = useAlertStore(({ known }) => known[alertId]?.alert);
-  const data = alert && !error?.isDenied ? { ...alert, timeline } : undefined;
+  const { data: extras, error, isLoading, refetch } = useResource(alertTimelineQuery(alertId));
+  const alert = useKnownAlert(alertId);
+  const data = alert && !error?.isDenied ? { ...alert, ...extras } : undefined;
   return { data, error, isLoading: isLoading && !data, refetch };
 }
 
-/** The critical alert that goes with a warning, while both last. */
-export function useCriticalCounterpart(alert: Alert): Alert | undefined {
-  return useAlertStore(({ known }) =>
-    criticalCounterpart(
-      alert,
-      Object.values(known).map((held) => held.alert),
-    ),
-  );
-}
-
 /** Works offline. It succeeds once the acknowledgement is queued, and the queue reports the outcome in a notice. */
-export function useAcknowledge(): Change<{ alert: Alert; note?: string | null }> {
-  return useAction(({ alert, note }) => acknowledge(alert, note));
+export function useAcknowledge(): Change<{ alerts: Alert[]; note?: string | null }> {
+  return useAction(({ alerts, note }) => acknowledge(alerts, note));
 }
 
-/** While this is set, the alert reads "Waiting to send". */
-export function useWaitingAcknowledgement(alertId: string): Pick<QueuedAcknowledgement, 'note'> | null {
-  return useAcknowledgementStore(
-    useShallow(({ waiting }) => waiting.find((entry) => entry.alertId === alertId) ?? null),
-  );
+/** The alerts that read "Waiting to send", with the acknowledgement that each is waiting in. */
+export function useWaitingAcknowledgements(): WaitingByAlert {
+  return useAcknowledgementStore(({ byAlert }) => byAlert);
 }
 
 export function useWaitingCount(): number {
-  return useAcknowledgementStore(({ waiting }) => waiting.length);
+  return useAcknowledgementStore(({ entries }) => entries.length);
 }
 
-export function useResolveAlert(): Change<string> {
+/** For Sign-in: how many acknowledgements on this device are waiting for their account to come back. */
+export function useStrandedCount(): number {
+  const options = { queryKey: keys.strandedAcknowledgements, queryFn: countStoredAcknowledgements, gcTime: 0 };
+  return useResource(options).data ?? 0;
+}
+
+export function useAddNote(alertId: string): Change<{ note: string }> {
+  const unconfirmed = useRef<{ note: string; actionId: string }>(null);
   return useChange(
-    async (alertId) => {
-      const sequence = nextSequence();
-      recordAlertDetail(await alertService.resolve(alertId), sequence);
+    async ({ note }) => {
+      // The same note again, after an answer that was lost, counts once.
+      const input = unconfirmed.current?.note === note ? unconfirmed.current : { note, actionId: randomUUID() };
+      unconfirmed.current = input;
+      await askForAlert(alertId, () => alertService.addNote(alertId, input));
+      unconfirmed.current = null;
     },
-    [keys.alertCounts, keys.plants],
+    [keys.alertTimeline(alertId)],
+  );
+}
+
+export function useResolveAlert(alertId: string): Change<{ note: string | null }, unknown> {
+  return useChange(
+    (input) => askForAlert(alertId, () => alertService.resolve(alertId, input)),
+    [keys.alertTimeline(alertId), keys.plants],
   );
 }

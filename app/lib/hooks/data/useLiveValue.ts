@@ -2,6 +2,7 @@ import { currentValue, floorTo, formatDuration, type Latest, type Level, levelOf
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useClockStore } from '../../stores/live/clockStore';
+import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
 import { useLiveStore } from '../../stores/live/liveStore';
 import { type ParameterInfo, sparklinesQuery } from '../../stores/cache/queries';
 import { hourOf, lastMinuteOf, type Trail } from '../../stores/live/trail';
@@ -9,7 +10,7 @@ import { hourOf, lastMinuteOf, type Trail } from '../../stores/live/trail';
 interface LiveValue {
   /** The newest reading, however old or bad. Unless `current` is set, show it only in grey with its `age`. */
   latest: Latest | null;
-  /** The value that may be shown as live. */
+  /** The value that may be shown as live. There is none while the app is out of touch. */
   current: number | null;
   /** Null when there is no current value. */
   level: Level | null;
@@ -19,11 +20,11 @@ interface LiveValue {
 
 /** Redraws its caller for this parameter's readings alone, and for the clock only once the value is old. */
 export function useLiveValue(parameter: ParameterInfo | null | undefined): LiveValue {
-  const latest = useLiveStore(
-    ({ plants }) => (parameter && plants[parameter.plantId]?.values[parameter.id]?.latest) ?? null,
-  );
-  const age = useClockStore(({ now, trusted }) => {
-    if (!latest || (trusted && currentValue(latest, parameter?.intervalMin ?? null, now) !== null)) return null;
+  const held = useLiveStore(({ plants }) => parameter && plants[parameter.plantId]?.values[parameter.id]);
+  const latest = held?.latest ?? null;
+  const isNewest = useConnectionStore((connection) => isUpToDate(connection, held?.sequence));
+  const age = useClockStore(({ now }) => {
+    if (!latest || (isNewest && currentValue(latest, parameter?.intervalMin ?? null, now) !== null)) return null;
     return formatDuration(now - Date.parse(latest.ts));
   });
   const current = age === null ? (latest?.value ?? null) : null;

@@ -3,6 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { Linking } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { pushDevice } from '../../services/pushDevice';
+import type { PushTap } from '../../services/pushTypes';
 import { useAcknowledgementStore } from '../../stores/alerts/acknowledgementStore';
 import { useAlertStore } from '../../stores/alerts/alertStore';
 import { dismissAnnouncement, unanswered, useAnnouncementStore } from '../../stores/alerts/announcementStore';
@@ -37,23 +38,23 @@ export function useIsSoundLocked(): boolean {
 }
 
 /** Calls `open` once for each tapped notification. A tap waits until someone is signed in and `navigationReady`. */
-export function useNotificationTap(open: (alertId: string) => void, navigationReady = true): void {
-  const alertId = usePushStore(({ tappedAlertId }) => tappedAlertId);
+export function useNotificationTap(open: (tap: PushTap) => void, navigationReady = true): void {
+  const tap = usePushStore(({ tapped }) => tapped);
   const canOpen = useSessionStage() === 'ready' && navigationReady;
   useEffect(() => {
-    if (!canOpen || alertId === null || usePushStore.getState().tappedAlertId !== alertId) return;
-    usePushStore.setState({ tappedAlertId: null });
-    open(alertId);
-  }, [alertId, canOpen, open]);
+    if (!canOpen || tap === null || usePushStore.getState().tapped !== tap) return;
+    usePushStore.setState({ tapped: null });
+    open(tap);
+  }, [tap, canOpen, open]);
 }
 
 /**
  * The new alerts to point out over any screen, critical ones first and then the newest. Each
- * leaves by itself once it is acknowledged or resolved.
+ * leaves by itself once it is acknowledged, resolved, covered or muted.
  */
 export function useAnnouncement(): { alerts: Alert[]; dismiss: () => void } {
   const alertIds = useAnnouncementStore((state) => state.alertIds);
-  const waiting = useAcknowledgementStore((state) => state.waiting);
+  const waiting = useAcknowledgementStore((state) => state.byAlert);
   const alerts = useAlertStore(useShallow(({ known }) => criticalFirst(unanswered(alertIds, known, waiting))));
   return { alerts, dismiss: dismissAnnouncement };
 }

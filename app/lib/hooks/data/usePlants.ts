@@ -13,7 +13,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { plantService } from '../../services/plantService';
 import { useClockStore } from '../../stores/live/clockStore';
-import { useConnectionStore } from '../../stores/live/connectionStore';
+import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
 import { useLiveStore } from '../../stores/live/liveStore';
 import {
   type DashboardFigures,
@@ -28,9 +28,9 @@ import { type Change, itemOf, type Resource, useChange, useResource } from './re
 import { useCreation } from './useCreation';
 
 interface Standing {
-  /** Ages by itself. */
+  /** Ages by itself while it is known, and is otherwise what it was when the app was last in touch. */
   status: PlantStatus;
-  /** False once the status has aged while the app was out of touch: the plant itself may be reporting well. */
+  /** False while the app is out of touch: the plant may have stopped or started reporting since. */
   statusKnown: boolean;
   hasReported: boolean;
 }
@@ -44,16 +44,12 @@ function standingOf(plantId: string): Standing {
   const live = useLiveStore.getState().plants[plantId];
   const reported = live?.reported?.status ?? 'offline';
   const lastReadingAt = live?.lastReading.at ?? null;
-  const { now, trusted } = useClockStore.getState();
-  const { status: connection, onlineFrom } = useConnectionStore.getState();
-  const isCaughtUp = connection === 'online' && (live?.reported?.sequence ?? 0) > onlineFrom;
-  // Offline with no clock to go by, nothing may pass for online.
-  const untimed = connection === 'offline' && reported === 'online' ? 'stale' : reported;
-  const aged = trusted ? plantStatusAt(lastReadingAt, now) : untimed;
-  const hasAged = BEST_TO_WORST.indexOf(aged) > BEST_TO_WORST.indexOf(reported);
+  const connection = useConnectionStore.getState();
+  const statusKnown = isUpToDate(connection, live?.reported?.sequence);
+  const aged = plantStatusAt(lastReadingAt, statusKnown ? useClockStore.getState().now : (connection.lastHeardAt ?? 0));
   return {
-    status: hasAged ? aged : reported,
-    statusKnown: !hasAged || isCaughtUp,
+    status: BEST_TO_WORST.indexOf(aged) > BEST_TO_WORST.indexOf(reported) ? aged : reported,
+    statusKnown,
     hasReported: lastReadingAt !== null,
   };
 }

@@ -1,15 +1,15 @@
-import { type AlertDetail, Turns } from '@biogas/core';
+import { type Alert, Turns } from '@biogas/core';
 import type { acknowledgementStorage, QueuedAcknowledgement } from '../../services/acknowledgementStorage';
 import { type ApiError, toApiError } from '../../services/apiError';
 
-type NewEntry = Pick<QueuedAcknowledgement, 'actionId' | 'alertId' | 'title' | 'note'>;
+type NewEntry = Pick<QueuedAcknowledgement, 'actionId' | 'alertIds' | 'title' | 'note' | 'tappedAt'>;
 
 interface QueueOptions {
   owner: string;
   storage: typeof acknowledgementStorage;
-  send: (entry: QueuedAcknowledgement) => Promise<AlertDetail>;
+  send: (entry: QueuedAcknowledgement) => Promise<Alert[]>;
   onChange: (waiting: QueuedAcknowledgement[]) => void;
-  onSent: (entry: QueuedAcknowledgement, alert: AlertDetail) => void;
+  onSent: (entry: QueuedAcknowledgement, alerts: Alert[]) => void;
   onRefused: (entry: QueuedAcknowledgement, error: ApiError) => void;
 }
 
@@ -26,13 +26,14 @@ export class AcknowledgementQueue {
 
   constructor(private readonly options: QueueOptions) {}
 
-  /** Resolves once the entry would survive the app being killed. A second tap on one alert adds nothing. */
+  /** Resolves once the entry would survive the app being killed. A second tap on the same alerts adds nothing. */
   async add(entry: NewEntry): Promise<void> {
     const { owner, storage } = this.options;
     await this.withStorage(async () => {
       const waiting = await storage.load(owner);
-      if (waiting.some(({ alertId, note }) => alertId === entry.alertId && note === entry.note)) return;
-      await storage.add({ ...entry, version: 1, owner, position: (waiting.at(-1)?.position ?? 0) + 1 });
+      if (waiting.some(({ alertIds, note }) => alertIds.join() === entry.alertIds.join() && note === entry.note))
+        return;
+      await storage.add({ ...entry, version: 2, owner, position: (waiting.at(-1)?.position ?? 0) + 1 });
     });
   }
 

@@ -1,135 +1,130 @@
-import { type Alert, SECOND, type Severity, STALE_AFTER_MS } from '@biogas/core';
+import { type Alert, MINUTE, SECOND, type Severity, takesWarnings } from '@biogas/core';
 import { create } from 'zustand';
-import type { QueuedAcknowledgement } from '../../services/acknowledgementStorage';
 import { pushDevice } from '../../services/pushDevice';
-import { criticalCounterpart } from '../../utils/alerts';
-import { useAcknowledgementStore } from './acknowledgementStore';
-import { type AlertIdPage, type KnownAlerts, reachOf, useAlertStore } from './alertStore';
-import { serverNow } from '../live/clockStore';
-import { useLiveStore } from '../live/liveStore';
-import { usePushStore } from './pushStore';
+import { clockIn } from '../../utils/calendar';
+import { serverNow, useClockStore } from '../live/clockStore';
+import { useConnectionStore } from '../live/connectionStore';
 import { nextSequence } from '../sequence';
-import { mayOperate } from '../session/sessionStore';
+import { mayOperate, useSessionStore } from '../session/sessionStore';
+import { useAcknowledgementStore, type WaitingByAlert } from './acknowledgementStore';
+import { type KnownAlerts, useAlertStore } from './alertStore';
+import { usePushStore } from './pushStore';
 
-/** The new alerts that the open app is pointing out, newest first. */
+/** The alerts that the open app has pointed out since its strip was last dismissed, newest first. */
 export const useAnnouncementStore = create<{ alertIds: string[] }>(() => ({ alertIds: [] }));
 
 export function dismissAnnouncement(): void {
   useAnnouncementStore.setState({ alertIds: [] });
 }
 
-/** Those of the announced alerts that nobody has acknowledged or resolved, here or on the server. */
-export function unanswered(alertIds: string[], known: KnownAlerts, waiting: QueuedAcknowledgement[]): Alert[] {
-  return alertIds
-    .flatMap((id) => known[id]?.alert ?? [])
-    .filter(({ id, state }) => state === 'open' && !waiting.some(({ alertId }) => alertId === id));
+function isUnanswered({ id, state, needsAttention }: Alert, waiting: WaitingByAlert): boolean {
+  return needsAttention && state === 'open' && !waiting.has(id);
 }
 
-/** Alerts that one reading opens together make one sound. */
-const GATHER_MS = SECOND / 5;
+/** Those of the announced alerts that last, and that nobody has answered here or on the server. */
+export function unanswered(alertIds: string[], known: KnownAlerts, waiting: WaitingByAlert): Alert[] {
+  return alertIds.flatMap((id) => known[id]?.alert ?? []).filter((alert) => isUnanswered(alert, waiting));
+}
+
 const QUIET_AFTER_SOUND_MS = 5 * SECOND;
 export const ALARM_REPEAT_MS = 20 * SECOND;
-/** The next request of a backlog often resolves the alert that this one opened. */
-const BACKLOG_WAIT_MS = 30 * SECOND;
 
-function unansweredNow(alertIds: string[]): Alert[] {
-  return unanswered(alertIds, useAlertStore.getState().known, useAcknowledgementStore.getState().waiting);
+/** A critical alert that this member can acknowledge. It sounds until it is answered, and again after a restart. */
+function isAlarm({ severity }: Alert): boolean {
+  return severity === 'critical' && mayOperate();
 }
 
-function heldAlert(alertId: string): Alert | undefined {
-  return useAlertStore.getState().known[alertId]?.alert;
+/** The server holds a backlog's alert back briefly. A shorter lead is the link's delay, and a longer one a clock's step. */
+function isHeldBack({ raisedAt }: Alert): boolean {
+  const lead = Date.parse(raisedAt ?? '') - serverNow();
+  return lead > SECOND && lead < MINUTE;
 }
 
-/** An open critical alert that this member can acknowledge. It sounds until it is answered, and again after a restart. */
-function isAlarm(alert: Alert | undefined): boolean {
-  return alert?.severity === 'critical' && alert.state === 'open' && mayOperate();
-}
-
-function isFromBacklog({ kind, plantId, parameterId, startedAt }: Alert): boolean {
-  const newest = useLiveStore.getState().plants[plantId]?.values[parameterId ?? '']?.latest?.ts ?? startedAt;
-  return kind === 'threshold' && serverNow() - Math.max(Date.parse(newest), Date.parse(startedAt)) > STALE_AFTER_MS;
+function wantsWarningsNow(): boolean {
+  const { member, organisation } = useSessionStore.getState().session?.me ?? {};
+  return !!member && !!organisation && takesWarnings(member, clockIn(serverNow(), organisation.timeZone));
 }
 
 /** Decides which alerts are news to one member, and points them out. */
 export class Announcer {
-  private readonly seen = new Set(Object.keys(useAlertStore.getState().known).filter((id) => !isAlarm(heldAlert(id))));
+  /** Each alert's `raisedAt` when it was last judged. It is raised anew when a mute or cover ends. */
+  private readonly judged = new Map<string, string | null>();
+  /** Alerts that the socket reported as opened, or whose push was tapped, and so whether they are news. */
+  private readonly foretold = new Map<string, boolean>();
+  /** What has a lower number is from the cache, and may have been answered since. */
   private readonly firstSequence = nextSequence();
-  private readonly repeater = setInterval(() => this.repeatAlarm(), ALARM_REPEAT_MS);
-  private readonly timers = new Set<ReturnType<typeof setTimeout>>();
-  private gathered: string[] = [];
+  /** When the app was last in touch before this start, or else when it first was. What is older is no news. */
+  private newsFrom = useConnectionStore.getState().lastHeardAt;
+  private isHoldingBack = false;
   private sounding: Severity | null = null;
-  /** How far back the last list of current alerts reached; null before there was one. */
-  private listedBackTo: string | null = null;
-  private readonly stopWatchingTaps: () => void;
+  private quiet: ReturnType<typeof setTimeout> | undefined;
+  private readonly repeater = setInterval(() => this.repeatAlarm(), ALARM_REPEAT_MS);
+  private readonly stops: (() => void)[];
 
   constructor(private readonly memberId: string) {
-    const noteTap = (): void => void this.seen.add(usePushStore.getState().tappedAlertId ?? '');
+    for (const { alert } of Object.values(useAlertStore.getState().known)) {
+      if (!isAlarm(alert) && !isHeldBack(alert)) this.judged.set(alert.id, alert.raisedAt);
+    }
+    const noteTap = (): void => void this.foretold.set(usePushStore.getState().tapped?.alertId ?? '', false);
     noteTap();
-    this.stopWatchingTaps = usePushStore.subscribe(noteTap);
+    this.stops = [
+      usePushStore.subscribe(noteTap),
+      useAlertStore.subscribe(() => this.announce()),
+      // An acknowledgement that the server refuses leaves its alert unanswered.
+      useAcknowledgementStore.subscribe(() => this.announce()),
+      useClockStore.subscribe(() => this.isHoldingBack && this.announce()),
+      useConnectionStore.subscribe(({ lastHeardAt }) => (this.newsFrom ??= lastHeardAt)),
+    ];
   }
 
-  /** An alert that the socket has just reported as opened. */
+  /** An alert that the socket reports as opened is news whatever the clocks say. */
   opened(alertId: string): void {
-    if (this.seen.has(alertId)) return;
-    this.seen.add(alertId);
-    if (this.gathered.push(alertId) === 1) this.after(GATHER_MS, () => this.announceGathered());
-  }
-
-  /** Finds what opened while the socket was down. Of the first list ever, only alarms are news. */
-  listed(page: AlertIdPage): void {
-    const backTo = this.listedBackTo;
-    this.listedBackTo = reachOf(useAlertStore.getState().known, page);
-    // The cache's list may hold an alarm that has since been answered.
-    if (page.sequence < this.firstSequence) return;
-    const unseen = page.ids.filter((id) => !this.seen.has(id));
-    unseen.forEach((id) => this.seen.add(id));
-    const isNew = (id: string): boolean => backTo !== null && (heldAlert(id)?.startedAt ?? '') > backTo;
-    this.announce(unseen.filter((id) => isNew(id) || isAlarm(heldAlert(id))));
+    this.foretold.set(alertId, true);
   }
 
   stop(): void {
     clearInterval(this.repeater);
-    this.timers.forEach((timer) => clearTimeout(timer));
-    this.stopWatchingTaps();
+    clearTimeout(this.quiet);
+    this.stops.forEach((stop) => stop());
     dismissAnnouncement();
   }
 
-  private announceGathered(): void {
-    const alerts = this.gathered.reverse().flatMap((id) => heldAlert(id) ?? []);
-    this.gathered = [];
-    const fromBacklog = alerts.filter(isFromBacklog).map(({ id }) => id);
-    if (fromBacklog.length > 0) this.after(BACKLOG_WAIT_MS, () => this.announce(fromBacklog));
-    this.announce(alerts.map(({ id }) => id).filter((id) => !fromBacklog.includes(id)));
+  private announce(): void {
+    const { byAlert } = useAcknowledgementStore.getState();
+    const raised = Object.values(useAlertStore.getState().known)
+      .filter(({ alert, sequence }) => sequence > this.firstSequence && isUnanswered(alert, byAlert))
+      .map(({ alert }) => alert)
+      .filter(({ id, raisedAt }) => raisedAt !== null && raisedAt !== this.judged.get(id))
+      .filter(({ ownerId }) => (ownerId ?? this.memberId) === this.memberId);
+    const due = raised.filter((alert) => !isHeldBack(alert));
+    this.isHoldingBack = due.length < raised.length;
+    const news = due.filter((alert) => this.judge(alert));
+    if (news.length === 0) return;
+    const newIds = news.map(({ id }) => id).reverse();
+    useAnnouncementStore.setState(({ alertIds }) => ({ alertIds: [...new Set([...newIds, ...alertIds])] }));
+    if (news.some(({ severity }) => severity === 'critical')) this.sound('critical');
+    else if (wantsWarningsNow()) this.sound('warning');
   }
 
-  private announce(alertIds: string[]): void {
-    const alerts = unansweredNow(alertIds).filter(
-      ({ late, ownerId }) => !late && (ownerId ?? this.memberId) === this.memberId,
-    );
-    if (alerts.length === 0) return;
-    const all = [...new Set([...alerts, ...unansweredNow(useAnnouncementStore.getState().alertIds)])];
-    // Left in, the warning would follow the acknowledgement of its critical alert as if it were news.
-    const distinct = all.filter((alert) => !criticalCounterpart(alert, all));
-    useAnnouncementStore.setState({ alertIds: distinct.map(({ id }) => id) });
-    this.sound(alerts.some(({ severity }) => severity === 'critical') ? 'critical' : 'warning');
+  /** Whether an alert that has been raised is news. It is asked once for each time that it is raised. */
+  private judge(alert: Alert): boolean {
+    const foretold = this.foretold.get(alert.id);
+    this.foretold.delete(alert.id);
+    this.judged.set(alert.id, alert.raisedAt);
+    return foretold ?? (isAlarm(alert) || Date.parse(alert.raisedAt ?? '') > (this.newsFrom ?? Infinity));
   }
 
   private repeatAlarm(): void {
-    if (unansweredNow(useAnnouncementStore.getState().alertIds).some(isAlarm)) this.sound('critical');
+    const { alertIds } = useAnnouncementStore.getState();
+    const alerts = unanswered(alertIds, useAlertStore.getState().known, useAcknowledgementStore.getState().byAlert);
+    if (alerts.some(isAlarm)) this.sound('critical');
   }
 
   private sound(severity: Severity): void {
     if (this.sounding === 'critical' || this.sounding === severity) return;
     this.sounding = severity;
-    this.after(QUIET_AFTER_SOUND_MS, () => (this.sounding = null));
+    clearTimeout(this.quiet);
+    this.quiet = setTimeout(() => (this.sounding = null), QUIET_AFTER_SOUND_MS);
     void pushDevice.signal(severity);
-  }
-
-  private after(ms: number, run: () => void): void {
-    const timer = setTimeout(() => {
-      this.timers.delete(timer);
-      run();
-    }, ms);
-    this.timers.add(timer);
   }
 }

@@ -1,7 +1,9 @@
 import { MINUTE } from '@biogas/core';
+import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 import { onAppState } from '../../services/appState';
 import { pushDevice } from '../../services/pushDevice';
+import { saveIsWatching } from '../../services/watchStorage';
 import { ALARM_REPEAT_MS } from './announcementStore';
 import { serverNow } from '../live/clockStore';
 import { useConnectionStore } from '../live/connectionStore';
@@ -23,9 +25,24 @@ let isReliedOn = false;
 /** The wait for an outage to count, and then the wait between sounds. */
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export function silenceContactAlarm(): void {
+/** For the next start. Where storage fails, that start is as quiet as a first one. */
+function rememberWatch(isWatching: boolean): void {
+  saveIsWatching(isWatching).catch(() => undefined);
+}
+
+/** A browser sounds from a hidden tab too. A phone's app keeps watch only while it is in front. */
+function watchesNow(): boolean {
+  return Platform.OS === 'web' || AppState.currentState === 'active';
+}
+
+function stopSounding(): void {
   clearTimeout(timer);
   useContactAlarmStore.setState({ lost: null });
+}
+
+export function silenceContactAlarm(): void {
+  stopSounding();
+  rememberWatch(false);
 }
 
 /** For a user who is at the screen, or is leaving by choice: what follows is no surprise to them. */
@@ -45,16 +62,29 @@ function raise(cause: LostContact['cause']): void {
   keepSounding();
 }
 
+function awaitOutage(): void {
+  timer = setTimeout(() => raise('offline'), OUTAGE_MS);
+}
+
+/** For a screen that restarted while it kept watch: nobody may be there to see that it cannot connect. */
+export function resumeWatch(): void {
+  isReliedOn = mayOperate();
+  if (isReliedOn) awaitOutage();
+}
+
 /** Sounds when an app that was left watching goes deaf. It outlasts the session, whose end is one cause. */
 export function startContactAlarm(): () => void {
   const stops = [
     onAppState('foreground', disarmContactAlarm),
+    onAppState('background', () => watchesNow() || rememberWatch(false)),
     useConnectionStore.subscribe(({ status }, before) => {
       if (status === 'online') {
+        const wasWatching = isReliedOn && before.status === 'online';
         isReliedOn = mayOperate();
-        silenceContactAlarm();
+        stopSounding();
+        if (isReliedOn !== wasWatching) rememberWatch(isReliedOn && watchesNow());
       } else if (before.status === 'online' && isReliedOn) {
-        timer = setTimeout(() => raise('offline'), OUTAGE_MS);
+        awaitOutage();
       }
     }),
     useSessionStore.subscribe(({ session }, before) => {
@@ -62,11 +92,13 @@ export function startContactAlarm(): () => void {
       if (isMember && !wasMember) disarmContactAlarm();
       if (isMember || !isReliedOn) return;
       isReliedOn = false;
+      rememberWatch(false);
       raise('signedOut');
     }),
   ];
   return () => {
     stops.forEach((stop) => stop());
-    disarmContactAlarm();
+    isReliedOn = false;
+    stopSounding();
   };
 }

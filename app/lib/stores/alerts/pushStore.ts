@@ -3,6 +3,7 @@ import { accountService } from '../../services/accountService';
 import { ApiError } from '../../services/apiError';
 import { onAppState } from '../../services/appState';
 import { pushDevice } from '../../services/pushDevice';
+import type { PushTap } from '../../services/pushTypes';
 import { useConnectionStore } from '../live/connectionStore';
 
 export type PushState = 'checking' | 'on' | 'denied' | 'unavailable' | 'failed';
@@ -11,15 +12,15 @@ interface PushStore {
   state: PushState;
   reason: string | null;
   /** Waits here until navigation can open it. */
-  tappedAlertId: string | null;
+  tapped: PushTap | null;
 }
 
-export const usePushStore = create<PushStore>(() => ({ state: 'checking', reason: null, tappedAlertId: null }));
+export const usePushStore = create<PushStore>(() => ({ state: 'checking', reason: null, tapped: null }));
 
 const NOT_REGISTERED = 'This device could not be registered for push. The app keeps trying while it is open.';
 
 export function listenForTaps(): () => void {
-  return pushDevice.listen((tappedAlertId) => usePushStore.setState({ tappedAlertId }));
+  return pushDevice.listen((tapped) => usePushStore.setState({ tapped }));
 }
 
 /** The server drops a token that the push service has disowned, so a refused test registers again and is sent once more. */

@@ -1,10 +1,11 @@
 import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
 import { ApiError } from '../../services/apiError';
 import { CACHE_LIMIT_BYTES } from '../../services/cacheStorage';
-import { type KnownAlerts, useAlertStore } from '../alerts/alertStore';
+import { type HeardAlert, type KnownAlerts, useAlertStore } from '../alerts/alertStore';
 import { type ClockMark, markClock } from '../live/clockStore';
 import { useConnectionStore } from '../live/connectionStore';
 import { type PlantLive, useLiveStore } from '../live/liveStore';
+import { isActive } from '../../utils/alerts';
 import type { PlantInfo } from './queries';
 import { keys, queryClient } from './queryClient';
 import { nextSequence } from '../sequence';
@@ -18,7 +19,7 @@ export interface Snapshot {
   alerts: KnownAlerts;
 }
 
-const ALERTS_KEPT = 500;
+const ALERTS_KEPT = 1000;
 /** Each alert that is opened adds a chart and a timeline, which would otherwise crowd out the plants. */
 const DETAILS_KEPT = 20;
 
@@ -57,9 +58,11 @@ function keptQueries(queryKey: QueryKey = []): Query[] {
   return queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
 }
 
-function keptAlerts(): [string, KnownAlerts[string]][] {
+/** Those that need attention come first, then those that last. */
+function keptAlerts(): [string, HeardAlert][] {
+  const need = ({ alert }: HeardAlert): number => Number(alert.needsAttention) + Number(isActive(alert));
   return Object.entries(useAlertStore.getState().known)
-    .sort(([, a], [, b]) => Number(b.alert.needsAttention) - Number(a.alert.needsAttention) || b.sequence - a.sequence)
+    .sort(([, a], [, b]) => need(b) - need(a) || b.sequence - a.sequence)
     .slice(0, ALERTS_KEPT);
 }
 
@@ -81,7 +84,7 @@ function gather(fits: (piece: unknown) => boolean): Snapshot {
     if (values) plants[plantId] = values;
   }
 
-  const lists = [keys.plants, keys.alertCounts, keys.alertLists].flatMap((key) => keptQueries(key));
+  const lists = [keys.plants, keys.alertLists].flatMap((key) => keptQueries(key));
   lists.forEach(keepQuery);
   for (const info of plantList) {
     const plant = live[info.id];

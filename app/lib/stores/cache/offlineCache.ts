@@ -3,6 +3,7 @@ import { onAppState } from '../../services/appState';
 import { readCache, writeCache } from '../../services/cacheStorage';
 import { useAlertStore } from '../alerts/alertStore';
 import { type Snapshot, takeSnapshot } from './cacheSnapshot';
+import { upgradeSnapshot } from './cacheUpgrade';
 import { restoreClock } from '../live/clockStore';
 import { useConnectionStore } from '../live/connectionStore';
 import { resetLive } from '../live/liveStore';
@@ -14,7 +15,9 @@ const SAVE_DELAY_MS = SECOND;
 const SAVE_GAP_MS = 10 * SECOND;
 
 export async function restoreCache(owner: string): Promise<void> {
-  const snapshot = await readCache<Snapshot>(owner).catch(() => null);
+  const snapshot = await readCache<Snapshot>(owner)
+    .then((stored) => stored && upgradeSnapshot(stored))
+    .catch(() => null);
   if (!snapshot) return;
   resumeSequence(snapshot.sequence);
   restoreClock(snapshot.clock);

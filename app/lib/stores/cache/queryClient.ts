@@ -33,12 +33,14 @@ export const keys = {
   rules: (plantId: string) => ['plant', plantId, 'rules'] as const,
   dashboards: (plantId: string) => ['plant', plantId, 'dashboard'] as const,
   dashboard: (plantId: string, period: DashboardPeriod) => ['plant', plantId, 'dashboard', period] as const,
+  histories: (plantId: string) => ['plant', plantId, 'history'] as const,
   history: (request: HistoryRequest) => ['plant', request.plantId, 'history', request] as const,
   alerts: ['alerts'],
   alertLists: ['alerts', 'list'],
   alertList: (filter: AlertFilter) => ['alerts', 'list', filter] as const,
-  alertCounts: ['alerts', 'counts'],
+  alertTimelines: ['alerts', 'timeline'],
   alertTimeline: (alertId: string) => ['alerts', 'timeline', alertId] as const,
+  strandedAcknowledgements: ['strandedAcknowledgements'],
   reports: ['reports'],
   reportList: (plantId?: string) => ['reports', plantId ?? 'all'] as const,
   report: (reportId: string) => ['reports', 'one', reportId] as const,
@@ -59,17 +61,31 @@ export async function refresh(queryKey: QueryKey = []): Promise<void> {
 }
 
 const dueRefreshes = new Map<string, ReturnType<typeof setTimeout>>();
+const refreshedAt = new Map<string, number>();
 
-/** One refetch for a burst of changes. It lets a call under way finish, so that a slow link still gets answers. */
-export function refreshSoon(queryKey: QueryKey, delayMs = SECOND / 4): void {
-  const id = hashKey([queryKey, delayMs]);
+/**
+ * One refetch for a burst of changes, and at least `gapMs` after the last such one. It lets a call under way
+ * finish, so that a slow link still gets answers.
+ */
+export function refreshSoon(queryKey: QueryKey, delayMs = SECOND / 4, gapMs = 0): void {
+  const id = hashKey([queryKey, delayMs, gapMs]);
   if (dueRefreshes.has(id)) return;
   const run = (): void => {
     dueRefreshes.delete(id);
-    if (queryClient.isFetching({ queryKey }) > 0) refreshSoon(queryKey, delayMs);
-    else void queryClient.invalidateQueries({ queryKey });
+    if (queryClient.isFetching({ queryKey }) > 0) return refreshSoon(queryKey, delayMs, gapMs);
+    if (gapMs > 0) refreshedAt.set(id, performance.now());
+    void queryClient.invalidateQueries({ queryKey });
   };
-  dueRefreshes.set(id, setTimeout(run, delayMs));
+  const restMs = (refreshedAt.get(id) ?? -Infinity) + gapMs - performance.now();
+  dueRefreshes.set(id, setTimeout(run, Math.max(delayMs, restMs)));
+}
+
+/** Only the timelines that have been opened, so that a storm of alerts sets no timer for each. */
+export function refreshTimelines(alertIds: string[]): void {
+  const changed = new Set<unknown>(alertIds);
+  for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: keys.alertTimelines })) {
+    if (changed.has(queryKey.at(-1))) refreshSoon(queryKey);
+  }
 }
 
 /** Saved data whose refetch failed shows no Retry, so it is tried again at once. A Retry button gets a minute first. */
@@ -85,5 +101,6 @@ export function retryFailedQueries(): void {
 export function clearQueries(): void {
   dueRefreshes.forEach((timer) => clearTimeout(timer));
   dueRefreshes.clear();
+  refreshedAt.clear();
   queryClient.clear();
 }

@@ -2,27 +2,35 @@ import { create } from 'zustand';
 import { serverNow } from './clockStore';
 
 interface ConnectionState {
-  /** `connecting` lasts a few seconds at most: at start-up, and when a connection is replaced. */
+  /**
+   * `online` begins once the app has caught up. `connecting` lasts a few seconds at most: at start-up, and
+   * when a connection is replaced.
+   */
   status: 'connecting' | 'online' | 'offline';
   /** Whether an attempt to connect is under way. */
   attempting: boolean;
-  /** The server's time when it was last heard. */
+  /** The server's time when the app was last known to be up to date. */
   lastHeardAt: number | null;
-  /** What has a higher sequence number was learnt since the app last came online. */
-  onlineFrom: number;
+  /** What has a higher sequence number was learnt on the latest connection. */
+  subscribedAt: number;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   status: 'connecting',
   attempting: false,
   lastHeardAt: null,
-  onlineFrom: 0,
+  subscribedAt: 0,
 }));
 
 export const OFFLINE_REASON = 'You are offline. This needs a connection.';
 
 export function isOffline(): boolean {
   return useConnectionStore.getState().status === 'offline';
+}
+
+/** Whether the socket would have told of any change since the answer or message with this number. */
+export function isUpToDate({ status, subscribedAt }: ConnectionState, sequence = 0): boolean {
+  return status === 'online' && sequence > subscribedAt;
 }
 
 export function markOffline(attempting: boolean): void {

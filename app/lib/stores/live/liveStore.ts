@@ -1,6 +1,7 @@
 import type { Latest, LiveMessage, Parameter, Plant, PlantStatus, Sparklines } from '@biogas/core';
 import { create } from 'zustand';
 import { nextSequence } from '../sequence';
+import { createBatch } from './batch';
 import { extendTrail, mergeTrails, type Trail } from './trail';
 
 /** Everything about a plant that changes with its readings. */
@@ -13,9 +14,6 @@ export interface PlantLive {
 }
 
 type PlantMessage = Extract<LiveMessage, { type: 'reading' | 'status' }>;
-
-/** Messages gather for this long, so that a collector's post is one write and one redraw. */
-const BATCH_MS = 40;
 
 export const useLiveStore = create<{ plants: Record<string, PlantLive> }>(() => ({ plants: {} }));
 
@@ -51,17 +49,12 @@ function applyMessage(plant: PlantLive, message: PlantMessage, sequence: number)
   if (at > (plant.lastReading.at ?? 0)) plant.lastReading = { at, sequence };
 }
 
-let batch: { message: PlantMessage; sequence: number }[] = [];
-let batchTimer: ReturnType<typeof setTimeout> | undefined;
-
-function applyBatch(): void {
-  const messages = batch;
-  batch = [];
-  update((edit) => messages.forEach(({ message, sequence }) => applyMessage(edit(message.plantId), message, sequence)));
-}
+const batch = createBatch<{ message: PlantMessage; sequence: number }>((messages) =>
+  update((edit) => messages.forEach(({ message, sequence }) => applyMessage(edit(message.plantId), message, sequence))),
+);
 
 export function receivePlantMessage(message: PlantMessage): void {
-  if (batch.push({ message, sequence: nextSequence() }) === 1) batchTimer = setTimeout(applyBatch, BATCH_MS);
+  batch.add({ message, sequence: nextSequence() });
 }
 
 export function recordPlants(plants: Plant[], sequence: number): void {
@@ -92,7 +85,6 @@ export function recordSparklines(plantId: string, { from, series }: Sparklines):
 }
 
 export function resetLive(plants: Record<string, PlantLive> = {}): void {
-  clearTimeout(batchTimer);
-  batch = [];
+  batch.clear();
   useLiveStore.setState({ plants });
 }

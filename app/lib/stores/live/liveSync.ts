@@ -1,5 +1,6 @@
 import { HEARTBEAT_MS, type LiveMessage, SECOND } from '@biogas/core';
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import type { AlertFilter } from '../../services/alertService';
 import { onAppState } from '../../services/appState';
 import { LiveSocket, SILENCE_LIMIT_MS } from '../../services/liveSocket';
 import { onNetworkChange } from '../../services/networkChanges';
@@ -7,10 +8,12 @@ import type { Session } from '../../services/sessionStorage';
 import { flushAcknowledgements } from '../alerts/acknowledgementStore';
 import { forgetAlerts } from '../alerts/alertStore';
 import { Announcer } from '../alerts/announcementStore';
+import { catchUp } from './catchUp';
 import { serverNow, setServerTime, tickClock } from './clockStore';
 import { isOffline, markOffline, useConnectionStore } from './connectionStore';
 import { applyNews } from './liveMessages';
-import { alertListQuery, forgetSettledAlerts, plantsQuery } from '../cache/queries';
+import { alertListQuery, CURRENT_ALERTS } from '../cache/alertQueries';
+import { plantsQuery } from '../cache/queries';
 import { keys, queryClient, refresh, retryFailedQueries } from '../cache/queryClient';
 import { nextSequence } from '../sequence';
 import { refreshMe } from '../session/sessionStore';
@@ -21,12 +24,23 @@ const PATIENCE_MS = 4 * SECOND;
 /** A lead this small is the phone's clock drifting, which would add up over days on one connection. */
 const DRIFT_MS = SECOND / 10;
 
+/** Of each list of current alerts. The server pages by time, so a storm's first alert is on its last page. */
+const MOST_PAGES = 8;
+
+function followAlerts(filter: AlertFilter): () => void {
+  const observer = new InfiniteQueryObserver(queryClient, alertListQuery(filter));
+  return observer.subscribe(({ data, hasNextPage, isFetching, isError }) => {
+    if (hasNextPage && !isFetching && !isError && (data?.pages.length ?? 0) < MOST_PAGES) void observer.fetchNextPage();
+  });
+}
+
 /** Keeps the stores and queries in step with the server for one session, whichever screen is open. */
 class LiveSync {
   private readonly socket: LiveSocket;
   private readonly announcer: Announcer;
   private readonly stops: (() => void)[];
   private patience: ReturnType<typeof setTimeout> | undefined;
+  private stopCatchingUp: (() => void) | undefined;
   private plantIds: string[] = [];
   /** Null until this connection's first subscription is confirmed. */
   private subscribed: string[] | null = null;
@@ -40,7 +54,7 @@ class LiveSync {
     });
     this.stops = [
       this.followPlants(),
-      this.followCurrentAlerts(),
+      ...CURRENT_ALERTS.map(followAlerts),
       onNetworkChange(() => this.connect()),
       onAppState('foreground', () => this.onForeground()),
     ];
@@ -52,7 +66,7 @@ class LiveSync {
   }
 
   stop(): void {
-    clearTimeout(this.patience);
+    this.stopWaiting();
     this.stops.forEach((stop) => stop());
     this.socket.stop();
     this.announcer.stop();
@@ -74,18 +88,6 @@ class LiveSync {
     gone.forEach((id) => queryClient.removeQueries({ queryKey: keys.plant(id), type: 'inactive' }));
   }
 
-  private followCurrentAlerts(): () => void {
-    const observer = new InfiniteQueryObserver(queryClient, alertListQuery({ needsAttention: true }));
-    const follow = (): void => {
-      const page = observer.getCurrentResult().data?.pages[0];
-      if (!page) return;
-      forgetSettledAlerts(page);
-      this.announcer.listed(page);
-    };
-    follow();
-    return observer.subscribe(follow);
-  }
-
   /** A phone that slept may hold a socket that died without a word. */
   private onForeground(): void {
     tickClock();
@@ -95,15 +97,20 @@ class LiveSync {
     flushAcknowledgements();
   }
 
+  private stopWaiting(): void {
+    clearTimeout(this.patience);
+    this.stopCatchingUp?.();
+  }
+
   private onAttempt(): void {
     this.subscribed = null;
-    clearTimeout(this.patience);
+    this.stopWaiting();
     if (!isOffline()) this.patience = setTimeout(() => markOffline(true), PATIENCE_MS);
     useConnectionStore.setState({ status: isOffline() ? 'offline' : 'connecting', attempting: true });
   }
 
   private onDrop(): void {
-    clearTimeout(this.patience);
+    this.stopWaiting();
     markOffline(false);
     // A refused handshake looks like an outage, so a plain call tells them apart. It may also get through where sockets do not.
     void refreshMe().then((answered) => answered && flushAcknowledgements());
@@ -122,7 +129,7 @@ class LiveSync {
     const lag = serverNow() - ts;
     if (!isFirst && lag > SILENCE_LIMIT_MS) return this.connect();
     if (isFirst || lag < DRIFT_MS) setServerTime(ts);
-    useConnectionStore.setState({ lastHeardAt: serverNow() });
+    if (useConnectionStore.getState().status === 'online') useConnectionStore.setState({ lastHeardAt: serverNow() });
     if (isFirst) return this.socket.subscribe(this.plantIds);
     retryFailedQueries();
     flushAcknowledgements();
@@ -132,10 +139,16 @@ class LiveSync {
   private onSubscribed(plantIds: string[]): void {
     const before = this.subscribed;
     this.subscribed = plantIds;
-    if (before === null || plantIds.some((id) => !before.includes(id))) void refresh();
-    if (before !== null) return;
-    clearTimeout(this.patience);
-    useConnectionStore.setState({ status: 'online', attempting: false, onlineFrom: nextSequence() });
+    if (before !== null) {
+      if (plantIds.some((id) => !before.includes(id))) void refresh();
+      return;
+    }
+    useConnectionStore.setState({ subscribedAt: nextSequence() });
+    const needed = [keys.plants, ...CURRENT_ALERTS.map(keys.alertList), ...plantIds.map(keys.parameters)];
+    this.stopCatchingUp = catchUp(needed, () => {
+      this.stopWaiting();
+      useConnectionStore.setState({ status: 'online', attempting: false, lastHeardAt: serverNow() });
+    });
     void refreshMe();
     flushAcknowledgements();
   }

@@ -1,9 +1,16 @@
+import { SECOND } from '@biogas/core';
 import { accountService } from '../../services/accountService';
 import type { ApiError } from '../../services/apiError';
+import { onAppState } from '../../services/appState';
+import { onNetworkChange } from '../../services/networkChanges';
 import { type EndedSession, loadEndedSessions, saveEndedSessions } from '../../services/sessionStorage';
 import { discardAcknowledgements } from '../alerts/acknowledgementStore';
 import { disarmContactAlarm } from '../alerts/contactAlarm';
 import { endSession, useSessionStore } from './sessionStore';
+
+const RETRY_MS = 30 * SECOND;
+
+let retry: ReturnType<typeof setTimeout> | undefined;
 
 /** Takes effect on this device at once. The server is told now or when it can be, since until then it goes on pushing. */
 export async function signOut(): Promise<void> {
@@ -15,7 +22,7 @@ export async function signOut(): Promise<void> {
   await saveEndedSessions([...(await loadEndedSessions()), ended]).catch(() => undefined);
   disarmContactAlarm();
   endSession();
-  tellServer(ended).catch(() => undefined);
+  tellServer(ended).catch(retryLater);
 }
 
 async function tellServer(ended: EndedSession): Promise<void> {
@@ -25,9 +32,20 @@ async function tellServer(ended: EndedSession): Promise<void> {
   await saveEndedSessions((await loadEndedSessions()).filter(({ token }) => token !== ended.token));
 }
 
-/** Those that fail again stay for the next time. */
-export function finishSignOuts(): void {
+function retryLater(): void {
+  clearTimeout(retry);
+  retry = setTimeout(finishSignOuts, RETRY_MS);
+}
+
+function finishSignOuts(): void {
   loadEndedSessions()
     .then((sessions) => Promise.all(sessions.map(tellServer)))
-    .catch(() => undefined);
+    .catch(retryLater);
+}
+
+/** Keeps trying the sign-outs that their servers have yet to hear of. Gives the function that stops. */
+export function startFinishingSignOuts(): () => void {
+  const stops = [onNetworkChange(finishSignOuts), onAppState('foreground', finishSignOuts), () => clearTimeout(retry)];
+  finishSignOuts();
+  return () => stops.forEach((stop) => stop());
 }

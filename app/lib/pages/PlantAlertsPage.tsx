@@ -1,0 +1,102 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CountBadges } from '../components/alerts/AlertBadges';
+import { AlertRow } from '../components/alerts/AlertRow';
+import { LiveValuesButton } from '../components/alerts/LiveValuesButton';
+import { NoteField } from '../components/alerts/NoteField';
+import { Button } from '../components/commons/Button';
+import { FooterPage } from '../components/commons/FooterPage';
+import { Section } from '../components/commons/Section';
+import { EmptyState, LoadedPage, Unloaded } from '../components/commons/States';
+import { LeaveQuestion } from '../components/forms/FormPage';
+import { Row } from '../components/primitives/Row';
+import { Text } from '../components/primitives/Text';
+import { type PlantAlerts, usePlantAlerts } from '../hooks/alerts/usePlantAlerts';
+import { type LivePlant, usePlant } from '../hooks/data';
+import { useIsOffline } from '../hooks/useIsOffline';
+import type { RootPageProps } from '../navigation/routes';
+import { describeLasting } from '../utils/alertGroups';
+import { tw } from '../utils/theme';
+import { counted } from '../utils/words';
+
+function Footer({ alerts, focusNote }: { alerts: PlantAlerts; focusNote: boolean }): ReactElement {
+  const { form, count, leftOut, paused } = alerts;
+  return (
+    <>
+      <NoteField form={form} autoFocus={focusNote} onSubmitEditing={paused ? undefined : form.submit} />
+      {leftOut > 0 && (
+        <Text role="status" variant="label" colour="alarm">
+          {`Not included: ${counted(leftOut, 'alert')} that opened while you typed`}
+        </Text>
+      )}
+      <Button
+        label={count > 1 ? `Acknowledge all ${count}` : 'Acknowledge'}
+        largestScale={1.3}
+        busy={form.saving}
+        disabled={paused}
+        onPress={() => paused || form.submit()}
+      />
+    </>
+  );
+}
+
+function NoAlerts(): ReactElement {
+  return useIsOffline() ? (
+    <EmptyState
+      icon={CloudOff}
+      title="None when last connected"
+      message="New ones will show once you are back online."
+    />
+  ) : (
+    <EmptyState icon={CheckCheck} title="Nothing needs attention" message="Earlier alerts are in the Alerts tab." />
+  );
+}
+
+function AlertsOfPlant({ plant, focusNote }: { plant: LivePlant; focusNote: boolean }): ReactElement {
+  const alerts = usePlantAlerts(plant.id);
+  const { list, needingAttention, lasting, count, form } = alerts;
+  const lastingText = describeLasting(lasting);
+  return (
+    <FooterPage
+      title={plant.name}
+      width="reading"
+      footer={count > 0 && <Footer alerts={alerts} focusNote={focusNote} />}
+    >
+      {!list.data && <Unloaded resource={list} />}
+      {list.data?.length === 0 && !lastingText && <NoAlerts />}
+      {needingAttention.length > 0 && (
+        <View style={tw`gap-2`}>
+          <Row style={tw`pb-1`}>
+            <CountBadges alerts={needingAttention} />
+            <Text variant="caption">Oldest first</Text>
+          </Row>
+          {needingAttention.map((alert) => (
+            <AlertRow key={alert.id} alert={alert} />
+          ))}
+        </View>
+      )}
+      {lastingText && (
+        <Section title={lastingText}>
+          <View style={tw`gap-2`}>
+            {lasting.map((alert) => (
+              <AlertRow key={alert.id} alert={alert} />
+            ))}
+          </View>
+        </Section>
+      )}
+      <LiveValuesButton plantId={plant.id} />
+      <LeaveQuestion when={form.dirty} />
+    </FooterPage>
+  );
+}
+
+/** A plant's alerts in the order that they began, so that the cause of a trip is on top. */
+export function PlantAlertsPage({ route: { params } }: RootPageProps<'PlantAlerts'>): ReactElement {
+  return (
+    <LoadedPage title="Alerts" resource={usePlant(params.plantId)}>
+      {(plant) => <AlertsOfPlant plant={plant} focusNote={params.focus === 'note'} />}
+    </LoadedPage>
+  );
+}

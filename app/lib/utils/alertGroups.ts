@@ -1,0 +1,56 @@
+import type { Alert, Severity } from '@biogas/core';
+import { criticalFirst, oldestFirst } from './alerts';
+import { counted } from './words';
+
+/** Alerts of one plant that share a card, oldest first. */
+export interface AlertGroup {
+  id: string;
+  alerts: Alert[];
+  /** The first critical alert, or else the first warning. In a trip it is the likeliest cause. */
+  lead: Alert;
+}
+
+export function groupOf(alerts: readonly [Alert, ...Alert[]]): AlertGroup {
+  const sorted = oldestFirst(alerts);
+  const lead = sorted.find(({ severity }) => severity === 'critical') ?? sorted[0] ?? alerts[0];
+  return { id: lead.plantId, alerts: sorted, lead };
+}
+
+/** The gravest plant comes first, then the one whose trouble began last. So further alerts do not move a card. */
+export function groupByPlant(alerts: readonly Alert[]): AlertGroup[] {
+  const byPlant = new Map<string, [Alert, ...Alert[]]>();
+  for (const alert of alerts) {
+    const ofPlant = byPlant.get(alert.plantId);
+    if (ofPlant) ofPlant.push(alert);
+    else byPlant.set(alert.plantId, [alert]);
+  }
+  const groups = new Map([...byPlant].map(([plantId, ofPlant]) => [plantId, groupOf(ofPlant)]));
+  const gravest = [...groups.values()].flatMap((group) => criticalFirst(group.alerts).slice(0, 1));
+  return criticalFirst(oldestFirst(gravest).reverse()).flatMap(({ plantId }) => groups.get(plantId) ?? []);
+}
+
+/** The alert that the lead must not hide: the latest one marked "always notify", or else the latest of the gravest. */
+export function secondMention(lead: Alert, among: readonly Alert[]): Alert | undefined {
+  const others = oldestFirst(among.filter(({ id }) => id !== lead.id)).reverse();
+  return others.find(({ alwaysNotify }) => alwaysNotify) ?? criticalFirst(others)[0];
+}
+
+/** "2 critical" and "5 warnings", for the severities that there are. */
+export function severityCounts(alerts: readonly Alert[]): { severity: Severity; label: string }[] {
+  return (['critical', 'warning'] as const).flatMap((severity) => {
+    const count = alerts.filter((alert) => alert.severity === severity).length;
+    return count === 0
+      ? []
+      : { severity, label: severity === 'critical' ? `${count} critical` : counted(count, 'warning') };
+  });
+}
+
+/** "2 acknowledged, still out of range", of alerts that last and need no attention; null if there are none. */
+export function describeLasting(alerts: readonly Alert[]): string | null {
+  if (alerts.length === 0) return null;
+  const acknowledged = alerts.filter(({ ackAt }) => ackAt !== null).length;
+  const muted = alerts.length - acknowledged;
+  const counts = [acknowledged > 0 && `${acknowledged} acknowledged`, muted > 0 && `${muted} muted`];
+  const standing = alerts.every(({ kind }) => kind === 'threshold') ? 'still out of range' : 'not yet resolved';
+  return `${counts.filter(Boolean).join(' and ')}, ${standing}`;
+}
