@@ -3,6 +3,8 @@ import { chromiumOptions } from './scripts/programs.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  // With TEST_ENGINE=postgres, this starts the cluster that the tests' servers use.
+  globalSetup: process.env.TEST_ENGINE === 'postgres' ? './server/test/support/globalSetup.ts' : undefined,
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,

@@ -3,6 +3,9 @@ import { join } from 'node:path';
 import { ROOT, run } from './lib.js';
 import { findChromium, findPostgres, GET_POSTGRES } from './programs.js';
 
+const NO_POSTGRES = !findPostgres() && GET_POSTGRES;
+const NO_CHROMIUM = !findChromium() && 'Chromium: run "apt-get install chromium", or set CHROMIUM to its path';
+
 /** @type {{ name: string, command: string, cwd?: string, env?: Record<string, string>, missing?: string | false }[]} */
 const SUITES = [
   { name: 'Core and server on SQLite', command: 'npx vitest run', env: { TEST_ENGINE: 'sqlite' } },
@@ -10,13 +13,16 @@ const SUITES = [
     name: 'Server on PostgreSQL',
     command: 'npx vitest run server/',
     env: { TEST_ENGINE: 'postgres' },
-    missing: !findPostgres() && GET_POSTGRES,
+    missing: NO_POSTGRES,
   },
   { name: 'App under the iOS and Android presets', command: 'npx jest', cwd: 'app' },
+  { name: 'Browser on SQLite', command: 'npx playwright test', env: { TEST_ENGINE: 'sqlite' }, missing: NO_CHROMIUM },
   {
-    name: 'Browser',
-    command: 'npx playwright test',
-    missing: !findChromium() && 'Chromium: run "apt-get install chromium", or set CHROMIUM to its path',
+    name: 'Browser on PostgreSQL: the core job and offline use',
+    // The test that sits out a time limit asks nothing of the database.
+    command: 'npx playwright test coreJob offline poorSignal --grep-invert @waits',
+    env: { TEST_ENGINE: 'postgres' },
+    missing: NO_CHROMIUM || NO_POSTGRES,
   },
 ];
 
