@@ -18,6 +18,7 @@ export * from './notifications/pushFormat';
 export * from './notifications/quietHours';
 export * from './notifications/sentLog';
 export * from './notifications/waits';
+export * from './readings/clocks';
 export * from './readings/freshness';
 export * from './readings/kinds';
 export * from './readings/possible';

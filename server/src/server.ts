@@ -43,7 +43,7 @@ export async function startServerOn(
   try {
     const api = createApi(config);
     const hub = new Hub(db, clock);
-    const monitor = new Monitor(db, clock, (messages) => {
+    const monitor = new Monitor(db, clock, api.log, (messages) => {
       notifier.hear(messages);
       hub.publish(messages);
     });

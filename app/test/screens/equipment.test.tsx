@@ -8,7 +8,12 @@ beforeEach(() => {
   server.postReading(server.addParameter(plant), 97.4);
   compressor = { id: newId(), plantId: plant.id, name: 'Compressor 1', type: 'compressor', note: null };
   server.equipment.push(
-    Object.assign(compressor, { status: 'running', statusSource: 'collector', collectorStatus: 'running' }),
+    Object.assign(compressor, {
+      status: 'running',
+      statusSource: 'collector',
+      collectorStatus: 'running',
+      reportedAt: new Date().toISOString(),
+    }),
   );
   server.on('PATCH /equipment/:id', ({ body: { status, note } }) =>
     Object.assign(compressor, { note, status: status ?? 'running', statusSource: status ? 'manual' : 'collector' }),

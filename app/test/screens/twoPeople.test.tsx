@@ -24,7 +24,13 @@ beforeEach(() => {
   const limits = { condition: 'below', low: 95, high: null, delayMin: 0, severity: 'warning', enabled: true };
   rule = { ...ofPlant(), ...limits, parameterId: methane.id, ownerId: null, plantWide: true, fromRange: null };
   server.rules.push(rule);
-  const status = { status: 'running', statusSource: 'collector', collectorStatus: 'running', note: null };
+  const status = {
+    status: 'running',
+    statusSource: 'collector',
+    collectorStatus: 'running',
+    reportedAt: null,
+    note: null,
+  };
   compressor = { ...ofPlant(), ...status, name: 'Compressor 1', type: 'compressor' };
   server.equipment.push(compressor);
   server.on('PATCH /members/:id', ({ body }) => Object.assign(server.users.operator.member, body));

@@ -5,7 +5,13 @@ import { DAY } from '../time';
 /** An alert that was never news needs attention for this long after its end. */
 export const LATE_ATTENTION_MS = 7 * DAY;
 
-const BY_A_PERSON: (Resolution | null)[] = ['by_hand', 'rule_changed', 'rule_disabled', 'rule_deleted'];
+const BY_A_PERSON: (Resolution | null)[] = [
+  'by_hand',
+  'rule_changed',
+  'rule_disabled',
+  'rule_deleted',
+  'equipment_deleted',
+];
 
 export function wasEndedByPerson({ resolution }: Pick<Alert, 'resolution'>): boolean {
   return BY_A_PERSON.includes(resolution);

@@ -3,7 +3,7 @@ import { type Bounds, sideOf } from '../readings/ranges';
 import type { Alert, Resolution } from '../schemas/alerts';
 
 // Kinds and resolutions are any text here, since an app can be older than its server.
-type Described = Pick<Alert, 'parameterName' | 'unit' | 'low' | 'high' | 'peakValue'> & { kind: string };
+type Described = Pick<Alert, 'parameterName' | 'cause' | 'unit' | 'low' | 'high' | 'peakValue'> & { kind: string };
 
 export const RESOLUTION_TEXT: Record<Resolution, string> = {
   back_in_range: 'Back in range',
@@ -12,6 +12,7 @@ export const RESOLUTION_TEXT: Record<Resolution, string> = {
   corrected: 'Readings that came later do not bear it out',
   data_returned: 'Data returned',
   fault_cleared: 'The fault was cleared',
+  equipment_deleted: 'The equipment was deleted',
   by_hand: 'Resolved by hand',
   rule_changed: 'The rule was changed',
   rule_disabled: 'The rule was switched off',
@@ -38,7 +39,7 @@ export function brokenBounds({ low, high, peakValue }: Pick<Alert, 'low' | 'high
 export function alertTitle(alert: Described): string {
   const { kind, parameterName: name } = alert;
   if (kind === 'threshold') return `${name} ${describeBounds(brokenBounds(alert), alert.unit ?? '')}`;
-  if (kind === 'data_loss') return 'Data loss: the plant stopped reporting';
+  if (kind === 'data_loss') return `Data loss: ${alert.cause ?? 'the plant stopped reporting'}`;
   if (kind === 'sensor_silent') return `${name} has no usable readings`;
   if (kind === 'values_frozen') return 'Values frozen: the collector keeps sending the same readings';
   if (kind === 'equipment_fault') return `${name} reports a fault`;

@@ -20,6 +20,8 @@ export interface CollectorMessage {
   ts: number;
   /** False when the server supplied the time. */
   stamped: boolean;
+  /** Which of the request's messages it came in. */
+  index: number;
   readings: CollectorReading[];
   equipment: { name: string; status: EquipmentStatus }[];
 }
@@ -32,12 +34,20 @@ export interface MessageFields extends Fields {
 /** What the messages of one request share. */
 export interface RequestContext {
   now: number;
+  /** The message that is being read. */
+  index: number;
   warnings: Set<string>;
   unstampedTags: Set<string>;
   reject(reason: string, tag?: string | null): void;
 }
 
-const emptyMessage = (ts: number, stamped: boolean): CollectorMessage => ({ ts, stamped, readings: [], equipment: [] });
+const emptyMessage = (ts: number, stamped: boolean, index: number): CollectorMessage => ({
+  ts,
+  stamped,
+  index,
+  readings: [],
+  equipment: [],
+});
 
 /** Sorts the entries of one message by time. An entry's own time comes before its message's. */
 class MessageReader {
@@ -106,7 +116,7 @@ class MessageReader {
     if (!stamp.ok) return stamp.reason;
     if (this.whole.stamped && stamp.ts === this.whole.ts) return this.whole;
     this.byOwnTime ??= new Map();
-    const place = this.byOwnTime.get(stamp.ts) ?? emptyMessage(stamp.ts, true);
+    const place = this.byOwnTime.get(stamp.ts) ?? emptyMessage(stamp.ts, true, this.whole.index);
     this.byOwnTime.set(stamp.ts, place);
     return place;
   }
@@ -121,7 +131,7 @@ export function parseMessage(fields: MessageFields, context: RequestContext): Co
     return [];
   }
   warnOfIgnored(fields, warnings);
-  const whole = emptyMessage(stamp.ts, fields.times.length > 0);
+  const whole = emptyMessage(stamp.ts, fields.times.length > 0, context.index);
   const reader = new MessageReader(context, whole, readQuality(fields.qualities, warnings));
   for (const input of fields.readings ?? []) reader.takeReading(input);
   for (const input of fields.equipment ?? []) reader.takeEquipment(input);

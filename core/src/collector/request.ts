@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { isAhead } from '../readings/clocks';
 import { STALE_AFTER_MS } from '../readings/freshness';
 import type { IngestResult } from '../schemas/readings';
 import { formatDuration } from '../time';
@@ -46,6 +47,10 @@ function checkSize(count: number): void {
   throw new CollectorError('too_many_readings', `Send at most ${LIMITS.ingestReadings} readings in a request`);
 }
 
+export function rejectReading({ rejected }: CollectorRequest, refusal: IngestResult['rejected'][number]): void {
+  if (rejected.length < LIMITS.ingestListEntries) rejected.push(refusal);
+}
+
 /** Reads a collector's JSON. It is written by hand because it runs for every reading and forgives per reading. */
 export function parseCollectorRequest(body: unknown, siteCode: string, now: number): CollectorRequest {
   const inputs: unknown[] = Array.isArray(body) ? body : [body];
@@ -61,17 +66,15 @@ export function parseCollectorRequest(body: unknown, siteCode: string, now: numb
   }
 
   const request: CollectorRequest = { messages: [], rejected: [], warnings: new Set() };
-  let index = 0;
   const context: RequestContext = {
     now,
+    index: 0,
     warnings: request.warnings,
     unstampedTags: new Set(),
-    reject(reason, tag = null) {
-      if (request.rejected.length < LIMITS.ingestListEntries) request.rejected.push({ message: index, tag, reason });
-    },
+    reject: (reason, tag = null) => rejectReading(request, { message: context.index, tag, reason }),
   };
-  for (; index < items.length; index++) {
-    const item = items[index];
+  for (; context.index < items.length; context.index++) {
+    const item = items[context.index];
     if (!item) context.reject(SHAPE);
     else if (item.conflict) context.reject(item.conflict);
     else if (namesAnotherPlant(item, siteCode)) context.reject(wrongPlant(item));
@@ -84,6 +87,11 @@ export function parseCollectorRequest(body: unknown, siteCode: string, now: numb
   const age = now - (request.messages.find(({ readings }) => readings.length > 0)?.ts ?? now);
   if (age > STALE_AFTER_MS) {
     const warning = `Readings are up to ${formatDuration(age)} old. If this is no backlog, check the collector’s clock`;
+    request.warnings = new Set([warning, ...request.warnings]);
+  }
+  const newest = request.messages.at(-1)?.ts ?? now;
+  if (isAhead(newest, now)) {
+    const warning = `Stamps are up to ${formatDuration(newest - now)} ahead of the server: check the collector’s clock`;
     request.warnings = new Set([warning, ...request.warnings]);
   }
   return request;

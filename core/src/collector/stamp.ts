@@ -1,10 +1,10 @@
-import { formatDuration, MINUTE, SECOND } from '../time';
+import { isFarAhead } from '../readings/clocks';
+import { formatDuration, SECOND } from '../time';
 import type { Fields } from './fields';
 
 export type ParsedStamp = { ok: true; ts: number } | { ok: false; reason: string };
 
 const EARLIEST = Date.UTC(2000, 0, 1);
-const MAX_AHEAD_MS = 5 * MINUTE;
 // As seconds this is the year 5138 and as milliseconds 1973, so no valid stamp can be read in two units.
 const SMALLEST_EPOCH_MS = 1e11;
 const LARGEST_EPOCH_MS = SMALLEST_EPOCH_MS * 1000;
@@ -46,7 +46,7 @@ function readTime(input: unknown): number | string {
 
 function clockFault(ts: number, now: number): string | null {
   if (ts < EARLIEST) return 'is before 2000';
-  return ts - now > MAX_AHEAD_MS ? `is ${formatDuration(ts - now)} ahead of the server` : null;
+  return isFarAhead(ts, now) ? `is ${formatDuration(ts - now)} ahead of the server` : null;
 }
 
 /** The one time that a message, a reading or an equipment entry gives, or null if it gives none. */

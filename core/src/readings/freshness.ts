@@ -1,6 +1,7 @@
 import type { Latest } from '../schemas/parameters';
 import type { PlantStatus } from '../schemas/plants';
-import { MINUTE, SECOND } from '../time';
+import { MINUTE } from '../time';
+import { isFarAhead } from './clocks';
 
 export const STALE_AFTER_MS = 5 * MINUTE;
 export const OFFLINE_AFTER_MS = 30 * MINUTE;
@@ -8,12 +9,9 @@ export const OFFLINE_AFTER_MS = 30 * MINUTE;
 /** In figures a value holds this long at most, and a longer pause is a gap. */
 export const MAX_HOLD_MS = 10 * MINUTE;
 
-// Even a correct gateway clock can run slightly ahead of the server's.
-const CLOCK_SKEW_MS = 5 * SECOND;
-
 export function plantStatusAt(lastReadingAt: number | null, now: number): PlantStatus {
   if (lastReadingAt === null || now - lastReadingAt > OFFLINE_AFTER_MS) return 'offline';
-  return now - lastReadingAt < STALE_AFTER_MS ? 'online' : 'stale';
+  return isCurrent(lastReadingAt, null, now) ? 'online' : 'stale';
 }
 
 /** The age at which a parameter's value turns grey. */
@@ -26,6 +24,11 @@ export function silentAfterMs(intervalMin: number | null): number {
   return Math.max(OFFLINE_AFTER_MS, 3 * (intervalMin ?? 0) * MINUTE);
 }
 
+/** Whether what was reported at `ts` may be shown as live. */
+export function isCurrent(ts: number, intervalMin: number | null, now: number): boolean {
+  return now - ts < staleAfterMs(intervalMin) && !isFarAhead(ts, now);
+}
+
 /** The value that rules and figures go by. Good and suspect readings have one. */
 export function usableValue({ value, quality }: Pick<Latest, 'value' | 'quality'>): number | null {
   return quality === 'bad' ? null : value;
@@ -33,10 +36,5 @@ export function usableValue({ value, quality }: Pick<Latest, 'value' | 'quality'
 
 /** The value that may be shown as live: null when the newest reading is old or bad. */
 export function currentValue(latest: Latest | null, intervalMin: number | null, now: number): number | null {
-  return latest && now - Date.parse(latest.ts) < staleAfterMs(intervalMin) ? usableValue(latest) : null;
-}
-
-/** Whether a reading takes over from the newest one. A stamp in the future never holds back a current one. */
-export function supersedes(ts: number, newestTs: number, now: number): boolean {
-  return ts > newestTs || (newestTs > now && ts >= now - MINUTE && ts <= now + CLOCK_SKEW_MS);
+  return latest && isCurrent(Date.parse(latest.ts), intervalMin, now) ? usableValue(latest) : null;
 }

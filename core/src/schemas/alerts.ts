@@ -14,6 +14,7 @@ const resolutionSchema = z.enum([
   'corrected',
   'data_returned',
   'fault_cleared',
+  'equipment_deleted',
   'by_hand',
   'rule_changed',
   'rule_disabled',
@@ -39,6 +40,8 @@ export const alertSchema = z.object({
   condition: conditionSchema.nullable(),
   low: z.number().nullable(),
   high: z.number().nullable(),
+  /** For data loss while the collector is still sending: why its readings cannot be used. */
+  cause: z.string().nullable(),
   severity: severitySchema,
   state: alertStateSchema,
   startedAt: instant,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, name, note } from './fields';
+import { id, instant, name, note } from './fields';
 
 export const EQUIPMENT_TYPES = ['compressor', 'membrane', 'scrubber', 'dryer', 'analyser', 'flare', 'other'] as const;
 export const EQUIPMENT_STATUSES = ['running', 'standby', 'fault', 'maintenance', 'unknown'] as const;
@@ -19,9 +19,16 @@ export const equipmentSchema = z.object({
   plantId: id,
   name: z.string(),
   type,
+  /** The override, or else the collector's word while that is current. */
   status,
   statusSource: z.enum(['collector', 'manual']),
+  /** The collector's last word, however old, and when it gave it. */
   collectorStatus: status,
+  reportedAt: instant.nullable(),
   note: z.string().nullable(),
 });
 export type Equipment = z.infer<typeof equipmentSchema>;
+
+/** A name that the collector reports and no equipment has. */
+export const unmatchedEquipmentSchema = z.object({ name: z.string(), lastSeenAt: instant });
+export type UnmatchedEquipment = z.infer<typeof unmatchedEquipmentSchema>;

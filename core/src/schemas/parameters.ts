@@ -12,6 +12,8 @@ const latestSchema = z.object({
   ts: instant,
   value: z.number().nullable(),
   quality: qualitySchema,
+  /** Set where the quality is bad only because the parameter cannot have this value. */
+  impossible: z.literal(true).optional(),
 });
 export type Latest = z.infer<typeof latestSchema>;
 

@@ -66,6 +66,8 @@ export const plantSchema = z.object({
   mutes: z.array(muteSchema),
   /** The administrators and operators on call for it who can be reached. At 0, nobody on call would be woken. */
   responders: z.number(),
+  /** Set while its collector sends the same values again and again. They are then not live. */
+  frozenSince: instant.nullable(),
   lastContactAt: instant.nullable(),
   lastRefusal: z.object({ at: instant, reason: z.string() }).nullable(),
   /** An unknown tag whose readings were dropped, for as long as the plant has no room for more. */

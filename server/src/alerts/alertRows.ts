@@ -17,6 +17,7 @@ const BLANK: Omit<AlertRow, 'id' | 'orgId' | 'plantId' | 'kind' | 'subjectId' | 
     condition: null,
     low: null,
     high: null,
+    cause: null,
     state: 'open',
     late: 0,
     peakValue: null,

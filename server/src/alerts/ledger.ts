@@ -26,6 +26,11 @@ export class Ledger {
     this.changes = new LedgerChanges(trx);
   }
 
+  /** How many alerts wait to be written. */
+  get size(): number {
+    return this.changes.size;
+  }
+
   /** Stored rows with their plants, each as the one object that this transaction changes. */
   async take(rows: AlertRow[]): Promise<{ plant: AlertedPlant; alert: AlertRow }[]> {
     const taken = [];
@@ -69,7 +74,8 @@ export class Ledger {
     if (!alert) return;
     // A backlog can open and end both alerts of an excursion before any review.
     this.linkCovered(plant);
-    this.amend(plant, alert, { resolvedAt, resolution });
+    // After the server's clock has been set back, the end could come before the start.
+    this.amend(plant, alert, { resolvedAt: Math.max(resolvedAt, alert.startedAt), resolution });
   }
 
   /** The first acknowledgement stands, and later ones join the timeline. */

@@ -21,6 +21,10 @@ export class LedgerChanges {
 
   constructor(private readonly trx: Queries) {}
 
+  get size(): number {
+    return this.changed.size;
+  }
+
   rowOf(id: string): AlertRow | undefined {
     return this.changed.get(id)?.alert;
   }

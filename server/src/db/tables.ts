@@ -171,6 +171,7 @@ export interface AlertRow {
   condition: Condition | null;
   low: number | null;
   high: number | null;
+  cause: string | null;
   severity: Severity;
   state: AlertState;
   late: Flag;

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { HOUR, SECOND, usableValue } from '@biogas/core';
+import { HOUR, isAhead, SECOND, usableValue } from '@biogas/core';
 import type { AlertRow, Queries } from '../db/tables';
 import type { Job } from '../jobs';
 import { loadSeries, scanReadings, type Series } from '../readings/series';
@@ -65,7 +65,7 @@ class SpanReplay {
     }
   }
 
-  /** False if a rule has changed meanwhile, so that the replay must start again. */
+  /** False if the replay must be tried again later. */
   async apply(commit: Commit, plant: PlantState): Promise<boolean> {
     const isAsReplayed = ({ rule }: RuleReplay): boolean => {
       const now = plant.rules.get(rule.id);
@@ -76,6 +76,8 @@ class SpanReplay {
     if (!this.replays.every(isAsReplayed)) return false;
     const until = Math.max(...this.replays.map(({ stoppedAt }) => stoppedAt ?? Number.MAX_SAFE_INTEGER - 1));
     await this.readTo(commit.trx, plant, until);
+    // Readings from a fast clock are stored ahead of where live rules took them, so the present cannot be replayed.
+    if (isAhead(plant.cursor.newestTs, commit.now) && this.running.length > 0) return false;
 
     for (const parameter of plant.parameters) {
       const alerts: AlertRow[] = [];

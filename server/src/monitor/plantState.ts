@@ -1,16 +1,17 @@
 import {
   type Bounds,
-  type EquipmentStatus,
   IDLE,
   matchKey,
   type PlantStatus,
+  type Possible,
+  possibleValues,
   type RuleLimits,
   ruleLimits,
   type RuleState,
 } from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
 import { findRecentMutes } from '../alerts/mutes';
-import type { AlertRow, MuteRow, ParameterRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
+import type { AlertRow, EquipmentRow, MuteRow, ParameterRow, PlantRow, Queries, RuleRow, Tables } from '../db/tables';
 import { loadRowCursor, type RowCursor } from '../readings/rowWriter';
 import { decodeSignal, encodeSignals, type Signal } from '../readings/signal';
 
@@ -28,6 +29,15 @@ export interface PlantMemory {
   /** When it went offline, if it has not been online since. A backlog that trickles in leaves this as it is. */
   lostAt: number | null;
   recoveredAt: number | null;
+  staleSince: number | null;
+  /** The first of the requests, in a row, that brought only refused or late readings. */
+  unusableSince: number | null;
+  /** The channels whose value has ever changed. */
+  changedSlots: number[];
+  /** The time since any value last changed, and how much of that the plant's data covers. */
+  steady: { since: number; until: number; forMs: number } | null;
+  /** Set once that has had its alert. */
+  frozenSince: number | null;
   /** The rules that are not idle. */
   ruleStates: Record<string, RuleState>;
   /** The latest moment at which a rule's timer has ended, by its parameter's clock. */
@@ -38,6 +48,9 @@ export interface PlantMemory {
   silentParameterIds: string[];
   /** When each item's collector status dates from. */
   equipmentTs: Record<string, number>;
+  /** Items whose present fault has had its alert. */
+  faultyEquipmentIds: string[];
+  unknownEquipment: { name: string; at: number }[];
 }
 
 export interface Channel {
@@ -50,6 +63,9 @@ export interface Channel {
 
 export interface WatchedParameter extends ParameterRow {
   signal: Signal;
+  possible: Possible;
+  /** Whether its channel is among the memory's `changedSlots`. */
+  hasChanged: boolean;
   /** Its enabled rules. */
   rules: WatchedRule[];
   /** The values that would change no rule. Null unless all are known to be idle. */
@@ -61,6 +77,8 @@ export interface WatchedRule extends RuleRow {
   limits: RuleLimits;
   state: RuleState;
 }
+
+export type WatchedEquipment = Pick<EquipmentRow, 'id' | 'name' | 'collectorStatus'>;
 
 /** A plant's set-up and current state, held in memory so that a reading needs no query. */
 export interface PlantState {
@@ -76,7 +94,7 @@ export interface PlantState {
   /** Disabled ones too. */
   rules: Map<string, WatchedRule>;
   /** By the `matchKey` of the name. */
-  equipment: Map<string, { id: string; collectorStatus: EquipmentStatus }>;
+  equipment: Map<string, WatchedEquipment>;
   /** By subject. */
   liveAlerts: Map<string, AlertRow>;
   mutes: MuteRow[];
@@ -93,11 +111,18 @@ export function readMemory(json: string | null | undefined): PlantMemory {
     lossArmed: false,
     lostAt: null,
     recoveredAt: null,
+    staleSince: null,
+    unusableSince: null,
+    changedSlots: [],
+    steady: null,
+    frozenSince: null,
     ruleStates: {},
     timersRanUntil: 0,
     mutesEndedAt: 0,
     silentParameterIds: [],
     equipmentTs: {},
+    faultyEquipmentIds: [],
+    unknownEquipment: [],
     ...(JSON.parse(json ?? '{}') as Partial<PlantMemory>),
   };
 }
@@ -143,7 +168,13 @@ export async function loadPlantState(db: Queries, plantId: string, now: number):
   const watched = new Map<string | null, WatchedParameter>(
     parameters.map((one) => [
       one.id,
-      Object.assign(one, { signal: decodeSignal(stored?.signals, one.slot), rules: [], idleWithin: null }),
+      Object.assign(one, {
+        signal: decodeSignal(stored?.signals, one.slot),
+        possible: possibleValues(one, row.capacityNm3h),
+        hasChanged: memory.changedSlots.includes(one.slot),
+        rules: [],
+        idleWithin: null,
+      }),
     ]),
   );
   const plant: PlantState = {

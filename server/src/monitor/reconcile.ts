@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { currentValue, IDLE, type Resolution, sameBounds } from '@biogas/core';
+import { currentValue, IDLE, type Resolution, sameBounds, usableValue } from '@biogas/core';
 import { ofRule } from '../alerts/alertRows';
-import { hasReported, toLatest } from '../readings/signal';
+import { hasReported, markUsable, toLatest } from '../readings/signal';
 import type { Commit } from './commit';
+import { forgetDeletedEquipment } from './equipmentReports';
 import { type PlantState, setRuleState, type WatchedRule } from './plantState';
 import { hasOtherValues, lendSignals, unmappedRoom } from './retagging';
 import { evaluateRule, runRuleTimers } from './thresholds';
@@ -46,16 +47,23 @@ export function reconcile(commit: Commit, before: PlantState | undefined, plant:
   if (unmappedRoom(plant) > 0) plant.memory.droppedTag = null;
 
   for (const parameter of plant.parameters) {
-    const { signal, intervalMin } = parameter;
-    const value = currentValue(hasReported(signal) ? toLatest(signal) : null, intervalMin, commit.now);
+    const { signal, intervalMin, possible } = parameter;
+    const latest = hasReported(signal) ? toLatest(signal, possible) : null;
+    // A change of unit or capacity can make the newest value one that is possible.
+    const usable = latest && usableValue(latest);
+    const isMended = usable !== null && signal.usableTs < signal.ts;
+    if (isMended) markUsable(signal, signal.ts, usable, commit.now);
+
+    const value = currentValue(latest, intervalMin, commit.now);
     if (value === null) continue;
     for (const rule of parameter.rules) {
       const was = before?.rules.get(rule.id);
       // A rule that has seen this value must not see it again: resolving by hand waits for the next.
-      const hasSeenValue = was?.enabled === 1 && !hasOtherValues(was.parameter, parameter);
+      const hasSeenValue = was?.enabled === 1 && !isMended && !hasOtherValues(was.parameter, parameter);
       const isUnchanged = hasSeenValue && isDeepStrictEqual(was.limits, rule.limits);
       if (!isUnchanged) evaluateRule(commit, plant, rule, value);
     }
   }
+  forgetDeletedEquipment(commit, plant);
   runRuleTimers(commit, plant);
 }

@@ -1,49 +1,87 @@
-import { MINUTE, OFFLINE_AFTER_MS, plantStatusAt, silentAfterMs, staleAfterMs, toIso } from '@biogas/core';
+import {
+  isAsGoodAsSilent,
+  isInGrace,
+  MINUTE,
+  OFFLINE_AFTER_MS,
+  plantStatusAt,
+  silentAfterMs,
+  STALE_AFTER_MS,
+  staleAfterMs,
+  toIso,
+} from '@biogas/core';
 import { ofParameter } from '../alerts/alertRows';
-import type { Commit } from './commit';
-import type { PlantState, WatchedParameter } from './plantState';
 import { hasReported } from '../readings/signal';
+import type { Commit } from './commit';
+import { checkFrozen } from './frozen';
+import type { PlantState, WatchedParameter } from './plantState';
 
-const STARTUP_GRACE_MS = 2 * MINUTE;
 const RECOVERY_GRACE_MS = 5 * MINUTE;
+
+/** Online, or behind by a steady few minutes, as with a slow clock. A backlog that is passing through is neither. */
+function isReporting({ memory, parameters }: PlantState, now: number): boolean {
+  const { status, staleSince } = memory;
+  if (status !== 'stale' || staleSince === null) return status === 'online';
+  const arrivedAt = parameters.reduce((last, { signal }) => Math.max(last, signal.usableArrivedAt), -Infinity);
+  return arrivedAt - staleSince >= STALE_AFTER_MS && now - arrivedAt < STALE_AFTER_MS;
+}
 
 /** Brings the plant's status up to date, without raising anything. */
 export function updateStatus(commit: Commit, plant: PlantState): void {
-  const { memory } = plant;
+  const { memory, row } = plant;
+  const { now } = commit;
   let newest = -Infinity;
   for (const { signal } of plant.parameters) newest = Math.max(newest, signal.usableTs);
   memory.lastReadingAt = newest === -Infinity ? null : newest;
 
-  const status = plantStatusAt(memory.lastReadingAt, commit.now);
+  const status = plantStatusAt(memory.lastReadingAt, now);
   if (status !== memory.status) {
-    if (status === 'offline') memory.lostAt ??= (memory.lastReadingAt ?? commit.now) + OFFLINE_AFTER_MS;
+    if (status === 'offline') memory.lostAt ??= (memory.lastReadingAt ?? now) + OFFLINE_AFTER_MS;
     memory.status = status;
-    commit.messages.push({ type: 'status', plantId: plant.row.id, status, lastReadingAt: toIso(memory.lastReadingAt) });
+    commit.messages.push({ type: 'status', plantId: row.id, status, lastReadingAt: toIso(memory.lastReadingAt) });
   }
-  if (status !== 'offline') memory.lossArmed = true;
-  if (status === 'online' && memory.lostAt !== null) {
+  memory.staleSince = status === 'stale' ? (memory.staleSince ?? now) : null;
+  // Data loss can open while the plant is stale. It is then armed again only by a usable reading.
+  if (status !== 'offline' && memory.unusableSince === null) memory.lossArmed = true;
+  if (memory.lostAt !== null && memory.unusableSince === null && isReporting(plant, now)) {
     memory.lostAt = null;
-    memory.recoveredAt = commit.now;
-    commit.ledger.resolve(plant, plant.row.id, commit.now, 'data_returned');
+    memory.recoveredAt = now;
+    commit.ledger.resolve(plant, row.id, now, 'data_returned');
   }
 }
 
-/** `listeningSince` is when the server last became able to take readings. */
+/** `cause` says why, where the collector is still sending. */
+function openDataLoss({ ledger, now, dataLosses }: Commit, plant: PlantState, cause: string | null): void {
+  const { memory, row } = plant;
+  memory.lossArmed = false;
+  memory.lostAt ??= now;
+  if (plant.liveAlerts.has(row.id)) return;
+  dataLosses.push({ plantId: row.id, cause });
+  const startedAt = Math.min(memory.lastReadingAt ?? now, now);
+  ledger.open(plant, { kind: 'data_loss', subjectId: row.id, severity: 'critical', cause, startedAt, openedAt: now });
+}
+
+/** Call for a request whose readings were all refused or late. */
+export function noteUnusable(commit: Commit, plant: PlantState, cause: string): void {
+  const { memory } = plant;
+  memory.unusableSince ??= commit.now;
+  if (memory.lossArmed && isAsGoodAsSilent(memory.unusableSince, commit.now)) openDataLoss(commit, plant, cause);
+}
+
 function isDataLossDue({ memory }: PlantState, now: number, listeningSince: number): boolean {
   if (memory.status !== 'offline' || !memory.lossArmed || memory.lastReadingAt === null) return false;
   const lapsedWhileDown = memory.lostAt !== null && memory.lostAt <= listeningSince;
-  return !lapsedWhileDown || now - listeningSince >= STARTUP_GRACE_MS;
+  return !lapsedWhileDown || !isInGrace(listeningSince, now);
 }
 
 function silentSince({ signal }: WatchedParameter): number {
   return signal.usableTs === -Infinity ? signal.firstTs : signal.usableTs;
 }
 
-function newlySilent({ memory, parameters }: PlantState, now: number): WatchedParameter[] {
-  const { status, lastReadingAt, recoveredAt, silentParameterIds } = memory;
-  if (status !== 'online' || lastReadingAt === null) return [];
+function newlySilent(plant: PlantState, now: number): WatchedParameter[] {
+  const { lastReadingAt, recoveredAt, silentParameterIds } = plant.memory;
+  if (lastReadingAt === null || !isReporting(plant, now)) return [];
   if (recoveredAt !== null && now - recoveredAt < RECOVERY_GRACE_MS) return [];
-  return parameters.filter(
+  return plant.parameters.filter(
     (parameter) =>
       lastReadingAt - silentSince(parameter) > silentAfterMs(parameter.intervalMin) &&
       parameter.rules.length > 0 &&
@@ -61,10 +99,13 @@ export function isSilenceCheckDue(plant: PlantState, now: number, listeningSince
 }
 
 function endSilences(commit: Commit, plant: PlantState): void {
-  plant.memory.silentParameterIds = plant.memory.silentParameterIds.filter((id) => {
+  const { memory } = plant;
+  // By the plant's own clock, where that is slow.
+  const present = isReporting(plant, commit.now) ? (memory.lastReadingAt ?? commit.now) : commit.now;
+  memory.silentParameterIds = memory.silentParameterIds.filter((id) => {
     const parameter = plant.parametersById.get(id);
     const watched = parameter !== undefined && parameter.rules.length > 0;
-    if (watched && commit.now - parameter.signal.usableTs >= staleAfterMs(parameter.intervalMin)) return true;
+    if (watched && present - parameter.signal.usableTs >= staleAfterMs(parameter.intervalMin)) return true;
     const hasRule = [...plant.rules.values()].some(({ parameterId }) => parameterId === id);
     commit.ledger.resolve(
       plant,
@@ -76,28 +117,16 @@ function endSilences(commit: Commit, plant: PlantState): void {
   });
 }
 
-/** Raises and resolves the alerts for a plant or a sensor that has stopped reporting. */
-export function checkSilence(commit: Commit, plant: PlantState, listeningSince: number): void {
-  const { memory, row } = plant;
+/** Raises and resolves the alerts for a plant or a sensor that has stopped reporting anything new. */
+export function checkSilence(commit: Commit, plant: PlantState): void {
   const { now } = commit;
   updateStatus(commit, plant);
-  endSilences(commit, plant);
+  if (plant.memory.silentParameterIds.length > 0) endSilences(commit, plant);
+  checkFrozen(commit, plant, isReporting(plant, now));
 
-  if (isDataLossDue(plant, now, listeningSince)) {
-    memory.lossArmed = false;
-    if (!plant.liveAlerts.has(row.id)) {
-      const startedAt = memory.lastReadingAt ?? now;
-      commit.ledger.open(plant, {
-        kind: 'data_loss',
-        subjectId: row.id,
-        severity: 'critical',
-        startedAt,
-        openedAt: now,
-      });
-    }
-  }
+  if (isDataLossDue(plant, now, commit.listeningSince)) openDataLoss(commit, plant, null);
   for (const parameter of newlySilent(plant, now)) {
-    memory.silentParameterIds.push(parameter.id);
+    plant.memory.silentParameterIds.push(parameter.id);
     commit.ledger.open(plant, {
       ...ofParameter(parameter),
       kind: 'sensor_silent',

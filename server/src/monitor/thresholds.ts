@@ -2,6 +2,8 @@ import {
   advanceRule,
   commonBounds,
   excess,
+  IDLE,
+  isInGrace,
   ruleDeadline,
   type RuleStep,
   SECOND,
@@ -16,7 +18,7 @@ import { type PlantState, setRuleState, type WatchedParameter, type WatchedRule 
 const BACKLOG_HOLD_MS = 30 * SECOND;
 
 /** When an alert that rests on a reading of time `ts` is news. The next request of a backlog often resolves an old one. */
-export function raisedAt({ intervalMin }: WatchedParameter, ts: number, now: number): number {
+export function raisedAt({ intervalMin }: Pick<WatchedParameter, 'intervalMin'>, ts: number, now: number): number {
   return now - ts > staleAfterMs(intervalMin) ? now + BACKLOG_HOLD_MS : now;
 }
 
@@ -34,8 +36,25 @@ function apply({ ledger, now }: Commit, plant: PlantState, rule: WatchedRule, st
   }
 }
 
+type Moment = Pick<Commit, 'now' | 'listeningSince'>;
+
+/** A delay that ran out while the server was not listening waits for the collector's word, for a while. */
+function awaitsCollector(
+  { now, listeningSince }: Moment,
+  { state, limits, parameter: { signal } }: WatchedRule,
+): boolean {
+  if (state.phase !== 'pending' || !isInGrace(listeningSince, now)) return false;
+  return (
+    signal.usableArrivedAt < listeningSince && ruleDeadline(state, limits) <= parameterClock(signal, listeningSince)
+  );
+}
+
 /** Shows a rule its parameter's newest reading, whose `value` is null unless it is usable. */
 export function evaluateRule(commit: Commit, plant: PlantState, rule: WatchedRule, value: number | null): void {
+  if (awaitsCollector(commit, rule)) {
+    if (value === null) return;
+    if (excess(value, rule) === 0) return setRuleState(plant, rule, IDLE);
+  }
   const isAcknowledged = plant.liveAlerts.get(rule.id)?.state === 'acknowledged';
   apply(commit, plant, rule, stepRule(rule.state, rule.limits, rule.parameter.signal.ts, value, isAcknowledged));
 }
@@ -53,15 +72,16 @@ export function evaluateRules(
   parameter.idleWithin = rules.every(({ state }) => state.phase === 'idle') ? commonBounds(rules) : null;
 }
 
-function rulesWithTimerDue({ memory, rules }: PlantState, now: number): WatchedRule[] {
+function rulesWithTimerDue({ memory, rules }: PlantState, moment: Moment): WatchedRule[] {
   return Object.keys(memory.ruleStates).flatMap((id) => {
     const rule = rules.get(id);
-    return rule && ruleDeadline(rule.state, rule.limits) <= parameterClock(rule.parameter.signal, now) ? [rule] : [];
+    const isDue = rule && ruleDeadline(rule.state, rule.limits) <= parameterClock(rule.parameter.signal, moment.now);
+    return isDue && !awaitsCollector(moment, rule) ? [rule] : [];
   });
 }
 
-export function hasRuleTimerDue(plant: PlantState, now: number): boolean {
-  return rulesWithTimerDue(plant, now).length > 0;
+export function hasRuleTimerDue(plant: PlantState, moment: Moment): boolean {
+  return rulesWithTimerDue(plant, moment).length > 0;
 }
 
 /** A timer assumes that the last value held. A reading that turns up from before its end must be replayed. */
@@ -70,7 +90,7 @@ export function noteTimerRan({ memory }: PlantState, at: number): void {
 }
 
 export function runRuleTimers(commit: Commit, plant: PlantState): void {
-  for (const rule of rulesWithTimerDue(plant, commit.now)) {
+  for (const rule of rulesWithTimerDue(plant, commit)) {
     const at = ruleDeadline(rule.state, rule.limits);
     noteTimerRan(plant, at);
     apply(commit, plant, rule, advanceRule(rule.state, rule.limits, at));

@@ -1,7 +1,7 @@
 import { currentValue, logKey, NEWS_FOR_MS } from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
 import type { AlertRow, Queries } from '../db/tables';
-import { decodeSignal, hasReported, toLatest } from '../readings/signal';
+import { listParameters } from '../readings/latestValues';
 
 const COLUMNS = [
   'alerts.id',
@@ -14,6 +14,7 @@ const COLUMNS = [
   'low',
   'high',
   'peakValue',
+  'cause',
   'severity',
   'state',
   'resolution',
@@ -74,21 +75,10 @@ export function findUnanswered(db: Queries, orgIds: string[], now: number): Prom
 /** By parameter id, for those of the alerts' parameters that have one. */
 export async function findCurrentValues(db: Queries, alerts: RecentAlert[], now: number): Promise<Map<string, number>> {
   const values = new Map<string, number>();
-  for (const plantId of new Set(alerts.map((alert) => alert.plantId))) {
-    const [parameters, state] = await Promise.all([
-      db.selectFrom('parameters').select(['id', 'slot', 'intervalMin']).where('plantId', '=', plantId).execute(),
-      db
-        .selectFrom('plantStates')
-        .innerJoin('plants', 'plants.seq', 'plantSeq')
-        .select('signals')
-        .where('id', '=', plantId)
-        .executeTakeFirst(),
-    ]);
-    for (const { id, slot, intervalMin } of parameters) {
-      const signal = decodeSignal(state?.signals, slot);
-      const value = hasReported(signal) ? currentValue(toLatest(signal), intervalMin, now) : null;
-      if (value !== null) values.set(id, value);
-    }
+  const plantIds = [...new Set(alerts.map(({ plantId }) => plantId))];
+  for (const { id, latest, intervalMin } of plantIds.length > 0 ? await listParameters(db, plantIds) : []) {
+    const value = currentValue(latest, intervalMin, now);
+    if (value !== null) values.set(id, value);
   }
   return values;
 }

@@ -20,7 +20,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { Queries } from '../db/tables';
 import { access, type Api } from '../http/api';
 import { listEquipment } from './equipment';
-import { listParameters } from './parameterQueries';
+import { listParameters } from '../readings/latestValues';
 import { findPlant } from './plantQueries';
 import type { Services } from '../services';
 import { measureTotals } from '../readings/figures';
@@ -69,7 +69,7 @@ export function dashboardRoutes(api: Api, { db, clock, config }: Services): void
       const [plant, series, equipment, { timeZone }] = await Promise.all([
         findPlant(db.read, config, plantId, now),
         loadSeries(db.read, plantId),
-        listEquipment(db.read, plantId),
+        listEquipment(db.read, plantId, now),
         db.read.selectFrom('organisations').select('timeZone').where('id', '=', member.orgId).executeTakeFirstOrThrow(),
       ]);
       const inputs = series.filter(({ kind }) => EFFICIENCY_KINDS.some((input) => input === kind));

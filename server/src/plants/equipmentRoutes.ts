@@ -1,19 +1,39 @@
-import { can, equipmentInputSchema, equipmentPatchSchema, equipmentSchema, idParams } from '@biogas/core';
+import {
+  can,
+  equipmentInputSchema,
+  equipmentPatchSchema,
+  equipmentSchema,
+  idParams,
+  unmatchedEquipmentSchema,
+} from '@biogas/core';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { forbidden, notFound } from '../http/errors';
 import type { Services } from '../services';
 import { editPlant } from './editPlant';
-import { listEquipment, saveEquipment } from './equipment';
+import { listEquipment, listUnmatchedEquipment, saveEquipment } from './equipment';
 import { newId, repeatableQuery } from './newId';
 
-export function equipmentRoutes(api: Api, { db }: Services): void {
+export function equipmentRoutes(api: Api, { db, clock }: Services): void {
   api.get(
     '/plants/:id/equipment',
     {
       config: access('view', 'plant'),
       schema: { summary: 'Equipment with its status', params: idParams, response: { 200: equipmentSchema.array() } },
     },
-    ({ plantId }) => listEquipment(db.read, plantId),
+    ({ plantId }) => listEquipment(db.read, plantId, clock.now()),
+  );
+
+  api.get(
+    '/plants/:id/unmatched-equipment',
+    {
+      config: access('view', 'plant'),
+      schema: {
+        summary: 'Names that the collector reports and no equipment has',
+        params: idParams,
+        response: { 200: unmatchedEquipmentSchema.array() },
+      },
+    },
+    ({ plantId }) => listUnmatchedEquipment(db.read, plantId, clock.now()),
   );
 
   api.post(
@@ -30,10 +50,10 @@ export function equipmentRoutes(api: Api, { db }: Services): void {
     },
     async ({ plantId, query, body, change }, reply) => {
       const id = newId(query, 'equipment', plantId);
-      const { made, isNew } = await editPlant(change, plantId, async ({ trx }) => {
-        const earlier = (await listEquipment(trx, plantId)).find((item) => item.id === id);
+      const { made, isNew } = await editPlant(change, plantId, async (commit) => {
+        const earlier = (await listEquipment(commit.trx, plantId, commit.now)).find((item) => item.id === id);
         const row = { ...body, id, plantId, collectorStatus: 'unknown', manualStatus: null, note: null } as const;
-        return { made: earlier ?? (await saveEquipment(trx, row)), isNew: !earlier };
+        return { made: earlier ?? (await saveEquipment(commit, row)), isNew: !earlier };
       });
       return reply.code(isNew ? 201 : 200).send(made);
     },
@@ -51,8 +71,8 @@ export function equipmentRoutes(api: Api, { db }: Services): void {
       },
     },
     ({ plantId, params, member, body, change }) =>
-      editPlant(change, plantId, async ({ trx }) => {
-        const old = await trx
+      editPlant(change, plantId, async (commit) => {
+        const old = await commit.trx
           .selectFrom('equipment')
           .selectAll()
           .where('id', '=', params.id)
@@ -61,7 +81,7 @@ export function equipmentRoutes(api: Api, { db }: Services): void {
         // A note explains one override, and goes with it.
         const { note = status === old.manualStatus ? old.note : null } = body;
         if ((name !== old.name || type !== old.type) && !can(member.role, 'administer')) throw forbidden();
-        return saveEquipment(trx, {
+        return saveEquipment(commit, {
           ...old,
           name,
           type,

@@ -12,7 +12,7 @@ import { notFound } from '../http/errors';
 import type { Services } from '../services';
 import { editPlant } from './editPlant';
 import { newId, repeatableQuery } from './newId';
-import { listParameters } from './parameterQueries';
+import { listParameters } from '../readings/latestValues';
 import { addParameter, changeParameter } from './parameters';
 import { dismissTag, listUnmappedTags } from './tags';
 

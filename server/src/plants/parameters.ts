@@ -8,6 +8,7 @@ import {
   type ParameterInput,
   parameterInputSchema,
   type ParameterPatch,
+  possibleValues,
   reachErrors,
   sameBounds,
 } from '@biogas/core';
@@ -85,6 +86,7 @@ async function saveParameter(
       old.formerTags !== row.formerTags ||
       old.kind !== row.kind ||
       old.intervalMin !== row.intervalMin ||
+      !sameBounds(possibleValues(old, plant.capacityNm3h), possibleValues(row, plant.capacityNm3h)) ||
       !sameBounds(optimalBounds(old), optimalBounds(row))
     : isKnown || KINDS[row.kind].fixedUnit !== undefined;
   if (figuresChange) await invalidateSummaries(trx, plant.seq);

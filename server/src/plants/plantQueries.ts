@@ -6,7 +6,7 @@ import type { Config } from '../config';
 import type { Queries } from '../db/tables';
 import { notFound } from '../http/errors';
 import { readMemory } from '../monitor/plantState';
-import { listParameters } from './parameterQueries';
+import { listParameters } from '../readings/latestValues';
 
 /** The plants are of one organisation. */
 export async function listPlants(db: Queries, config: Config, plantIds: string[], now: number): Promise<Plant[]> {
@@ -34,18 +34,22 @@ export async function listPlants(db: Queries, config: Config, plantIds: string[]
   const reachable = rows[0] ? await listReachable(db, config, rows[0].orgId) : [];
 
   return rows.map(({ seq, ingestKeyHash, deletedAt, memory, openAlerts, alertsLast24h, ...shown }) => {
-    const { lastReadingAt, lastContactAt, refusal, droppedTag } = readMemory(memory);
+    const { lastReadingAt, frozenSince, lastContactAt, refusal, droppedTag } = readMemory(memory);
     const purityParameter = purityParameters.find(({ plantId }) => plantId === shown.id) ?? null;
     return {
       ...shown,
       status: plantStatusAt(lastReadingAt, now),
       lastReadingAt: toIso(lastReadingAt),
-      purity: purityParameter && currentValue(purityParameter.latest, purityParameter.intervalMin, now),
+      purity:
+        purityParameter && frozenSince === null
+          ? currentValue(purityParameter.latest, purityParameter.intervalMin, now)
+          : null,
       purityParameter,
       openAlerts: openAlerts ?? 0,
       alertsLast24h: alertsLast24h ?? 0,
       mutes: mutes.filter(({ plantId }) => plantId === shown.id).map(toMute),
       responders: reachable.filter((member) => isOnCallFor(member, shown.id)).length,
+      frozenSince: toIso(frozenSince),
       lastContactAt: toIso(lastContactAt),
       lastRefusal: refusal && { at: toIso(refusal.at), reason: refusal.reason },
       droppedTag,

@@ -14,6 +14,7 @@ import { visiblePlantIds } from '../accounts/access';
 import type { PlantRow, Queries } from '../db/tables';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid, parseOrRefuse } from '../http/errors';
+import { invalidateSummaries } from '../readings/summariser';
 import { hashSecret, newSecret } from '../secrets';
 import type { Services } from '../services';
 import { editPlant } from './editPlant';
@@ -102,6 +103,8 @@ export function plantRoutes(api: Api, { db, clock, config, hub }: Services): voi
         const update = parseOrRefuse(plantInputSchema, { ...plant, ...body });
         await checkAgainstOthers(trx, { ...plant, ...update });
         await trx.updateTable('plants').set(update).where('id', '=', plantId).execute();
+        // The capacity says which flows are possible.
+        if (update.capacityNm3h !== plant.capacityNm3h) await invalidateSummaries(trx, plant.seq);
       });
       return findPlant(db.read, config, plantId, clock.now());
     },

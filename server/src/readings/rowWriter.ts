@@ -56,6 +56,12 @@ export class RowWriter {
     }
   }
 
+  /** The first millisecond from `ts` at which nothing is stored. */
+  async firstFreeTime(cursor: RowCursor, ts: number): Promise<number> {
+    await this.prepare(cursor, [ts]);
+    return this.entriesAt(cursor, ts).length === 0 ? ts : this.firstFreeTime(cursor, ts + 1);
+  }
+
   /** The entries at a prepared time. Whatever is appended to them is saved. */
   entriesAt(cursor: RowCursor, ts: number): RowEntry[] {
     const rows = this.rowsOf(cursor);

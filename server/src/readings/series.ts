@@ -1,4 +1,4 @@
-import type { Quality, Span } from '@biogas/core';
+import { type Possible, possibleValues, type Quality, qualityOf, type Span } from '@biogas/core';
 import { visitRows } from '../db/joinedRows';
 import type { FormerTag, ParameterRow, Queries } from '../db/tables';
 import { forEachEntryBetween } from './rowFormat';
@@ -9,6 +9,7 @@ const ROWS_PER_PAGE = 2000;
 /** A parameter, with where its readings are stored. */
 export interface Series extends ParameterRow {
   plantSeq: number;
+  possible: Possible;
   /** Where its readings from before its tag's first are found. No two cover the same time. */
   earlier: FormerTag[];
 }
@@ -33,13 +34,17 @@ export async function loadSeries(db: Queries, plantId: string): Promise<Series[]
     .selectFrom('parameters')
     .innerJoin('plants', 'plants.id', 'parameters.plantId')
     .selectAll('parameters')
-    .select('plants.seq as plantSeq')
+    .select(['plants.seq as plantSeq', 'capacityNm3h'])
     .where('plants.id', '=', plantId)
     .orderBy('position')
     .execute();
   const isRetagged = rows.some((row) => formerTagsOf(row).length > 0);
   const signals = isRetagged ? (await loadSignals(db, [plantId])).get(plantId) : undefined;
-  return rows.map((row) => ({ ...row, earlier: earlierOf(row, signals) }));
+  return rows.map(({ capacityNm3h, ...row }) => ({
+    ...row,
+    possible: possibleValues(row, capacityNm3h),
+    earlier: earlierOf(row, signals),
+  }));
 }
 
 export type ReadingVisitor = (seriesIndex: number, ts: number, value: number | null, quality: Quality) => void;
@@ -58,10 +63,10 @@ export async function scanReadings(
   const plantSeq = series[0]?.plantSeq;
   if (plantSeq === undefined) return;
   // A tag can be one parameter's now, and the earlier history of others.
-  const readersBySlot: { index: number; until: number }[][] = [];
-  series.forEach(({ slot, earlier }, index) => {
+  const readersBySlot: { index: number; until: number; possible: Possible }[][] = [];
+  series.forEach(({ slot, earlier, possible }, index) => {
     for (const source of [{ slot, until: Infinity }, ...earlier]) {
-      (readersBySlot[source.slot] ??= []).push({ index, until: source.until });
+      (readersBySlot[source.slot] ??= []).push({ index, until: source.until, possible });
     }
   });
 
@@ -77,7 +82,10 @@ export async function scanReadings(
     const rowCount = await visitRows(db, page, (ts, view, start, end) => {
       forEachEntryBetween(view, start, end, (slot, value, quality) => {
         const readers = readersBySlot[slot];
-        if (readers) for (const { index, until } of readers) if (ts < until) visit(index, ts, value, quality);
+        if (!readers) return;
+        for (const { index, until, possible } of readers) {
+          if (ts < until) visit(index, ts, value, qualityOf(value, quality, possible));
+        }
       });
       from = ts + 1;
     });

@@ -1,10 +1,10 @@
-import { type Latest, type Quality, toIso } from '@biogas/core';
+import { type Latest, type PlantMessage, type Possible, type Quality, qualityOf, toIso } from '@biogas/core';
 import type { Queries } from '../db/tables';
 import { QUALITY_CODES, viewOf } from './rowFormat';
 
 /** What is current on one channel. Times are -Infinity until there has been such a reading. */
 export interface Signal {
-  /** The newest reading of any quality, which is what a tile shows. */
+  /** The newest reading of any quality, which is what a tile shows. Its time never lies ahead of the server's. */
   ts: number;
   value: number | null;
   quality: Quality;
@@ -14,6 +14,8 @@ export interface Signal {
   usableArrivedAt: number;
   /** The tag's earliest reading, at which it takes over from a former tag. */
   firstTs: number;
+  /** The newest reading's time as it was sent. It is not stored. */
+  stamp: number;
 }
 
 export function emptySignal(): Signal {
@@ -26,6 +28,7 @@ export function emptySignal(): Signal {
     usableValue: NaN,
     usableArrivedAt: never,
     firstTs: never,
+    stamp: never,
   };
 }
 
@@ -41,9 +44,29 @@ export function hasOwnReading(signal: Signal): boolean {
 // A message's readings share their time, and writing it out costs more than the rest of a reading's work.
 let lastStamp = { ts: NaN, text: '' };
 
-export function toLatest({ ts, value, quality }: Signal): Latest {
+export function toLatest({ ts, value, quality: sent }: Signal, possible: Possible): Latest {
   if (ts !== lastStamp.ts) lastStamp = { ts, text: toIso(ts) };
-  return { ts: lastStamp.text, value, quality };
+  const quality = qualityOf(value, sent, possible);
+  return quality === sent
+    ? { ts: lastStamp.text, value, quality }
+    : { ts: lastStamp.text, value, quality, impossible: true };
+}
+
+export function toReadingMessage(parameter: {
+  id: string;
+  plantId: string;
+  signal: Signal;
+  possible: Possible;
+}): PlantMessage {
+  const { ts, value, quality, impossible } = toLatest(parameter.signal, parameter.possible);
+  return { type: 'reading', plantId: parameter.plantId, parameterId: parameter.id, ts, value, quality, impossible };
+}
+
+/** Takes a reading as the newest that rules, timers and the plant's status go by. */
+export function markUsable(signal: Signal, ts: number, value: number, now: number): void {
+  signal.usableTs = ts;
+  signal.usableValue = value;
+  signal.usableArrivedAt = now;
 }
 
 /** The newest usable timestamp, plus the time since that reading arrived. */
@@ -82,6 +105,7 @@ export function decodeSignal(bytes: Uint8Array | null | undefined, slot: number)
     usableValue: field(4),
     usableArrivedAt: field(5),
     firstTs: field(6),
+    stamp: field(0),
   };
 }
 

@@ -100,6 +100,7 @@ const ROUTES = {
   'GET /plants/{id}/unmapped-tags': [plantViewers(200), plant],
   'DELETE /plants/{id}/unmapped-tags': [plantAdmin(404), ({ plant: { id } }) => ({ id, query: { tag: 'NONE' } })],
   'GET /plants/{id}/equipment': [plantViewers(200), plant],
+  'GET /plants/{id}/unmatched-equipment': [plantViewers(200), plant],
   'POST /plants/{id}/equipment': [plantAdmin(201), withBody(plant, { name: 'Flare', type: 'flare' })],
   'PATCH /equipment/{id}': [plantOperators(200), ({ dryer }) => ({ id: dryer.id, body: { status: 'fault' } })],
   'DELETE /equipment/{id}': [plantAdmin(204), ({ dryer }) => dryer],

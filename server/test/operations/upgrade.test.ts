@@ -87,6 +87,15 @@ describe('what the first release stored', () => {
     expect(push.sent).toMatchObject([{ to: V1.phone, data: { alertId: id } }]);
   });
 
+  it('leaves a failed read of the flow out of the day’s volume, though it was in the summaries', async () => {
+    const { operator } = await upgraded();
+    const day = `from=2026-02-01T23:00:00Z&to=2026-02-02T23:00:00Z&parameterId=${V1.parameters.flow}`;
+    const { stats } = await operator.get(`/plants/${V1.plants.Figures.id}/readings?${day}`);
+    expect(stats).toMatchObject({ count: 287, max: 500 });
+    const { producedPeriodNm3 } = await operator.get(`/plants/${V1.plants.Figures.id}/dashboard?period=7d`);
+    expect(producedPeriodNm3).toBeCloseTo(24 * 500);
+  });
+
   it('has its live alerts go on from where they were', async () => {
     const { server, send, unanswered } = await upgraded();
     await send('Alerts', { ACKED: 14, OPEN: 0.4 });

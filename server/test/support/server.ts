@@ -1,3 +1,4 @@
+import { watchedClock } from '../../src/clock';
 import { readConfig } from '../../src/config';
 import { startServer } from '../../src/server';
 import { newStorage } from './storage';
@@ -16,13 +17,20 @@ export const TEST_SETTINGS = {
 /**
  * The real server in this process, on a new database. Its clock stands still at `at` until it is moved.
  * With `at: 'now'` it also runs with real time, as a browser's does. `prepare` is given the settings first.
+ * A move of the clock is time passing, unless the server `noticesJumps` as it does with the system's clock.
  */
-export async function startTestServer({ at = NOON as number | 'now', env = {}, prepare = undefined } = {}) {
+export async function startTestServer({
+  at = NOON as number | 'now',
+  env = {},
+  prepare = undefined,
+  noticesJumps = false,
+} = {}) {
   const storage = await newStorage();
   const settings = { ...TEST_SETTINGS, ...storage.settings, ...env };
   await prepare?.(settings);
   let moved = 0;
-  const clock = { now: () => (at === 'now' ? Date.now() : at) + moved };
+  const now = () => (at === 'now' ? Date.now() : at) + moved;
+  const clock = noticesJumps ? watchedClock(now) : { now };
   let running = await startServer(readConfig(settings), clock);
   const { url } = running;
 

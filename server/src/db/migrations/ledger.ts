@@ -8,6 +8,7 @@ const COLUMNS: [table: string, name: string, type: ColumnDataType, fill?: number
   ['parameters', 'alwaysNotify', 'integer', 0],
   ['alerts', 'revision', 'integer', 1],
   ['alerts', 'ownerName', 'text'],
+  ['alerts', 'cause', 'text'],
   ['alerts', 'anchorTs', 'bigint', 0],
   ['alerts', 'raisedAt', 'bigint'],
   ['alerts', 'coveredBy', 'text'],

@@ -1,11 +1,13 @@
-import type { Parameter, ParameterKind } from '@biogas/core';
+import { type Parameter, type ParameterKind, possibleValues } from '@biogas/core';
 import type { Queries } from '../db/tables';
-import { decodeSignal, hasReported, loadSignals, toLatest } from '../readings/signal';
+import { decodeSignal, hasReported, loadSignals, toLatest } from './signal';
 
 export async function listParameters(db: Queries, plantIds: string[], kind?: ParameterKind): Promise<Parameter[]> {
   const all = db
     .selectFrom('parameters')
-    .selectAll()
+    .innerJoin('plants', 'plants.id', 'parameters.plantId')
+    .selectAll('parameters')
+    .select('capacityNm3h')
     .select((eb) =>
       eb
         .selectFrom('rules')
@@ -20,14 +22,14 @@ export async function listParameters(db: Queries, plantIds: string[], kind?: Par
     (kind ? all.where('kind', '=', kind) : all).execute(),
     loadSignals(db, plantIds),
   ]);
-  return rows.map(({ slot, position, keptDelays, formerTags, enabledRules, ...shown }) => {
+  return rows.map(({ slot, position, keptDelays, formerTags, enabledRules, capacityNm3h, ...shown }) => {
     const signal = decodeSignal(signals.get(shown.plantId), slot);
     return {
       ...shown,
       rangeAlerts: shown.rangeAlerts === 1,
       alwaysNotify: shown.alwaysNotify === 1,
       watched: Boolean(enabledRules),
-      latest: hasReported(signal) ? toLatest(signal) : null,
+      latest: hasReported(signal) ? toLatest(signal, possibleValues(shown, capacityNm3h)) : null,
     };
   });
 }

@@ -1,0 +1,47 @@
+import { MINUTE, SECOND } from '../time';
+
+/*
+ * A gateway's clock and the server's can each be wrong, and can each jump. These rules cover that:
+ * 1. Nothing runs ahead of the server. A stamp that leads it a little counts from the reading's arrival.
+ * 2. A stamp that leads it by much is refused. One that is stored already is not current.
+ * 3. A stamp in the future never holds back a current one.
+ * 4. A collector none of whose readings can be used is as good as silent.
+ * 5. Time in which the server was not listening proves nothing, until collectors have had time to speak.
+ */
+
+/** Even a correct clock can lead the server's by this much. */
+export const CLOCK_SKEW_MS = 5 * SECOND;
+const MAX_LEAD_MS = 5 * MINUTE;
+const UNUSABLE_FOR_MS = 5 * MINUTE;
+const GRACE_MS = 2 * MINUTE;
+
+/** The server looks at its clock several times a second, so a longer step is a pause or a jump. */
+export const LONGEST_CLOCK_STEP_MS = 5 * MINUTE;
+
+export function isAhead(stamp: number, now: number): boolean {
+  return stamp - now > CLOCK_SKEW_MS;
+}
+
+/** The time by which tiles, rules and alerts take a reading that arrives now. */
+export function countsFrom(stamp: number, now: number): number {
+  return isAhead(stamp, now) ? now : stamp;
+}
+
+export function isFarAhead(stamp: number, now: number): boolean {
+  return stamp - now > MAX_LEAD_MS;
+}
+
+/** Whether a reading takes over from the newest one. */
+export function supersedes(stamp: number, newestStamp: number, now: number): boolean {
+  return stamp > newestStamp || (newestStamp > now && stamp >= now - MINUTE && !isAhead(stamp, now));
+}
+
+/** `since` is the first of a collector's requests, in a row, that brought only refused or late readings. */
+export function isAsGoodAsSilent(since: number, now: number): boolean {
+  return now - since >= UNUSABLE_FOR_MS;
+}
+
+/** `listeningSince` is when the server last started, woke or became able to store readings. */
+export function isInGrace(listeningSince: number, now: number): boolean {
+  return now >= listeningSince && now - listeningSince < GRACE_MS;
+}

@@ -1,0 +1,40 @@
+import { isAhead, isFarAhead, staleAfterMs } from '@biogas/core';
+import { toReadingMessage } from '../readings/signal';
+import type { Commit } from './commit';
+import { type PlantState, setRuleState } from './plantState';
+
+export function wasClockSetBack({ memory }: PlantState, now: number): boolean {
+  return memory.lastContactAt !== null && isFarAhead(Math.max(memory.lastContactAt, memory.lastReadingAt ?? 0), now);
+}
+
+/**
+ * Once the server's clock has gone back, what it remembers lies in the future: it would outrank every new
+ * reading, and pass for current when the clock got there again. So it is dated anew, as just too old to be current.
+ */
+export function redate(commit: Commit, plant: PlantState): void {
+  const { now } = commit;
+  if (!wasClockSetBack(plant, now)) return;
+  const { memory, row } = plant;
+  const asOld = (ts: number, intervalMin: number | null = null): number =>
+    isAhead(ts, now) ? now - staleAfterMs(intervalMin) : ts;
+
+  for (const { signal, parameter } of plant.channels) {
+    if (!isAhead(signal.ts, now)) continue;
+    signal.stamp = signal.ts = asOld(signal.ts, parameter?.intervalMin);
+    signal.usableTs = Math.min(signal.usableTs, signal.ts);
+    signal.usableArrivedAt = Math.min(signal.usableArrivedAt, now);
+    signal.firstTs = Math.min(signal.firstTs, signal.ts);
+    if (parameter) commit.messages.push(toReadingMessage(parameter));
+  }
+  for (const rule of plant.rules.values()) {
+    const { state } = rule;
+    if (state.phase === 'pending' && state.startedAt > now) setRuleState(plant, rule, { ...state, startedAt: now });
+  }
+  for (const [id, ts] of Object.entries(memory.equipmentTs)) memory.equipmentTs[id] = asOld(ts);
+  for (const field of ['lastContactAt', 'lostAt', 'recoveredAt', 'staleSince', 'unusableSince'] as const) {
+    memory[field] &&= Math.min(memory[field], now);
+  }
+  if (memory.refusal) memory.refusal.at = Math.min(memory.refusal.at, now);
+  memory.timersRanUntil = asOld(memory.timersRanUntil);
+  commit.announceChange(row.id, 'plant');
+}

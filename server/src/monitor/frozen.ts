@@ -1,0 +1,51 @@
+import { MAX_HOLD_MS, silentAfterMs, usableValue } from '@biogas/core';
+import type { Commit } from './commit';
+import type { PlantState, WatchedParameter } from './plantState';
+
+// One steady sensor is no fault. This many noisy ones that agree to the last digit are.
+const FEWEST_VALUES = 5;
+
+const subjectOf = ({ row }: PlantState): string => `${row.id} frozen`;
+
+/** Call when a parameter's newest value differs from the one before. */
+export function noteChange({ memory }: PlantState, parameter: WatchedParameter, ts: number): void {
+  if (!parameter.hasChanged) memory.changedSlots.push(parameter.slot);
+  parameter.hasChanged = true;
+  memory.steady = { since: ts, until: ts, forMs: 0 };
+}
+
+/** Call when it is the same. Only the plant's own data counts, so an outage adds little. */
+export function noteRepeat({ memory: { steady } }: PlantState, ts: number): void {
+  if (!steady || ts === steady.until) return;
+  steady.forMs += Math.min(Math.max(0, ts - steady.until), MAX_HOLD_MS);
+  steady.until = ts;
+}
+
+function isFrozen({ memory: { steady }, parameters }: PlantState): boolean {
+  if (!steady || steady.forMs < silentAfterMs(null)) return false;
+  const stuck = parameters.filter(({ hasChanged, signal, intervalMin }) => {
+    const value = usableValue(signal);
+    const isStillSent = steady.until - signal.ts <= MAX_HOLD_MS;
+    // A slow analyser's result is rightly repeated until its next.
+    const isOverdue = steady.forMs >= silentAfterMs(intervalMin);
+    return hasChanged && isStillSent && isOverdue && value !== null && !Number.isInteger(value);
+  });
+  return stuck.length >= FEWEST_VALUES;
+}
+
+/** Raises and resolves the alert for a gateway that sends its last values again with fresh stamps. */
+export function checkFrozen(commit: Commit, plant: PlantState, isReporting: boolean): void {
+  const { memory, row } = plant;
+  const { ledger, now } = commit;
+  const since = memory.steady?.since ?? null;
+  if (memory.frozenSince !== null && memory.frozenSince !== since) {
+    memory.frozenSince = null;
+    ledger.resolve(plant, subjectOf(plant), now, 'data_returned');
+    commit.announceChange(row.id, 'plant');
+  }
+  if (memory.frozenSince !== null || since === null || !isReporting || !isFrozen(plant)) return;
+  memory.frozenSince = since;
+  const times = { startedAt: Math.min(since, now), openedAt: now };
+  ledger.open(plant, { kind: 'values_frozen', subjectId: subjectOf(plant), severity: 'critical', ...times });
+  commit.announceChange(row.id, 'plant');
+}

@@ -1,0 +1,127 @@
+import {
+  type CollectorMessage,
+  type CollectorReading,
+  type CollectorRequest,
+  countsFrom,
+  LIMITS,
+  matchKey,
+  qualityOf,
+  rejectReading,
+  supersedes,
+  toIso,
+  usableValue,
+} from '@biogas/core';
+import { MAX_SLOT, type RowEntry } from '../readings/rowFormat';
+import { emptySignal, hasOwnReading, markUsable } from '../readings/signal';
+import type { Commit } from './commit';
+import { noteChange, noteRepeat } from './frozen';
+import { extendSpans, type LateSpan } from './lateSpans';
+import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
+import { unmappedRoom } from './retagging';
+import { evaluateRules } from './thresholds';
+
+/** Takes the readings of one collector request: stores each, moves tiles and runs rules. */
+export class Intake {
+  accepted = 0;
+  duplicates = 0;
+  readonly unmapped = new Set<string>();
+  /** By slot. */
+  readonly movedTiles: WatchedParameter[] = [];
+  readonly late: LateSpan[] = [];
+  /** By slot: the first readings of tags, where this request brought them. */
+  readonly starts = new Map<number, number>();
+  private unmappedRoom: number | undefined;
+
+  constructor(
+    private readonly commit: Commit,
+    private readonly plant: PlantState,
+    private readonly request: CollectorRequest,
+  ) {}
+
+  take({ ts, index, readings }: CollectorMessage): void {
+    const entries = this.commit.rows.entriesAt(this.plant.cursor, ts);
+    const bySlot: RowEntry[] = [];
+    for (const entry of entries) bySlot[entry.slot] = entry;
+    for (const reading of readings) {
+      const { tag, value, quality } = reading;
+      const channel = this.channelOf(tag);
+      if (!channel?.parameter) this.unmapped.add(channel?.tag ?? tag);
+      if (!channel) continue;
+      const stored = bySlot[channel.slot];
+      if (!stored) {
+        entries.push((bySlot[channel.slot] = { slot: channel.slot, value, quality }));
+        if (channel.parameter) this.accepted += 1;
+        this.moveSignal(channel, ts, reading);
+      } else if (channel.parameter) {
+        this.duplicates += 1;
+        if (stored.value === value) continue;
+        const reason = `${toIso(ts)} already has the value ${stored.value}: check the collector’s clock`;
+        rejectReading(this.request, { message: index, tag, reason });
+      }
+    }
+  }
+
+  private moveSignal({ slot, signal, parameter }: Channel, stamp: number, reading: CollectorReading): void {
+    const { commit, plant } = this;
+    const { now } = commit;
+    const { value } = reading;
+    if (stamp < signal.firstTs || !hasOwnReading(signal)) {
+      // A value that was lent by a former tag gives way, even to an older one.
+      if (!hasOwnReading(signal)) Object.assign(signal, emptySignal());
+      signal.firstTs = stamp;
+      this.starts.set(slot, stamp);
+    }
+    const ts = countsFrom(stamp, now);
+    const quality = parameter ? qualityOf(value, reading.quality, parameter.possible) : reading.quality;
+    const usable = usableValue({ value, quality });
+    const isNewest = supersedes(stamp, signal.stamp, now);
+
+    if (isNewest) {
+      const before = signal.value;
+      signal.stamp = stamp;
+      signal.ts = ts;
+      signal.value = value;
+      signal.quality = reading.quality;
+      if (parameter) this.follow(parameter, usable, before);
+    }
+    if (usable !== null && (isNewest || stamp > signal.usableTs))
+      markUsable(signal, Math.min(ts, signal.ts), usable, now);
+
+    const isLate = !isNewest || ts < plant.memory.timersRanUntil;
+    if (isLate && parameter?.rules.length) extendSpans(this.late, stamp, stamp).parameterIds.add(parameter.id);
+  }
+
+  /** `value` is the parameter's newest, if that is usable. */
+  private follow(parameter: WatchedParameter, value: number | null, before: number | null): void {
+    const { commit, plant } = this;
+    this.movedTiles[parameter.slot] = parameter;
+    evaluateRules(commit, plant, parameter, value);
+    if (value === null || before === null) return;
+    if (value === before) noteRepeat(plant, parameter.signal.ts);
+    else noteChange(plant, parameter, parameter.signal.ts);
+  }
+
+  /** Gives a new tag a channel while there is room, so that mapping it later finds its history. */
+  private channelOf(tag: string): Channel | undefined {
+    const { commit, plant } = this;
+    const known = plant.channelsByTag.get(tag) ?? plant.channelsByTag.get(matchKey(tag));
+    if (known) return known;
+
+    this.unmappedRoom ??= unmappedRoom(plant);
+    const slot = plant.channels.length;
+    if (this.unmappedRoom <= 0 || slot > MAX_SLOT) {
+      this.request.warnings.add(
+        `Readings of some unknown tags were dropped: a plant keeps ${LIMITS.unmappedTagsPerPlant} such tags`,
+      );
+      if (plant.memory.droppedTag === null) commit.announceChange(plant.row.id, 'collector');
+      plant.memory.droppedTag ??= tag;
+      return undefined;
+    }
+    this.unmappedRoom -= 1;
+    const channel: Channel = { slot, tag, dismissed: false, parameter: undefined, signal: emptySignal() };
+    addChannel(plant, channel);
+    commit.channels.push({ plantSeq: plant.row.seq, slot, tag, dismissed: 0 });
+    commit.announceChange(plant.row.id, 'collector');
+    return channel;
+  }
+}
