@@ -2,18 +2,16 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { Button } from '../components/commons/Button';
 import { FooterPage } from '../components/commons/FooterPage';
-import { ListGroup, ListRow } from '../components/commons/ListRow';
+import { ListGroup } from '../components/commons/ListRow';
 import { OfflineReason } from '../components/commons/OfflineReason';
 import { LoadedPage } from '../components/commons/States';
 import { InviteList } from '../components/members/InviteList';
-import { useMe, useMembers, usePlants } from '../hooks/data';
+import { MemberRow } from '../components/members/MemberRow';
+import { useMembers } from '../hooks/data';
 import { useIsOffline } from '../hooks/useIsOffline';
 import type { RootPageProps } from '../navigation/routes';
-import { describeAccess } from '../utils/members';
 
 export function MembersPage({ navigation }: RootPageProps<'Members'>): ReactElement {
-  const myId = useMe()?.user.id;
-  const plants = usePlants().data ?? [];
   const offline = useIsOffline();
   const footer = (
     <>
@@ -32,10 +30,9 @@ export function MembersPage({ navigation }: RootPageProps<'Members'>): ReactElem
         <FooterPage title="Members" footer={footer}>
           <ListGroup>
             {members.map((member) => (
-              <ListRow
+              <MemberRow
                 key={member.id}
-                title={member.id === myId ? `${member.name} (you)` : member.name}
-                detail={`${member.email}\n${describeAccess(member, plants)}`}
+                member={member}
                 onPress={() => navigation.navigate('Member', { memberId: member.id })}
               />
             ))}

@@ -1,4 +1,4 @@
-import type { Member, Role } from '@biogas/core';
+import { can, type Me, type Member, type Role } from '@biogas/core';
 import { counted } from './words';
 
 export const ROLE_WORDS: Record<Role, { label: string; detail: string }> = {
@@ -18,4 +18,16 @@ export function describeAccess(
   const [first, ...others] = plants.filter(({ id }) => plantIds.includes(id));
   if (!first) return `${label} · No plants`;
   return `${label} · ${others.length === 0 ? first.name : counted(others.length + 1, 'plant')}`;
+}
+
+export function waysToBeReached(serverSendsMail: boolean): string {
+  const phone = 'sign in to the phone app and allow its notifications';
+  return serverSendsMail ? `${phone}, or add an alert address in Settings` : phone;
+}
+
+/** What this member can do for a plant that nobody on call would be woken for. */
+export function howToGetCover({ member, serverSendsMail }: Me): string {
+  if (!member || !can(member.role, 'operate')) return 'Ask an administrator to put someone with a phone on call.';
+  const steps = [!member.onCall && 'go on call in Settings', !member.reachable && waysToBeReached(serverSendsMail)];
+  return `To be woken, ${steps.filter(Boolean).join(', then ') || 'stay on call'}.`;
 }

@@ -74,6 +74,30 @@ test('a member who is removed while watching is told so, and is offered Join fir
   expect(button('Join organisation')).toBeOnTheScreen();
 });
 
+test('a plant that would wake nobody says how to mend that, and Members shows who is on call', async () => {
+  const { admin, operator } = server.users;
+  const plant = server.addPlant({ responders: 0 });
+  Object.assign(admin.member, { onCall: true, reachable: false });
+  Object.assign(operator.member, { onCall: false, reachable: true });
+  server.on('PATCH /members/:id', ({ body }) => {
+    plant.responders = 1;
+    return Object.assign(operator.member, body);
+  });
+  await renderApp('admin');
+  expect(button(/Nobody on call would be woken.*phone app/)).toBeOnTheScreen();
+  await tap('Settings', 'tab');
+  await tap(/^Members/);
+  expect(button(/^Ada.*On call.*Cannot be reached/s)).toBeOnTheScreen();
+  await tap(/^Otto.*Off call.*Reachable/s);
+  await tap('On call', 'switch');
+  await tap('Save');
+  expect(server.callsTo(`PATCH /members/${operator.member.id}`)).toMatchObject([{ body: { onCall: true } }]);
+  expect(button(/^Otto.*On call.*Reachable/s)).toBeOnTheScreen();
+  await tap('Back');
+  await tap('Plants', 'tab');
+  expect(screen.queryByText(/would be woken/)).toBeNull();
+});
+
 test('demoting an administrator names the invites that it cancels', async () => {
   const { member } = server.users.operator;
   member.role = 'admin';

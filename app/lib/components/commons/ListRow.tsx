@@ -16,9 +16,11 @@ interface Props {
   danger?: boolean;
   disabled?: boolean;
   onPress?: () => void;
+  /** Goes under the detail. */
+  children?: ReactNode;
 }
 
-export function ListRow({ title, detail, icon, trailing, danger, disabled, onPress }: Props): ReactElement {
+export function ListRow({ title, detail, icon, trailing, danger, disabled, onPress, children }: Props): ReactElement {
   const style = tw`min-h-14 flex-row items-center gap-3 py-2.5`;
   const content = (
     <>
@@ -28,6 +30,7 @@ export function ListRow({ title, detail, icon, trailing, danger, disabled, onPre
           {title}
         </Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
+        {children}
       </View>
       {trailing}
     </>

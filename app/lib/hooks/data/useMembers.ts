@@ -11,7 +11,7 @@ export function useMembers(): Resource<Member[]> {
 }
 
 export function useUpdateMember(): Change<MemberPatch & { id: string }, Member> {
-  return useChange(({ id, ...patch }) => memberService.update(id, patch), [keys.members, keys.invites]);
+  return useChange(({ id, ...patch }) => memberService.update(id, patch), [keys.members, keys.invites, keys.plants]);
 }
 
 export function useRemoveMember(): Change<string> {

@@ -16,6 +16,9 @@ const accessSchema = z
     reportFields({ plantIds: 'Choose at least one plant' }, context);
   });
 const inviteFormSchema = accessSchema.safeExtend({ email: inviteInputSchema.shape.email });
+const memberFormSchema = accessSchema
+  .safeExtend({ onCall: z.boolean() })
+  .transform((values) => ({ ...toAccess(values), onCall: values.onCall }));
 
 export type AccessValues = z.input<typeof accessSchema>;
 
@@ -33,7 +36,7 @@ export function useInviteForm(
 }
 
 interface MemberEditing {
-  form: SchemaForm<AccessValues>;
+  form: SchemaForm<z.input<typeof memberFormSchema>>;
   isMe: boolean;
   remove: () => Promise<void>;
 }
@@ -46,9 +49,14 @@ export function useMemberForm(member: Member): MemberEditing {
   const update = useUpdateMember();
   const removal = useRemoveMember();
   const form = useEditForm({
-    schema: accessSchema.transform(toAccess),
+    schema: memberFormSchema,
     item: member,
-    toValues: ({ role, plantIds }: Member = member) => ({ role, plantIds, allPlants: plantIds.length === 0 }),
+    toValues: ({ role, plantIds, onCall }: Member = member) => ({
+      role,
+      plantIds,
+      onCall,
+      allPlants: plantIds.length === 0,
+    }),
     governs: { allPlants: ['plantIds'] },
     reread: reread.member,
     async update(changes) {
