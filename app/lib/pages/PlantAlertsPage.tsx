@@ -11,6 +11,8 @@ import { FooterPage } from '../components/commons/FooterPage';
 import { Section } from '../components/commons/Section';
 import { EmptyState, LoadedPage, Unloaded } from '../components/commons/States';
 import { LeaveQuestion } from '../components/forms/FormPage';
+import { MuteBanners } from '../components/mutes/MuteBanners';
+import { MuteButton } from '../components/mutes/MuteButton';
 import { Row } from '../components/primitives/Row';
 import { Text } from '../components/primitives/Text';
 import { type PlantAlerts, usePlantAlerts } from '../hooks/alerts/usePlantAlerts';
@@ -86,6 +88,8 @@ function AlertsOfPlant({ plant, focusNote }: { plant: LivePlant; focusNote: bool
           </View>
         </Section>
       )}
+      <MuteBanners plant={plant} />
+      <MuteButton plantId={plant.id} />
       <LiveValuesButton plantId={plant.id} />
       <LeaveQuestion when={form.dirty} />
     </FooterPage>

@@ -7,7 +7,6 @@ import { LoadedPage } from '../components/commons/States';
 import { PlantDashboard } from '../components/dashboard/PlantDashboard';
 import { PlantHistory } from '../components/history/PlantHistory';
 import { LiveParameters } from '../components/live/LiveParameters';
-import { MuteButton } from '../components/mutes/MuteButton';
 import { PlantSwitcher } from '../components/plants/PlantSwitcher';
 import { PlantRules } from '../components/rules/PlantRules';
 import { useCan, usePlant } from '../hooks/data';
@@ -54,13 +53,7 @@ export function PlantPage({ navigation, route }: PlantsPageProps<'Plant'>): Reac
               <PlantSwitcher
                 plant={plant}
                 onSwitch={(chosen) => navigation.setParams({ plantId: chosen, parameterId: undefined })}
-              >
-                <MuteButton
-                  compact
-                  plantId={plantId}
-                  parameterId={segment === 'history' ? route.params.parameterId : null}
-                />
-              </PlantSwitcher>
+              />
             </>
           }
         >

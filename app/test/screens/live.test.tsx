@@ -85,6 +85,11 @@ test('the filter shows what is out of range or grey, counts it, and moves no row
   await tap('All 4', 'radio');
   await tap('1 out of range or grey', 'radio');
   expect(shown()).toBe('A');
+  await happen(() => server.setLink('cut'));
+  expect(shown()).toBe('ABCD');
+  await happen(() => server.setLink('up'));
+  await pass(MINUTE / 6);
+  expect(shown()).toBe('A');
   await pass(6 * MINUTE);
   expect(shown()).toBe('ABCD');
 });

@@ -42,11 +42,13 @@ test('a plant is muted with a reason by the server’s clock, says so on its pag
   expect(screen.queryByText(/muted until/)).toBeNull();
 });
 
-test('a parameter is muted from its history, and a refusal keeps what was typed', async () => {
+test('one parameter is muted, and a refusal keeps what was typed', async () => {
   await renderApp('operator');
   await tap(/^Northfield/);
-  await tap(/^Methane,/);
-  await tap('Mute Methane');
+  await tap('Mute alerts');
+  await tap(/^What/);
+  expect(screen.queryByRole('radio', { name: 'Gas detector' })).toBeNull();
+  await tap('Methane', 'radio');
   await type('Reason', 'Calibration');
   let refusing = true;
   server.on('POST /plants/:id/mutes', ({ usual }) => (refusing ? Promise.reject(refusal(503, 'Busy')) : usual()));

@@ -21,7 +21,7 @@ export function LiveFilter({ all, troubled, filtered, onChange }: Props): ReactE
     />
   );
   return (
-    <Row role="radiogroup" aria-label="Values to show" style={tw`-mt-1 pb-1.5`}>
+    <Row role="radiogroup" aria-label="Values to show" style={tw`flex-1 gap-1.5`}>
       {chip(`All ${all}`, false)}
       {chip(`${troubled} out of range or grey`, true)}
     </Row>

@@ -7,12 +7,15 @@ import { type LivePlant, type ParameterInfo, useCan, useParameters } from '../..
 import { useLiveRows } from '../../hooks/live/useLiveRows';
 import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { tw } from '../../utils/theme';
 import { Button } from '../commons/Button';
 import { CardList } from '../commons/CardList';
 import { EmptyState, Unloaded } from '../commons/States';
 import { MuteBanners } from '../mutes/MuteBanners';
+import { MuteButton } from '../mutes/MuteButton';
 import { UnmappedTags } from '../parameters/UnmappedTags';
 import { ReportingBanner } from '../plants/ReportingBanner';
+import { Row } from '../primitives/Row';
 import { LiveFilter } from './LiveFilter';
 import { ParameterRow } from './ParameterRow';
 
@@ -69,7 +72,10 @@ export function LiveParameters({ plant, filtered, onFilter, onOpen }: Props): Re
           <ReportingBanner plant={plant} />
           <MuteBanners plant={plant} />
           {all.length > 0 && (
-            <LiveFilter all={all.length} troubled={troubled} filtered={filtered} onChange={onFilter} />
+            <Row style={tw`-mt-1 gap-1.5 pb-1.5`}>
+              <LiveFilter all={all.length} troubled={troubled} filtered={filtered} onChange={onFilter} />
+              <MuteButton compact plantId={plant.id} />
+            </Row>
           )}
         </>
       }

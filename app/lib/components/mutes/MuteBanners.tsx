@@ -1,8 +1,8 @@
-import type { Mute } from '@biogas/core';
+import type { Mute, Plant } from '@biogas/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type LivePlant, useCan, useEndMute, useMutesInForce, useNow } from '../../hooks/data';
+import { useCan, useEndMute, useMutesInForce, useNow } from '../../hooks/data';
 import { noticeOutcome } from '../../hooks/noticeOutcome';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { describeMute } from '../../utils/mutes';
@@ -36,7 +36,7 @@ function MuteBanner({ mute }: { mute: Mute }): ReactElement {
   );
 }
 
-export function MuteBanners({ plant }: { plant: LivePlant }): ReactElement | null {
+export function MuteBanners({ plant }: { plant: Pick<Plant, 'mutes'> }): ReactElement | null {
   const mutes = useMutesInForce(plant);
   if (mutes.length === 0) return null;
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type LivePlant, useLastReadingAt, usePlants } from '../../hooks/data';
 import { tw } from '../../utils/theme';
@@ -27,11 +27,9 @@ function LastUpdate({ plantId }: { plantId: string }): ReactElement {
 export function PlantSwitcher({
   plant,
   onSwitch,
-  children,
 }: {
   plant: LivePlant;
   onSwitch: (plantId: string) => void;
-  children: ReactNode;
 }): ReactElement {
   const options = (usePlants().data ?? []).map((option) => ({
     value: option.id,
@@ -45,7 +43,6 @@ export function PlantSwitcher({
       </View>
       <PlantStatusBadge plant={plant} />
       <LastUpdate plantId={plant.id} />
-      {children}
     </Row>
   );
 }

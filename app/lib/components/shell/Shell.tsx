@@ -1,19 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ShownAlerts, useStrip } from '../../hooks/alerts/useAttention';
-import { useContactAlarm, useIsSoundLocked } from '../../hooks/data';
+import { useContactAlarm } from '../../hooks/data';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { SEVERITIES } from '../../utils/alerts';
 import { tw } from '../../utils/theme';
 import { Announcement } from './Announcement';
 import { ContactStrip } from './ContactStrip';
-import { Snackbar } from './Snackbar';
-import { SoundHint } from './SoundHint';
-
-const ABOVE_TAB_BAR = 92;
-const touches = StyleSheet.create({ around: { pointerEvents: 'box-none' } });
+import { FloatingNotes } from './FloatingNotes';
 
 interface Props {
   signedIn: boolean;
@@ -26,7 +22,6 @@ export function Shell({ signedIn, shown, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { lost } = useContactAlarm();
   const outOfTouch = (useIsOffline() && signedIn) || lost !== null;
-  const soundLocked = useIsSoundLocked() && signedIn;
   const strip = useStrip(shown);
   const ground = outOfTouch ? 'slate' : strip && SEVERITIES[strip.group.lead.severity].tone;
   const pageInsets = useMemo(() => (ground ? { ...insets, top: 0 } : insets), [ground, insets]);
@@ -42,13 +37,7 @@ export function Shell({ signedIn, shown, children }: Props): ReactElement {
         </View>
       )}
       <SafeAreaInsetsContext.Provider value={pageInsets}>{children}</SafeAreaInsetsContext.Provider>
-      {/* These float, so that nothing moves under a finger as they come and go. */}
-      <View
-        style={[touches.around, tw`absolute inset-x-4 items-center gap-2`, { bottom: insets.bottom + ABOVE_TAB_BAR }]}
-      >
-        {soundLocked && <SoundHint />}
-        <Snackbar />
-      </View>
+      <FloatingNotes signedIn={signedIn} />
     </View>
   );
 }

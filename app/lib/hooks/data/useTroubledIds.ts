@@ -2,25 +2,36 @@ import { currentValue, levelOf } from '@biogas/core';
 import { useMemo, useSyncExternalStore } from 'react';
 import type { ParameterInfo } from '../../stores/cache/queries';
 import { useClockStore } from '../../stores/live/clockStore';
+import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
 import { useLiveStore } from '../../stores/live/liveStore';
 
-function isGreen(parameter: ParameterInfo): boolean {
-  const latest = useLiveStore.getState().plants[parameter.plantId]?.values[parameter.id]?.latest ?? null;
-  const { now, trusted } = useClockStore.getState();
-  const current = trusted ? currentValue(latest, parameter.intervalMin, now) : null;
-  return current !== null && levelOf(current, parameter) === 'optimal';
+interface TroubledIds {
+  /** Out of range, old or bad. */
+  troubled: string[];
+  /** Grey only because the app has yet to hear of them. */
+  unheard: string[];
+}
+
+function sortOut(parameters: readonly ParameterInfo[]): TroubledIds {
+  const { plants } = useLiveStore.getState();
+  const ids: TroubledIds = { troubled: [], unheard: [] };
+  for (const parameter of parameters) {
+    const held = plants[parameter.plantId]?.values[parameter.id];
+    const current = currentValue(held?.latest ?? null, parameter.intervalMin, useClockStore.getState().now);
+    if (current === null || levelOf(current, parameter) !== 'optimal') ids.troubled.push(parameter.id);
+    else if (!isUpToDate(useConnectionStore.getState(), held?.sequence)) ids.unheard.push(parameter.id);
+  }
+  return ids;
 }
 
 function watchValues(onChange: () => void): () => void {
-  const stops = [useLiveStore, useClockStore].map((store) => store.subscribe(onChange));
+  const stops = [useLiveStore, useClockStore, useConnectionStore].map((store) => store.subscribe(onChange));
   return () => stops.forEach((stop) => stop());
 }
 
-/** The parameters that are out of range or have no current value. It redraws its caller only when they change. */
-export function useTroubledIds(parameters: readonly ParameterInfo[]): string[] {
+/** The parameters whose tiles are not green. It redraws its caller only when they change. */
+export function useTroubledIds(parameters: readonly ParameterInfo[]): TroubledIds {
   // As text, so that equal lists are the same snapshot.
-  const ids = useSyncExternalStore(watchValues, () =>
-    JSON.stringify(parameters.filter((parameter) => !isGreen(parameter)).map(({ id }) => id)),
-  );
-  return useMemo(() => JSON.parse(ids) as string[], [ids]);
+  const ids = useSyncExternalStore(watchValues, () => JSON.stringify(sortOut(parameters)));
+  return useMemo(() => JSON.parse(ids) as TroubledIds, [ids]);
 }

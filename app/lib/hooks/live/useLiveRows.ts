@@ -9,14 +9,15 @@ interface LiveRows {
 
 /** So that no row moves under a finger, one that recovers keeps its place in the filter, and new ones join at the end. */
 export function useLiveRows(parameters: readonly ParameterInfo[], filtered: boolean): LiveRows {
-  const troubledIds = useTroubledIds(parameters);
-  const [shownIds, setShownIds] = useState<string[]>([]);
-  const joining = filtered ? troubledIds.filter((id) => !shownIds.includes(id)) : [];
-  if (joining.length > 0) setShownIds([...shownIds, ...joining]);
-  if (!filtered && shownIds.length > 0) setShownIds([]);
-  const rows = useMemo(
-    () => (filtered ? shownIds.flatMap((id) => parameters.find((one) => one.id === id) ?? []) : parameters),
-    [filtered, parameters, shownIds],
-  );
-  return { rows, troubled: troubledIds.length };
+  const { troubled, unheard } = useTroubledIds(parameters);
+  const [keptIds, setKeptIds] = useState<string[]>([]);
+  const joining = filtered ? troubled.filter((id) => !keptIds.includes(id)) : [];
+  if (joining.length > 0) setKeptIds([...keptIds, ...joining]);
+  if (!filtered && keptIds.length > 0) setKeptIds([]);
+  const rows = useMemo(() => {
+    if (!filtered) return parameters;
+    // The unheard are not kept, or one lost connection would leave every row in the filter.
+    return [...new Set([...keptIds, ...unheard])].flatMap((id) => parameters.find((one) => one.id === id) ?? []);
+  }, [filtered, parameters, keptIds, unheard]);
+  return { rows, troubled: troubled.length + unheard.length };
 }
