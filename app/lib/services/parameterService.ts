@@ -1,6 +1,7 @@
 import {
   type Parameter,
   type ParameterInput,
+  type ParameterPatch,
   parameterSchema,
   type UnmappedTag,
   unmappedTagSchema,
@@ -12,9 +13,11 @@ export const parameterService = {
     request(parameterSchema.array(), 'GET', route`/plants/${plantId}/parameters`, { signal }),
   create: (plantId: string, data: ParameterInput, actionId: string): Promise<Parameter> =>
     request(parameterSchema, 'POST', route`/plants/${plantId}/parameters`, { data, params: { actionId } }),
-  update: (id: string, data: Partial<ParameterInput>): Promise<Parameter> =>
+  update: (id: string, data: ParameterPatch): Promise<Parameter> =>
     request(parameterSchema, 'PATCH', route`/parameters/${id}`, { data }),
   remove: (id: string): Promise<void> => command('DELETE', route`/parameters/${id}`),
   unmappedTags: (plantId: string, signal?: AbortSignal): Promise<UnmappedTag[]> =>
     request(unmappedTagSchema.array(), 'GET', route`/plants/${plantId}/unmapped-tags`, { signal }),
+  dismissTag: (plantId: string, tag: string): Promise<void> =>
+    command('DELETE', route`/plants/${plantId}/unmapped-tags`, { params: { tag } }),
 };

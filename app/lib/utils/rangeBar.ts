@@ -37,6 +37,16 @@ export function zonesOf(ranges: Ranges): Zone[] {
   return zones.map((zone) => ({ ...zone, start: end, end: (end += WIDTHS[zone.level] / total) }));
 }
 
+/** As many characters as fit under the bar on the smallest phone, in large text. */
+const LABEL_ROOM = 24;
+
+/** The limit at the end of each zone but the last. Where they cannot all fit, only the outer ones are written. */
+export function limitLabels(zones: readonly Zone[]): string[] {
+  const all = zones.slice(0, -1).map(({ high }) => String(high));
+  const outer = all.map((label, index) => (index === 0 || index === all.length - 1 ? label : ''));
+  return [all, outer].find((labels) => labels.join('').length <= LABEL_ROOM) ?? [];
+}
+
 /** Where a value sits along the bar. In an open-ended zone it is halfway at `reach` past the limit, and never at the end. */
 export function positionOf(value: number, zones: readonly Zone[], reach: number): number {
   const zone = zones.find(({ high }) => high === null || value <= high);

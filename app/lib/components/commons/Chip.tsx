@@ -12,16 +12,24 @@ interface Props extends Omit<PressableProps, 'style'> {
   label: string;
   icon?: LucideIcon;
   dark?: boolean;
+  /** For a label whose end matters as much as its start. */
+  wraps?: boolean;
 }
 
-export function Chip({ label, icon, dark, ...props }: Props): ReactElement {
+export function Chip({ label, icon, dark, wraps, ...props }: Props): ReactElement {
   const colour = dark ? 'white' : 'forest';
   return (
-    <Touchable aria-label={label} style={tw`max-w-full shrink justify-center`} {...props}>
+    <Touchable aria-label={label} style={tw`max-w-full shrink justify-center py-1`} {...props}>
       <View
         style={tw`min-h-9 flex-row items-center gap-1 rounded-control border px-2.5 ${dark ? 'border-forest bg-forest' : 'border-line bg-white'}`}
       >
-        <Text variant="label" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.3} style={tw`shrink`}>
+        <Text
+          variant="label"
+          colour={colour}
+          numberOfLines={wraps ? undefined : 1}
+          maxFontSizeMultiplier={1.3}
+          style={tw`shrink py-1`}
+        >
           {label}
         </Text>
         {icon && <Icon glyph={icon} colour={colour} size={16} />}

@@ -1,13 +1,14 @@
 import type { Level, Ranges } from '@biogas/core';
-import { memo, type ReactElement, useMemo } from 'react';
+import { Fragment, memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { limitSpread, positionOf, type Zone, zonesOf } from '../../utils/rangeBar';
+import { limitLabels, limitSpread, positionOf, type Zone, zonesOf } from '../../utils/rangeBar';
 import { type Colour, type Tone, tw } from '../../utils/theme';
 import { Text } from '../primitives/Text';
 
 const ZONE_COLOURS: Record<Level, Colour> = { optimal: 'pale', warning: 'warn-band', alarm: 'alarm-band' };
 
 const Track = memo(function Track({ zones, live }: { zones: Zone[]; live: boolean }) {
+  const labels = limitLabels(zones);
   return (
     <>
       <View
@@ -17,16 +18,15 @@ const Track = memo(function Track({ zones, live }: { zones: Zone[]; live: boolea
           <View key={start} style={[tw`bg-${live ? ZONE_COLOURS[level] : 'idle-band'}`, { flex: end - start }]} />
         ))}
       </View>
-      <View style={tw`mt-1 h-4.5`}>
-        {zones.slice(1).map(({ low, start }) => (
-          <Text
-            key={start}
-            variant="caption"
-            maxFontSizeMultiplier={1.2}
-            style={[tw`absolute -ml-8 w-16 text-center text-[12px]`, { left: `${start * 100}%` }]}
-          >
-            {low}
-          </Text>
+      {/* In a row, with the zones' shares of what room is left between them, long limits push each other aside. */}
+      <View style={tw`mt-1 h-4.5 flex-row`}>
+        {zones.map(({ start, end }, index) => (
+          <Fragment key={start}>
+            <View style={[tw`min-w-1`, { flex: end - start }]} />
+            <Text variant="caption" maxFontSizeMultiplier={1.2} style={tw`shrink-0 text-[12px]`}>
+              {labels[index]}
+            </Text>
+          </Fragment>
         ))}
       </View>
     </>

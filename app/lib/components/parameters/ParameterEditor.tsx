@@ -7,13 +7,14 @@ import { FieldPair } from '../forms/Field';
 import { NumberField, SelectField, SwitchField, TextField } from '../forms/fields';
 import { FormPage } from '../forms/FormPage';
 import { RetagChoice } from './RetagChoice';
+import { RetagQuestion } from './RetagQuestion';
 import { TagChoices } from './TagChoices';
 
 const KIND_OPTIONS = PARAMETER_KINDS.map((value) => ({ value, label: KINDS[value].label }));
 
 export function ParameterEditor(start: ParameterStart): ReactElement {
   const { plantId, parameter } = start;
-  const { form, kind, unit, fallbackName, chooseKind, chooseTag, remove } = useParameterForm(start);
+  const { form, retag, kind, unit, fallbackName, chooseKind, chooseTag, remove } = useParameterForm(start);
   const { control } = form;
   const info = kind && KINDS[kind];
   const equipment = useEquipment(plantId).data ?? [];
@@ -31,7 +32,8 @@ export function ParameterEditor(start: ParameterStart): ReactElement {
         parameter && {
           label: 'Delete parameter',
           title: `Delete ${parameter.name}?`,
-          message: 'Its rules go with it, and its values will no longer be shown or watched.',
+          message:
+            'Its rules go with it, and its values will no longer be shown or watched. Its tag keeps the readings.',
           confirmLabel: 'Delete',
           onConfirm: () => remove(parameter.id),
         }
@@ -46,6 +48,7 @@ export function ParameterEditor(start: ParameterStart): ReactElement {
         label="Tag"
         hint="As the collector sends it, such as AT101_CH4."
       />
+      <RetagQuestion form={form} retag={retag} />
       <TagChoices plantId={plantId} onPick={chooseTag} />
       <FieldPair>
         <TextField control={control} name="name" label="Name (optional)" placeholder={fallbackName} />

@@ -28,6 +28,7 @@ export function TagChoices({
       <View style={tw`flex-row flex-wrap gap-x-2`}>
         {tags.slice(0, MOST_CHIPS).map((unmapped) => (
           <Chip
+            wraps
             key={unmapped.tag}
             label={`${unmapped.tag} · ${lastValueText(unmapped)}`}
             onPress={() => onPick(unmapped.tag)}

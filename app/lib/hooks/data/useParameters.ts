@@ -1,4 +1,4 @@
-import type { Parameter, ParameterInput, UnmappedTag } from '@biogas/core';
+import { type Parameter, type ParameterInput, type ParameterPatch, SECOND, type UnmappedTag } from '@biogas/core';
 import { useQueries } from '@tanstack/react-query';
 import { parameterService } from '../../services/parameterService';
 import { type ParameterInfo, parametersQuery } from '../../stores/cache/queries';
@@ -16,13 +16,20 @@ export function useParametersOfPlants(plantIds: string[]): Resource<ParameterInf
   return useQueries({ queries: plantIds.map(parametersQuery) }).map(toResource);
 }
 
-export function useUnmappedTags(plantId: string, enabled = true): Resource<UnmappedTag[]> {
+/** The socket carries no values of unmapped tags. */
+const UNMAPPED_REFRESH_MS = 5 * SECOND;
+
+export function useUnmappedTags(plantId: string): Resource<UnmappedTag[]> {
   return useResource({
     queryKey: keys.unmappedTags(plantId),
     queryFn: ({ signal }) => parameterService.unmappedTags(plantId, signal),
     staleTime: 0,
-    enabled,
+    refetchInterval: UNMAPPED_REFRESH_MS,
   });
+}
+
+export function useDismissTag(plantId: string): Change<string> {
+  return useChange((tag) => parameterService.dismissTag(plantId, tag), [keys.unmappedTags(plantId), keys.plants]);
 }
 
 export function useCreateParameter(plantId: string): Change<ParameterInput, Parameter> {
@@ -33,7 +40,7 @@ export function useCreateParameter(plantId: string): Change<ParameterInput, Para
   );
 }
 
-export function useUpdateParameter(plantId: string): Change<Partial<ParameterInput> & { id: string }, Parameter> {
+export function useUpdateParameter(plantId: string): Change<ParameterPatch & { id: string }, Parameter> {
   return useChange(({ id, ...patch }) => parameterService.update(id, patch), plantAndItsAlerts(plantId));
 }
 

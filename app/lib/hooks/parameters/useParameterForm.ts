@@ -1,10 +1,27 @@
-import { chosenName, defaultName, KINDS, parameterInputSchema, type ParameterKind } from '@biogas/core';
+import {
+  chosenName,
+  defaultName,
+  KINDS,
+  matchKey,
+  parameterInputSchema,
+  type ParameterKind,
+  retagSchema,
+} from '@biogas/core';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { type ParameterInfo, reread, useCreateParameter, useDeleteParameter, useUpdateParameter } from '../data';
+import {
+  type ParameterInfo,
+  reread,
+  useCreateParameter,
+  useDeleteParameter,
+  useParameters,
+  useUpdateParameter,
+} from '../data';
 import { useClose } from '../forms/useClose';
 import { useEditForm } from '../forms/useEditForm';
 import { asTyped, type SchemaForm } from '../forms/useSchemaForm';
+
+const parameterFormSchema = parameterInputSchema.safeExtend(retagSchema.shape);
 
 const LIMIT_FIELDS = ['optMin', 'optMax', 'alarmMin', 'alarmMax'] as const;
 
@@ -21,8 +38,10 @@ export interface ParameterStart {
   tag?: string;
 }
 
-interface ParameterEditing {
-  form: SchemaForm<z.input<typeof parameterInputSchema>>;
+export interface ParameterEditing {
+  form: SchemaForm<z.input<typeof parameterFormSchema>>;
+  /** Set once a stored parameter's tag is changed. `holder` is another parameter that has the new one. */
+  retag: { from: string; holder: ParameterInfo | undefined } | undefined;
   kind: ParameterKind | undefined;
   unit: string;
   /** What it will be called if the name is left blank. */
@@ -37,9 +56,12 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
   const create = useCreateParameter(plantId);
   const update = useUpdateParameter(plantId);
   const deletion = useDeleteParameter(plantId);
+  const others = useParameters(plantId).data?.filter(({ id }) => id !== parameter?.id);
+  const holderOf = (wanted: string): ParameterInfo | undefined =>
+    others?.find((other) => matchKey(other.tag) === matchKey(wanted));
   const blank = { unit: firstKind && KINDS[firstKind].unit, ...suggestedLimits(firstKind) };
   const form = useEditForm({
-    schema: parameterInputSchema,
+    schema: parameterFormSchema,
     item: parameter,
     toValues: (item) => ({
       ...asTyped(item ?? blank, ['tag', 'unit', 'intervalMin', 'deadband', ...LIMIT_FIELDS]),
@@ -48,11 +70,18 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
       equipmentId: item?.equipmentId ?? null,
       rangeAlerts: item?.rangeAlerts ?? true,
       alwaysNotify: item?.alwaysNotify ?? false,
+      keepHistory: true,
+      swapTags: false,
     }),
     prefilled: tag ? { tag } : undefined,
     reread: reread.parameter,
     create: create.mutateAsync,
-    update: (changes, { id }) => update.mutateAsync({ id, ...changes }),
+    update({ keepHistory, swapTags, ...changes }, { id, tag: stored }) {
+      // An answer counts only while its question is shown.
+      const { tag: wanted = stored } = changes;
+      const answer = holderOf(wanted) ? { swapTags } : { keepHistory };
+      return update.mutateAsync({ id, ...changes, ...(matchKey(wanted) !== matchKey(stored) && answer) });
+    },
     onSaved: () => close('Parameter saved'),
   });
   const [kind, unit, typedTag] = useWatch({ control: form.control, name: ['kind', 'unit', 'tag'] });
@@ -68,8 +97,10 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
     form.setValue('kind', chosen, typed);
   }
 
+  const isRetagged = parameter && typedTag.trim() !== '' && matchKey(typedTag) !== matchKey(parameter.tag);
   return {
     form,
+    retag: isRetagged ? { from: parameter.tag, holder: holderOf(typedTag) } : undefined,
     kind,
     unit,
     fallbackName: kind && defaultName({ kind, tag: typedTag }),
