@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './names';
 export * from './numbers';
 export * from './permissions';
 export * from './time';

@@ -48,7 +48,8 @@ export function toApiError(error: unknown): ApiError {
   const body = errorSchema.safeParse(data);
   if (!body.success) return new ApiError(status >= 500 ? 'The server is not available just now.' : FOREIGN_ANSWER);
 
-  const { message, fields } = body.data.error;
+  const { code, message, fields } = body.data.error;
+  if (code === 'not_found') return new ApiError('This was deleted, or you no longer have access to it.', status);
   const refusedByRole = status === 403 && config.headers.has('Authorization');
   return new ApiError(refusedByRole ? 'Not permitted' : message, status, fields);
 }

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import * as fc from 'fast-check';
 import { layOutChart, pointNear } from '../../lib/utils/chart';
 import { curlLine, testReading } from '../../lib/utils/curl';
-import { limitSpread, positionOf, zonesOf } from '../../lib/utils/rangeBar';
+import { limitLabels, limitSpread, positionOf, zonesOf } from '../../lib/utils/rangeBar';
 import { timeTicks } from '../../lib/utils/scales';
 
 const limit = fc.option(
@@ -13,6 +13,15 @@ const limit = fc.option(
 const ranges = fc
   .record({ alarmMin: limit, optMin: limit, optMax: limit, alarmMax: limit })
   .filter((candidate) => Object.keys(rangeErrors(candidate)).length === 0);
+
+test('limits too long to fit under the bar leave the outer ones', () => {
+  const labels = (...limits) => {
+    const [alarmMin, optMin, optMax, alarmMax] = limits;
+    return limitLabels(zonesOf({ alarmMin, optMin, optMax, alarmMax }));
+  };
+  expect(labels(100_000, 110_000, 125_000, 130_000)).toEqual(['100000', '110000', '125000', '130000']);
+  expect(labels(1e6, 1.1e6, 1.2e6, 1.3e6)).toEqual(['1000000', '', '', '1300000']);
+});
 
 test('the marker lies in a zone of the value’s own colour', () => {
   const offLimit = fc.integer({ min: -3000, max: 3000 }).map((n) => n / 10 + 0.05);

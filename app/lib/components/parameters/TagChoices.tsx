@@ -1,4 +1,5 @@
 import { formatValue, type UnmappedTag } from '@biogas/core';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUnmappedTags } from '../../hooks/data';
@@ -20,7 +21,7 @@ export function TagChoices({
   plantId: string;
   onPick: (tag: string) => void;
 }): ReactElement | null {
-  const tags = useUnmappedTags(plantId).data ?? [];
+  const tags = useUnmappedTags(plantId, useIsFocused()).data ?? [];
   if (tags.length === 0) return null;
   return (
     <View role="group" aria-label="Unmapped tags" style={tw`-mt-1 rounded-control bg-tint px-3 pb-1.5 pt-2.5`}>

@@ -1,4 +1,5 @@
 import { LIMITS, SECOND } from '@biogas/core';
+import { useIsFocused } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -25,7 +26,7 @@ export function UnmappedTags({
   plantId: string;
   onPick: (tag: string) => void;
 }): ReactElement | null {
-  const tags = useUnmappedTags(plantId).data ?? [];
+  const tags = useUnmappedTags(plantId, useIsFocused()).data ?? [];
   const now = useNow(10 * SECOND);
   const [all, setAll] = useState(false);
   const [dismissing, setDismissing] = useState<string>();

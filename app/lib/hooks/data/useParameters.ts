@@ -19,12 +19,12 @@ export function useParametersOfPlants(plantIds: string[]): Resource<ParameterInf
 /** The socket carries no values of unmapped tags. */
 const UNMAPPED_REFRESH_MS = 5 * SECOND;
 
-export function useUnmappedTags(plantId: string): Resource<UnmappedTag[]> {
+export function useUnmappedTags(plantId: string, isInView: boolean): Resource<UnmappedTag[]> {
   return useResource({
     queryKey: keys.unmappedTags(plantId),
     queryFn: ({ signal }) => parameterService.unmappedTags(plantId, signal),
     staleTime: 0,
-    refetchInterval: UNMAPPED_REFRESH_MS,
+    refetchInterval: isInView && UNMAPPED_REFRESH_MS,
   });
 }
 
