@@ -9,6 +9,7 @@ import { ParameterList } from '../components/parameters/ParameterList';
 import { PlantAdministration } from '../components/plants/PlantAdministration';
 import { useCan, usePlant } from '../hooks/data';
 import type { PlantsPageProps } from '../navigation/routes';
+import { ownName } from '../utils/names';
 
 export function PlantSetupPage({ navigation, route }: PlantsPageProps<'PlantSetup'>): ReactElement {
   const { plantId } = route.params;
@@ -23,7 +24,7 @@ export function PlantSetupPage({ navigation, route }: PlantsPageProps<'PlantSetu
               <ListRow
                 icon={Factory}
                 title={mayEdit ? 'Edit plant' : 'Plant'}
-                detail={`${plant.name} · ${plant.siteCode} · ${plant.capacityNm3h} Nm³/h`}
+                detail={`${ownName(plant)} · ${plant.siteCode} · ${plant.capacityNm3h} Nm³/h`}
                 onPress={mayEdit ? () => navigation.navigate('PlantEditor', { plantId }) : undefined}
               />
             </ListGroup>

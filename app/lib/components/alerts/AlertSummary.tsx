@@ -1,7 +1,7 @@
 import { type Alert, alertTitle, formatDuration, formatValue, SECOND } from '@biogas/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { type ParameterInfo, useNow } from '../../hooks/data';
+import { type ParameterInfo, useNow, usePlantName } from '../../hooks/data';
 import { useReading } from '../../hooks/live/useReading';
 import { isActive, peakLabel, SEVERITIES } from '../../utils/alerts';
 import { formatMoment } from '../../utils/dates';
@@ -55,7 +55,7 @@ export function AlertSummary({
         <Text role="heading" aria-level={2} variant="strong" style={tw`text-[18px] leading-[24px]`}>
           {alertTitle(alert)}
         </Text>
-        <Text variant="label">{alert.plantName}</Text>
+        <Text variant="label">{usePlantName(alert)}</Text>
         <Text variant="caption">
           Started {formatMoment(alert.startedAt, now)} · {alert.resolvedAt ? `lasted ${lasted}` : `${lasted} ago`}
         </Text>

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
-import { useNow } from '../../hooks/data';
+import { useNow, usePlantName } from '../../hooks/data';
 import { type AlertGroup, secondMention } from '../../utils/alertGroups';
 import { SEVERITIES } from '../../utils/alerts';
 import { formatToSecond } from '../../utils/dates';
@@ -29,7 +29,8 @@ function SeveralAlerts({ group: { alerts, lead }, place }: Props): ReactElement 
   const navigation = useNavigation();
   const acknowledgement = useAcknowledgement(alerts, place);
   const now = useNow();
-  const { plantId, plantName, severity } = lead;
+  const { plantId, severity } = lead;
+  const plantName = usePlantName(lead);
   const mention = secondMention(lead, alerts);
   return (
     <Card

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
+import { usePlantName } from '../../hooks/data';
 import { peakLabel, SEVERITIES } from '../../utils/alerts';
 import { tw } from '../../utils/theme';
 import { Ago } from '../commons/Ago';
@@ -24,9 +25,10 @@ export function InboxCard({ alert, place }: { alert: Alert; place: number }): Re
   const navigation = useNavigation();
   const acknowledgement = useAcknowledgement([alert], place);
   const title = alertTitle(alert);
+  const plantName = usePlantName(alert);
   const peak = alertPeak(alert);
   const footnote = acknowledgement.waiting ? 'Your acknowledgement is saved on this device.' : handling(alert);
-  const subject = `${title} at ${alert.plantName}`;
+  const subject = `${title} at ${plantName}`;
   return (
     <Card
       role="article"
@@ -47,7 +49,7 @@ export function InboxCard({ alert, place }: { alert: Alert; place: number }): Re
           </Text>
           <Row style={tw`flex-wrap items-baseline justify-between gap-y-0`}>
             <Text variant="label" numberOfLines={2} style={tw`shrink`}>
-              {alert.plantName}
+              {plantName}
             </Text>
             {peak && <Text variant="caption">{`${peakLabel(alert)} ${peak}`}</Text>}
           </Row>

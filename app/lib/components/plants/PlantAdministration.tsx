@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { type ApiError, type LivePlant, showNotice, useDeletePlant, useReplaceIngestKey } from '../../hooks/data';
 import { handOverKey } from '../../hooks/plants/useIngestKey';
+import { ownName } from '../../utils/names';
 import { ConfirmRow } from '../commons/ConfirmRow';
 import { ListGroup } from '../commons/ListRow';
 import { Section } from '../commons/Section';
@@ -24,7 +25,7 @@ export function PlantAdministration({ plant, onDeleted }: { plant: LivePlant; on
   }
 
   async function remove(): Promise<void> {
-    await deletion.mutateAsync({ confirmName: plant.name });
+    await deletion.mutateAsync({ confirmName: ownName(plant) });
     showNotice(`${plant.name} was deleted`);
     onDeleted();
   }
@@ -48,9 +49,9 @@ export function PlantAdministration({ plant, onDeleted }: { plant: LivePlant; on
           icon={Trash}
           title="Delete plant"
           question={{
-            title: 'Delete this plant?',
+            title: plant.ownName ? `Delete ${plant.name}?` : 'Delete this plant?',
             message: 'Its readings, alerts and reports go with it. This cannot be undone.',
-            typedName: { label: 'Plant name', name: plant.name },
+            typedName: { label: 'Plant name', name: ownName(plant) },
             confirmLabel: 'Delete',
             onConfirm: remove,
           }}

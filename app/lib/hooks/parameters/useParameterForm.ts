@@ -9,6 +9,7 @@ import {
 } from '@biogas/core';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
+import { ownName } from '../../utils/names';
 import {
   type ParameterInfo,
   reread,
@@ -65,7 +66,7 @@ export function useParameterForm({ plantId, parameter, kind: firstKind, tag }: P
     item: parameter,
     toValues: (item) => ({
       ...asTyped(item ?? blank, ['tag', 'unit', 'intervalMin', 'deadband', ...LIMIT_FIELDS]),
-      name: (item && chosenName(item)) ?? '',
+      name: (item && chosenName({ ...item, name: ownName(item) })) ?? '',
       kind: item?.kind ?? firstKind,
       equipmentId: item?.equipmentId ?? null,
       rangeAlerts: item?.rangeAlerts ?? true,

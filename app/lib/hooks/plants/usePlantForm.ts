@@ -2,6 +2,7 @@ import { type Plant, plantInputSchema } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import type { z } from 'zod';
 import type { RootNavigation } from '../../navigation/routes';
+import { ownName } from '../../utils/names';
 import { type LivePlant, reread, useCreatePlant, useUpdatePlant } from '../data';
 import { useClose } from '../forms/useClose';
 import { useEditForm } from '../forms/useEditForm';
@@ -18,9 +19,10 @@ export function usePlantForm(plant: LivePlant | undefined): PlantForm {
   const create = useCreatePlant();
   const update = useUpdatePlant(plant?.id ?? '');
   const close = useClose();
+  const stored: Pick<Plant, 'id' | (typeof FIELDS)[number]> | undefined = plant && { ...plant, name: ownName(plant) };
   return useEditForm({
     schema: plantInputSchema,
-    item: plant as Pick<Plant, 'id' | (typeof FIELDS)[number]> | undefined,
+    item: stored,
     toValues: (item) => asTyped(item ?? { purityThresholdPct: 96 }, FIELDS),
     reread: reread.plant,
     async create(input) {

@@ -3,16 +3,18 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import { parameterService } from '../../services/parameterService';
 import { plantService } from '../../services/plantService';
 import { readingService } from '../../services/readingService';
-import { keepTrails, recordParameters, recordPlants, recordSparklines } from '../live/liveStore';
-import { KEPT_OFFLINE, keys } from './queryClient';
+import { type Named, toldApart } from '../../utils/names';
+import { forgetTrail, keepTrails, recordParameters, recordPlants, recordSparklines } from '../live/liveStore';
+import { KEPT_OFFLINE, keys, queryClient, refreshSoon } from './queryClient';
 import { nextSequence } from '../sequence';
 
 // These answers carry facts that the socket also sends. Those go to the stores, and the query keeps the rest.
 
-export type ParameterInfo = Omit<Parameter, 'latest'>;
-export type PlantInfo = Omit<Plant, 'status' | 'lastReadingAt' | 'purity' | 'purityParameter'> & {
-  purityParameter: ParameterInfo | null;
-};
+export type ParameterInfo = Omit<Parameter, 'latest'> & Named;
+export type PlantInfo = Omit<Plant, 'status' | 'lastReadingAt' | 'purity' | 'purityParameter'> &
+  Named & {
+    purityParameter: ParameterInfo | null;
+  };
 export type DashboardFigures = Omit<Dashboard, 'purity' | 'lastReadingAt'>;
 
 function parameterInfo({ latest, ...info }: Parameter): ParameterInfo {
@@ -30,9 +32,22 @@ export const plantsQuery: UseQueryOptions<PlantInfo[]> = {
     const sequence = nextSequence();
     const plants = await plantService.list(signal);
     recordPlants(plants, sequence);
-    return plants.map(plantInfo);
+    return toldApart(plants.map(plantInfo), ({ siteCode }) => siteCode);
   },
 };
+
+/** A trail only ever widens, so that of a parameter which now shows other readings must start again. */
+function renewTrails(plantId: string, parameters: Parameter[]): void {
+  const held = new Map(
+    queryClient.getQueryData<ParameterInfo[]>(keys.parameters(plantId))?.map((old) => [old.id, old]),
+  );
+  for (const { id, tag, kind, unit } of parameters) {
+    const old = held.get(id);
+    if (!old || (old.tag === tag && old.kind === kind && old.unit === unit)) continue;
+    forgetTrail(plantId, id);
+    refreshSoon(keys.sparklines(plantId));
+  }
+}
 
 export function parametersQuery(plantId: string): UseQueryOptions<ParameterInfo[]> {
   return {
@@ -42,7 +57,8 @@ export function parametersQuery(plantId: string): UseQueryOptions<ParameterInfo[
       const sequence = nextSequence();
       const parameters = await parameterService.list(plantId, signal);
       recordParameters(parameters, sequence);
-      return parameters.map(parameterInfo);
+      renewTrails(plantId, parameters);
+      return toldApart(parameters.map(parameterInfo), ({ tag }) => tag);
     },
   };
 }

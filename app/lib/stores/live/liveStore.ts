@@ -75,6 +75,10 @@ export function keepTrails(plantId: string): void {
   update((edit) => (edit(plantId).trails ??= {}));
 }
 
+export function forgetTrail(plantId: string, parameterId: string): void {
+  update((edit) => delete edit(plantId).trails?.[parameterId]);
+}
+
 export function recordSparklines(plantId: string, { from, series }: Sparklines): void {
   update((edit) => {
     const trails = (edit(plantId).trails ??= {});
