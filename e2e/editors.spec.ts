@@ -18,7 +18,7 @@ test('an administrator swaps two tags and sets a deadband while a colleague chan
   await expect(button(page, /^SPARE/)).toContainText('2 ·');
   await button(page, 'Dismiss SPARE').click();
   await button(page, 'Dismiss').click();
-  await expect(page.getByText('Unmapped tags')).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Unmapped tags' })).toBeHidden();
 
   await button(page, /^Methane \(CH₄\) AT001/).click();
   await field(page, 'Tag').fill('AT101');

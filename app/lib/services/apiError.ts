@@ -49,7 +49,7 @@ export function toApiError(error: unknown): ApiError {
   if (!body.success) return new ApiError(status >= 500 ? 'The server is not available just now.' : FOREIGN_ANSWER);
 
   const { code, message, fields } = body.data.error;
-  if (code === 'not_found') return new ApiError('This was deleted, or you no longer have access to it.', status);
+  if (code === 'not_found') return new ApiError('It was deleted, or you no longer have access to it.', status);
   const refusedByRole = status === 403 && config.headers.has('Authorization');
   return new ApiError(refusedByRole ? 'Not permitted' : message, status, fields);
 }

@@ -1,5 +1,5 @@
 import { floorTo, HOUR, MINUTE, toIso } from '@biogas/core';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useLiveStore } from '../../lib/stores/live/liveStore';
 import { happen, pass, renderApp, server } from '../support';
 import { button, tap, type } from './controls';
@@ -36,7 +36,8 @@ test('namesakes show with their site code or tag, and are edited under their own
   server.openAlert(second);
   await renderApp('admin');
   expect(button(/^Acknowledge .* at Northfield \(BM-02\)/)).toBeOnTheScreen();
-  await tap(/^Northfield \(BM-02\)/);
+  // The plant's card comes after its alert's.
+  await happen(() => fireEvent.press(screen.getAllByText('Northfield (BM-02)').at(-1)));
   expect(button(/^Pressure \(PT2\)/)).toBeOnTheScreen();
   await tap('Plant set-up');
   await tap(/^Edit plant/);
@@ -49,6 +50,6 @@ test('namesakes show with their site code or tag, and are edited under their own
   const gone = { status: 404, data: { error: { code: 'not_found', message: 'Not found' } } };
   server.on('GET /plants/:id/parameters', () => Promise.reject(gone));
   await happen(() => server.live.emit({ type: 'changed', topic: 'plant', plantId: plant.id }));
-  expect(screen.getByText('This was deleted, or you no longer have access to it.')).toBeOnTheScreen();
+  expect(screen.getByText('It was deleted, or you no longer have access to it.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });

@@ -16,7 +16,7 @@ export function useParametersOfPlants(plantIds: string[]): Resource<ParameterInf
   return useQueries({ queries: plantIds.map(parametersQuery) }).map(toResource);
 }
 
-/** The socket carries no values of unmapped tags. */
+/** The socket tells of a new unmapped tag, but carries none of its values. */
 const UNMAPPED_REFRESH_MS = 5 * SECOND;
 
 export function useUnmappedTags(plantId: string, isInView: boolean): Resource<UnmappedTag[]> {
@@ -24,7 +24,7 @@ export function useUnmappedTags(plantId: string, isInView: boolean): Resource<Un
     queryKey: keys.unmappedTags(plantId),
     queryFn: ({ signal }) => parameterService.unmappedTags(plantId, signal),
     staleTime: 0,
-    refetchInterval: isInView && UNMAPPED_REFRESH_MS,
+    refetchInterval: ({ state }) => isInView && Boolean(state.data?.length) && UNMAPPED_REFRESH_MS,
   });
 }
 
