@@ -117,7 +117,7 @@ const actionId = z.guid().nullish();
 export const acknowledgeSchema = z.object({
   note: note.default(null),
   actionId,
-  /** By the server's clock, as well as the device knows it. It is shown, and decides nothing. */
+  /** By the server's clock, as well as the device knows it. It never decides who was first. */
   tappedAt: instant.nullish(),
 });
 export type Acknowledgement = z.infer<typeof acknowledgeSchema>;

@@ -15,6 +15,8 @@ const DELETED_NAME = 'Deleted account';
  * happened; what follows from it, such as covering, muting and needing attention, is worked out here.
  */
 export class Ledger {
+  /** Live critical alerts whose acknowledgement was long on its way. New danger may have come since the tap. */
+  readonly answeredLate: AlertRow[] = [];
   private readonly changes: LedgerChanges;
 
   constructor(
@@ -83,13 +85,15 @@ export class Ledger {
     this.addEntry(plant, alert, { ...answer, type: 'acknowledged', at: this.now }, 'acknowledged');
     if (alert.ackAt !== null) return;
     const newestTs = plant.parametersById.get(alert.parameterId)?.signal.ts ?? -Infinity;
+    const isLiveBreach = alert.kind === 'threshold' && alert.resolvedAt === null && Number.isFinite(newestTs);
+    if (isLiveBreach && alert.severity === 'critical' && answer.tappedAt !== null) this.answeredLate.push(alert);
     this.amend(plant, alert, {
       ackBy: answer.byId,
       ackByName: answer.byName,
       ackAt: this.now,
       ackTappedAt: answer.tappedAt,
       ackNote: answer.note,
-      ackReadingTs: alert.resolvedAt === null && Number.isFinite(newestTs) ? newestTs : null,
+      ackReadingTs: isLiveBreach ? Math.min(newestTs, answer.tappedAt ?? Infinity) : null,
     });
   }
 

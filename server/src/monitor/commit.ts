@@ -5,6 +5,7 @@ import { executeWithNext } from '../db/batchingDriver';
 import type { ChannelRow, Queries, Tables } from '../db/tables';
 import { Upsert } from '../db/upsert';
 import { RowWriter } from '../readings/rowWriter';
+import { sinceAcknowledged } from './lateSpans';
 import { type PlantState, toStateRow } from './plantState';
 
 const SAVE_STATES = new Upsert('plantStates', ['plantSeq'], ['memory', 'signals']);
@@ -54,6 +55,7 @@ export class Commit {
     await this.rows.save(this.now);
     await SAVE_STATES.execute(trx, [...this.plants.values()].map(toStateRow));
     for (const batch of batches(this.channels)) await executeWithNext(trx, trx.insertInto('channels').values(batch));
+    this.lateSpans.push(...this.ledger.answeredLate.map(sinceAcknowledged));
     for (const batch of batches(this.lateSpans)) await executeWithNext(trx, trx.insertInto('lateSpans').values(batch));
     for (const [id, collectorStatus] of this.equipmentStatuses) {
       await executeWithNext(trx, trx.updateTable('equipment').set({ collectorStatus }).where('id', '=', id));

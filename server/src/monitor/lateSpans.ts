@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, type Span } from '@biogas/core';
-import type { Tables } from '../db/tables';
+import type { AlertRow, Tables } from '../db/tables';
 
 // Late readings further apart are replayed apart, so that what lies between them is left alone.
 const LONGEST_GAP_MS = 3 * HOUR;
@@ -26,6 +26,12 @@ export function extendSpans(spans: LateSpan[], from: number, to: number): LateSp
 
 export function toSpanRow(plantId: string, { from, to, parameterIds }: LateSpan): Tables['lateSpans'] {
   return { id: randomUUID(), plantId, parameterIds: JSON.stringify([...parameterIds]), fromTs: from, toTs: to };
+}
+
+/** A replay goes on to the end of the alert, and finds any recovery and new breach that its acknowledger did not see. */
+export function sinceAcknowledged({ plantId, parameterId, ackReadingTs, startedAt }: AlertRow): Tables['lateSpans'] {
+  const ts = ackReadingTs ?? startedAt;
+  return { id: randomUUID(), plantId, parameterIds: JSON.stringify([parameterId]), fromTs: ts, toTs: ts };
 }
 
 /** `rows` are one plant's, in order of time. */

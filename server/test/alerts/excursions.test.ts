@@ -81,6 +81,23 @@ describe('new danger is a new alert', () => {
     expect(await unanswered()).toMatchObject([{ state: 'open', severity: 'critical' }]);
   });
 
+  it.each([
+    ['before', 0, 1],
+    ['after', 4 * MINUTE, 0],
+  ])('a tap made offline %s a second trip, and sent later', async (_, tapAfterMs, left) => {
+    const { operator, post, unanswered, criticals } = await setUp();
+    await post(0.5);
+    const tappedAt = iso(server().now() + tapAfterMs);
+    const [{ id }] = await unanswered();
+    await post(14);
+    await post(0.4, 3 * MINUTE);
+    await post(0.4, 3 * MINUTE);
+    await operator.post(`/alerts/${id}/acknowledge`, { tappedAt });
+    await server().advance();
+    expect((await criticals())[0]).toMatchObject({ id, ackByName: 'Olu' });
+    expect(await unanswered()).toMatchObject(Array(left).fill({ peakValue: 0.4, raisedAt: iso(server().now()) }));
+  });
+
   it('but one that nobody has answered stays one alert', async () => {
     const { post, criticals } = await setUp();
     await post(0.5);
