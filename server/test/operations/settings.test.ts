@@ -24,3 +24,11 @@ test.each([
 ])('%s=%s is told, once, how to write its password', (name, given) => {
   expect(() => readConfig({ [name]: given })).toThrow(new RegExp(`^${name} must be .* written as %2F.*$`));
 });
+
+test('the proxy’s settings are read in either case, with or without a scheme', () => {
+  expect(readConfig({ https_proxy: 'proxy.example.test:3128', no_proxy: 'a.test', NO_PROXY: 'b.test' })).toMatchObject({
+    HTTPS_PROXY: 'http://proxy.example.test:3128',
+    NO_PROXY: 'b.test',
+  });
+  expect(() => readConfig({ HTTPS_PROXY: 'ftp://proxy.example.test' })).toThrow(/^HTTPS_PROXY must be an address like/);
+});

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -10,16 +9,9 @@ import { readConfig } from '../../src/config';
 import { createApi } from '../../src/http/app';
 import { refusePlainHttpBeyondLoopback } from '../../src/http/transport';
 import { client, newOrganisation, newWatchedPlant, ownServer } from '../support';
+import { newCertificate } from '../support/certificate';
 import { scratchFolder } from '../support/command';
 import { startUpload } from './upload';
-
-function newCertificate() {
-  const folder = scratchFolder();
-  const [TLS_CERT, TLS_KEY] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
-  const request = 'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', [...request.split(' '), '-out', TLS_CERT, '-keyout', TLS_KEY], { stdio: 'ignore' });
-  return { TLS_CERT, TLS_KEY };
-}
 
 test('with a certificate, readings come over HTTPS and sockets over WSS, and plain HTTP gets nothing', async () => {
   const env = newCertificate();

@@ -25,6 +25,8 @@ export async function startMailServer({ tls = undefined } = {}) {
       done();
     },
   });
+  // A client that refuses the certificate just hangs up.
+  server.on('error', () => {});
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return Object.assign(mailbox, {
