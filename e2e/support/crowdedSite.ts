@@ -75,6 +75,7 @@ export async function newCrowdedSite(server) {
     Profile: ['settings/profile', 'Your name'],
     Password: ['settings/password', 'New password'],
     'Quiet hours': ['settings/quiet-hours', 'Keep quiet hours'],
+    'Alert address': ['settings/alert-address', 'E-mail address'],
     Members: ['settings/members', 'Valid until'],
     Member: [`settings/members/${operator.id}`, 'Forgotten password'],
     Invite: ['settings/invite', 'All plants'],

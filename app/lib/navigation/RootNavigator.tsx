@@ -5,6 +5,7 @@ import { needing } from '../components/commons/Permitted';
 import { Shell } from '../components/shell/Shell';
 import type { ShownAlerts } from '../hooks/alerts/useAttention';
 import { type PushTap, useNotificationTap, useSessionStage } from '../hooks/data';
+import { AlertAddressPage } from '../pages/AlertAddressPage';
 import { AlertPage } from '../pages/AlertPage';
 import { CreateOrganisationPage } from '../pages/CreateOrganisationPage';
 import { EquipmentEditorPage } from '../pages/EquipmentEditorPage';
@@ -93,6 +94,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Profile" component={ProfilePage} />
               <Stack.Screen name="Password" component={PasswordPage} />
               <Stack.Screen name="QuietHours" component={QuietHoursPage} />
+              <Stack.Screen name="AlertAddress" component={AlertAddressPage} />
               <Stack.Screen name="Organisation" component={OrganisationPage} layout={forAdministrators} />
               <Stack.Screen name="Members" component={MembersPage} layout={forAdministrators} />
               <Stack.Screen name="Member" component={MemberPage} layout={forAdministrators} />

@@ -41,6 +41,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Profile: 'settings/profile',
       Password: 'settings/password',
       QuietHours: 'settings/quiet-hours',
+      AlertAddress: 'settings/alert-address',
       Organisation: 'settings/organisation',
       Members: 'settings/members',
       Member: 'settings/members/:memberId',

@@ -39,6 +39,7 @@ export type RootRoutes = {
   Profile: undefined;
   Password: undefined;
   QuietHours: undefined;
+  AlertAddress: undefined;
   Organisation: undefined;
   Members: undefined;
   Member: { memberId: string };

@@ -12,6 +12,7 @@ import { DeletionBanner } from '../components/plants/DeletionBanner';
 import { DataDeletion } from '../components/settings/DataDeletion';
 import { LocationRow } from '../components/settings/LocationRow';
 import { NotificationSettings } from '../components/settings/NotificationSettings';
+import { OnCallSettings } from '../components/settings/OnCallSettings';
 import { ProfileHeader } from '../components/settings/ProfileHeader';
 import { SignOutButton } from '../components/settings/SignOutButton';
 import { useCan, useMe } from '../hooks/data';
@@ -35,6 +36,7 @@ export function SettingsPage(): ReactElement | null {
       <ProfileHeader user={user} role={member.role} />
       <DeletionBanner />
       <OfflineReason text="Changing settings needs a connection." />
+      <OnCallSettings member={member} />
       <NotificationSettings member={member} />
       <Section title="Organisation">
         <ListGroup>

@@ -43,6 +43,7 @@ export const accountService = {
 
   savePushToken: (pushToken: string): Promise<void> => command('PUT', '/me/push-token', { data: { pushToken } }),
   sendTestNotification: (): Promise<void> => command('POST', '/me/test-notification'),
+  sendTestMail: (): Promise<void> => command('POST', '/me/test-mail'),
 
   createOrganisation: (data: OrganisationInput): Promise<Organisation> =>
     request(organisationSchema, 'POST', '/orgs', { data }),

@@ -91,7 +91,7 @@ export const meSchema = z.object({
 });
 export type Me = z.infer<typeof meSchema>;
 /** An empty field means none. */
-export const alertEmailSchema = z.preprocess(
+const alertEmail = z.preprocess(
   (given) => (typeof given === 'string' && given.trim() === '' ? null : given),
   newEmail.nullable(),
 );
@@ -99,7 +99,7 @@ export const mePatchSchema = z
   .object({
     name,
     onCall: z.boolean(),
-    alertEmail: alertEmailSchema,
+    alertEmail,
     notifyLevel: notifyLevelSchema,
     quietStart: clockTime.nullable(),
     quietEnd: clockTime.nullable(),

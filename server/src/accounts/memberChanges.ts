@@ -86,7 +86,7 @@ export async function changeAccess(
   await disableRulesOutOfReach(trx, { id, orgId, role, plantIds });
 }
 
-/** The account stays. Personal rules, the codes that they issued and queued pushes go with the member's row. */
+/** The account stays. Personal rules and the codes that they issued go with the member's row. */
 export async function removeMember(trx: Queries, { id, orgId }: Membership): Promise<void> {
   await refuseLastAdministrator(trx, id);
   await revokeResetCode(trx, id);

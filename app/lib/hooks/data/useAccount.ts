@@ -36,6 +36,10 @@ export function useUpdateMe(): Change<MePatch, Me> {
   return useChange((patch) => updateMe(() => accountService.update(patch)), [keys.members]);
 }
 
+export function useSendTestMail(): Change {
+  return useChange(accountService.sendTestMail);
+}
+
 export function useChangePassword(): Change<PasswordChange> {
   return useChange(accountService.changePassword);
 }

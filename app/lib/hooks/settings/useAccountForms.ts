@@ -6,6 +6,7 @@ import { useEditForm } from '../forms/useEditForm';
 import { type SchemaForm, useSchemaForm } from '../forms/useSchemaForm';
 
 const profileSchema = mePatchSchema.pick({ name: true });
+const alertAddressSchema = mePatchSchema.pick({ alertEmail: true });
 
 const quietHoursSchema = z
   .object({ on: z.boolean(), quietStart: z.string(), quietEnd: z.string() })
@@ -25,6 +26,19 @@ export function useProfileForm(): SchemaForm<z.input<typeof profileSchema>> {
     reread: reread.me,
     update: (changes) => update.mutateAsync(changes),
     onSaved: () => close('Profile saved'),
+  });
+}
+
+export function useAlertAddressForm(): SchemaForm<z.input<typeof alertAddressSchema>> {
+  const close = useClose();
+  const update = useUpdateMe();
+  return useEditForm({
+    schema: alertAddressSchema,
+    item: useMe(),
+    toValues: (me) => ({ alertEmail: me?.member?.alertEmail ?? '' }),
+    reread: reread.me,
+    update: (changes) => update.mutateAsync(changes),
+    onSaved: () => close('Alert address saved'),
   });
 }
 
