@@ -9,6 +9,7 @@ import { addLedgerColumns } from './migrations/ledger';
 import { addFormerSettings } from './migrations/formerSettings';
 import { createNotificationTables } from './migrations/notifications';
 import { createPlantTables } from './migrations/plants';
+import { addRangeChanges } from './migrations/rangeChanges';
 import { createReadingTables } from './migrations/readings';
 import { createReportTables } from './migrations/reports';
 import { createSentLogs } from './migrations/sentLogs';
@@ -30,6 +31,7 @@ function migrations(engine: Engine): Record<string, Migration> {
     '008-sent-logs': up(createSentLogs),
     '009-former-settings': up(addFormerSettings),
     '010-former-tags': up(addFormerTags),
+    '011-range-changes': up(addRangeChanges),
   };
 }
 

@@ -273,8 +273,11 @@ export interface Tables {
   reportParts: { reportId: string; format: ReportFormat; position: number; data: Uint8Array };
   plantStates: { plantSeq: number; memory: string; signals: Uint8Array };
   readings: { plantSeq: number; ts: number; data: Uint8Array };
-  /** Each hour that readings touch. `pending` counts the changes since its summaries were made. */
-  readingHours: { plantSeq: number; hour: number; pending: number };
+  /**
+   * Each hour that readings touch. `pending` counts the changes since its summaries were made, and `rangeChanges`
+   * those of them that were to ranges alone.
+   */
+  readingHours: { plantSeq: number; hour: number; pending: number; rangeChanges?: number };
   summaries: { plantSeq: number; slot: number; hour: number; data: Uint8Array };
   /** Late readings that rules have yet to look at. */
   lateSpans: { id: string; plantId: string; parameterIds: string; fromTs: number; toTs: number };

@@ -48,7 +48,7 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
 
   // From there on a former tag's readings no longer count, also in hours that this request did not touch.
   const takeovers = [...intake.starts].flatMap(([slot, ts]) => (takesOver(plant, slot) ? ts : []));
-  if (takeovers.length > 0) await invalidateSummaries(commit.trx, plant.row.seq, Math.min(...takeovers));
+  if (takeovers.length > 0) await invalidateSummaries(commit.trx, plant.row.seq, { from: Math.min(...takeovers) });
 
   const movedTiles = intake.movedTiles.filter(Boolean);
   for (const parameter of movedTiles) commit.messages.push(toReadingMessage(parameter));

@@ -86,10 +86,10 @@ async function saveParameter(
       old.formerTags !== row.formerTags ||
       old.kind !== row.kind ||
       old.intervalMin !== row.intervalMin ||
-      !sameBounds(possibleValues(old, plant.capacityNm3h), possibleValues(row, plant.capacityNm3h)) ||
-      !sameBounds(optimalBounds(old), optimalBounds(row))
+      !sameBounds(possibleValues(old, plant.capacityNm3h), possibleValues(row, plant.capacityNm3h))
     : isKnown || KINDS[row.kind].fixedUnit !== undefined;
-  if (figuresChange) await invalidateSummaries(trx, plant.seq);
+  const rangesChange = old && !sameBounds(optimalBounds(old), optimalBounds(row));
+  if (figuresChange || rangesChange) await invalidateSummaries(trx, plant.seq, { rangesOnly: !figuresChange });
 }
 
 /** False for a repeat, which changes nothing. */

@@ -1,4 +1,5 @@
 import { DAY, type Grid, HOUR, type Span, SUMMARY_MS } from '@biogas/core';
+import { sql } from 'kysely';
 import { visitRows } from '../db/joinedRows';
 import type { Queries } from '../db/tables';
 import { hoursFrom, hoursHeldOn, Measures, spanOfHour } from './measures';
@@ -6,7 +7,13 @@ import type { Series } from './series';
 import { addHour } from './summaryFormat';
 
 /** Measures one plant's `series`. Stored summaries serve each whole hour that is up to date, and readings the rest. */
-export async function measure(db: Queries, series: readonly Series[], grid: Grid, now: number): Promise<Measures> {
+export async function measure(
+  db: Queries,
+  series: readonly Series[],
+  grid: Grid,
+  now: number,
+  { needsRanges = true } = {},
+): Promise<Measures> {
   const measures = new Measures(series, grid);
   const plantSeq = series[0]?.plantSeq;
   if (plantSeq === undefined) return measures;
@@ -16,12 +23,13 @@ export async function measure(db: Queries, series: readonly Series[], grid: Grid
   const firstWhole = Math.ceil(grid.from / HOUR);
   const lastWhole = grid.step % SUMMARY_MS === 0 ? Math.floor(Math.min(grid.to, now) / HOUR) - 1 : firstWhole - 1;
   const heldOn = hoursHeldOn(series);
+  const changes = needsRanges ? sql<number>`pending` : sql<number>`pending - "rangeChanges"`;
   const marked = await db
     .selectFrom('readingHours')
-    .select(['hour', 'pending'])
+    .select(['hour', changes.as('pending')])
     .where('plantSeq', '=', plantSeq)
     .where((eb) => eb.between('hour', first - heldOn, last))
-    .where((eb) => eb.or([eb('pending', '>', 0), eb('hour', '<', firstWhole), eb('hour', '>', lastWhole - heldOn)]))
+    .where((eb) => eb.or([eb(changes, '>', 0), eb('hour', '<', firstWhole), eb('hour', '>', lastWhole - heldOn)]))
     .execute();
   const touched = marked.flatMap(({ hour: markedHour, pending }) =>
     hoursFrom(markedHour, heldOn).filter((hour) => pending > 0 || hour < firstWhole || hour > lastWhole),
@@ -42,7 +50,7 @@ export async function measure(db: Queries, series: readonly Series[], grid: Grid
   return measures;
 }
 
-/** For callers that want only each measure's `total()`. */
+/** For callers that want only each measure's `total()`, and not its time in range, which may be out of date. */
 export function measureTotals(db: Queries, series: readonly Series[], span: Span, now: number): Promise<Measures> {
-  return measure(db, series, { ...span, step: DAY }, now);
+  return measure(db, series, { ...span, step: DAY }, now, { needsRanges: false });
 }

@@ -18,9 +18,11 @@ import { notFound } from '../http/errors';
 import type { Services } from '../services';
 import { measure } from './figures';
 import { loadSeries } from './series';
-import { loadSparklines } from './sparklines';
+import { sparklineLoader } from './sparklines';
 
 export function readingRoutes(api: Api, { db, clock }: Services): void {
+  const loadSparklines = sparklineLoader(db.read, clock);
+
   api.get(
     '/plants/:id/readings',
     {
@@ -60,7 +62,9 @@ export function readingRoutes(api: Api, { db, clock }: Services): void {
     {
       config: access('view', 'plant'),
       schema: { summary: 'The last hour of every parameter', params: idParams, response: { 200: sparklinesSchema } },
+      // Checking 30,000 pairs against the schema would take as long as reading them.
+      serializerCompiler: () => JSON.stringify,
     },
-    ({ plantId }): Promise<Sparklines> => loadSparklines(db.read, plantId, clock.now()),
+    ({ plantId }): Promise<Sparklines> => loadSparklines(plantId),
   );
 }

@@ -1,4 +1,4 @@
-import { holdMs, MAX_HOLD_MS, Samples, type Span } from '@biogas/core';
+import { holdMs, MAX_HOLD_MS, Samples, type Span, usableValue } from '@biogas/core';
 import type { Queries } from '../db/tables';
 import { scanReadings, type Series } from './series';
 
@@ -24,9 +24,10 @@ export class SampleReader {
     const from = Math.max(this.readTo, span.from - longestHoldMs(this.series));
     this.readTo = span.to + MAX_HOLD_MS;
     for (const own of samples) own.dropBefore(span.from);
-    await scanReadings(this.db, this.series, { from, to: this.readTo }, (index, ts, value, quality) => {
+    await scanReadings(this.db, this.series, { from, to: this.readTo }, (index, ts, read, quality) => {
       const own = samples[index] as Samples;
-      if (value === null || quality === 'bad') return own.addBad(ts);
+      const value = usableValue({ value: read, quality });
+      if (value === null) return own.addBad(ts);
       own.add(ts, value);
       if (ts <= span.from) own.dropBefore(ts);
     });

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Clock } from '../clock';
 import { batches } from '../db/batches';
 import type { Database } from '../db/database';
-import type { Queries, Tables } from '../db/tables';
+import { flag, type Queries, type Tables } from '../db/tables';
 import type { Job } from '../jobs';
 import { hoursFrom, hoursHeldOn, Measures, spanOfHour } from './measures';
 import { firstOpenHour } from './rowWriter';
@@ -18,11 +18,18 @@ const PAUSE_MS = 10;
 const LONGEST_PAUSE_MS = SECOND;
 const BUSY_SHARE = 0.25;
 
-/** After a change of ranges, kinds, tags or intervals. Readings answer for each hour until it has been redone. */
-export async function invalidateSummaries(trx: Queries, plantSeq: number, from = 0): Promise<void> {
+/**
+ * After a change of set-up. Readings answer for each hour until it has been redone, though after one of ranges alone
+ * only for those who want the time in range.
+ */
+export async function invalidateSummaries(
+  trx: Queries,
+  plantSeq: number,
+  { from = 0, rangesOnly = false } = {},
+): Promise<void> {
   await trx
     .updateTable('readingHours')
-    .set((eb) => ({ pending: eb('pending', '+', 1) }))
+    .set((eb) => ({ pending: eb('pending', '+', 1), rangeChanges: eb('rangeChanges', '+', flag(rangesOnly)) }))
     .where('plantSeq', '=', plantSeq)
     .where('hour', '>=', Math.floor(from / HOUR))
     .execute();
@@ -91,7 +98,7 @@ async function summariseNext(db: Database, now: number): Promise<boolean> {
     for (const batch of batches(rows)) await trx.insertInto('summaries').values(batch).execute();
     const { numUpdatedRows } = await trx
       .updateTable('readingHours')
-      .set({ pending: 0 })
+      .set({ pending: 0, rangeChanges: 0 })
       .where('plantSeq', '=', plantSeq)
       .where((eb) => eb.between('hour', firstHour, next.hour))
       .where((eb) => eb.or(hours.map((unchanged) => eb.and(unchanged))))

@@ -1,7 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { DAY, MINUTE, SECOND } from '@biogas/core';
+import { DAY, HOUR, MINUTE, SECOND } from '@biogas/core';
+import Sqlite from 'better-sqlite3';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { restore } from '../../src/commands/restore';
 import { copyFileToPostgres } from '../../src/db/copy';
@@ -94,6 +95,17 @@ describe('what the first release stored', () => {
     expect(stats).toMatchObject({ count: 287, max: 500 });
     const { producedPeriodNm3 } = await operator.get(`/plants/${V1.plants.Figures.id}/dashboard?period=7d`);
     expect(producedPeriodNm3).toBeCloseTo(24 * 500);
+  });
+
+  it('holds a slow sensor’s last value for longer than its summaries had it', async () => {
+    // The first release made the same summaries whatever the interval was.
+    const file = unpack();
+    new Sqlite(file).exec(`update parameters set "intervalMin" = 180 where tag = 'FT1'`).close();
+    const { operator } = await upgraded((settings) => restore(settings, file, { replace: false }));
+    const lastReading = Date.parse('2026-02-02T23:00:00Z');
+    const span = `from=${iso(lastReading)}&to=${iso(lastReading + 12 * HOUR)}&bucket=3600`;
+    const history = `/plants/${V1.plants.Figures.id}/readings?parameterId=${V1.parameters.flow}&${span}`;
+    expect((await operator.get(history)).stats.coveragePct).toBe(50);
   });
 
   it('has its live alerts go on from where they were', async () => {

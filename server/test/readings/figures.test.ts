@@ -132,6 +132,18 @@ describe('volume', () => {
   });
 });
 
+it('keeps the dashboard right when late readings and new ranges come together', async () => {
+  const { admin, plant, inputs, dashboard, now } = await setUp();
+  const hourFrom = (from) => plant.sendAll(every(5 * MINUTE, from, from + HOUR, () => ({ OUT: 100 })));
+  await hourFrom(now - 10 * HOUR);
+  await server().advance();
+  await admin.patch(`/parameters/${inputs.OUT.id}`, { optMin: 200 });
+  expect((await dashboard()).producedPeriodNm3).toBeCloseTo(100);
+  await hourFrom(now - 9 * HOUR + 5 * MINUTE);
+  await admin.patch(`/parameters/${inputs.OUT.id}`, { optMin: 300 });
+  expect((await dashboard()).producedPeriodNm3).toBeCloseTo((100 * 125) / 60);
+});
+
 describe('a slow analyser', () => {
   const coverage = async (plant, parameter, from, to) => (await plant.history(parameter, from, to)).stats.coveragePct;
 
@@ -241,6 +253,17 @@ describe('history', () => {
       [95, 97],
       [96, 96],
     ]);
+  });
+
+  it('gives viewers who come together every reading that was stored before each asked', async () => {
+    const { admin, plant, inputs, now } = await setUp();
+    await plant.sendAll(every(500, now - 40 * MINUTE, now - MINUTE, () => ({ CH4: 97 })));
+    const lowest = [50, 40, 30, 20, 10, 5].map(async (CH4, index) => {
+      await plant.send({ CH4 }, now - (50 + index) * MINUTE);
+      const { series } = await admin.get(`${plant.base}/sparklines`);
+      return series.find(({ parameterId }) => parameterId === inputs.CH4.id).minutes[9 - index]?.[0];
+    });
+    expect(await Promise.all(lowest)).toEqual([50, 40, 30, 20, 10, 5]);
   });
 });
 
