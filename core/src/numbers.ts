@@ -1,4 +1,5 @@
 import { sideOf } from './readings/ranges';
+import { HOUR, MINUTE, SECOND } from './time';
 
 export type ParsedNumber = { ok: true; value: number } | { ok: false; reason: string };
 
@@ -54,4 +55,14 @@ export function formatShare(pct: number): string {
 
 export function withUnit(text: string, unit: string): string {
   return unit ? `${text}\u00a0${unit}` : text;
+}
+
+/** A length of time as a record gives it, to the second: "76 h 5 min 10 s". */
+export function formatExactDuration(ms: number): string {
+  if (ms < SECOND) return ms > 0 ? 'under 1 s' : '0 s';
+  const rounded = Math.round(ms / SECOND) * SECOND;
+  const parts = { h: rounded / HOUR, min: (rounded % HOUR) / MINUTE, s: (rounded % MINUTE) / SECOND };
+  return Object.entries(parts)
+    .flatMap(([unit, amount]) => (amount >= 1 ? withUnit(String(Math.floor(amount)), unit) : []))
+    .join(' ');
 }

@@ -30,6 +30,27 @@ export const reportInputSchema = z
   });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
+/** A warning that a critical alert covered is in none of these counts. */
+const alarmSummarySchema = z.object({
+  count: z.number(),
+  critical: z.number(),
+  muted: z.number(),
+  /** Of those that were not muted. */
+  unacknowledged: z.number(),
+  unresolved: z.number(),
+  /** The first `LIMITS.reportSummaryGaps` of `muteCount`. */
+  mutes: z.array(
+    z.object({
+      from: instant,
+      to: instant,
+      parameterName: z.string().nullable(),
+      byName: z.string(),
+      reason: z.string(),
+    }),
+  ),
+  muteCount: z.number(),
+});
+
 // A report never changes, so what its type or version did not work out is absent.
 const reportSummarySchema = z.object({
   volumeNm3: z.number().nullable(),
@@ -42,6 +63,7 @@ const reportSummarySchema = z.object({
   /** The first `LIMITS.reportSummaryGaps` of `gapCount`. */
   gaps: z.array(z.object({ from: instant, to: instant })),
   gapCount: z.number(),
+  alarms: alarmSummarySchema.optional(),
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 

@@ -5,6 +5,10 @@ export class Listing<Item> {
   readonly first: Item[] = [];
   count = 0;
 
+  constructor(items: readonly Item[] = []) {
+    for (const item of items) this.add(item);
+  }
+
   add(item: Item): void {
     this.count += 1;
     if (this.first.length < LIMITS.reportListRows) this.first.push(item);

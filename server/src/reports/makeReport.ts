@@ -1,4 +1,4 @@
-import { inBoundsPct, LIMITS, type ReportSummary, type ReportType, toIso } from '@biogas/core';
+import { LIMITS, type ReportSummary, type ReportType, toIso } from '@biogas/core';
 import { flag, type Flag } from '../db/tables';
 import { alarmLog } from './contents/alarms';
 import { complianceLog } from './contents/compliance';
@@ -21,8 +21,8 @@ const CONTENTS: Record<ReportType, Contents> = {
   alarms: alarmLog,
 };
 
-function summaryOf(type: ReportType, { whole, gaps }: Findings): ReportSummary {
-  const { volumeNm3, noVolume, efficiencyPct, efficiencyCoveragePct, aboveThresholdPct, coveragePct } = whole;
+function summaryOf({ whole, gaps }: Findings): ReportSummary {
+  const { volumeNm3, efficiencyPct, aboveThresholdPct, coveragePct } = whole;
   return {
     volumeNm3,
     efficiencyPct,
@@ -30,26 +30,25 @@ function summaryOf(type: ReportType, { whole, gaps }: Findings): ReportSummary {
     coveragePct,
     gaps: gaps.first.slice(0, LIMITS.reportSummaryGaps).map(({ from, to }) => ({ from: toIso(from), to: toIso(to) })),
     gapCount: gaps.count,
-    ...(type === 'production' && { noVolume, efficiencyCoveragePct }),
-    ...(type === 'compliance' && { aboveThresholdFlowingPct: inBoundsPct(whole.flowing) }),
   };
 }
 
 /** Saves both files. The CSV is to be kept if it was asked for, or if it holds something that the PDF leaves out. */
 export async function makeReport(context: ReportContext): Promise<Outcome> {
-  if (!(await hasReadings(context))) return { status: 'failed', error: 'No data in this period' };
-
   const { report, plant } = context;
   const contents = CONTENTS[report.type];
+  const hasData = (await hasReadings(context)) || (await contents.hasOwnData?.(context));
+  if (!hasData) return { status: 'failed', error: 'No data in this period' };
+
   const csv = new CsvFile(context, contents.csvColumns);
   const findings = await findFigures(context, (stretches) => csv.append(stretches.map(stretchRow)));
   const sheet = new Sheet(context);
-  await contents.write({ context, findings, sheet, csv });
+  const ownSummary = await contents.write({ context, findings, sheet, csv });
   await context.save({ format: 'pdf', position: 0, data: await sheet.finish() });
   return {
     status: 'ready',
     plantName: plant.name,
     csv: flag(report.csv === 1 || sheet.refersToCsv),
-    summary: JSON.stringify(summaryOf(report.type, findings)),
+    summary: JSON.stringify({ ...summaryOf(findings), ...ownSummary }),
   };
 }

@@ -10,10 +10,11 @@ import {
 } from '@biogas/core';
 import { visiblePlantIds } from '../accounts/access';
 import { flag, type Queries, type ReportRow } from '../db/tables';
-import { access, type Api } from '../http/api';
-import { ApiError, notFound } from '../http/errors';
+import { access, type Api, NO_CONTENT } from '../http/api';
+import { ApiError, invalid, notFound } from '../http/errors';
 import type { Services } from '../services';
 import { CONTENT_TYPES, contentDisposition } from './download';
+import { Period } from './period';
 import { announceReports, countWaiting, findReport, listReports, readFile, toReport } from './reportQueries';
 
 const WAITING = { status: 'generating', attempts: 0, error: null, summary: null } as const;
@@ -22,6 +23,12 @@ async function checkRoom(trx: Queries, orgId: string): Promise<void> {
   if ((await countWaiting(trx, orgId)) < LIMITS.reportsAtOnce) return;
   const message = `${LIMITS.reportsAtOnce} reports are already being made. Try again when one is ready.`;
   throw new ApiError(429, 'too_many_reports', message, { retryAfterSec: 5 });
+}
+
+async function findFailed(trx: Queries, id: string, action: string): Promise<ReportRow> {
+  const row = await findReport(trx, id);
+  if (row.status !== 'failed') throw new ApiError(409, 'not_failed', `Only a failed report can be ${action}`);
+  return row;
 }
 
 export function reportRoutes(api: Api, { db, clock, hub }: Services): void {
@@ -59,9 +66,13 @@ export function reportRoutes(api: Api, { db, clock, hub }: Services): void {
         await checkRoom(trx, member.orgId);
         const plant = await trx
           .selectFrom('plants')
-          .select('name')
-          .where('id', '=', body.plantId)
+          .innerJoin('organisations', 'organisations.id', 'plants.orgId')
+          .select(['plants.name', 'timeZone'])
+          .where('plants.id', '=', body.plantId)
           .executeTakeFirstOrThrow();
+        if (new Period(body, plant.timeZone, clock.now()).days.length === 0) {
+          throw invalid({ periodStart: 'Must not be in the future' });
+        }
         const row: ReportRow = {
           ...body,
           ...WAITING,
@@ -90,14 +101,30 @@ export function reportRoutes(api: Api, { db, clock, hub }: Services): void {
     { config: access('operate', 'report'), schema: { summary: 'Try a failed report again', ...oneReport } },
     async ({ params, member, plantId, write }) => {
       const report = await write(async (trx) => {
-        const row = await findReport(trx, params.id);
-        if (row.status !== 'failed') throw new ApiError(409, 'not_failed', 'Only a failed report can be tried again');
+        const row = await findFailed(trx, params.id, 'tried again');
         await checkRoom(trx, member.orgId);
-        await trx.updateTable('reports').set(WAITING).where('id', '=', row.id).execute();
-        return { ...row, ...WAITING };
+        const anew = { ...WAITING, createdBy: member.id, createdAt: clock.now() };
+        await trx.updateTable('reports').set(anew).where('id', '=', row.id).execute();
+        return { ...row, ...anew };
       });
       announceReports(hub, plantId);
       return toReport(report);
+    },
+  );
+
+  api.delete(
+    '/reports/:id',
+    {
+      config: access('operate', 'report'),
+      schema: { summary: 'Remove a failed report', params: idParams, response: NO_CONTENT },
+    },
+    async ({ params, plantId, write }, reply) => {
+      await write(async (trx) => {
+        await findFailed(trx, params.id, 'removed');
+        await trx.deleteFrom('reports').where('id', '=', params.id).execute();
+      });
+      announceReports(hub, plantId);
+      return reply.code(204).send();
     },
   );
 

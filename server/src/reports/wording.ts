@@ -1,4 +1,4 @@
-import { type Excursion, formatShare, formatValue, HOUR, MINUTE, SECOND, withUnit } from '@biogas/core';
+import { type Excursion, formatShare, formatValue, withUnit } from '@biogas/core';
 
 export const NONE = '—';
 
@@ -30,14 +30,4 @@ export const percent = (pct: number | null): string => (pct === null ? NONE : fo
 
 export function labelled(text: string, unit: string): string {
   return text === NONE ? NONE : withUnit(text, unit);
-}
-
-/** To the second: "2 h 5 min 10 s". */
-export function duration(ms: number): string {
-  if (ms < SECOND) return ms > 0 ? 'under 1 s' : '0 s';
-  const rounded = Math.round(ms / SECOND) * SECOND;
-  const parts = { h: rounded / HOUR, min: (rounded % HOUR) / MINUTE, s: (rounded % MINUTE) / SECOND };
-  return Object.entries(parts)
-    .flatMap(([unit, amount]) => (amount >= 1 ? withUnit(String(Math.floor(amount)), unit) : []))
-    .join(' ');
 }

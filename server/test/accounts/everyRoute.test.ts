@@ -138,6 +138,7 @@ const ROUTES = {
   ],
   'GET /reports/{id}': [plantViewers(200), ({ report }) => report],
   'GET /reports/{id}/file': [plantViewers(200), ({ report }) => ({ id: report.id, query: { format: 'pdf' } })],
+  'DELETE /reports/{id}': [plantOperators(204), (world) => newReport(world, NO_DATA)],
   'POST /reports/{id}/retry': [plantOperators(200), (world) => newReport(world, NO_DATA)],
 };
 

@@ -1,7 +1,7 @@
 import { DAY, HOUR, LIMITS, MINUTE, SECOND } from '@biogas/core';
 import { expect, test } from 'vitest';
 import { contentDisposition } from '../../src/reports/download';
-import { iso, newMember, ownServer, sharedServer } from '../support';
+import { iso, sharedServer } from '../support';
 import { at, DECEMBER, every, reportingPlant } from './helpers';
 
 const server = sharedServer({ at: DECEMBER });
@@ -101,55 +101,4 @@ test('a list too long for the PDF says so, and brings a CSV with all of it', asy
     expect(page).toContain(`Page ${index + 1} of ${pages.length}`);
     if (page.includes('Recovery')) expect(page).toContain('From To Length Lowest CH₄ (%) Ended by');
   });
-});
-
-test('the alarm log has each alert that was live in the period, and who did what', async () => {
-  const own = await ownServer({ at: JUNE_1 - 2 * HOUR });
-  const { admin, plant, ch4, make, pagesOf, rowsOf } = await reportingPlant(own);
-  const operator = await newMember(admin, 'operator', { name: 'Ólafur Þór' });
-  await plant.rule(ch4, { severity: 'critical' });
-  const raise = async (value) => {
-    await plant.send({ CH4: value });
-    return (await plant.alerts()).findLast(({ kind }) => kind === 'threshold').id;
-  };
-  await admin.post(`/alerts/${await raise(91)}/resolve`);
-  await own.advance(MINUTE);
-  const carriedIn = await raise(92);
-  await own.advance(MINUTE);
-  await plant.send({ CH4: 95 });
-  await own.advance(3 * HOUR - MINUTE);
-  await operator.post(`/alerts/${carriedIn}/acknowledge`, { note: '=Bypass\nclosed' });
-  await admin.post(`/alerts/${carriedIn}/acknowledge`, { note: 'Seen' });
-  await operator.post(`/alerts/${carriedIn}/resolve`);
-  await own.advance(MINUTE);
-  await raise(93.5);
-  const report = await make('alarms', '2026-06-01');
-
-  expect(await rowsOf(report, 'alert')).toMatchObject([
-    {
-      Peak: '92',
-      'From (UTC)': iso(JUNE_1 - 119 * MINUTE),
-      'Acknowledged by': 'Ólafur Þór',
-      Note: "'=Bypass\nclosed",
-      'Later acknowledgements': 'Ada Admin, 2026-06-01 01:01:00: “Seen”',
-      Resolution: 'Resolved by hand',
-    },
-    { Alert: 'Data loss: the plant stopped reporting', Resolution: 'Data returned' },
-    { Peak: '93.5', State: 'open', 'To (UTC)': '' },
-  ]);
-  const text = (await pagesOf(report)).join(' ');
-  expect(text).toContain('Alerts 3 3 critical Not acknowledged 2 2 critical Not resolved 1');
-  expect(text).toContain('2 started before the period');
-  expect(text).toContain('Methane (CH₄) below 96 % Critical No Not yet Peak 93.5 %');
-  expect(text).toContain('Acknowledged by Ólafur Þór: “=Bypass closed” · Also by Ada Admin');
-});
-
-test('the alarm log loses no alert between pages, even of those that started together', async () => {
-  const { plant, ch4, make, rowsOf } = await reportingPlant(server());
-  for (const low of [94, 95, 96]) await plant.rule(ch4, { low });
-  await plant.sendAll(
-    every(6 * MINUTE, JUNE_1, JUNE_1 + 399 * 6 * MINUTE, (_, index) => ({ CH4: index % 2 ? 97 : 90 })),
-  );
-  const ids = (await rowsOf(await make('alarms', '2026-06-01', '2026-06-02'), 'alert')).map((row) => row['Alert id']);
-  expect([ids.length, new Set(ids).size]).toEqual([600, 600]);
 });

@@ -1,6 +1,6 @@
 import { DAY, HOUR, LIMITS } from '@biogas/core';
 import { expect, test } from 'vitest';
-import { newMember, newOrganisation, newPlant, ownServer, sharedServer, subscribe, until } from '../support';
+import { iso, newMember, newOrganisation, newPlant, ownServer, sharedServer, subscribe, until } from '../support';
 import { at, DECEMBER, everyFiveMinutes, reportingPlant } from './helpers';
 
 const server = sharedServer({ at: DECEMBER });
@@ -35,15 +35,28 @@ test('a period with no usable reading fails, and a retry works once there are so
   expect((await download(report, 'pdf')).status).toBe(404);
 
   await plant.send({ CH4: 97 }, JUNE_1 + 2 * HOUR);
-  expect(await admin.post(`/reports/${report.id}/retry`)).toMatchObject({ status: 'generating', error: null });
+  await server().advance(HOUR);
+  const retried = { id: report.id, createdAt: iso(Date.parse(report.createdAt) + HOUR), error: null };
+  expect(await admin.post(`/reports/${report.id}/retry`)).toMatchObject({ ...retried, status: 'generating' });
   await server().advance();
-  expect(await admin.get('/reports')).toMatchObject([{ id: report.id, status: 'ready' }]);
+  expect(await admin.get('/reports')).toMatchObject([{ ...retried, status: 'ready' }]);
 });
 
-test.each(['0001-01-01', '9999-12-31'])('there is no data on %s', async (date) => {
-  const { plant, make } = await reportingPlant(server(), { timeZone: 'Europe/Berlin' });
-  await plant.send({ CH4: 97 });
-  expect((await make('alarms', date)).error).toBe('No data in this period');
+test('a failed report can be removed, and one that was made cannot', async () => {
+  const { admin, plant, make } = await reportingPlant(server());
+  await plant.send({ CH4: 97 }, JUNE_1);
+  const [made, failed] = [await make('compliance', '2026-06-01'), await make('compliance', '0001-01-01')];
+  expect(failed.error).toBe('No data in this period');
+  await admin.delete(`/reports/${failed.id}`);
+  expect((await admin.try('DELETE', `/reports/${made.id}`)).status).toBe(409);
+  expect(await admin.get('/reports')).toEqual([made]);
+});
+
+test('a period is refused until its first day has begun in the organisation’s zone', async () => {
+  const tomorrowIn = async (timeZone) => (await reportingPlant(server(), { timeZone })).ask('alarms', '2026-12-02');
+  await expect(tomorrowIn('Europe/Berlin')).rejects.toThrow(/422.*periodStart.*Must not be in the future/);
+  expect((await tomorrowIn('Pacific/Kiritimati')).periodStart).toBe('2026-12-02');
+  await expect((await reportingPlant(server())).ask('alarms', '9999-12-31')).rejects.toThrow(/422/);
 });
 
 test('a report never changes once made, and goes with its plant', async () => {

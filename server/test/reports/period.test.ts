@@ -1,7 +1,7 @@
-import { DAY, HOUR } from '@biogas/core';
+import { DAY, formatExactDuration, HOUR } from '@biogas/core';
 import { expect, test } from 'vitest';
 import { Period } from '../../src/reports/period';
-import { duration, percent, purityText } from '../../src/reports/wording';
+import { percent, purityText } from '../../src/reports/wording';
 import { at, DECEMBER } from './helpers';
 
 const day = (date, zone) => new Period({ periodStart: date, periodEnd: date }, zone, DECEMBER);
@@ -41,6 +41,6 @@ test('only a time that occurs twice is printed with its offset', () => {
 test('rounding hides no excursion', () => {
   expect([100, 99.9999, 0.0001, 0, null].map(percent)).toEqual(['100.00', '99.99', '0.01', '0.00', '—']);
   expect([95.9996, 96, 97.4].map((value) => purityText(value, 96))).toEqual(['95.9996', '96.00', '97.40']);
-  const lengths = [0, 200, 59_700, 26 * HOUR + 5000].map((ms) => duration(ms).replaceAll('\u00a0', ' '));
+  const lengths = [0, 200, 59_700, 26 * HOUR + 5000].map((ms) => formatExactDuration(ms).replaceAll('\u00a0', ' '));
   expect(lengths).toEqual(['0 s', 'under 1 s', '1 min', '26 h 5 s']);
 });

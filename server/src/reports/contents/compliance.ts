@@ -1,11 +1,11 @@
-import { type Excursion, inBoundsPct, SECOND } from '@biogas/core';
+import { type Excursion, formatExactDuration, inBoundsPct, SECOND } from '@biogas/core';
 import { figureRows, statistics } from '../csvRows';
 import type { Figures, Findings } from '../figures';
 import { STANDSTILL_PCT } from '../flowing';
 import { drawTrend } from '../pdf/charts';
 import { COLOURS } from '../pdf/style';
 import { type Column, drawListing } from '../pdf/table';
-import { count, duration, ENDING_TEXT, labelled, NONE, percent, purityText } from '../wording';
+import { count, ENDING_TEXT, labelled, NONE, percent, purityText } from '../wording';
 import {
   type Contents,
   coverageColumn,
@@ -28,10 +28,9 @@ const NOTES = [
   'This log records what the plant’s collector sent. Whether a standard is met is for its reader to judge.',
 ];
 
-const unbroken = (ms: number): string => duration(ms).replaceAll(' ', '\u00a0');
-
 function flowingDetail({ whole: { flowing, purity }, flow }: Findings): string {
-  if (flowing.heldMs > 0) return `${unbroken(flowing.inBoundsMs)} of the ${unbroken(flowing.heldMs)} with flow`;
+  if (flowing.heldMs > 0)
+    return `${formatExactDuration(flowing.inBoundsMs)} of the ${formatExactDuration(flowing.heldMs)} with flow`;
   if (purity.heldMs === 0) return '';
   return flow.quarters.total().heldMs > 0 ? 'Nothing flowed in the covered time' : 'No usable flow readings';
 }
@@ -45,18 +44,22 @@ function drawSummary({ sheet, findings }: Draft, threshold: number): void {
     {
       label: 'At or above threshold',
       value: labelled(percent(whole.aboveThresholdPct), '%'),
-      detail: isCovered ? `${unbroken(whole.aboveMs)} of the ${unbroken(whole.purity.heldMs)} covered` : '',
+      detail: isCovered
+        ? `${formatExactDuration(whole.aboveMs)} of the ${formatExactDuration(whole.purity.heldMs)} covered`
+        : '',
     },
     {
-      label: 'The same, while flowing',
+      label: 'At or above threshold while flowing',
       value: labelled(percent(inBoundsPct(whole.flowing)), '%'),
       detail: flowingDetail(findings),
     },
+  ]);
+  sheet.tiles([
     coverageTile('Coverage', findings),
     {
       label: 'Excursions',
       value: isCovered ? count(excursions.count) : NONE,
-      detail: excursions.count > 0 ? `The longest lasted ${unbroken(longestExcursionMs)}` : '',
+      detail: excursions.count > 0 ? `The longest lasted ${formatExactDuration(longestExcursionMs)}` : '',
     },
     { label: 'Mean CH₄', value: purity(mean), detail: min === null ? '' : `${purity(min)} to ${purity(max)}` },
   ]);
@@ -78,7 +81,7 @@ function drawExcursions({ sheet, findings, context }: Draft, threshold: number):
 
 function dayColumns(threshold: number): Column<Figures>[] {
   const below = numberColumn<Figures>('Time below', 88, ({ purity, belowMs }) =>
-    purity.heldMs > 0 ? duration(belowMs) : NONE,
+    purity.heldMs > 0 ? formatExactDuration(belowMs) : NONE,
   );
   const statistic = (heading: string, name: 'min' | 'mean' | 'max'): Column<Figures> =>
     numberColumn(heading, 52, ({ purity }) => purityText(statistics(purity)[name], threshold));
@@ -141,5 +144,6 @@ export const complianceLog: Contents = {
         };
       }),
     );
+    return { aboveThresholdFlowingPct: inBoundsPct(findings.whole.flowing) };
   },
 };

@@ -180,5 +180,7 @@ export const productionSummary: Contents = {
       })),
       ...findings.parameters.map((parameter) => parameterRow(parameter, period)),
     ]);
+    const { noVolume, efficiencyCoveragePct } = findings.whole;
+    return { noVolume, efficiencyCoveragePct };
   },
 };

@@ -1,4 +1,13 @@
-import { type Gap, holdMs, HOUR, MAX_HOLD_MS, MINUTE, type Span } from '@biogas/core';
+import {
+  formatExactDuration,
+  type Gap,
+  holdMs,
+  HOUR,
+  MAX_HOLD_MS,
+  MINUTE,
+  type ReportSummary,
+  type Span,
+} from '@biogas/core';
 import type { CsvColumn, CsvFile } from '../csv';
 import type { Figures, Findings } from '../figures';
 import type { Sheet, Tile } from '../pdf/sheet';
@@ -6,7 +15,7 @@ import { COLOURS } from '../pdf/style';
 import { type Column, drawListing, drawTable } from '../pdf/table';
 import type { Period } from '../period';
 import type { ReportContext } from '../subject';
-import { count, duration, labelled, percent } from '../wording';
+import { count, labelled, percent } from '../wording';
 
 export interface Draft {
   context: ReportContext;
@@ -19,13 +28,17 @@ export interface Draft {
 /** What one type of report says, in both its files. */
 export interface Contents {
   csvColumns: CsvColumn[];
-  write(draft: Draft): Promise<void>;
+  /** Whether it has something to report of a period with no readings. */
+  hasOwnData?(context: ReportContext): Promise<boolean>;
+  /** Gives what only this type's summary has. */
+  write(draft: Draft): Promise<Partial<ReportSummary>>;
 }
 
 export const USABLE_NOTE = 'Readings of good or suspect quality count. Bad ones count for nothing.';
 export const NO_PURITY = 'This plant has no product CH₄ parameter, so nothing is known of its purity.';
 
-const minutes = (ms: number): string => (ms < 2 * HOUR && ms % MINUTE === 0 ? `${ms / MINUTE} minutes` : duration(ms));
+const minutes = (ms: number): string =>
+  ms < 2 * HOUR && ms % MINUTE === 0 ? `${ms / MINUTE} minutes` : formatExactDuration(ms);
 const purityHold = ({ purity }: Findings): string => minutes(holdMs(purity.series?.intervalMin ?? null));
 
 export function holdNote(findings: Findings): string {
@@ -45,7 +58,7 @@ export function spanColumns(period: Period): Column<Span>[] {
   return [
     { heading: 'From', width: 110, text: ({ from }) => period.unambiguous(from) },
     { heading: 'To', width: 110, text: ({ to }) => period.unambiguous(to) },
-    numberColumn('Length', 95, ({ from, to }) => duration(to - from)),
+    numberColumn('Length', 95, ({ from, to }) => formatExactDuration(to - from)),
   ];
 }
 
@@ -73,7 +86,7 @@ export function drawGaps({ sheet, findings, context }: Draft, of: 'product CH₄
   const holds = of === 'product CH₄';
   const longest = holds ? purityHold(findings) : minutes(MAX_HOLD_MS);
   const pauses = `Pauses between usable ${of} readings that leave time uncovered, cut to the period.`;
-  const uncovered = numberColumn<Gap>('Not covered', 95, ({ uncoveredMs }) => duration(uncoveredMs));
+  const uncovered = numberColumn<Gap>('Not covered', 95, ({ uncoveredMs }) => formatExactDuration(uncoveredMs));
   const words = {
     heading: `Gaps in ${of}`,
     caption: `${pauses} ${holds ? `The last value covers up to ${longest}.` : `No volume is counted for one of over ${longest}.`}`,
