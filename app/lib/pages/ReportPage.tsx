@@ -6,15 +6,15 @@ import { OfflineReason } from '../components/commons/OfflineReason';
 import { LoadedPage, LoadingState } from '../components/commons/States';
 import { Card } from '../components/primitives/Card';
 import { Text } from '../components/primitives/Text';
+import { FailedReportButtons } from '../components/reports/FailedReportButtons';
 import { FileButtons } from '../components/reports/FileButtons';
 import { ReportFigures } from '../components/reports/ReportFigures';
 import { ReportHeading } from '../components/reports/ReportHeading';
-import { RetryButton } from '../components/reports/RetryButton';
 import { useCan, useReport } from '../hooks/data';
 import type { RootPageProps } from '../navigation/routes';
 import { tw } from '../utils/theme';
 
-export function ReportPage({ route }: RootPageProps<'Report'>): ReactElement {
+export function ReportPage({ navigation, route }: RootPageProps<'Report'>): ReactElement {
   const mayRetry = useCan('operate');
 
   function footerOf(report: Report): ReactElement | null {
@@ -23,7 +23,7 @@ export function ReportPage({ route }: RootPageProps<'Report'>): ReactElement {
     return (
       <>
         <OfflineReason />
-        <RetryButton report={report} />
+        <FailedReportButtons report={report} onRemove={navigation.goBack} />
       </>
     );
   }

@@ -11,6 +11,7 @@ import { useConnectionStore } from './live/connectionStore';
 import { resumeWatch, startContactAlarm } from './alerts/contactAlarm';
 import { resetLive } from './live/liveStore';
 import { startLiveSync } from './live/liveSync';
+import { useHistoryStore } from './historyStore';
 import { useNoticeStore } from './noticeStore';
 import { keepCacheSaved, restoreCache } from './cache/offlineCache';
 import { listenForTaps, startPush } from './alerts/pushStore';
@@ -46,6 +47,7 @@ function forgetData(): void {
   useAlertStore.setState({ known: {} });
   useNoticeStore.setState({ notices: [] });
   useConnectionStore.setState(useConnectionStore.getInitialState());
+  useHistoryStore.setState(useHistoryStore.getInitialState());
 }
 
 function dropCache(): void {

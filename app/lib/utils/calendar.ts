@@ -4,22 +4,34 @@ import { formatDate } from './dates';
 
 // A "date" here is a day of the calendar, as YYYY-MM-DD. It becomes a moment only in a time zone.
 
-const clocks = new Map<string, Intl.DateTimeFormat>();
+const DIGITS: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  hour12: false,
+};
+const clocks = new Map<string, Intl.DateTimeFormat | null>();
+
+function clockOf(timeZone: string): Intl.DateTimeFormat | null {
+  try {
+    if (!clocks.has(timeZone)) clocks.set(timeZone, new Intl.DateTimeFormat('en-US', { ...DIGITS, timeZone }));
+  } catch {
+    clocks.set(timeZone, null);
+  }
+  return clocks.get(timeZone) ?? null;
+}
+
+/** An older phone lacks newer names, such as Europe/Kyiv. Everything here then goes by the device's own zone. */
+export function knowsZone(timeZone: string): boolean {
+  return clockOf(timeZone) !== null;
+}
 
 /** A zone's clock at a moment, as if it were UTC's. It reads digits, since Hermes cannot name an offset. */
 function wallClock(at: number, timeZone: string): number {
-  const clock =
-    clocks.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      hour12: false,
-    });
-  clocks.set(timeZone, clock);
+  const clock = clockOf(timeZone);
+  if (!clock) return floorTo(at, MINUTE) - new Date(at).getTimezoneOffset() * MINUTE;
   const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = clock.format(at).match(/\d+/g)?.map(Number) ?? [];
   // Some engines call midnight 24.
   return Date.UTC(year, month - 1, day, hour % 24, minute);

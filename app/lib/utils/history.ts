@@ -56,7 +56,6 @@ export function distinctName(name: string, detail: string, all: readonly { name:
 export function planTracks(chosen: Measured[], plants: ComparedPlant[]): { tracks: Track[]; missing: string[] } {
   const tracks: Track[] = [];
   const missing: string[] = [];
-  const [leftUnit] = chosen.map(unitKey);
   for (const wanted of chosen) {
     for (const plant of plants) {
       const free = plant.parameters.filter(({ id }) => !tracks.some(({ parameter }) => parameter.id === id));
@@ -71,7 +70,7 @@ export function planTracks(chosen: Measured[], plants: ComparedPlant[]): { track
         parameter,
         label: plants.length > 1 ? `${plantName} · ${name}` : name,
         colour: SERIES_COLOURS[tracks.length] ?? 'forest',
-        axis: unitKey(wanted) === leftUnit ? 'left' : 'right',
+        axis: wanted === chosen[0] ? 'left' : 'right',
       });
     }
   }
@@ -80,17 +79,18 @@ export function planTracks(chosen: Measured[], plants: ComparedPlant[]): { track
 
 // About as many points as a phone's chart is wide. Each keeps its minimum and maximum, so no spike is lost.
 const MOST_POINTS = 400;
-const BUCKETS = [5, 15, 30, 60, 120, 360, 720].map((minutes) => minutes * MINUTE);
+const BUCKETS = [10 * SECOND, ...[5, 15, 30, 60, 120, 360, 720].map((minutes) => minutes * MINUTE)];
 
 /** In seconds. */
 export function bucketFor({ from, to }: Span): number {
   return (BUCKETS.find((length) => (to - from) / length <= MOST_POINTS) ?? DAY) / SECOND;
 }
 
-export function dateRangeErrors({ first, last }: { first: string; last: string }): FieldErrors {
+export function dateRangeErrors({ first, last }: { first: string; last: string }, today: string): FieldErrors {
   const isDate = (text: string): boolean => calendarDate.safeParse(text).success && text >= '2000';
   if (!isDate(first)) return { first: 'Choose a date from 2000 on' };
   if (!isDate(last)) return { last: 'Choose a date from 2000 on' };
+  if (first > today) return { first: 'Must not be in the future' };
   if (last < first) return { last: 'Must not be before the first day' };
   return Date.parse(last) - Date.parse(first) < MOST_DAYS * DAY ? {} : { first: `Choose at most ${MOST_DAYS} days` };
 }

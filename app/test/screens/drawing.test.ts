@@ -1,10 +1,10 @@
-import { DAY, levelOf, MINUTE, rangeErrors, toIso } from '@biogas/core';
+import { DAY, HOUR, levelOf, MINUTE, rangeErrors, toIso } from '@biogas/core';
 import { execFileSync } from 'node:child_process';
 import * as fc from 'fast-check';
 import { layOutChart, pointNear } from '../../lib/utils/chart';
 import { curlLine, testReading } from '../../lib/utils/curl';
 import { limitLabels, limitSpread, positionOf, zonesOf } from '../../lib/utils/rangeBar';
-import { timeTicks } from '../../lib/utils/scales';
+import { timeLabels, timeTicks, valueLabels } from '../../lib/utils/scales';
 
 const limit = fc.option(
   fc.integer({ min: -2000, max: 2000 }).map((n) => n / 10),
@@ -65,17 +65,41 @@ test('a chart breaks its line at a gap, keeps a spike in view, and reads nothing
   expect(pointNear(lines[0].points, x, x(30 * MINUTE))).toBeUndefined();
 });
 
-test('a time axis has labels, and none so close that they overlap', () => {
+test('a time axis has labels that differ, and none so close that they overlap', () => {
   const from = fc.integer({ min: 0, max: 730 * 24 }).map((hours) => Date.UTC(2026, 0, 1, hours));
-  const days = fc.oneof(fc.constant(1 / 12), fc.integer({ min: 1, max: 365 }));
+  const days = fc.oneof(fc.constantFrom(1 / 24, 1 / 12, 365), fc.integer({ min: 1, max: 365 }));
   fc.assert(
     fc.property(from, days, fc.double({ min: 3.5, max: 16, noNaN: true }), (start, length, count) => {
       const ticks = timeTicks([start, start + length * DAY], count);
-      expect(ticks.length).toBeGreaterThan(0);
+      expect(ticks.length).toBeGreaterThan(1);
+      expect(new Set(timeLabels(ticks, [start, start + length * DAY])).size).toBeGreaterThan(1);
       // A label's text takes two thirds of the room that it is given.
       const least = ((2 / 3) * length * DAY) / count;
       ticks.slice(1).forEach((tick, index) => expect(tick - ticks[index]).toBeGreaterThan(least));
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test('a year is labelled by its months', () => {
+  const year = [new Date(2025, 0, 1).getTime(), new Date(2026, 0, 1).getTime()] as const;
+  expect(timeLabels(timeTicks(year, 3.9), year)).toEqual(['2025', 'Apr', 'Jul', 'Oct', '2026']);
+});
+
+test('large values keep every digit that tells them apart, and the axis makes room for them', () => {
+  expect(valueLabels([0, 1e7, 2e7])).toEqual(['0', '10M', '20M']);
+  expect(valueLabels([0.1, 0.30000000000000004])).toEqual(['0.1', '0.3']);
+  const points = [12_345_670, 12_345_680].map((mean, ts) => ({ ts: toIso(ts), min: mean, max: mean, mean }));
+  const series = [{ label: 'Meter', unit: 'Nm³', colour: 'forest', points, bucketSec: 60, intervalMin: null }];
+  const { left, across } = layOutChart({ series, from: 0, to: MINUTE }, 340, 200);
+  expect(left.ticks[0].label).toBe('12345670');
+  expect(across[0]).toBeGreaterThan(8 * 7.5);
+});
+
+test('a line breaks at a gap that left no bucket empty', () => {
+  const points = [0, 2, 4, 6].map((hour) => ({ ts: toIso(hour * HOUR), min: 1, max: 1, mean: 1 }));
+  points[2].afterGap = true;
+  const series = [{ label: 'Methane', unit: '%', colour: 'forest', points, bucketSec: 7200, intervalMin: null }];
+  const [{ line, gaps }] = layOutChart({ series, from: 0, to: 30 * DAY }, 340, 200).lines;
+  expect([line.match(/M/g).length, gaps]).toEqual([2, [{ from: 2 * HOUR, to: 4 * HOUR }]]);
 });

@@ -1,7 +1,7 @@
-import { DAY } from '@biogas/core';
+import { DAY, HOUR, MINUTE } from '@biogas/core';
 import { screen } from '@testing-library/react-native';
 import { counterpart, planTracks } from '../../lib/utils/history';
-import { buildParameter, buildPlant, refusal, renderApp, server } from '../support';
+import { buildParameter, buildPlant, holdAnswer, pass, refusal, renderApp, server } from '../support';
 import { tap } from './controls';
 import { pick } from './pickers';
 
@@ -43,6 +43,52 @@ test('the previous period ends where this one starts, and custom days are the or
   await tap('Custom', 'radio');
   await pick(/^First day/, '2025-07-01T12:00');
   expect(lastAsked(plants[0])).toMatchObject({ from: '2025-06-30T22:00:00.000Z', to: '2026-02-03T23:00:00.000Z' });
+});
+
+test('the previous period is as many whole days, also across a change of clocks, and is dated', async () => {
+  await openHistory();
+  await tap('Custom', 'radio');
+  await pick(/^First day/, '2025-10-26T12:00');
+  await pick(/^Last day/, '2025-10-27T12:00');
+  await tap(/^Previous period/, 'switch');
+  expect(lastAsked(plants[0])).toMatchObject({ from: '2025-10-23T22:00:00.000Z', to: '2025-10-25T22:00:00.000Z' });
+
+  await pick(/^Last day/, '2026-02-03T12:00');
+  expect(screen.getByText(/^Dashed: 1\d Jul 2025, .* to 2\d Oct 2025/)).toBeOnTheScreen();
+  await pick(/^First day/, '2026-02-04T12:00');
+  expect(screen.getByText('Must not be in the future')).toBeOnTheScreen();
+});
+
+test('the last hour moves on without leaving the screen, and every choice outlasts leaving History', async () => {
+  server.postReading(server.addParameter(plants[0], { kind: 'o2', name: 'Oxygen', tag: 'O2', unit: '%' }), 0.2);
+  await openHistory();
+  await tap('1 h', 'radio');
+  const first = lastAsked(plants[0]);
+  expect([Date.parse(first.to) - Date.parse(first.from), first.bucket]).toEqual([HOUR, 10]);
+  const release = holdAnswer(`GET /plants/${plants[0].id}/readings`);
+  await pass(MINUTE + 15_000);
+  expect(lastAsked(plants[0]).to > first.to).toBe(true);
+  expect(screen.getByLabelText('Chart of Methane')).toBeOnTheScreen();
+  release();
+
+  await tap('Parameter: Methane');
+  await tap('Oxygen', 'radio');
+  await tap(/^Second parameter/);
+  await tap('Methane', 'radio');
+  await tap('Back');
+  await tap(/^Northfield/);
+  await tap('History', 'tab');
+  expect(screen.getByRole('radio', { name: '1 h' })).toBeChecked();
+  expect(screen.getByLabelText('Chart of Oxygen and Methane')).toBeOnTheScreen();
+  expect(screen.getByText('Methane (right axis)')).toBeOnTheScreen();
+});
+
+test('a time zone that the device lacks gives way to its own, and History says so', async () => {
+  server.users.viewer.organisation.timeZone = 'Europe/Newer';
+  await openHistory();
+  await tap('Custom', 'radio');
+  expect(screen.getByText(/^This device does not know Europe\/Newer time/)).toBeOnTheScreen();
+  expect(lastAsked(plants[0]).from).toBe(new Date(2026, 0, 28).toISOString());
 });
 
 test('a series that fails to load shows Retry, not a chart without it', async () => {

@@ -107,6 +107,33 @@ test('offline, Generate, Retry and Share are disabled, and a listed report’s s
   expect(button('Share PDF')).toBeDisabled();
 });
 
+test('an alarm log’s page counts its alerts, lists its mutes, and says where the rest of 600 gaps is', async () => {
+  const [gap] = READY.summary.gaps;
+  const mutes = [{ from: gap.from, to: '2026-01-13T03:29:00Z', parameterName: null, byName: 'Olu', reason: 'Service' }];
+  const alarms = { count: 14, critical: 3, muted: 2, unacknowledged: 1, unresolved: 0, mutes, muteCount: 1 };
+  addReport({ ...READY, type: 'alarms', summary: { ...READY.summary, alarms, gapCount: 600 } });
+  await openReports();
+  await tap(/Ready/);
+  for (const text of [
+    '14',
+    '3 critical, 2 muted',
+    /^10 Jan 2026, 00:30 to 13 Jan 2026, 04:29\s+Olu: “Service”/,
+    'The PDF has the first 500, and the CSV all 600.',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText('Above threshold')).toBeNull();
+});
+
+test('a failed report is removed from its page, which closes', async () => {
+  addReport({ status: 'failed', error: 'No data in this period' });
+  server.on('DELETE /reports/:id', () => void server.reports.pop());
+  await openReports();
+  await tap(/Failed/);
+  await tap('Remove');
+  expect(screen.getByText(/^No reports yet/)).toBeOnTheScreen();
+});
+
 test('plants that could not be loaded are not taken for having none', async () => {
   server.on('GET /plants', () => Promise.reject(refusal(500, 'Something went wrong')));
   await renderApp('operator');

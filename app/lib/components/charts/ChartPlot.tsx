@@ -1,39 +1,48 @@
-import { DAY } from '@biogas/core';
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 import type { Axis, ChartData, Plot, PlottedSeries } from '../../utils/chart';
-import { formatClock, formatDay } from '../../utils/dates';
 import { FONTS } from '../../utils/fonts';
-import { clamp, timeTicks } from '../../utils/scales';
+import { clamp, timeLabels, timeTicks } from '../../utils/scales';
 import { COLOURS } from '../../utils/theme';
 
 const LABEL = { fontFamily: FONTS.regular, fontSize: 12, fill: COLOURS.moss };
 const TIME_LABEL_WIDTH = 64;
-
-function tickText(value: number): string {
-  return Math.abs(value) >= 10_000 ? `${value / 1000}k` : String(value);
-}
+// A break of a few hours in a month is narrower than the line is thick.
+const NARROWEST_GAP = 3;
 
 function ValueAxis({ axis, plot, side }: { axis: Axis; plot: Plot; side: 'left' | 'right' }): ReactElement {
   const [start, end] = plot.across;
   const place = side === 'left' ? ({ x: start - 6, textAnchor: 'end' } as const) : { x: end + 6 };
+  const unitPlace = side === 'left' ? { x: 4 } : ({ x: end + axis.width - 4, textAnchor: 'end' } as const);
+  const text = { ...LABEL, fill: COLOURS[axis.colour] };
   return (
     <G>
-      <Text {...LABEL} x={side === 'left' ? 4 : end + 40} y={14} textAnchor={side === 'left' ? 'start' : 'end'}>
+      <Text {...text} {...unitPlace} y={14}>
         {axis.unit}
       </Text>
-      {axis.y.ticks(4).map((tick) => (
-        <G key={tick}>
+      {axis.ticks.map(({ value, label }) => (
+        <G key={value}>
           {side === 'left' && (
-            <Line x1={start} x2={end} y1={axis.y(tick)} y2={axis.y(tick)} stroke={COLOURS.line} strokeOpacity={0.6} />
+            <Line x1={start} x2={end} y1={axis.y(value)} y2={axis.y(value)} stroke={COLOURS.line} strokeOpacity={0.6} />
           )}
-          <Text {...LABEL} {...place} y={axis.y(tick) + 4}>
-            {tickText(tick)}
+          <Text {...text} {...place} y={axis.y(value) + 4}>
+            {label}
           </Text>
         </G>
       ))}
     </G>
   );
+}
+
+/** Grey behind the gaps of this period's lines. */
+function GapShading({ plot: { lines, x, down } }: { plot: Plot }): ReactElement {
+  const strips = lines
+    .flatMap(({ series, gaps }) => (series.dashed ? [] : gaps))
+    .map(({ from, to }) => {
+      const width = Math.max(NARROWEST_GAP, x(to) - x(from));
+      return `M${((x(from) + x(to) - width) / 2).toFixed(1)} ${down[0]}h${width.toFixed(1)}V${down[1]}h-${width.toFixed(1)}Z`;
+    });
+  return <Path d={strips.join('')} fill={COLOURS['idle-band']} />;
 }
 
 function SeriesLine({ plotted, plot }: { plotted: PlottedSeries; plot: Plot }): ReactElement {
@@ -54,7 +63,6 @@ function SeriesLine({ plotted, plot }: { plotted: PlottedSeries; plot: Plot }): 
         stroke={colour}
         strokeWidth={1.75}
         strokeLinejoin="round"
-        strokeLinecap="round"
         strokeDasharray={plotted.series.dashed ? '4 4' : undefined}
       />
       {plotted.lone.map(({ ts, mean }) => (
@@ -79,9 +87,12 @@ export const ChartPlot = memo(function ChartPlot({ data, plot, width, height }: 
   const [top, bottom] = down;
   const bandTop = typeof band?.high === 'number' ? left.y(band.high) : top;
   const bandBottom = typeof band?.low === 'number' ? left.y(band.low) : bottom;
+  const ticks = timeTicks([from, to], (end - start) / TIME_LABEL_WIDTH);
+  const tickLabels = timeLabels(ticks, [from, to]);
   return (
     <Svg width={width} height={height}>
       {band && <Rect x={start} y={bandTop} width={end - start} height={bandBottom - bandTop} fill={COLOURS.tint} />}
+      <GapShading plot={plot} />
       {highlight && (
         <Rect
           x={x(highlight.from)}
@@ -95,11 +106,11 @@ export const ChartPlot = memo(function ChartPlot({ data, plot, width, height }: 
       <ValueAxis axis={left} plot={plot} side="left" />
       {right && <ValueAxis axis={right} plot={plot} side="right" />}
       <Line x1={start} x2={end} y1={bottom} y2={bottom} stroke={COLOURS.edge} />
-      {timeTicks([from, to], (end - start) / TIME_LABEL_WIDTH).map((tick) => (
+      {ticks.map((tick, index) => (
         <G key={tick}>
           <Line x1={x(tick)} x2={x(tick)} y1={bottom} y2={bottom + 4} stroke={COLOURS.edge} />
           <Text {...LABEL} x={clamp(x(tick), [0, width - 20])} y={bottom + 18} textAnchor="middle">
-            {to - from > DAY && formatClock(tick) === '00:00' ? formatDay(tick) : formatClock(tick)}
+            {tickLabels[index]}
           </Text>
         </G>
       ))}

@@ -1,7 +1,8 @@
-import { formatValue, withUnit } from '@biogas/core';
+import { type ChartPoint, formatValue, withUnit } from '@biogas/core';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type ChartSeries, type Plot, type PlotPoint, pointNear } from '../../utils/chart';
+import { type ChartSeries, type Plot, pointNear } from '../../utils/chart';
 import { formatClock, formatDay } from '../../utils/dates';
 import { clamp } from '../../utils/scales';
 import { tw } from '../../utils/theme';
@@ -9,12 +10,13 @@ import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Swatch } from './Swatch';
 
-function describePoint(point: PlotPoint | undefined, { unit, shiftMs = 0 }: ChartSeries): string {
+function describePoint(point: ChartPoint | undefined, { unit, bucketSec, shiftMs = 0 }: ChartSeries): string {
   if (!point) return 'No reading here';
   const [min, max] = [formatValue(point.min), formatValue(point.max)];
   const at = point.ts - shiftMs;
   const spread = min === max ? '' : ` (${min} to ${max})`;
-  return `${withUnit(formatValue(point.mean), unit)}${spread} · ${formatDay(at)}, ${formatClock(at)}`;
+  const seconds = bucketSec < 60 ? format(at, ':ss') : '';
+  return `${withUnit(formatValue(point.mean), unit)}${spread} · ${formatDay(at)}, ${formatClock(at)}${seconds}`;
 }
 
 /** The legend, and once the chart is touched, a cursor and each series' value under it. */
@@ -24,6 +26,7 @@ export function ChartReadOut({ plot, touchX }: { plot: Plot; touchX: number | nu
     ...line,
     point: cursor === null ? undefined : pointNear(line.points, plot.x, cursor),
   }));
+  const hasGaps = plot.lines.some(({ series, gaps }) => !series.dashed && gaps.length > 0);
   const [top, bottom] = plot.down;
   return (
     <>
@@ -52,7 +55,9 @@ export function ChartReadOut({ plot, touchX }: { plot: Plot; touchX: number | nu
             </View>
           </Row>
         ))}
-        {cursor === null && <Text variant="caption">Touch the chart to read a value.</Text>}
+        {cursor === null && (
+          <Text variant="caption">Touch the chart to read a value.{hasGaps && ' Grey is a gap.'}</Text>
+        )}
       </View>
     </>
   );

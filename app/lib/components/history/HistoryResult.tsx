@@ -1,4 +1,4 @@
-import { optimalBounds } from '@biogas/core';
+import { optimalBounds, type Span } from '@biogas/core';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
@@ -17,6 +17,9 @@ import { Grid } from '../primitives/Grid';
 import { Text } from '../primitives/Text';
 import { SeriesStats } from './SeriesStats';
 
+const describeSpan = ({ from, to }: Span): string =>
+  [from, to].map((at) => `${formatDate(at)}, ${formatClock(at)}`).join(' to ');
+
 export function HistoryResult(request: ComparisonRequest): ReactElement {
   const comparison = useComparison(request);
   const columns = useColumns();
@@ -27,14 +30,16 @@ export function HistoryResult(request: ComparisonRequest): ReactElement {
   if (!first || series.every(({ points }) => points.length === 0)) {
     return <EmptyState icon={ChartLine} title="No readings in this period" message="Choose a longer or another one." />;
   }
-  const { from, to } = request.span;
+  const { from, to } = first;
+  const previous = series.find(({ dashed }) => dashed);
   const band = optimalBounds(first.parameter);
   return (
     <>
       {saved && <ToneLabel tone="idle" text="Saved history: the newest readings may be missing" />}
       {missing.length > 0 && <Banner tone="idle" icon={Info} title={missing.join('\n')} />}
       <Card style={tw`gap-1 p-2.5`}>
-        <Text variant="caption">{[from, to].map((at) => `${formatDate(at)}, ${formatClock(at)}`).join(' to ')}</Text>
+        <Text variant="caption">{describeSpan(first)}</Text>
+        {previous && <Text variant="caption">Dashed: {describeSpan(previous)}</Text>}
         <TimeChart
           label={`Chart of ${series.map(({ label }) => label).join(' and ')}`}
           height={columns === 1 ? 220 : 340}

@@ -1,10 +1,11 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type LivePlant, useParameters, usePlants } from '../../hooks/data';
 import { useHistoryPeriod } from '../../hooks/history/useHistoryPeriod';
+import { usePlantChoices } from '../../hooks/history/usePlantChoices';
 import { distinctName } from '../../utils/history';
 import { tw } from '../../utils/theme';
 import { Chip, SelectChip } from '../commons/Chip';
@@ -17,7 +18,7 @@ import { PlantsChip } from './PlantsChip';
 
 interface Props {
   plant: LivePlant;
-  /** The parameter to show; product methane otherwise. */
+  /** The parameter to show; otherwise the one last shown, or product methane. */
   parameterId: string | undefined;
   onChoose: (parameterId: string) => void;
 }
@@ -26,13 +27,12 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
   const parameters = useParameters(plant.id);
   const others = (usePlants().data ?? []).filter(({ id }) => id !== plant.id);
   const period = useHistoryPeriod();
-  const [secondId, setSecondId] = useState<string | null>(null);
-  const [comparedIds, setComparedIds] = useState<string[]>([]);
-  const [withPrevious, setWithPrevious] = useState(false);
+  const { withPrevious } = period;
+  const { firstId, secondId, comparedIds = [], choose } = usePlantChoices(plant.id, parameterId);
 
   const all = parameters.data;
   if (!all) return <Unloaded resource={parameters} />;
-  const first = all.find(({ id }) => id === parameterId) ?? all.find(({ kind }) => kind === 'ch4') ?? all[0];
+  const first = all.find(({ id }) => id === firstId) ?? all.find(({ kind }) => kind === 'ch4') ?? all[0];
   if (!first) {
     const message = 'It starts once an administrator adds a parameter in the plant’s set-up.';
     return (
@@ -57,11 +57,15 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
               {...(!second && { text: 'Parameter', icon: Plus })}
               options={[{ value: null, label: 'None' }, ...options.filter(({ value }) => value !== first.id)]}
               value={second?.id ?? null}
-              onChange={setSecondId}
+              onChange={(id) => choose({ secondId: id })}
             />
           )}
           {others.length > 0 && (
-            <PlantsChip others={others} value={compared.map(({ id }) => id)} onChange={setComparedIds} />
+            <PlantsChip
+              others={others}
+              value={compared.map(({ id }) => id)}
+              onChange={(ids) => choose({ comparedIds: ids })}
+            />
           )}
           <Chip
             role="switch"
@@ -69,16 +73,15 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
             dark={withPrevious}
             icon={withPrevious ? Check : Plus}
             label="Previous period"
-            onPress={() => setWithPrevious(!withPrevious)}
+            onPress={() => period.choose({ withPrevious: !withPrevious })}
           />
         </Row>
       </View>
-      {period.span && (
+      {period.spans.length > 0 && (
         <HistoryResult
           plants={[plant, ...compared]}
           parameters={second ? [first, second] : [first]}
-          span={period.span}
-          withPrevious={withPrevious}
+          spans={period.spans}
         />
       )}
     </PageBody>

@@ -1,14 +1,14 @@
 import { type Report, REPORT_TITLES } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { periodName } from '../../utils/reports';
 import { tw } from '../../utils/theme';
 import { Card } from '../primitives/Card';
-import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { FailedReportButtons } from './FailedReportButtons';
 import { ReportHeading } from './ReportHeading';
-import { RetryButton } from './RetryButton';
 
 export function ReportCard({ report }: { report: Report }): ReactElement {
   const navigation = useNavigation();
@@ -19,12 +19,12 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
         <ReportHeading report={report} />
       </Touchable>
       {report.status === 'failed' && (
-        <Row style={tw`mx-3.5 min-h-11 border-t border-chalk py-2`}>
-          <Text variant="label" colour="alarm" style={tw`flex-1`}>
+        <View style={tw`mx-3.5 gap-2 border-t border-chalk pb-3 pt-2`}>
+          <Text variant="label" colour="alarm">
             {report.error}
           </Text>
-          <RetryButton compact report={report} />
-        </Row>
+          <FailedReportButtons compact report={report} />
+        </View>
       )}
     </Card>
   );

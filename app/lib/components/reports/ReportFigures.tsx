@@ -1,70 +1,72 @@
-import { formatDuration, formatShare, needsSensorCheck, type ReportSummary, type ReportType } from '@biogas/core';
+import { formatShare, needsSensorCheck, NO_VOLUME_TEXT, type ReportSummary, type ReportType } from '@biogas/core';
 import type { ReactElement } from 'react';
-import { useTimeZone } from '../../hooks/useTimeZone';
-import { formatSpanIn } from '../../utils/calendar';
+import { describeCoverage, formatVolume } from '../../utils/figures';
 import { formatEfficiency, formatWhole } from '../../utils/words';
-import { ListGroup, ListRow } from '../commons/ListRow';
-import { Section } from '../commons/Section';
 import { ToneLabel } from '../commons/ToneLabel';
+import { FigureGrid } from '../dashboard/FigureGrid';
 import { FigureTile } from '../dashboard/FigureTile';
-import { Grid } from '../primitives/Grid';
-import { Text } from '../primitives/Text';
+import { Gaps, Mutes } from './ReportLists';
 
-const MOST_GAPS_SHOWN = 20;
+function ShareTile({ label, pct, caption }: { label: string; pct: number | null; caption: string }): ReactElement {
+  return <FigureTile label={label} text={pct === null ? null : formatShare(pct)} unit="%" caption={caption} />;
+}
 
-function Gaps({ summary: { gaps, gapCount } }: { summary: ReportSummary }): ReactElement {
-  const timeZone = useTimeZone();
-  const shown = gaps.slice(0, MOST_GAPS_SHOWN);
-  if (gapCount === 0) return <Section title="Gaps" caption="There are no gaps in the data." />;
-  return (
-    <Section title={`Gaps (${gapCount})`} caption={`Times with no usable reading, in ${timeZone} time.`}>
-      <ListGroup>
-        {shown.map(({ from, to }) => (
-          <ListRow
-            key={from}
-            title={formatDuration(Date.parse(to) - Date.parse(from))}
-            detail={formatSpanIn(from, to, timeZone)}
-          />
-        ))}
-      </ListGroup>
-      {gapCount > shown.length && (
-        <Text variant="caption">The PDF goes on with the other {gapCount - shown.length}.</Text>
-      )}
-    </Section>
-  );
+function CountTile({ label, count, caption }: { label: string; count: number; caption: string }): ReactElement {
+  return <FigureTile label={label} text={formatWhole(count)} unit="" caption={caption} />;
 }
 
 export function ReportFigures({ type, summary }: { type: ReportType; summary: ReportSummary }): ReactElement {
-  const { aboveThresholdPct, coveragePct, volumeNm3, efficiencyPct } = summary;
+  const { alarms, noVolume, efficiencyPct, efficiencyCoveragePct, aboveThresholdFlowingPct } = summary;
+  const isProduction = type === 'production';
+  const volume = isProduction ? formatVolume(summary.volumeNm3) : null;
+  const measured = isProduction ? 'flow' : 'methane';
   return (
     <>
-      <Grid columns={2}>
-        {type === 'production' && (
-          <FigureTile label="Produced" text={volumeNm3 === null ? null : formatWhole(volumeNm3)} unit="Nm³" />
+      <FigureGrid columns={2} texts={[volume, formatShare(100)]}>
+        {isProduction && (
+          <FigureTile label="Produced" text={volume} unit="Nm³" caption={noVolume ? NO_VOLUME_TEXT[noVolume] : ''} />
         )}
-        {type === 'production' && (
+        {isProduction && (
           <FigureTile
             label="Efficiency"
             text={efficiencyPct === null ? null : formatEfficiency(efficiencyPct)}
             unit="%"
+            caption={efficiencyCoveragePct ? describeCoverage(efficiencyCoveragePct) : ''}
           >
             {needsSensorCheck(efficiencyPct) && <ToneLabel tone="warn" text="Check sensors" />}
           </FigureTile>
         )}
-        <FigureTile
-          label="Above threshold"
-          text={aboveThresholdPct === null ? null : formatShare(aboveThresholdPct)}
-          unit="%"
-          caption="of covered time at or above the purity threshold"
-        />
-        <FigureTile
-          label="Coverage"
-          text={formatShare(coveragePct)}
-          unit="%"
-          caption={`of the period has ${type === 'production' ? 'flow' : 'methane'} readings`}
-        />
-      </Grid>
-      <Gaps summary={summary} />
+        {alarms && (
+          <CountTile
+            label="Alerts"
+            count={alarms.count}
+            caption={`${formatWhole(alarms.critical)} critical, ${formatWhole(alarms.muted)} muted`}
+          />
+        )}
+        {alarms && <CountTile label="Not acknowledged" count={alarms.unacknowledged} caption="of those not muted" />}
+        {alarms && <CountTile label="Not resolved" count={alarms.unresolved} caption="when the log was made" />}
+        {type !== 'alarms' && (
+          <ShareTile
+            label="Above threshold"
+            pct={summary.aboveThresholdPct}
+            caption="of covered time at or above the purity threshold"
+          />
+        )}
+        {aboveThresholdFlowingPct !== undefined && (
+          <ShareTile
+            label="While flowing"
+            pct={aboveThresholdFlowingPct}
+            caption={
+              aboveThresholdFlowingPct === null
+                ? 'No flow was read in the covered time'
+                : 'the same, for the time when biomethane flowed'
+            }
+          />
+        )}
+        <ShareTile label="Coverage" pct={summary.coveragePct} caption={`of the period has ${measured} readings`} />
+      </FigureGrid>
+      {alarms && <Mutes {...alarms} />}
+      <Gaps summary={summary} of={measured} />
     </>
   );
 }

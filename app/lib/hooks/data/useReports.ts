@@ -33,3 +33,7 @@ export function useCreateReport(): Change<ReportInput, Report> {
 export function useRetryReport(): Change<string, Report> {
   return useChange(reportService.retry, [keys.reports]);
 }
+
+export function useRemoveReport(): Change<string> {
+  return useChange(reportService.remove, [keys.reports]);
+}

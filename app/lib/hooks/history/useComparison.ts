@@ -2,16 +2,17 @@ import type { History, Span } from '@biogas/core';
 import type { ChartSeries } from '../../utils/chart';
 import { bucketFor, planTracks } from '../../utils/history';
 import { type LivePlant, type ParameterInfo, type Resource, useHistories, useParametersOfPlants } from '../data';
+import type { PeriodSpan } from './useHistoryPeriod';
 
 export interface ComparisonRequest {
   /** The plant whose parameters were chosen comes first. */
   plants: LivePlant[];
   parameters: ParameterInfo[];
-  span: Span;
-  withPrevious: boolean;
+  /** The period, and perhaps the previous one. */
+  spans: PeriodSpan[];
 }
 
-export interface ComparedSeries extends ChartSeries {
+export interface ComparedSeries extends ChartSeries, Span {
   parameter: ParameterInfo;
   stats: History['stats'];
 }
@@ -23,29 +24,28 @@ interface Comparison {
 }
 
 /** Has data only once every series has come, so that a chart never lacks a line without saying so. */
-export function useComparison({ plants, parameters, span, withPrevious }: ComparisonRequest): Resource<Comparison> {
+export function useComparison({ plants, parameters, spans }: ComparisonRequest): Resource<Comparison> {
   const lists = useParametersOfPlants(plants.map(({ id }) => id));
   const { tracks, missing } = planTracks(
     parameters,
     plants.map((plant, index) => ({ ...plant, parameters: lists[index]?.data ?? [] })),
   );
-  const shifts = withPrevious ? [0, span.to - span.from] : [0];
-  const lines = tracks.flatMap((track) => shifts.map((shiftMs) => ({ ...track, shiftMs })));
+  const lines = tracks.flatMap((track) => spans.map((span) => ({ ...track, span })));
+  const [period = { from: 0, to: 0 }] = spans;
   const histories = useHistories(
-    lines.map(({ parameter: { id, plantId }, shiftMs }) => ({
+    lines.map(({ parameter: { id, plantId }, span }) => ({
       plantId,
       parameterId: id,
-      from: span.from - shiftMs,
-      to: span.to - shiftMs,
-      bucket: bucketFor(span),
+      ...span,
+      bucket: bucketFor(period),
     })),
   );
-  const series = lines.flatMap((line, index) => {
+  const series = lines.flatMap(({ span, ...track }, index) => {
     const history = histories[index]?.data;
-    const { unit, intervalMin } = line.parameter;
-    const dashed = line.shiftMs > 0;
-    const label = dashed ? `${line.label}, previous period` : line.label;
-    return history ? { ...line, ...history, unit, intervalMin, dashed, label } : [];
+    const { unit, intervalMin } = track.parameter;
+    const dashed = span !== period;
+    const label = dashed ? `${track.label}, previous period` : track.label;
+    return history ? { ...track, ...history, unit, intervalMin, dashed, label, shiftMs: period.from - span.from } : [];
   });
   const parts = [...lists, ...histories];
   const absent = parts.filter(({ data }) => data === undefined);
