@@ -39,6 +39,6 @@ export const LIMITS = {
   /** In a day, apart from those above. A trip that nobody answers makes about 150. */
   alertMailsPerMember: 500,
   alertMailsPerOrganisation: 5000,
-  socketFrameBytes: 32 * 1024,
+  socketFrameBytes: 64 * 1024,
   socketsPerAccount: 250,
 } as const;

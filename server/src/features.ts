@@ -9,7 +9,7 @@ import { alertRoutes } from './alerts/alertRoutes';
 import { attentionLapseJob } from './alerts/attentionLapse';
 import { healthRoutes } from './health/routes';
 import type { Api } from './http/api';
-import { allowDevelopmentOrigins } from './http/app';
+import { allowDevelopmentOrigins, compressLargeAnswers } from './http/app';
 import { ingestRoutes } from './ingest/routes';
 import type { Job } from './jobs';
 import { liveRoutes } from './live/routes';
@@ -54,6 +54,7 @@ export async function addRoutes(api: Api, services: Services): Promise<void> {
   await api.register(async (scope: Api) => ingestRoutes(scope, services));
   await api.register(async (scope: Api) => {
     await allowDevelopmentOrigins(scope);
+    await compressLargeAnswers(scope);
     enforceAccess(scope, services);
     for (const routes of ROUTES) routes(scope, services);
   });

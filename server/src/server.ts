@@ -42,7 +42,7 @@ export async function startServerOn(
 ): Promise<RunningServer> {
   try {
     const api = createApi(config);
-    const hub = new Hub(db, clock);
+    const hub: Hub = new Hub(db, clock, (plantId) => monitor.cardOf(plantId));
     const monitor = new Monitor(db, clock, api.log, (messages) => {
       notifier.hear(messages);
       hub.publish(messages);

@@ -58,8 +58,8 @@ export class LiveSocket {
   }
 
   /** Does nothing until the server has spoken. */
-  subscribe(plantIds: string[]): void {
-    const message: SubscribeMessage = { type: 'subscribe', plantIds };
+  subscribe(plantIds: string[], valuesFor: string[]): void {
+    const message: SubscribeMessage = { type: 'subscribe', plantIds, valuesFor };
     if (this.isGreeted) this.socket?.send(JSON.stringify(message));
   }
 

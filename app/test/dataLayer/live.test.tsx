@@ -1,7 +1,15 @@
 import { floorTo, MINUTE, SECOND } from '@biogas/core';
 import { render } from '@testing-library/react-native';
 import { memo } from 'react';
-import { DataProvider, useDashboard, useLiveValue, useParameters, usePlant, useSparkline } from '../../lib/hooks/data';
+import {
+  DataProvider,
+  useDashboard,
+  useLiveValue,
+  useParameters,
+  usePlant,
+  usePlants,
+  useSparkline,
+} from '../../lib/hooks/data';
 import { happen, holdAnswer, pass, renderData, server, storeSession } from '../support';
 
 let plant;
@@ -126,6 +134,33 @@ describe('a plant’s status', () => {
     expect(result.current.plant.data.status).toBe('online');
     expect(result.current.value.current).toBe(97.4);
   });
+});
+
+test('only the plant on screen has all its readings sent, and coming back to it shows no old value as live', async () => {
+  const pressure = server.addParameter(plant, { kind: 'pressure' });
+  [methane, pressure].forEach((parameter) => server.postReading(parameter, 97));
+  let isOpen = false;
+  const app = await renderData(() => {
+    const parameters = useParameters(isOpen ? plant.id : undefined).data;
+    return { card: useLiveValue(usePlants().data?.[0].purityParameter), row: useLiveValue(parameters?.[1]) };
+  }, 'operator');
+  const show = (open) => happen(() => app.rerender((isOpen = open)));
+  expect(server.live.valuesFor()).toEqual([]);
+  await show(true);
+  await happen(() => server.postReading(pressure, 98));
+  expect(app.result.current.row.current).toBe(98);
+
+  await show(false);
+  await pass(31 * SECOND);
+  expect(server.live.valuesFor()).toEqual([]);
+  await happen(() => [methane, pressure].forEach((parameter) => server.postReading(parameter, 90)));
+  expect(app.result.current.card.current).toBe(90);
+
+  const release = holdAnswer('GET /plants/:id/parameters');
+  await show(true);
+  expect(app.result.current.row).toMatchObject({ current: null, latest: { value: 98 } });
+  await happen(release);
+  expect(app.result.current.row.current).toBe(90);
 });
 
 test('a sparkline joins the fetched hour to the readings since, and moves on without them', async () => {

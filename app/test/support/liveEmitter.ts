@@ -3,6 +3,7 @@ import { HEARTBEAT_MS, type LiveMessage, toIso } from '@biogas/core';
 interface Host {
   now: () => number;
   link: 'up' | 'cut' | 'silent';
+  isPurity: (parameterId: string) => boolean;
   accepts: (authorization: string | undefined) => boolean;
 }
 
@@ -14,6 +15,7 @@ export function createLiveEmitter(host: Host) {
 
   class StandInSocket {
     plantIds = [];
+    valuesFor = [];
     onmessage = null;
     onclose = null;
     heartbeat;
@@ -37,9 +39,9 @@ export function createLiveEmitter(host: Host) {
     }
 
     send(text) {
-      const { plantIds } = JSON.parse(text);
-      this.plantIds = plantIds;
-      void Promise.resolve().then(() => this.deliver({ type: 'subscribed', plantIds }));
+      const { plantIds, valuesFor } = JSON.parse(text);
+      Object.assign(this, { plantIds, valuesFor });
+      void Promise.resolve().then(() => this.deliver({ type: 'subscribed', plantIds, valuesFor }));
     }
 
     close() {
@@ -59,11 +61,14 @@ export function createLiveEmitter(host: Host) {
     /** Reaches the sockets subscribed to the message's plant, or all of them where it has none. */
     emit(message: LiveMessage) {
       const plantId = 'plantId' in message ? message.plantId : null;
+      const needsValues = message.type === 'reading' && !host.isPurity(message.parameterId);
       for (const socket of [...sockets]) {
+        if (needsValues && !socket.valuesFor.includes(plantId)) continue;
         if (plantId === null || socket.plantIds.includes(plantId)) socket.deliver(message);
       }
     },
     closeAll: (code = 1006) => [...sockets].forEach((socket) => socket.end(code)),
+    valuesFor: () => [...sockets].flatMap((socket) => socket.valuesFor),
     openCount: () => sockets.size,
   };
 }

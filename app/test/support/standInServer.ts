@@ -79,6 +79,10 @@ class StandInServer {
     return !!this.tokens.get(authorization?.replace('Bearer ', ''));
   }
 
+  isPurity(parameterId: string) {
+    return this.parameters.some(({ id, kind }) => id === parameterId && kind === 'ch4');
+  }
+
   endSessions() {
     this.tokens.forEach((_user, token) => this.tokens.set(token, null));
     if (this.link === 'up') this.live.closeAll(CLOSE_CODES.signedOut);

@@ -17,6 +17,8 @@ export const CLOSE_CODES = {
 export const subscribeSchema = z.object({
   type: z.literal('subscribe'),
   plantIds: z.array(z.string()).max(LIMITS.plantsPerOrganisation),
+  /** Those of the plants whose every reading is wanted; without it, all. Of the rest come only purity and age. */
+  valuesFor: z.array(z.string()).max(LIMITS.plantsPerOrganisation).optional(),
 });
 export type SubscribeMessage = z.infer<typeof subscribeSchema>;
 
@@ -34,7 +36,7 @@ export type ChangeTopic = 'plant' | 'equipment' | 'collector' | 'backlog' | 'rep
 
 export type LiveMessage =
   | { type: 'heartbeat'; ts: string }
-  | { type: 'subscribed'; plantIds: string[] }
+  | { type: 'subscribed'; plantIds: string[]; valuesFor?: string[] }
   | ({ type: 'reading'; plantId: string; parameterId: string } & Latest)
   | { type: 'status'; plantId: string; status: PlantStatus; lastReadingAt: string | null }
   | { type: 'alert'; plantId: string; alertId: string; state: AlertState; change: AlertChange; alert: Alert }

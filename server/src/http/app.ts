@@ -1,4 +1,5 @@
 import { LIMITS } from '@biogas/core';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyError, type FastifyRequest, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -65,6 +66,11 @@ export function createApi(config: Config): Api {
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler<FastifyError>((error, request, reply) => sendError(reply, toApiError(error, request)));
   return api;
+}
+
+/** Lists of alerts, plants and readings shrink several times over, which a phone on mobile data feels. */
+export async function compressLargeAnswers(api: Api): Promise<void> {
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
 }
 
 export async function allowDevelopmentOrigins(api: Api): Promise<void> {

@@ -7,6 +7,7 @@ import {
   type LiveMessage,
   type PlantMessage,
   SECOND,
+  type SubscribeMessage,
   toIso,
   Turns,
 } from '@biogas/core';
@@ -16,6 +17,8 @@ import { findCaller } from '../accounts/sessions';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import type { Job } from '../jobs';
+import type { CardState } from '../monitor/plantState';
+import { CardNews } from './cardNews';
 import { toFrames } from './frames';
 
 const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
@@ -28,11 +31,16 @@ export interface Subscriber {
   sessionId: string;
   member: Membership;
   plantIds: string[];
+  /** Undefined where the values of all are wanted. */
+  valuesFor: string[] | undefined;
   heartbeatAt: number;
   checkedAt: number;
   /** Checks of access run one after another, so that an older answer cannot undo a newer one. */
   checks: Turns;
 }
+
+/** A plant's followers, by whether they want its values or only what its card shows. */
+type Audience = Record<'values' | 'card', Set<Subscriber>>;
 
 function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
   const list = lists.get(key);
@@ -43,12 +51,16 @@ function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void 
 /** The open sockets, and which plants each may hear of. */
 export class Hub {
   private readonly subscribers = new Set<Subscriber>();
-  private readonly byPlant = new Map<string, Set<Subscriber>>();
+  private readonly byPlant = new Map<string, Audience>();
+  private readonly cardNews: CardNews;
 
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-  ) {}
+    cardOf: (plantId: string) => CardState | undefined,
+  ) {
+    this.cardNews = new CardNews(cardOf);
+  }
 
   join(connection: Pick<Subscriber, 'socket' | 'stream' | 'sessionId' | 'member'>): Subscriber | undefined {
     if (this.where(({ id }) => id === connection.member.id).length >= LIMITS.socketsPerAccount) {
@@ -58,6 +70,7 @@ export class Hub {
     const subscriber = {
       ...connection,
       plantIds: [],
+      valuesFor: undefined,
       heartbeatAt: 0,
       checkedAt: this.clock.now(),
       checks: new Turns(),
@@ -68,22 +81,22 @@ export class Hub {
     return subscriber;
   }
 
-  subscribe(subscriber: Subscriber, plantIds: string[]): Promise<void> {
-    return this.check(subscriber, plantIds);
+  subscribe(subscriber: Subscriber, wanted: SubscribeMessage): Promise<void> {
+    return this.check(subscriber, wanted);
   }
 
-  /** Frames each plant's messages once, so that a follower costs one write however many readings there are. */
   publish(messages: readonly PlantMessage[]): void {
     const followed = new Map<string, PlantMessage[]>();
     for (const message of messages) {
       if (this.byPlant.has(message.plantId)) append(followed, message.plantId, message);
     }
-    const bursts = new Map<Subscriber, Buffer[]>();
-    for (const [plantId, ofPlant] of followed) {
-      const frames = toFrames(ofPlant);
-      for (const subscriber of this.byPlant.get(plantId) ?? []) append(bursts, subscriber, frames);
-    }
-    for (const [subscriber, burst] of bursts) this.write(subscriber, burst);
+    const now = this.clock.now();
+    this.broadcast(
+      [...followed].flatMap(([plantId, ofPlant]) => [
+        { to: this.byPlant.get(plantId)?.values, messages: ofPlant },
+        { to: this.byPlant.get(plantId)?.card, messages: this.cardNews.sift(plantId, ofPlant, now) },
+      ]),
+    );
   }
 
   /** Call after a user's sessions or membership change. Their sockets close or narrow before it settles. */
@@ -104,6 +117,7 @@ export class Hub {
       everyMs: SECOND,
       run: () => {
         const now = this.clock.now();
+        this.broadcast([...this.byPlant].map(([id, { card }]) => ({ to: card, messages: this.cardNews.due(id, now) })));
         for (const subscriber of this.subscribers) {
           // Either way round, so that setting the server's clock back does not stop the beat.
           if (Math.abs(now - subscriber.heartbeatAt) >= HEARTBEAT_MS) this.beat(subscriber);
@@ -114,8 +128,19 @@ export class Hub {
     };
   }
 
+  /** Frames each list of messages once, so that a follower costs one write however many readings there are. */
+  private broadcast(parts: { to: Set<Subscriber> | undefined; messages: PlantMessage[] }[]): void {
+    const bursts = new Map<Subscriber, Buffer[]>();
+    for (const { to, messages } of parts) {
+      if (!to?.size || messages.length === 0) continue;
+      const frames = toFrames(messages);
+      for (const subscriber of to) append(bursts, subscriber, frames);
+    }
+    for (const [subscriber, burst] of bursts) this.write(subscriber, burst);
+  }
+
   /** With `wanted` it answers a subscription; without, it holds the present one to the member's access. */
-  private check(subscriber: Subscriber, wanted?: string[]): Promise<void> {
+  private check(subscriber: Subscriber, wanted?: SubscribeMessage): Promise<void> {
     subscriber.checkedAt = this.clock.now();
     return subscriber.checks
       .take(async () => {
@@ -123,10 +148,12 @@ export class Hub {
         if (member?.orgId !== subscriber.member.orgId)
           return this.close(subscriber, CLOSE_CODES.signedOut, 'Signed out');
         const visible = new Set(await visiblePlantIds(this.db.read, member));
-        const plantIds = [...new Set(wanted ?? subscriber.plantIds)].filter((id) => visible.has(id));
+        const asked = wanted ?? subscriber;
+        const plantIds = [...new Set(asked.plantIds)].filter((id) => visible.has(id));
+        const valuesFor = asked.valuesFor && plantIds.filter((id) => asked.valuesFor?.includes(id));
         const narrowed = plantIds.length < subscriber.plantIds.length;
-        if (this.subscribers.has(subscriber)) this.setPlants(subscriber, plantIds);
-        if (wanted || narrowed) this.send(subscriber, { type: 'subscribed', plantIds });
+        if (this.subscribers.has(subscriber)) this.setPlants(subscriber, plantIds, valuesFor);
+        if (wanted || narrowed) this.send(subscriber, { type: 'subscribed', plantIds, valuesFor });
       })
       .catch(() => this.close(subscriber, TRY_AGAIN_LATER, 'Access could not be checked'));
   }
@@ -166,12 +193,23 @@ export class Hub {
     this.subscribers.delete(subscriber);
   }
 
-  private setPlants(subscriber: Subscriber, plantIds: string[]): void {
-    for (const id of subscriber.plantIds) {
-      const audience = this.byPlant.get(id);
-      if (audience?.delete(subscriber) && audience.size === 0) this.byPlant.delete(id);
+  private setPlants(subscriber: Subscriber, plantIds: string[], valuesFor?: string[]): void {
+    const before = subscriber.plantIds;
+    for (const id of before) {
+      this.byPlant.get(id)?.values.delete(subscriber);
+      this.byPlant.get(id)?.card.delete(subscriber);
     }
-    subscriber.plantIds = plantIds;
-    for (const id of plantIds) this.byPlant.set(id, (this.byPlant.get(id) ?? new Set<Subscriber>()).add(subscriber));
+    Object.assign(subscriber, { plantIds, valuesFor });
+    for (const id of plantIds) {
+      const audience = this.byPlant.get(id) ?? { values: new Set(), card: new Set() };
+      audience[!valuesFor || valuesFor.includes(id) ? 'values' : 'card'].add(subscriber);
+      this.byPlant.set(id, audience);
+    }
+    for (const id of before) {
+      const audience = this.byPlant.get(id);
+      if (audience?.values.size || audience?.card.size) continue;
+      this.byPlant.delete(id);
+      this.cardNews.forget(id);
+    }
   }
 }

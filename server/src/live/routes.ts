@@ -29,7 +29,10 @@ export function liveRoutes(api: Api, { hub }: Services): void {
     {
       websocket: true,
       config: access('view'),
-      schema: { summary: 'WebSocket. Send {"type": "subscribe", "plantIds"} to hear of readings, status and alerts.' },
+      schema: {
+        summary:
+          'WebSocket. Send {"type": "subscribe", "plantIds"} to hear of readings, status and alerts. Add "valuesFor", a list of those plants, to hear only the purity and age of the others.',
+      },
     },
     (socket, { raw, caller, member }) => {
       const subscriber = hub.join({ socket, stream: raw.socket, sessionId: caller.sessionId, member });
@@ -39,7 +42,7 @@ export function liveRoutes(api: Api, { hub }: Services): void {
         if (!subscription) return socket.close(CLOSE_CODES.badMessage, 'Send {"type": "subscribe", "plantIds": []}');
         // Reading no more until this is answered keeps a flood of messages out of memory.
         socket.pause();
-        void hub.subscribe(subscriber, subscription.plantIds).then(() => socket.resume());
+        void hub.subscribe(subscriber, subscription).then(() => socket.resume());
       });
     },
   );

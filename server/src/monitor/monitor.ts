@@ -9,7 +9,7 @@ import { redate, wasClockSetBack } from './clockSetBack';
 import { Commit } from './commit';
 import { FairQueue } from './fairQueue';
 import { hasMuteEnded, noteMuteEnds } from './muteEnds';
-import { loadPlantState, type PlantState } from './plantState';
+import { type CardState, loadPlantState, type PlantState } from './plantState';
 import { reconcile } from './reconcile';
 import { checkSilence, isSilenceCheckDue, updateStatus } from './silence';
 import { noteRefusedRequest, takeRequest } from './takeRequest';
@@ -58,6 +58,14 @@ export class Monitor {
     private readonly log: FastifyBaseLogger,
     private readonly publish: (messages: PlantMessage[]) => void,
   ) {}
+
+  /** Ask while a commit's messages are being published: at other times memory can be ahead of the disk. */
+  cardOf(plantId: string): CardState | undefined {
+    const plant = this.plants.get(plantId);
+    if (!plant) return undefined;
+    const { status, lastReadingAt } = plant.memory;
+    return { status, lastReadingAt, purityId: plant.parameters.find(({ kind }) => kind === 'ch4')?.id };
+  }
 
   async start(): Promise<void> {
     const plants = await this.db.read.selectFrom('plants').select('id').execute();

@@ -80,6 +80,11 @@ export interface WatchedRule extends RuleRow {
 
 export type WatchedEquipment = Pick<EquipmentRow, 'id' | 'name' | 'collectorStatus'>;
 
+/** What keeps a plant's card true. */
+export interface CardState extends Pick<PlantMemory, 'status' | 'lastReadingAt'> {
+  purityId: string | undefined;
+}
+
 /** A plant's set-up and current state, held in memory so that a reading needs no query. */
 export interface PlantState {
   row: PlantRow;

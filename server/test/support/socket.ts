@@ -10,7 +10,7 @@ export async function until(probe, timeoutMs = 15_000) {
   throw new Error(`Never happened: ${probe}`);
 }
 
-export async function subscribe(member, plantIds) {
+export async function subscribe(member, plantIds, valuesFor = undefined) {
   const socket = new WebSocket(`${member.server.url.replace('http', 'ws')}/live`, ['bearer', member.token]);
   const live = {
     socket,
@@ -23,7 +23,7 @@ export async function subscribe(member, plantIds) {
       return live.messages.filter((message) => message.type === type);
     },
   };
-  socket.on('open', () => socket.send(JSON.stringify({ type: 'subscribe', plantIds })));
+  socket.on('open', () => socket.send(JSON.stringify({ type: 'subscribe', plantIds, valuesFor })));
   socket.on('message', (data) => live.messages.push(JSON.parse(String(data))));
   await live.next(({ type }) => type === 'subscribed');
   return live;

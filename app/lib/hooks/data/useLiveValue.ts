@@ -1,10 +1,11 @@
 import { currentValue, floorTo, formatDuration, type Latest, type Level, levelOf, MINUTE } from '@biogas/core';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useClockStore } from '../../stores/live/clockStore';
 import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
 import { useLiveStore } from '../../stores/live/liveStore';
 import { type ParameterInfo, sparklinesQuery } from '../../stores/cache/queries';
+import { watchValues } from '../../stores/live/watchedPlants';
 import { hourOf, lastMinuteOf, type Trail } from '../../stores/live/trail';
 
 interface LiveValue {
@@ -18,11 +19,24 @@ interface LiveValue {
   age: string | null;
 }
 
+/** Has the socket send every reading of a plant for as long as the caller is mounted. */
+export function useWatchValues(plantId: string | null): void {
+  useEffect(() => (plantId === null ? undefined : watchValues(plantId)), [plantId]);
+}
+
 /** Redraws its caller for this parameter's readings alone, and for the clock only once the value is old. */
 export function useLiveValue(parameter: ParameterInfo | null | undefined): LiveValue {
   const held = useLiveStore(({ plants }) => parameter && plants[parameter.plantId]?.values[parameter.id]);
   const latest = held?.latest ?? null;
-  const isNewest = useConnectionStore((connection) => isUpToDate(connection, held?.sequence));
+  // Purity comes for every plant, so that its card needs no more.
+  const watchedId = useLiveStore(({ plants }) =>
+    parameter && plants[parameter.plantId]?.purityId !== parameter.id ? parameter.plantId : null,
+  );
+  useWatchValues(watchedId);
+  const isNewest = useConnectionStore((connection) => {
+    const sentFrom = watchedId === null ? 0 : (connection.valuesFrom[watchedId] ?? Infinity);
+    return isUpToDate(connection, held?.sequence) && (held?.sequence ?? 0) > sentFrom;
+  });
   const age = useClockStore(({ now }) => {
     if (!latest || (isNewest && currentValue(latest, parameter?.intervalMin ?? null, now) !== null)) return null;
     return formatDuration(now - Date.parse(latest.ts));

@@ -25,6 +25,7 @@ import {
 } from '../../stores/cache/queries';
 import { keys, queryClient } from '../../stores/cache/queryClient';
 import { type Change, itemOf, type Resource, useChange, useResource } from './resource';
+import { useWatchValues } from './useLiveValue';
 import { useCreation } from './useCreation';
 
 interface Standing {
@@ -79,6 +80,7 @@ const CONTACT_REFRESH_MS = 10 * SECOND;
 /** Viewing a plant also fetches what its Live and Dashboard segments need, so that both open offline. */
 export function usePlant(plantId: string): Resource<LivePlant> {
   const plant = itemOf(usePlants(), plantId, 'This plant was deleted, or you no longer have access to it.');
+  useWatchValues(plantId);
   const isListed = plant.data !== undefined;
   const isOnline = useConnectionStore(({ status }) => status === 'online');
   const isSilent = isListed && isOnline && plant.data?.status !== 'online';

@@ -13,6 +13,8 @@ interface ConnectionState {
   lastHeardAt: number | null;
   /** What has a higher sequence number was learnt on the latest connection. */
   subscribedAt: number;
+  /** For each plant whose every reading is being sent, the sequence number from which that is so. */
+  valuesFrom: Record<string, number>;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
@@ -20,6 +22,7 @@ export const useConnectionStore = create<ConnectionState>(() => ({
   attempting: false,
   lastHeardAt: null,
   subscribedAt: 0,
+  valuesFrom: {},
 }));
 
 export const OFFLINE_REASON = 'You are offline. This needs a connection.';

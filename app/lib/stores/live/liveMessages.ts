@@ -1,7 +1,7 @@
 import { type ChangeTopic, type LiveMessage, SECOND } from '@biogas/core';
 import type { QueryKey } from '@tanstack/react-query';
 import { receiveAlert } from '../alerts/alertMessages';
-import { receivePlantMessage } from './liveStore';
+import { receivePlantMessage, useLiveStore } from './liveStore';
 import { keys, plantAndItsAlerts, refreshSoon } from '../cache/queryClient';
 import { refreshMe } from '../session/sessionStore';
 
@@ -26,8 +26,10 @@ export function applyNews(message: LiveMessage): void {
       receivePlantMessage(message);
       return refreshSoon(keys.dashboards(message.plantId), FIGURES_REFRESH_MS);
     case 'status':
-      receivePlantMessage(message);
-      return refreshSoon(keys.plants);
+      // Most only say how old the plant's newest reading is.
+      if (message.status !== useLiveStore.getState().plants[message.plantId]?.reported?.status)
+        refreshSoon(keys.plants);
+      return receivePlantMessage(message);
     case 'alert':
       return receiveAlert(message.alert);
     case 'changed': {

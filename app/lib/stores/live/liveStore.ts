@@ -8,12 +8,16 @@ import { extendTrail, mergeTrails, type Trail } from './trail';
 export interface PlantLive {
   reported: { status: PlantStatus; sequence: number } | null;
   lastReading: { at: number | null; sequence: number };
+  /** The one parameter whose readings come whether or not the plant is watched. */
+  purityId?: string;
   values: Record<string, { latest: Latest | null; sequence: number }>;
   /** Null until the plant's sparklines are first asked for. */
   trails: Record<string, Trail> | null;
 }
 
 type PlantMessage = Extract<LiveMessage, { type: 'reading' | 'status' }>;
+
+const UNHEARD: PlantLive = { reported: null, lastReading: { at: null, sequence: 0 }, values: {}, trails: null };
 
 export const useLiveStore = create<{ plants: Record<string, PlantLive> }>(() => ({ plants: {} }));
 
@@ -22,8 +26,8 @@ function update(change: (edit: (plantId: string) => PlantLive) => void): void {
   const { plants } = useLiveStore.getState();
   const edited: Record<string, PlantLive> = {};
   change((plantId) => {
-    const { reported = null, lastReading = { at: null, sequence: 0 }, values, trails = null } = plants[plantId] ?? {};
-    return (edited[plantId] ??= { reported, lastReading, values: { ...values }, trails: trails && { ...trails } });
+    const plant = plants[plantId] ?? UNHEARD;
+    return (edited[plantId] ??= { ...plant, values: { ...plant.values }, trails: plant.trails && { ...plant.trails } });
   });
   useLiveStore.setState({ plants: { ...plants, ...edited } });
 }
@@ -41,8 +45,9 @@ function setReporting(plant: PlantLive, from: Pick<Plant, 'status' | 'lastReadin
 
 function applyMessage(plant: PlantLive, message: PlantMessage, sequence: number): void {
   if (message.type === 'status') return setReporting(plant, message, sequence);
-  const { parameterId, ts, value, quality } = message;
-  setValue(plant, parameterId, { ts, value, quality }, sequence);
+  const { type, plantId, parameterId, ...latest } = message;
+  const { ts, value, quality } = latest;
+  setValue(plant, parameterId, latest, sequence);
   if (value === null || quality === 'bad') return;
   const at = Date.parse(ts);
   if (plant.trails) plant.trails[parameterId] = extendTrail(plant.trails[parameterId], at, value);
@@ -61,6 +66,7 @@ export function recordPlants(plants: Plant[], sequence: number): void {
   update((edit) => {
     for (const { id, purityParameter, ...plant } of plants) {
       setReporting(edit(id), plant, sequence);
+      edit(id).purityId = purityParameter?.id;
       if (purityParameter) setValue(edit(id), purityParameter.id, purityParameter.latest, sequence);
     }
   });

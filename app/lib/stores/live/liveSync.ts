@@ -14,7 +14,8 @@ import { isOffline, markOffline, useConnectionStore } from './connectionStore';
 import { applyNews } from './liveMessages';
 import { alertListQuery, CURRENT_ALERTS } from '../cache/alertQueries';
 import { plantsQuery } from '../cache/queries';
-import { keys, queryClient, refresh, retryFailedQueries } from '../cache/queryClient';
+import { keys, queryClient, refresh, refreshSoon, retryFailedQueries } from '../cache/queryClient';
+import { useWatchedPlants } from './watchedPlants';
 import { nextSequence } from '../sequence';
 import { refreshMe } from '../session/sessionStore';
 
@@ -32,6 +33,12 @@ function followAlerts(filter: AlertFilter): () => void {
   return observer.subscribe(({ data, hasNextPage, isFetching, isError }) => {
     if (hasNextPage && !isFetching && !isError && (data?.pages.length ?? 0) < MOST_PAGES) void observer.fetchNextPage();
   });
+}
+
+/** Fetches what was missed while a plant's readings were not being sent. */
+function refreshValues(plantId: string): void {
+  void refresh(keys.parameters(plantId));
+  [keys.sparklines, keys.dashboards].forEach((keyOf) => refreshSoon(keyOf(plantId)));
 }
 
 /** Keeps the stores and queries in step with the server for one session, whichever screen is open. */
@@ -55,6 +62,7 @@ class LiveSync {
     this.stops = [
       this.followPlants(),
       ...CURRENT_ALERTS.map(followAlerts),
+      useWatchedPlants.subscribe(() => this.subscribe()),
       onNetworkChange(() => this.connect()),
       onAppState('foreground', () => this.onForeground()),
     ];
@@ -72,6 +80,13 @@ class LiveSync {
     this.announcer.stop();
   }
 
+  private subscribe(): void {
+    this.socket.subscribe(
+      this.plantIds,
+      useWatchedPlants.getState().filter((id) => this.plantIds.includes(id)),
+    );
+  }
+
   private followPlants(): () => void {
     const observer = new QueryObserver(queryClient, plantsQuery);
     const follow = (): void => this.setPlants(observer.getCurrentResult().data?.map(({ id }) => id) ?? []);
@@ -83,7 +98,7 @@ class LiveSync {
     const gone = this.plantIds.filter((id) => !plantIds.includes(id));
     if (gone.length === 0 && plantIds.length === this.plantIds.length) return;
     this.plantIds = plantIds;
-    this.socket.subscribe(plantIds);
+    this.subscribe();
     forgetAlerts(({ plantId }) => gone.includes(plantId));
     gone.forEach((id) => queryClient.removeQueries({ queryKey: keys.plant(id), type: 'inactive' }));
   }
@@ -118,7 +133,7 @@ class LiveSync {
 
   private onMessage(message: LiveMessage, isFirst: boolean): void {
     if (message.type === 'heartbeat') this.onHeartbeat(Date.parse(message.ts), isFirst);
-    else if (message.type === 'subscribed') this.onSubscribed(message.plantIds);
+    else if (message.type === 'subscribed') this.onSubscribed(message.plantIds, message.valuesFor);
     else applyNews(message);
     if (message.type === 'alert' && message.change === 'opened') this.announcer.opened(message.alertId);
   }
@@ -130,20 +145,25 @@ class LiveSync {
     if (!isFirst && lag > SILENCE_LIMIT_MS) return this.connect();
     if (isFirst || lag < DRIFT_MS) setServerTime(ts);
     if (useConnectionStore.getState().status === 'online') useConnectionStore.setState({ lastHeardAt: serverNow() });
-    if (isFirst) return this.socket.subscribe(this.plantIds);
+    if (isFirst) return this.subscribe();
     retryFailedQueries();
     flushAcknowledgements();
   }
 
   /** Catching up comes after subscribing, so that nothing can fall between the answers and the messages. */
-  private onSubscribed(plantIds: string[]): void {
+  private onSubscribed(plantIds: string[], valuesFor = plantIds): void {
     const before = this.subscribed;
     this.subscribed = plantIds;
-    if (before !== null) {
-      if (plantIds.some((id) => !before.includes(id))) void refresh();
-      return;
-    }
-    useConnectionStore.setState({ subscribedAt: nextSequence() });
+    const sequence = nextSequence();
+    const had = before === null ? {} : useConnectionStore.getState().valuesFrom;
+    const valuesFrom = Object.fromEntries(valuesFor.map((id) => [id, had[id] ?? sequence]));
+    useConnectionStore.setState(before === null ? { valuesFrom, subscribedAt: sequence } : { valuesFrom });
+    if (before === null) this.catchUp(plantIds);
+    else if (plantIds.some((id) => !before.includes(id))) void refresh();
+    else valuesFor.filter((id) => !(id in had)).forEach(refreshValues);
+  }
+
+  private catchUp(plantIds: string[]): void {
     const needed = [keys.plants, ...CURRENT_ALERTS.map(keys.alertList), ...plantIds.map(keys.parameters)];
     this.stopCatchingUp = catchUp(needed, () => {
       this.stopWaiting();
