@@ -142,24 +142,24 @@ test('when a colleague was first, the sender is told who', async ({ page, networ
   await expect(page.getByText(/^Ada Admin acknowledged .* first/)).toBeVisible();
 });
 
-test('a link that silently drops traffic shows the banner within 45 s, then reconnects', async ({
-  page,
-  network,
-  site,
-}) => {
-  await plantCard(page).click();
-  await expect(methaneRow(page)).toHaveAccessibleName(/97\s%/);
-  network.dropSilently();
-  await site.plant.send({ CH4: 98.2 });
+test(
+  'a link that silently drops traffic shows the banner within 45 s, then reconnects',
+  { tag: '@appOnly' },
+  async ({ page, network, site }) => {
+    await plantCard(page).click();
+    await expect(methaneRow(page)).toHaveAccessibleName(/97\s%/);
+    network.dropSilently();
+    await site.plant.send({ CH4: 98.2 });
 
-  await page.clock.fastForward(35 * SECOND);
-  await expect(offlineBanner(page)).toBeVisible();
-  await expect(page.getByText('Reconnecting…')).toBeVisible();
-  await expect(methaneRow(page)).toHaveAccessibleName(/97\s%/);
+    await page.clock.fastForward(35 * SECOND);
+    await expect(offlineBanner(page)).toBeVisible();
+    await expect(page.getByText('Reconnecting…')).toBeVisible();
+    await expect(methaneRow(page)).toHaveAccessibleName(/97\s%/);
 
-  await reconnect(page, network);
-  await expect(methaneRow(page)).toHaveAccessibleName(/98.2\s%/);
-});
+    await reconnect(page, network);
+    await expect(methaneRow(page)).toHaveAccessibleName(/98.2\s%/);
+  },
+);
 
 test('an alert that opened while the socket was down is announced and sounded', async ({ page, network, site }) => {
   const hasSounded = await listen(page);
@@ -176,19 +176,23 @@ test('an alert that opened while the socket was down is announced and sounded', 
   await expect(alertCard(page)).toBeVisible();
 });
 
-test('a page that has been offline for two minutes sounds until it is silenced', async ({ page, network }) => {
-  const hasSounded = await listen(page);
-  network.cut();
-  await expect(offlineBanner(page)).toBeVisible();
-  await page.clock.fastForward(MINUTE);
-  expect(await hasSounded()).toBe(false);
-  await page.clock.fastForward(MINUTE);
-  await button(page, 'Silence').click();
-  expect(await hasSounded()).toBe(true);
-  await page.clock.fastForward(5 * MINUTE);
-  expect(await hasSounded()).toBe(false);
-  await expect(offlineBanner(page)).toBeVisible();
-});
+test(
+  'a page that has been offline for two minutes sounds until it is silenced',
+  { tag: '@appOnly' },
+  async ({ page, network }) => {
+    const hasSounded = await listen(page);
+    network.cut();
+    await expect(offlineBanner(page)).toBeVisible();
+    await page.clock.fastForward(MINUTE);
+    expect(await hasSounded()).toBe(false);
+    await page.clock.fastForward(MINUTE);
+    await button(page, 'Silence').click();
+    expect(await hasSounded()).toBe(true);
+    await page.clock.fastForward(5 * MINUTE);
+    expect(await hasSounded()).toBe(false);
+    await expect(offlineBanner(page)).toBeVisible();
+  },
+);
 
 test('a page whose session is ended from elsewhere sounds, and says so', async ({ page, site }) => {
   const hasSounded = await listen(page);
@@ -200,7 +204,7 @@ test('a page whose session is ended from elsewhere sounds, and says so', async (
 });
 
 // The browser itself times a call, so these 15 s cannot be skipped.
-test('a slow call shows a spinner, then Retry', { tag: '@waits' }, async ({ page, network }) => {
+test('a slow call shows a spinner, then Retry', { tag: '@appOnly' }, async ({ page, network }) => {
   network.stall(/^GET .*\/parameters$/);
   await plantCard(page).click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();

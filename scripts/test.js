@@ -19,8 +19,8 @@ const SUITES = [
   { name: 'Browser on SQLite', command: 'npx playwright test', env: { TEST_ENGINE: 'sqlite' }, missing: NO_CHROMIUM },
   {
     name: 'Browser on PostgreSQL: the core job and offline use',
-    // The test that sits out a time limit asks nothing of the database.
-    command: 'npx playwright test coreJob offline poorSignal --grep-invert @waits',
+    // The tagged tests are about the app's own timers, and ask nothing more of the database.
+    command: 'npx playwright test coreJob offline poorSignal --grep-invert @appOnly',
     env: { TEST_ENGINE: 'postgres' },
     missing: NO_CHROMIUM || NO_POSTGRES,
   },
