@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback, useState } from 'react';
 import { needing } from '../components/commons/Permitted';
+import { withPageBoundary } from '../components/shell/PageBoundary';
 import { Shell } from '../components/shell/Shell';
 import type { ShownAlerts } from '../hooks/alerts/useAttention';
 import { type PushTap, useNotificationTap, useSessionStage } from '../hooks/data';
@@ -71,7 +72,11 @@ export function RootNavigator(): ReactElement {
       onStateChange={noteShownAlert}
     >
       <Shell signedIn={stage === 'ready'} shown={shown}>
-        <Stack.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenLayout={withPageBoundary}
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          screenOptions={{ headerShown: false }}
+        >
           {stage === 'signedOut' && (
             <>
               <Stack.Screen name="SignIn" component={SignInPage} />

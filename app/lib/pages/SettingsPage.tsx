@@ -15,6 +15,7 @@ import { NotificationSettings } from '../components/settings/NotificationSetting
 import { OnCallSettings } from '../components/settings/OnCallSettings';
 import { ProfileHeader } from '../components/settings/ProfileHeader';
 import { SignOutButton } from '../components/settings/SignOutButton';
+import { WakeCheck } from '../components/settings/WakeCheck';
 import { useCan, useMe } from '../hooks/data';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { formatZone } from '../utils/timeZones';
@@ -38,6 +39,7 @@ export function SettingsPage(): ReactElement | null {
       <OfflineReason text="Changing settings needs a connection." />
       <OnCallSettings member={member} />
       <NotificationSettings member={member} />
+      <WakeCheck />
       <Section title="Organisation">
         <ListGroup>
           {isAdmin && <ListRow icon={Users} title="Members" detail="Invite, change and remove" {...opens('Members')} />}

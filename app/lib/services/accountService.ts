@@ -41,8 +41,6 @@ export const accountService = {
   changePassword: (data: PasswordChange): Promise<void> => command('POST', '/me/password', { data }),
   remove: (): Promise<void> => command('DELETE', '/me'),
 
-  savePushToken: (pushToken: string): Promise<void> => command('PUT', '/me/push-token', { data: { pushToken } }),
-  sendTestNotification: (): Promise<void> => command('POST', '/me/test-notification'),
   sendTestMail: (): Promise<void> => command('POST', '/me/test-mail'),
 
   createOrganisation: (data: OrganisationInput): Promise<Organisation> =>

@@ -69,6 +69,13 @@ export async function command(method: Method, path: string, call: Call = {}): Pr
   if (status !== 204) throw new ApiError(FOREIGN_ANSWER);
 }
 
+/** The same, for work that the server may only have begun. Gives whether it is done. */
+export async function commandThatMayLag(method: Method, path: string): Promise<boolean> {
+  const { status } = await exchange(method, path, {});
+  if (status !== 202 && status !== 204) throw new ApiError(FOREIGN_ANSWER);
+  return status === 204;
+}
+
 /** A path with its ids escaped, since ids also come from links and notifications. */
 export function route(parts: TemplateStringsArray, ...ids: string[]): string {
   return parts.reduce((path, part, index) => path + encodeURIComponent(ids[index - 1] ?? '') + part);

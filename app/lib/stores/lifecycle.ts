@@ -15,6 +15,8 @@ import { useHistoryStore } from './historyStore';
 import { useNoticeStore } from './noticeStore';
 import { keepCacheSaved, restoreCache } from './cache/offlineCache';
 import { listenForTaps, startPush } from './alerts/pushStore';
+import { keepTrayTidy } from './alerts/tray';
+import { keepScreenOnAsNeeded } from './screenStore';
 import { clearQueries } from './cache/queryClient';
 import { ownerOf, refreshMe, restoreSession, useSessionStore } from './session/sessionStore';
 import { startFinishingSignOuts } from './session/signOut';
@@ -77,7 +79,14 @@ function followSessions(): Stop {
 export function startApp(): Stop {
   let stopped = false;
   const ticker = setInterval(tickClock, SECOND);
-  const stops = [listenForTaps(), startContactAlarm(), startFinishingSignOuts(), () => clearInterval(ticker)];
+  const stops = [
+    listenForTaps(),
+    keepTrayTidy(),
+    keepScreenOnAsNeeded(),
+    startContactAlarm(),
+    startFinishingSignOuts(),
+    () => clearInterval(ticker),
+  ];
 
   async function open(): Promise<void> {
     const wasWatching = await loadWasWatching().catch(() => false);

@@ -12,7 +12,18 @@ function newPhone() {
     notificationPermission: 'undetermined',
     /** What the user says when asked for that permission. */
     promptAnswer: 'granted',
+    /** What iOS lets the app do. `allowsCriticalAlerts` is null until a build with the entitlement has asked. */
+    iosSettings: { allowsSound: true, allowsCriticalAlerts: null },
+    /** Android's Do Not Disturb: 1 is off, 2 priority only, 3 total silence and 4 alarms only. */
+    interruptionFilter: 1,
     channels: new Map(),
+    /** The notifications that are showing, by identifier. */
+    tray: new Map(),
+    notificationHandler: null,
+    /** What the app has played: `{ file, onSilent }`. */
+    sounds: [],
+    /** The tags under which the screen is kept on. */
+    screenHolds: new Set(),
     fetchPushToken: async () => 'ExponentPushToken[test]',
     lastNotificationTap: null,
     locationPermission: 'granted',
@@ -36,7 +47,11 @@ export function listen(event, listener) {
   return { remove: () => void events.off(event, listener) };
 }
 
-export function setAppState(state: 'active' | 'background') {
+export function emit(event, value) {
+  events.emit(event, value);
+}
+
+export function setAppState(state: 'active' | 'inactive' | 'background') {
   device.appState = state;
   events.emit('appState:change', state);
 }

@@ -66,6 +66,34 @@ jest.mock('expo-constants', () => {
 });
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => require('./notificationsMock'));
+jest.mock('../../assets/alarm_short.wav', () => 'alarm_short.wav');
+jest.mock('../../assets/warning.wav', () => 'warning.wav');
+jest.mock('expo-audio', () => {
+  const { device } = require('./device');
+  let mode = {};
+  return {
+    setAudioModeAsync: async (next) => void (mode = next),
+    createAudioPlayer: (file) => ({
+      currentTime: 0,
+      async seekTo(seconds) {
+        this.currentTime = seconds;
+      },
+      // A player that has reached its end stays there.
+      play() {
+        if (this.currentTime === 0) device.sounds.push({ file, onSilent: mode.playsInSilentMode === true });
+        this.currentTime = 5;
+      },
+    }),
+  };
+});
+jest.mock('expo-keep-awake', () => {
+  const { device } = require('./device');
+  return {
+    isAvailableAsync: async () => true,
+    activateKeepAwakeAsync: async (tag) => void device.screenHolds.add(tag),
+    deactivateKeepAwake: async (tag) => void device.screenHolds.delete(tag),
+  };
+});
 
 jest.mock('expo-crypto', () => ({ getRandomValues: (array) => require('node:crypto').randomFillSync(array) }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -35,6 +35,7 @@ function addAccountRoutes(server) {
     return me;
   });
   server.on('PUT /me/push-token', ({ me, body }) => void (me.member.pushToken = body.pushToken));
+  server.on('DELETE /me/push-token', ({ me }) => void (me.member.pushToken = null));
   server.on('POST /me/test-notification', () => {});
   server.on('POST /orgs', ({ me, body }) => {
     me.organisation = { ...USERS.admin.organisation, ...body };

@@ -1,17 +1,12 @@
 import type { Member, NotifyLevel } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Moon from 'lucide-react-native/icons/moon';
-import Send from 'lucide-react-native/icons/send';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePushStatus, useSendTestNotification, useUpdateMe } from '../../hooks/data';
+import { useUpdateMe } from '../../hooks/data';
 import { noticeOutcome } from '../../hooks/noticeOutcome';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { tw } from '../../utils/theme';
-import { Badge } from '../commons/Badge';
 import { ListGroup, ListRow } from '../commons/ListRow';
 import { Section } from '../commons/Section';
 import { type Segment, Segments } from '../commons/Segments';
@@ -22,21 +17,11 @@ const LEVELS: Segment<NotifyLevel>[] = [
   { value: 'critical', label: 'Critical only' },
 ];
 
-const PUSH_BADGES = {
-  checking: { label: 'Checking', tone: 'idle' },
-  on: { label: 'On', tone: 'ok' },
-  denied: { label: 'Off', tone: 'warn' },
-  failed: { label: 'Off', tone: 'warn' },
-  unavailable: { label: 'Off', tone: 'idle' },
-} as const;
-
 export function NotificationSettings({ member }: { member: Member }): ReactElement {
   const { notifyLevel, quietStart, quietEnd } = member;
   const navigation = useNavigation();
   const offline = useIsOffline();
-  const push = usePushStatus();
   const update = useUpdateMe();
-  const test = useSendTestNotification();
   return (
     <Section title="Notifications">
       <ListGroup>
@@ -61,22 +46,6 @@ export function NotificationSettings({ member }: { member: Member }): ReactEleme
           detail={quietStart && quietEnd ? `${quietStart} to ${quietEnd}, except critical alerts` : 'Off'}
           disabled={offline}
           onPress={() => navigation.navigate('QuietHours')}
-        />
-        <ListRow
-          icon={push.reason ? BellOff : Bell}
-          title="Push on this device"
-          detail={push.reason ?? undefined}
-          trailing={<Badge {...PUSH_BADGES[push.state]} />}
-        />
-        {push.state === 'denied' && (
-          <ListRow icon={Settings} title="Open system settings" onPress={push.openSystemSettings} />
-        )}
-        <ListRow
-          icon={Send}
-          title="Send a test notification"
-          detail={push.state === 'on' ? undefined : 'Needs push on this device'}
-          disabled={offline || push.state !== 'on' || test.isPending}
-          onPress={() => noticeOutcome(test.mutateAsync(), 'Test sent. It should arrive in a moment.')}
         />
       </ListGroup>
     </Section>

@@ -2,7 +2,7 @@ import type { Alert } from '@biogas/core';
 import { useEffect, useSyncExternalStore } from 'react';
 import { Linking } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { pushDevice } from '../../services/pushDevice';
+import { alarmSound } from '../../services/alarmSound';
 import type { PushTap } from '../../services/pushTypes';
 import { useAcknowledgementStore } from '../../stores/alerts/acknowledgementStore';
 import { useAlertStore } from '../../stores/alerts/alertStore';
@@ -15,7 +15,7 @@ import { useSessionStage } from './useSession';
 interface PushStatus {
   /** `denied` calls for the banner that links to the system's settings. */
   state: PushState;
-  /** Why push is off, as a sentence; null when it is on or being checked. */
+  /** Why push is unavailable, or why registering failed. */
   reason: string | null;
   openSystemSettings: () => void;
 }
@@ -28,13 +28,13 @@ export function usePushStatus(): PushStatus {
   return usePushStore(useShallow(({ state, reason }) => ({ state, reason, openSystemSettings })));
 }
 
-export function useSendTestNotification(): Change {
+export function useSendTestNotification(): Change<void, boolean> {
   return useChange(sendTestNotification);
 }
 
 /** Whether the browser is keeping the page silent until it is clicked. */
 export function useIsSoundLocked(): boolean {
-  return useSyncExternalStore(pushDevice.watchSoundLock, pushDevice.isSoundLocked);
+  return useSyncExternalStore(alarmSound.watchLock, alarmSound.isLocked);
 }
 
 /** Calls `open` once for each tapped notification. A tap waits until someone is signed in and `navigationReady`. */

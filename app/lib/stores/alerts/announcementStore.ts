@@ -1,6 +1,6 @@
 import { type Alert, MINUTE, SECOND, type Severity, takesWarnings } from '@biogas/core';
 import { create } from 'zustand';
-import { pushDevice } from '../../services/pushDevice';
+import { alarmSound } from '../../services/alarmSound';
 import { clockIn } from '../../utils/calendar';
 import { serverNow, useClockStore } from '../live/clockStore';
 import { useConnectionStore } from '../live/connectionStore';
@@ -125,6 +125,6 @@ export class Announcer {
     this.sounding = severity;
     clearTimeout(this.quiet);
     this.quiet = setTimeout(() => (this.sounding = null), QUIET_AFTER_SOUND_MS);
-    void pushDevice.signal(severity);
+    void alarmSound.play(severity);
   }
 }

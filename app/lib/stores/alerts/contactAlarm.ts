@@ -2,7 +2,7 @@ import { MINUTE } from '@biogas/core';
 import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 import { onAppState } from '../../services/appState';
-import { pushDevice } from '../../services/pushDevice';
+import { alarmSound } from '../../services/alarmSound';
 import { saveIsWatching } from '../../services/watchStorage';
 import { ALARM_REPEAT_MS } from './announcementStore';
 import { serverNow } from '../live/clockStore';
@@ -32,7 +32,7 @@ function rememberWatch(isWatching: boolean): void {
 
 /** A browser sounds from a hidden tab too. A phone's app keeps watch only while it is in front. */
 function watchesNow(): boolean {
-  return Platform.OS === 'web' || AppState.currentState === 'active';
+  return Platform.OS === 'web' || AppState.currentState !== 'background';
 }
 
 function stopSounding(): void {
@@ -54,7 +54,7 @@ export function disarmContactAlarm(): void {
 function keepSounding(): void {
   clearTimeout(timer);
   timer = setTimeout(keepSounding, ALARM_REPEAT_MS);
-  void pushDevice.signal('critical');
+  void alarmSound.play('critical');
 }
 
 function raise(cause: LostContact['cause']): void {
