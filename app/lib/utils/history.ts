@@ -12,17 +12,17 @@ import {
   withUnit,
 } from '@biogas/core';
 import { SERIES_COLOURS } from './chart';
+import { type Named, ownName } from './names';
 import type { Colour } from './theme';
 
 export const MOST_PLANTS = 4;
 export const MOST_DAYS = 365;
 
-export type Measured = Omit<Parameter, 'latest'>;
+export type Measured = Omit<Parameter, 'latest'> & Named;
 
 export interface ComparedPlant {
   id: string;
   name: string;
-  siteCode: string;
   parameters: Measured[];
 }
 
@@ -41,15 +41,10 @@ function unitKey({ kind, unit }: Measured): string {
 /** Another plant's parameter of the same kind and unit: by name or tag where there are several, and always if custom. */
 export function counterpart(wanted: Measured, parameters: readonly Measured[]): Measured | undefined {
   const alike = parameters.filter((other) => other.kind === wanted.kind && unitKey(other) === unitKey(wanted));
-  const sameName = alike.filter(({ name }) => matchKey(name) === matchKey(wanted.name));
+  const sameName = alike.filter((other) => matchKey(ownName(other)) === matchKey(ownName(wanted)));
   const hasSameTag = ({ tag }: Measured): boolean => matchKey(tag) === matchKey(wanted.tag);
   const fallback = wanted.kind === 'custom' ? undefined : alike[0];
   return sameName.find(hasSameTag) ?? sameName[0] ?? alike.find(hasSameTag) ?? fallback;
-}
-
-/** A name, with `detail` added where another of `all` has the same. */
-export function distinctName(name: string, detail: string, all: readonly { name: string }[]): string {
-  return all.filter((other) => other.name === name).length > 1 ? `${name} (${detail})` : name;
 }
 
 /** The chosen parameters of the first plant, each with its counterparts, and a sentence for each that has none. */
@@ -60,15 +55,13 @@ export function planTracks(chosen: Measured[], plants: ComparedPlant[]): { track
     for (const plant of plants) {
       const free = plant.parameters.filter(({ id }) => !tracks.some(({ parameter }) => parameter.id === id));
       const parameter = plant.id === wanted.plantId ? wanted : counterpart(wanted, free);
-      const plantName = distinctName(plant.name, plant.siteCode, plants);
       if (!parameter) {
-        missing.push(`${plantName} has no ${wanted.name}${wanted.unit && ` in ${wanted.unit}`} to compare.`);
+        missing.push(`${plant.name} has no ${ownName(wanted)}${wanted.unit && ` in ${wanted.unit}`} to compare.`);
         continue;
       }
-      const name = distinctName(parameter.name, parameter.tag, plant.parameters);
       tracks.push({
         parameter,
-        label: plants.length > 1 ? `${plantName} · ${name}` : name,
+        label: plants.length > 1 ? `${plant.name} · ${parameter.name}` : parameter.name,
         colour: SERIES_COLOURS[tracks.length] ?? 'forest',
         axis: wanted === chosen[0] ? 'left' : 'right',
       });

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@biogas/core';
 import { screen } from '@testing-library/react-native';
 import { counterpart, planTracks } from '../../lib/utils/history';
+import { toldApart } from '../../lib/utils/names';
 import { buildParameter, buildPlant, holdAnswer, pass, refusal, renderApp, server } from '../support';
 import { tap } from './controls';
 import { pick } from './pickers';
@@ -119,11 +120,12 @@ test('parameters match by kind and unit, then by name; a custom one only by name
 });
 
 test('two parameters of four plants have eight labels and colours, even where every name is the same', () => {
-  const compared = [1, 2, 3, 4].map((n) => {
+  const plants = [1, 2, 3, 4].map((n) => {
     const plant = buildPlant({ siteCode: `BM-${n}` });
     const parameters = ['A', 'B'].map((tag) => buildParameter(plant.id, { kind: 'pressure', name: 'Pressure', tag }));
-    return { ...plant, parameters };
+    return { ...plant, parameters: toldApart(parameters, ({ tag }) => tag) };
   });
+  const compared = toldApart(plants, ({ siteCode }) => siteCode);
   const { tracks } = planTracks(compared[0].parameters, compared);
   expect(new Set(tracks.map(({ label }) => label)).size).toBe(8);
   expect(new Set(tracks.map(({ colour }) => colour)).size).toBe(8);

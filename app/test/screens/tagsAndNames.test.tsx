@@ -1,5 +1,5 @@
 import { floorTo, HOUR, MINUTE, toIso } from '@biogas/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useLiveStore } from '../../lib/stores/live/liveStore';
 import { happen, pass, renderApp, server } from '../support';
 import { button, tap, type } from './controls';
@@ -36,8 +36,7 @@ test('namesakes show with their site code or tag, and are edited under their own
   server.openAlert(second);
   await renderApp('admin');
   expect(button(/^Acknowledge .* at Northfield \(BM-02\)/)).toBeOnTheScreen();
-  // The plant's card comes after its alert's.
-  await happen(() => fireEvent.press(screen.getAllByText('Northfield (BM-02)').at(-1)));
+  await tap(/^BM-02 ·/);
   expect(button(/^Pressure \(PT2\)/)).toBeOnTheScreen();
   await tap('Plant set-up');
   await tap(/^Edit plant/);

@@ -14,7 +14,7 @@ export const RESOLUTION_TEXT: Record<Resolution, string> = {
   fault_cleared: 'The fault was cleared',
   equipment_deleted: 'The equipment was deleted',
   by_hand: 'Resolved by hand',
-  rule_changed: 'The rule was changed',
+  rule_changed: 'The rule or its parameter’s tag was changed',
   rule_disabled: 'The rule was switched off',
   rule_deleted: 'The rule was deleted',
 };

@@ -1,5 +1,6 @@
 import {
   type Bounds,
+  distinctNames,
   IDLE,
   matchKey,
   type PlantStatus,
@@ -169,11 +170,14 @@ export async function loadPlantState(db: Queries, plantId: string, now: number):
   ]);
 
   const memory = readMemory(stored?.memory);
+  // Alerts and mutes take their names from here.
+  const names = distinctNames(parameters, ({ tag }) => tag);
   // Not `{ ...row, more }`, which gives each object a hidden class of its own and halves the speed of ingest.
   const watched = new Map<string | null, WatchedParameter>(
-    parameters.map((one) => [
+    parameters.map((one, index) => [
       one.id,
       Object.assign(one, {
+        name: names[index] ?? one.name,
         signal: decodeSignal(stored?.signals, one.slot),
         possible: possibleValues(one, row.capacityNm3h),
         hasChanged: memory.changedSlots.includes(one.slot),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, idParams, LIMITS, MINUTE, muteInputSchema, muteSchema } from '@biogas/core';
 import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
 import { toMute } from '../alerts/mutes';
-import type { MuteRow, Queries, Tables } from '../db/tables';
+import type { MuteRow, Tables } from '../db/tables';
 import { access, type Api, NO_CONTENT } from '../http/api';
 import { invalid } from '../http/errors';
 import type { Commit } from '../monitor/commit';
@@ -16,13 +16,10 @@ function checkEnd(until: number, now: number): number {
   return Math.min(until, latest);
 }
 
-async function nameOfMutable(trx: Queries, plantId: string, parameterId: string): Promise<string> {
-  const { name, alwaysNotify } = await trx
-    .selectFrom('parameters')
-    .select(['name', 'alwaysNotify'])
-    .where('id', '=', parameterId)
-    .where('plantId', '=', plantId)
-    .executeTakeFirstOrThrow(() => invalid({ parameterId: 'Choose one of this plant’s parameters' }));
+async function nameOfMutable(commit: Commit, plantId: string, parameterId: string): Promise<string> {
+  const parameter = (await commit.plant(plantId))?.parametersById.get(parameterId);
+  if (!parameter) throw invalid({ parameterId: 'Choose one of this plant’s parameters' });
+  const { name, alwaysNotify } = parameter;
   if (alwaysNotify) throw invalid({ parameterId: `${name} is set to always notify, so it cannot be muted` });
   return name;
 }
@@ -53,7 +50,7 @@ export function muteRoutes(api: Api): void {
           id: randomUUID(),
           plantId,
           parameterId,
-          parameterName: parameterId && (await nameOfMutable(trx, plantId, parameterId)),
+          parameterName: parameterId && (await nameOfMutable(commit, plantId, parameterId)),
           reason,
           byId: user.id,
           byName: user.name,

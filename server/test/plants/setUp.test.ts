@@ -111,6 +111,17 @@ describe('parameters', () => {
     expect(await nameAfter({ kind: 'custom', tag: 'PT202' })).toBe('Outlet');
   });
 
+  it('is named with its tag on alerts and mutes while another has its name', async () => {
+    const { admin, plant, now } = await setUp();
+    const pressure = { kind: 'pressure', unit: 'bar', optMin: 12, rangeAlerts: true };
+    const [first] = [await plant.parameter('PT1', pressure), await plant.parameter('PT2', pressure)];
+    await plant.send({ PT1: 13, PT2: 11 });
+    expect(await plant.alerts()).toMatchObject([{ parameterName: 'Pressure (PT2)' }]);
+    const mute = { parameterId: first.id, reason: 'Service', until: iso(now + HOUR) };
+    expect((await admin.post(`${plant.base}/mutes`, mute)).parameterName).toBe('Pressure (PT1)');
+    expect((await admin.patch(`/parameters/${first.id}`, { optMin: 11 })).name).toBe('Pressure');
+  });
+
   it('refuses a limit that its kind cannot reach, but not a change beside one that is stored', async () => {
     const { admin, plant } = await setUp();
     await expect(plant.parameter('A', { kind: 'ch4', optMin: 960 })).rejects.toThrow(/optMin.*cannot be above 100/);

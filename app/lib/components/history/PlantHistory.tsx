@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { type LivePlant, useParameters, usePlants } from '../../hooks/data';
 import { useHistoryPeriod } from '../../hooks/history/useHistoryPeriod';
 import { usePlantChoices } from '../../hooks/history/usePlantChoices';
-import { distinctName } from '../../utils/history';
 import { tw } from '../../utils/theme';
 import { Chip, SelectChip } from '../commons/Chip';
 import { PageBody } from '../commons/Page';
@@ -43,7 +42,7 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
   }
   const second = all.find(({ id }) => id === secondId && id !== first.id);
   const compared = comparedIds.flatMap((chosen) => others.find(({ id }) => id === chosen) ?? []);
-  const options = all.map(({ id, name, tag }) => ({ value: id, label: distinctName(name, tag, all) }));
+  const options = all.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <PageBody>
       <View style={tw`gap-2`}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ParameterInfo } from '../../hooks/data';
 import { useReading } from '../../hooks/live/useReading';
 import type { RankedPlant } from '../../hooks/plants/usePlantOverview';
+import { ownName } from '../../utils/names';
 import { tw } from '../../utils/theme';
 import { counted } from '../../utils/words';
 import { Badge } from '../commons/Badge';
@@ -40,7 +41,7 @@ export function PlantCard({ plant, onPress }: { plant: RankedPlant; onPress: () 
         <View style={tw`flex-1 justify-between gap-2`}>
           <View>
             <Text variant="strong" numberOfLines={2} style={tw`text-[16px]`}>
-              {plant.name}
+              {ownName(plant)}
             </Text>
             <Text variant="caption" numberOfLines={2}>
               {plant.siteCode} · {plant.alertsLast24h > 0 ? counted(plant.alertsLast24h, 'alert') : 'No alerts'} in

@@ -2,6 +2,7 @@ import { type Report, REPORT_TITLES } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { usePlantName } from '../../hooks/data';
 import { periodName } from '../../utils/reports';
 import { tw } from '../../utils/theme';
 import { Card } from '../primitives/Card';
@@ -12,7 +13,7 @@ import { ReportHeading } from './ReportHeading';
 
 export function ReportCard({ report }: { report: Report }): ReactElement {
   const navigation = useNavigation();
-  const name = `${REPORT_TITLES[report.type]}, ${report.plantName}, ${periodName(report)}`;
+  const name = `${REPORT_TITLES[report.type]}, ${usePlantName(report)}, ${periodName(report)}`;
   return (
     <Card role="article" aria-label={name} style={tw`grow p-0`}>
       <Touchable onPress={() => navigation.navigate('Report', { reportId: report.id })} style={tw`grow px-3.5 py-3`}>

@@ -1,7 +1,7 @@
 import { type Report, REPORT_TITLES } from '@biogas/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useNow } from '../../hooks/data';
+import { useNow, usePlantName } from '../../hooks/data';
 import { formatMoment } from '../../utils/dates';
 import { periodName } from '../../utils/reports';
 import { tw } from '../../utils/theme';
@@ -13,7 +13,8 @@ import { Text } from '../primitives/Text';
 const TONES = { generating: 'idle', ready: 'ok', failed: 'alarm' } as const;
 
 export function ReportHeading({ report }: { report: Report }): ReactElement {
-  const { type, status, plantName, csv, createdAt } = report;
+  const { type, status, csv, createdAt } = report;
+  const plantName = usePlantName(report);
   const now = useNow();
   return (
     <View style={tw`gap-0.5`}>
