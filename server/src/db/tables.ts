@@ -272,6 +272,8 @@ export interface Tables {
   /** A report's file is its parts in order. */
   reportParts: { reportId: string; format: ReportFormat; position: number; data: Uint8Array };
   plantStates: { plantSeq: number; memory: string; signals: Uint8Array };
+  /** The signals that do not fit in a plant's state row. */
+  signalPages: { plantSeq: number; page: number; data: Uint8Array };
   readings: { plantSeq: number; ts: number; data: Uint8Array };
   /**
    * Each hour that readings touch. `pending` counts the changes since its summaries were made, and `rangeChanges`

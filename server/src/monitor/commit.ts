@@ -5,10 +5,12 @@ import { executeWithNext } from '../db/batchingDriver';
 import type { ChannelRow, Queries, Tables } from '../db/tables';
 import { Upsert } from '../db/upsert';
 import { RowWriter } from '../readings/rowWriter';
+import { changedPages, encodeSignals, firstPageOf } from '../readings/signalStorage';
 import { sinceAcknowledged } from './lateSpans';
-import { type PlantState, toStateRow } from './plantState';
+import type { PlantState } from './plantState';
 
 const SAVE_STATES = new Upsert('plantStates', ['plantSeq'], ['memory', 'signals']);
+const SAVE_PAGES = new Upsert('signalPages', ['plantSeq', 'page'], ['data']);
 
 /** Collects what a transaction does to its plants, writes it in few statements, and says what to publish. */
 export class Commit {
@@ -53,7 +55,7 @@ export class Commit {
   async save(): Promise<void> {
     const { trx } = this;
     await this.rows.save(this.now);
-    await SAVE_STATES.execute(trx, [...this.plants.values()].map(toStateRow));
+    await this.saveStates();
     for (const batch of batches(this.channels)) await executeWithNext(trx, trx.insertInto('channels').values(batch));
     this.lateSpans.push(...this.ledger.answeredLate.map(sinceAcknowledged));
     for (const batch of batches(this.lateSpans)) await executeWithNext(trx, trx.insertInto('lateSpans').values(batch));
@@ -65,5 +67,19 @@ export class Commit {
 
   async saveAlerts(): Promise<void> {
     for (const message of await this.ledger.save()) this.messages.push(message);
+  }
+
+  private async saveStates(): Promise<void> {
+    const states: Tables['plantStates'][] = [];
+    const pages: Tables['signalPages'][] = [];
+    for (const plant of this.plants.values()) {
+      const plantSeq = plant.row.seq;
+      const signals = encodeSignals(plant.channels);
+      states.push({ plantSeq, memory: JSON.stringify(plant.memory), signals: firstPageOf(signals) });
+      pages.push(...changedPages(plantSeq, signals, plant.savedSignals));
+      plant.savedSignals = signals;
+    }
+    await SAVE_STATES.execute(this.trx, states);
+    await SAVE_PAGES.execute(this.trx, pages);
   }
 }

@@ -8,9 +8,8 @@ const FEWEST_VALUES = 5;
 const subjectOf = ({ row }: PlantState): string => `${row.id} frozen`;
 
 /** Call when a parameter's newest value differs from the one before. */
-export function noteChange({ memory }: PlantState, parameter: WatchedParameter, ts: number): void {
-  if (!parameter.hasChanged) memory.changedSlots.push(parameter.slot);
-  parameter.hasChanged = true;
+export function noteChange({ memory }: PlantState, { signal }: WatchedParameter, ts: number): void {
+  signal.hasChanged = true;
   memory.steady = { since: ts, until: ts, forMs: 0 };
 }
 
@@ -23,12 +22,12 @@ export function noteRepeat({ memory: { steady } }: PlantState, ts: number): void
 
 function isFrozen({ memory: { steady }, parameters }: PlantState): boolean {
   if (!steady || steady.forMs < silentAfterMs(null)) return false;
-  const stuck = parameters.filter(({ hasChanged, signal, intervalMin }) => {
+  const stuck = parameters.filter(({ signal, intervalMin }) => {
     const value = usableValue(signal);
     const isStillSent = steady.until - signal.ts <= MAX_HOLD_MS;
     // A slow analyser's result is rightly repeated until its next.
     const isOverdue = steady.forMs >= silentAfterMs(intervalMin);
-    return hasChanged && isStillSent && isOverdue && value !== null && !Number.isInteger(value);
+    return signal.hasChanged && isStillSent && isOverdue && value !== null && !Number.isInteger(value);
   });
   return stuck.length >= FEWEST_VALUES;
 }

@@ -4,7 +4,8 @@ import { invalid, notFound } from '../http/errors';
 import type { Commit } from '../monitor/commit';
 import { MAX_SLOT } from '../readings/rowFormat';
 import { formerTagsOf } from '../readings/series';
-import { decodeSignal, hasOwnReading, loadSignals } from '../readings/signal';
+import { hasOwnReading } from '../readings/signal';
+import { decodeSignal, loadSignals } from '../readings/signalStorage';
 
 async function findChannel(
   trx: Queries,

@@ -1,6 +1,7 @@
 import { type Parameter, type ParameterKind, possibleValues } from '@biogas/core';
 import type { Queries } from '../db/tables';
-import { decodeSignal, hasReported, loadSignals, toLatest } from './signal';
+import { hasReported, toLatest } from './signal';
+import { decodeSignal, loadSignals } from './signalStorage';
 
 export async function listParameters(db: Queries, plantIds: string[], kind?: ParameterKind): Promise<Parameter[]> {
   const all = db

@@ -2,7 +2,8 @@ import { type Possible, possibleValues, type Quality, qualityOf, type Span } fro
 import { visitRows } from '../db/joinedRows';
 import type { FormerTag, ParameterRow, Queries } from '../db/tables';
 import { forEachEntryBetween } from './rowFormat';
-import { decodeSignal, hasOwnReading, loadSignals } from './signal';
+import { hasOwnReading } from './signal';
+import { decodeSignal, loadSignals } from './signalStorage';
 
 const ROWS_PER_PAGE = 2000;
 

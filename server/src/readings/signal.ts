@@ -1,6 +1,4 @@
 import { type Latest, type PlantMessage, type Possible, type Quality, qualityOf, toIso } from '@biogas/core';
-import type { Queries } from '../db/tables';
-import { QUALITY_CODES, viewOf } from './rowFormat';
 
 /** What is current on one channel. Times are -Infinity until there has been such a reading. */
 export interface Signal {
@@ -8,6 +6,8 @@ export interface Signal {
   ts: number;
   value: number | null;
   quality: Quality;
+  /** Whether its value has ever differed from the one before. */
+  hasChanged: boolean;
   /** The newest usable reading, which is what rules go by. */
   usableTs: number;
   usableValue: number;
@@ -24,6 +24,7 @@ export function emptySignal(): Signal {
     ts: never,
     value: null,
     quality: 'bad',
+    hasChanged: false,
     usableTs: never,
     usableValue: NaN,
     usableArrivedAt: never,
@@ -72,50 +73,4 @@ export function markUsable(signal: Signal, ts: number, value: number, now: numbe
 /** The newest usable timestamp, plus the time since that reading arrived. */
 export function parameterClock(signal: Signal, now: number): number {
   return signal.usableTs === -Infinity ? -Infinity : signal.usableTs + Math.max(0, now - signal.usableArrivedAt);
-}
-
-/* Stored by slot, each as seven little-endian float64s in the order of the fields above. */
-const SIGNAL_BYTES = 7 * 8;
-
-export function encodeSignals(channels: readonly { signal: Signal }[]): Uint8Array {
-  const bytes = Buffer.allocUnsafe(channels.length * SIGNAL_BYTES);
-  const view = viewOf(bytes);
-  channels.forEach(({ signal }, slot) => {
-    const at = slot * SIGNAL_BYTES;
-    view.setFloat64(at, signal.ts, true);
-    view.setFloat64(at + 8, signal.value ?? NaN, true);
-    view.setFloat64(at + 16, QUALITY_CODES.indexOf(signal.quality), true);
-    view.setFloat64(at + 24, signal.usableTs, true);
-    view.setFloat64(at + 32, signal.usableValue, true);
-    view.setFloat64(at + 40, signal.usableArrivedAt, true);
-    view.setFloat64(at + 48, signal.firstTs, true);
-  });
-  return bytes;
-}
-
-export function decodeSignal(bytes: Uint8Array | null | undefined, slot: number): Signal {
-  if (!bytes || (slot + 1) * SIGNAL_BYTES > bytes.length) return emptySignal();
-  const view = viewOf(bytes);
-  const field = (index: number): number => view.getFloat64(slot * SIGNAL_BYTES + index * 8, true);
-  return {
-    ts: field(0),
-    value: Number.isNaN(field(1)) ? null : field(1),
-    quality: QUALITY_CODES[field(2)] ?? 'bad',
-    usableTs: field(3),
-    usableValue: field(4),
-    usableArrivedAt: field(5),
-    firstTs: field(6),
-    stamp: field(0),
-  };
-}
-
-/** Each plant's stored signals, for `decodeSignal`. */
-export async function loadSignals(db: Queries, plantIds: string[]): Promise<Map<string, Uint8Array>> {
-  const rows = await db
-    .selectFrom('plants')
-    .innerJoin('plantStates', 'plantStates.plantSeq', 'plants.seq')
-    .select(['id', 'signals'])
-    .where('id', 'in', plantIds)
-    .execute();
-  return new Map(rows.map(({ id, signals }) => [id, signals]));
 }
