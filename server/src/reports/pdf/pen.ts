@@ -4,11 +4,12 @@ import { COLOURS, PAGE, type TextStyle } from './style';
 
 export type Align = 'left' | 'right' | 'center';
 
-const LINE_SPACING = 1.35;
+/** As a share of the size, beyond the font's own line. */
+const LINE_GAP = 0.14;
 
-/** Text broken into lines for a width, ready to be measured or drawn. */
+/** Text measured for a width, ready to be drawn. */
 export interface Block {
-  lines: string[];
+  text: string;
   style: TextStyle;
   width: number;
   height: number;
@@ -18,7 +19,7 @@ export interface Block {
 export class Pen {
   readonly doc: PDFKit.PDFDocument;
   y: number = PAGE.top;
-  /** Set once a character has been drawn as `NO_GLYPH`. */
+  /** Set once a character has been replaced by `NO_GLYPH`. */
   protected lacksGlyphs = false;
 
   constructor(info: PDFKit.DocumentInfo) {
@@ -34,26 +35,24 @@ export class Pen {
     return true;
   }
 
-  widthOf(text: string, { font, size }: TextStyle): number {
-    return this.doc.font(font).fontSize(size).widthOfString(printable(text));
+  widthOf(text: string, style: TextStyle): number {
+    return this.use(style).widthOfString(printable(text));
   }
 
-  /** Line breaks and control characters in the text become spaces, and a word wider than a line is split. */
-  block(text: string, style: TextStyle, width: number = PAGE.contentWidth): Block {
-    const lines: string[] = [];
-    let used = Infinity;
-    const put = (piece: string, separator: string): void => {
-      const pieceWidth = this.widthOf(piece, style);
-      used += this.widthOf(separator, style) + pieceWidth;
-      if (used <= width) return void (lines[lines.length - 1] += separator + piece);
-      lines.push(piece);
-      used = pieceWidth;
+  /** Line breaks and control characters in the text become spaces. */
+  block(given: string, style: TextStyle, width: number = PAGE.contentWidth): Block {
+    const plain = given
+      .normalize('NFC')
+      .replace(/[ \p{Cc}\p{Zl}\p{Zp}]+/gu, ' ')
+      .trim();
+    const text = printable(plain);
+    this.lacksGlyphs ||= text !== plain && text.includes(NO_GLYPH);
+    return {
+      text,
+      style,
+      width,
+      height: this.use(style).heightOfString(text, { width, lineGap: style.size * LINE_GAP }),
     };
-    for (const word of text.normalize('NFC').match(/[^ \p{Cc}\p{Zl}\p{Zp}]+/gu) ?? []) {
-      const parts = this.widthOf(word, style) <= width ? [word] : [...word];
-      parts.forEach((part, index) => put(part, index === 0 ? ' ' : ''));
-    }
-    return { lines, style, width, height: lines.length * style.size * LINE_SPACING };
   }
 
   /** The style, made smaller if need be for each of `texts` to fit on one line. */
@@ -62,16 +61,10 @@ export class Pen {
     return widest < width ? style : { ...style, size: (style.size * (width - 0.1)) / widest };
   }
 
-  draw({ lines, style, width }: Block, x: number, y: number, align: Align = 'left'): void {
-    lines.forEach((line, index) => {
-      const slack = width - this.widthOf(line, style);
-      const indent = { left: 0, center: slack / 2, right: slack }[align];
-      const printed = printable(line);
-      this.lacksGlyphs ||= printed !== line && printed.includes(NO_GLYPH);
-      this.doc
-        .fillColor(style.colour)
-        .text(printed, x + indent, y + index * style.size * LINE_SPACING, { lineBreak: false });
-    });
+  draw({ text, style, width }: Block, x: number, y: number, align: Align = 'left'): void {
+    this.use(style)
+      .fillColor(style.colour)
+      .text(text, x, y, { width, lineGap: style.size * LINE_GAP, align });
   }
 
   /** Puts a block across the page and moves below it. */
@@ -83,5 +76,9 @@ export class Pen {
 
   rule(y: number, from: number = PAGE.left, to: number = PAGE.left + PAGE.contentWidth): void {
     this.doc.moveTo(from, y).lineTo(to, y).lineWidth(0.5).stroke(COLOURS.line);
+  }
+
+  private use({ font, size }: TextStyle): PDFKit.PDFDocument {
+    return this.doc.font(font).fontSize(size);
   }
 }
