@@ -1,3 +1,4 @@
+import { toIso } from '@biogas/core';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback, useState } from 'react';
@@ -5,7 +6,7 @@ import { needing } from '../components/commons/Permitted';
 import { withPageBoundary } from '../components/shell/PageBoundary';
 import { Shell } from '../components/shell/Shell';
 import type { ShownAlerts } from '../hooks/alerts/useAttention';
-import { type PushTap, useNotificationTap, useSessionStage } from '../hooks/data';
+import { type PushTap, serverNow, useNotificationTap, useSessionStage } from '../hooks/data';
 import { AlertAddressPage } from '../pages/AlertAddressPage';
 import { AlertPage } from '../pages/AlertPage';
 import { CreateOrganisationPage } from '../pages/CreateOrganisationPage';
@@ -56,7 +57,7 @@ export function RootNavigator(): ReactElement {
 
   function noteShownAlert(): void {
     const { name, params } = navigation.getCurrentRoute() ?? {};
-    setShown(name === 'Alert' || name === 'PlantAlerts' ? (params as ShownAlerts) : NONE_SHOWN);
+    setShown(name === 'Alert' || name === 'PlantAlerts' ? { ...params, since: toIso(serverNow()) } : NONE_SHOWN);
   }
 
   return (

@@ -1,3 +1,4 @@
+import type { Alert } from '@biogas/core';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
@@ -44,6 +45,16 @@ function Footer({ alerts, focusNote }: { alerts: PlantAlerts; focusNote: boolean
   );
 }
 
+function Rows({ alerts }: { alerts: Alert[] }): ReactElement {
+  return (
+    <View style={tw`gap-2`}>
+      {alerts.map((alert) => (
+        <AlertRow key={alert.id} alert={alert} />
+      ))}
+    </View>
+  );
+}
+
 function NoAlerts(): ReactElement {
   return useIsOffline() ? (
     <EmptyState
@@ -58,7 +69,7 @@ function NoAlerts(): ReactElement {
 
 function AlertsOfPlant({ plant, focusNote }: { plant: LivePlant; focusNote: boolean }): ReactElement {
   const alerts = usePlantAlerts(plant.id);
-  const { list, needingAttention, lasting, count, form } = alerts;
+  const { list, needingAttention, waiting, lasting, count, form } = alerts;
   const lastingText = describeLasting(lasting);
   return (
     <FooterPage
@@ -74,18 +85,17 @@ function AlertsOfPlant({ plant, focusNote }: { plant: LivePlant; focusNote: bool
             <CountBadges alerts={needingAttention} />
             <Text variant="caption">Oldest first</Text>
           </Row>
-          {needingAttention.map((alert) => (
-            <AlertRow key={alert.id} alert={alert} />
-          ))}
+          <Rows alerts={needingAttention} />
         </View>
+      )}
+      {waiting.length > 0 && (
+        <Section title="Waiting to send">
+          <Rows alerts={waiting} />
+        </Section>
       )}
       {lastingText && (
         <Section title={lastingText}>
-          <View style={tw`gap-2`}>
-            {lasting.map((alert) => (
-              <AlertRow key={alert.id} alert={alert} />
-            ))}
-          </View>
+          <Rows alerts={lasting} />
         </Section>
       )}
       <MuteBanners plant={plant} />

@@ -16,10 +16,14 @@ export function groupOf(alerts: readonly [Alert, ...Alert[]]): AlertGroup {
   return { id: lead.plantId, alerts: sorted, lead };
 }
 
-/** The gravest plant comes first, then the one whose trouble began last. So further alerts do not move a card. */
-export function groupByPlant(alerts: readonly Alert[]): AlertGroup[] {
+/**
+ * The gravest plant comes first, then the one whose trouble began last, so further alerts do not move a card.
+ * Alerts whose acknowledgement is `waiting` give way to any that have none, so that a card names what its button answers.
+ */
+export function groupByPlant(alerts: readonly Alert[], waiting: { has: (alertId: string) => boolean }): AlertGroup[] {
+  const withNews = new Set(alerts.filter(({ id }) => !waiting.has(id)).map(({ plantId }) => plantId));
   const byPlant = new Map<string, [Alert, ...Alert[]]>();
-  for (const alert of alerts) {
+  for (const alert of alerts.filter(({ id, plantId }) => !waiting.has(id) || !withNews.has(plantId))) {
     const ofPlant = byPlant.get(alert.plantId);
     if (ofPlant) ofPlant.push(alert);
     else byPlant.set(alert.plantId, [alert]);

@@ -99,6 +99,16 @@ test('a muted alert is silent, and sounds when the mute ends', async () => {
   expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
 });
 
+test('a tapped push does not silence its alert for when a later mute ends', async () => {
+  const { result } = await renderData(useApp, 'operator');
+  const alert = await happen(openCritical);
+  await happen(() => tapNotification(alert.id));
+  await happen(() => result.current.dismiss());
+  await happen(() => server.update(alert, { muted: true }));
+  await happen(() => server.update(alert, { muted: false, raisedAt: toIso(server.now()) }));
+  expect(result.current.alerts).toHaveLength(1);
+});
+
 // The tests start at 11:15 in the organisation's zone.
 test.each([
   [{ notifyLevel: 'critical' }, 0],

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import {
   DataProvider,
   useDashboard,
+  useHistories,
   useLiveValue,
   useParameters,
   usePlant,
@@ -197,6 +198,16 @@ test('a sparkline fills in once a backlog has arrived', async () => {
     await pass(5 * SECOND);
   }
   expect(server.callsTo(`GET /plants/${plant.id}/sparklines`)).toHaveLength(2);
+});
+
+test('an open chart of a span that is over fills in after a backlog', async () => {
+  const request = { plantId: plant.id, parameterId: methane.id, from: 0, to: server.now() - MINUTE };
+  const { result } = await renderData(() => useHistories([request])[0].data, 'operator');
+  expect(result.current.points).toEqual([]);
+  server.postReading(methane, 93, { at: server.now() - 10 * MINUTE });
+  server.live.emit({ type: 'changed', plantId: plant.id, topic: 'backlog' });
+  await pass(4 * SECOND);
+  expect(result.current.points).toMatchObject([{ min: 93 }]);
 });
 
 test('among 200 rows, one reading redraws one, and the clock redraws none', async () => {

@@ -95,7 +95,7 @@ test('what the first release stored opens whole, in today’s shapes', async () 
 test('its screens show offline, and its queued acknowledgement is sent once the server is back', async () => {
   const queued = JSON.parse(Object.entries(stored).find(([key]) => key.includes('acknowledgement'))[1]);
   await renderApp();
-  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  expect(screen.getByText('1 acknowledgement to send')).toBeOnTheScreen();
   await tap(/BM-01/);
   expect(screen.getByRole('button', { name: /^Methane, 93/ })).toBeOnTheScreen();
 

@@ -136,7 +136,13 @@ describe('a trip', () => {
     await type('Note (optional)', 'Compressor tripped');
     const gas = await happen(() => openAt(0, 'Gas', { severity: 'critical' }));
     expect(screen.getByText(/^Not included: 1 alert/)).toBeOnTheScreen();
+    expect(button(/^New critical alert at Northfield: Gas/)).toBeOnTheScreen();
+    await happen(() => server.setLink('cut'));
     await tap('Acknowledge all 3');
+    await tap('Back');
+    expect(button(/^Acknowledge Gas below/)).toBeOnTheScreen();
+    server.setLink('up');
+    await pass(10 * SECOND);
     expect(trip.map(({ ackNote }) => ackNote)).toEqual(Array(3).fill('Compressor tripped'));
     expect(gas.state).toBe('open');
   });

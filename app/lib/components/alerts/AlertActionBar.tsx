@@ -4,34 +4,18 @@ import type { AlertActions } from '../../hooks/alerts/useAlertActions';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { tw } from '../../utils/theme';
 import { Button } from '../commons/Button';
-import { Dialog } from '../commons/Dialog';
 import { OfflineReason } from '../commons/OfflineReason';
+import { FormDialog } from '../forms/FormDialog';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { NoteField } from './NoteField';
 
 function ResolveDialog({ actions: { form, cancel, resolveWarning } }: { actions: AlertActions }): ReactElement {
   return (
-    <Dialog
-      title="Resolve this alert?"
-      onClose={() => form.saving || cancel()}
-      actions={
-        <>
-          <Button
-            compact
-            variant="outline"
-            label="Cancel"
-            disabled={form.saving}
-            onPress={cancel}
-            style={tw`shrink grow`}
-          />
-          <Button compact label="Resolve" busy={form.saving} onPress={form.submit} style={tw`shrink grow`} />
-        </>
-      }
-    >
+    <FormDialog title="Resolve this alert?" form={form} submitLabel="Resolve" onClose={cancel}>
       <Text style={tw`text-center`}>{resolveWarning}</Text>
       <NoteField form={form} placeholder="What was done" />
-    </Dialog>
+    </FormDialog>
   );
 }
 

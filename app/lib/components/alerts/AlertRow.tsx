@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useNow, useWaitingAcknowledgements } from '../../hooks/data';
+import { useNow } from '../../hooks/data';
 import { peakLabel, SEVERITIES } from '../../utils/alerts';
 import { formatToSecond } from '../../utils/dates';
 import { tw } from '../../utils/theme';
@@ -24,10 +24,9 @@ function standing({ state, ackByName, muted }: Alert): string | null {
 export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {
   const navigation = useNavigation();
   const now = useNow();
-  const isWaiting = useWaitingAcknowledgements().has(alert.id);
   const { label, tone } = SEVERITIES[alert.severity];
   const peak = alertPeak(alert);
-  const details = [peak && `${peakLabel(alert)} ${peak}`, isWaiting ? 'Waiting to send' : standing(alert)];
+  const details = [peak && `${peakLabel(alert)} ${peak}`, standing(alert)];
   return (
     <Touchable
       onPress={() => navigation.navigate('Alert', { alertId: alert.id })}

@@ -28,7 +28,8 @@ export function CardButtons({ acknowledgement, subject, onWithNote }: Props): Re
       <Button
         compact
         variant="outline"
-        icon={MessageSquareText}
+        // A small phone has no room for it beside the longer label.
+        icon={offered.length > 1 ? undefined : MessageSquareText}
         label="With note"
         spokenLabel={`With note: ${subject}`}
         onPress={onWithNote}

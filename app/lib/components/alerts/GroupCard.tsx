@@ -59,7 +59,7 @@ function SeveralAlerts({ group: { alerts, lead }, place }: Props): ReactElement 
             </Row>
             {mention && (
               <Text variant="caption" colour="ink" numberOfLines={2}>
-                {`Also: ${alertTitle(mention)}${alerts.length > 2 ? `, and ${alerts.length - 2} more` : ''}`}
+                {`Also: ${alertTitle(mention)}`}
               </Text>
             )}
           </View>

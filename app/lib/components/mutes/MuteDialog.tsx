@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { type ParameterInfo, useNow } from '../../hooks/data';
 import { muteEnd, useMuteForm } from '../../hooks/mutes/useMuteForm';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatMoment } from '../../utils/dates';
 import { tw } from '../../utils/theme';
-import { Button } from '../commons/Button';
-import { Dialog } from '../commons/Dialog';
-import { OfflineReason } from '../commons/OfflineReason';
 import { SegmentsField, SelectField, TextField } from '../forms/fields';
+import { FormDialog } from '../forms/FormDialog';
 import { FormFailure } from '../forms/FormPage';
 import { Text } from '../primitives/Text';
 
@@ -34,7 +31,6 @@ export function MuteDialog({ plantId, parameters, parameterId, onClose }: Props)
   const { control } = form;
   const [chosenId, hours] = useWatch({ control, name: ['parameterId', 'hours'] });
   const now = useNow();
-  const offline = useIsOffline();
   const exempt = parameters.filter(({ alwaysNotify }) => alwaysNotify).map(({ name }) => name);
   const options = [
     { value: null, label: 'The whole plant' },
@@ -45,29 +41,11 @@ export function MuteDialog({ plantId, parameters, parameterId, onClose }: Props)
   const plantHint =
     exempt.length > 0 ? `Includes data loss. Never muted: ${exempt.join(', ')}.` : 'Includes data loss.';
   return (
-    <Dialog
+    <FormDialog
       title="Mute alerts"
-      onClose={() => form.saving || onClose()}
-      actions={
-        <>
-          <Button
-            compact
-            variant="outline"
-            label="Cancel"
-            disabled={form.saving}
-            onPress={onClose}
-            style={tw`shrink grow`}
-          />
-          <Button
-            compact
-            label={`Mute for ${LENGTHS.find(({ value }) => value === hours)?.label}`}
-            busy={form.saving}
-            disabled={offline}
-            onPress={form.submit}
-            style={tw`shrink grow`}
-          />
-        </>
-      }
+      form={form}
+      submitLabel={`Mute for ${LENGTHS.find(({ value }) => value === hours)?.label}`}
+      onClose={onClose}
     >
       <Text style={tw`text-center`}>They are still logged, but nobody is told.</Text>
       <SelectField
@@ -93,7 +71,6 @@ export function MuteDialog({ plantId, parameters, parameterId, onClose }: Props)
         onSubmitEditing={form.submit}
       />
       <FormFailure form={form} />
-      <OfflineReason text="Muting needs a connection." />
-    </Dialog>
+    </FormDialog>
   );
 }

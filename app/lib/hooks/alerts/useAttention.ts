@@ -15,7 +15,8 @@ import {
 /** The alerts that need attention, a group for each plant. */
 export function useAttention(): Resource<AlertGroup[]> {
   const list = useAlerts({ needsAttention: true });
-  const data = useMemo(() => list.data && groupByPlant(list.data), [list.data]);
+  const waiting = useWaitingAcknowledgements();
+  const data = useMemo(() => list.data && groupByPlant(list.data, waiting), [list.data, waiting]);
   return { ...list, data };
 }
 
@@ -41,6 +42,8 @@ export function useLasting(filter: AlertFilter = {}): Lasting | null {
 export interface ShownAlerts {
   alertId?: string;
   plantId?: string;
+  /** What is raised after the list was opened lands at its foot, out of sight, so it is announced all the same. */
+  since?: string;
 }
 
 export interface Strip {
@@ -57,8 +60,12 @@ export interface Strip {
 export function useStrip(shown: ShownAlerts): Strip | null {
   const { alerts, dismiss } = useAnnouncement();
   const waiting = useWaitingAcknowledgements();
-  const isHidden = ({ id, plantId }: Alert): boolean => id === shown.alertId || plantId === shown.plantId;
-  const [news, ...others] = groupByPlant(alerts.filter((alert) => !isHidden(alert)));
+  const isHidden = ({ id, plantId, raisedAt }: Alert): boolean =>
+    id === shown.alertId || (plantId === shown.plantId && (raisedAt ?? '') <= (shown.since ?? ''));
+  const [news, ...others] = groupByPlant(
+    alerts.filter((alert) => !isHidden(alert)),
+    waiting,
+  );
   const [first, ...rest] = useActiveAlerts({ plantId: news?.id ?? '', needsAttention: true }).filter(
     (alert) => !isHidden(alert) && !waiting.has(alert.id),
   );

@@ -2,7 +2,14 @@ import type { AlertState, Severity } from '@biogas/core';
 import { useState } from 'react';
 import { type AlertGroup, groupByPlant } from '../../utils/alertGroups';
 import { criticalFirst, oldestFirst } from '../../utils/alerts';
-import { type AlertList, type LivePlant, useAlertCounts, useAlerts, usePlants } from '../data';
+import {
+  type AlertList,
+  type LivePlant,
+  useAlertCounts,
+  useAlerts,
+  usePlants,
+  useWaitingAcknowledgements,
+} from '../data';
 import { useLasting } from './useAttention';
 
 interface InboxFilter {
@@ -32,11 +39,14 @@ export function useInbox(): Inbox {
   const plants = usePlants().data;
   if (plantId && plants && !plants.some(({ id }) => id === plantId)) setFilter({ ...filter, plantId: undefined });
   const list = useAlerts({ ...narrowing, needsAttention: view === 'attention' || undefined });
+  const waiting = useWaitingAcknowledgements();
   const stillOut = useLasting({ plantId, severity });
   const lasting = view === 'attention' && list.data?.length === 0 ? stillOut : null;
   const alerts = lasting ? criticalFirst(oldestFirst(lasting.alerts)) : (list.data ?? []);
   const isGrouped = view === 'attention' && !lasting;
-  const groups = isGrouped ? groupByPlant(alerts) : alerts.map((lead) => ({ id: lead.id, alerts: [lead], lead }));
+  const groups = isGrouped
+    ? groupByPlant(alerts, waiting)
+    : alerts.map((lead) => ({ id: lead.id, alerts: [lead], lead }));
   return {
     filter,
     change: (changes) => setFilter({ ...filter, ...changes }),

@@ -1,14 +1,15 @@
 import type { Alert } from '@biogas/core';
 import { useState } from 'react';
 import { oldestFirst } from '../../utils/alerts';
-import { type AlertList, useAcknowledge, useActiveAlerts, useAlerts } from '../data';
+import { type AlertList, useAcknowledge, useActiveAlerts, useAlerts, useWaitingAcknowledgements } from '../data';
 import { useAcknowledgement } from './useAcknowledgement';
 import { type NoteForm, useNoteForm } from './useNoteForm';
 
 export interface PlantAlerts {
   list: AlertList;
-  /** Both oldest first. */
+  /** Each oldest first. */
   needingAttention: Alert[];
+  waiting: Alert[];
   lasting: Alert[];
   form: NoteForm;
   /** How many the button answers. */
@@ -20,7 +21,9 @@ export interface PlantAlerts {
 
 export function usePlantAlerts(plantId: string): PlantAlerts {
   const list = useAlerts({ plantId, needsAttention: true });
-  const needingAttention = oldestFirst(list.data ?? []);
+  const queued = useWaitingAcknowledgements();
+  const listed = oldestFirst(list.data ?? []);
+  const needingAttention = listed.filter(({ id }) => !queued.has(id));
   const lasting = oldestFirst(useActiveAlerts({ plantId, needsAttention: false }));
   const { offered, paused } = useAcknowledgement(needingAttention);
   const acknowledge = useAcknowledge();
@@ -32,6 +35,7 @@ export function usePlantAlerts(plantId: string): PlantAlerts {
   return {
     list,
     needingAttention,
+    waiting: listed.filter(({ id }) => queued.has(id)),
     lasting,
     form,
     count: alerts.length,

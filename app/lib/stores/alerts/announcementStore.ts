@@ -49,8 +49,9 @@ function wantsWarningsNow(): boolean {
 export class Announcer {
   /** Each alert's `raisedAt` when it was last judged. It is raised anew when a mute or cover ends. */
   private readonly judged = new Map<string, string | null>();
-  /** Alerts that the socket reported as opened, or whose push was tapped, and so whether they are news. */
-  private readonly foretold = new Map<string, boolean>();
+  private readonly justOpened = new Set<string>();
+  /** Alerts whose push was tapped, until the server has told of them. Whoever tapped needs no telling. */
+  private readonly tapped = new Set<string>();
   /** What has a lower number is from the cache, and may have been answered since. */
   private readonly firstSequence = nextSequence();
   /** When the app was last in touch before this start, or else when it first was. What is older is no news. */
@@ -65,10 +66,9 @@ export class Announcer {
     for (const { alert } of Object.values(useAlertStore.getState().known)) {
       if (!isAlarm(alert) && !isHeldBack(alert)) this.judged.set(alert.id, alert.raisedAt);
     }
-    const noteTap = (): void => void this.foretold.set(usePushStore.getState().tapped?.alertId ?? '', false);
-    noteTap();
+    this.noteTap();
     this.stops = [
-      usePushStore.subscribe(noteTap),
+      usePushStore.subscribe(() => this.noteTap()),
       useAlertStore.subscribe(() => this.announce()),
       // An acknowledgement that the server refuses leaves its alert unanswered.
       useAcknowledgementStore.subscribe(() => this.announce()),
@@ -79,7 +79,7 @@ export class Announcer {
 
   /** An alert that the socket reports as opened is news whatever the clocks say. */
   opened(alertId: string): void {
-    this.foretold.set(alertId, true);
+    this.justOpened.add(alertId);
   }
 
   stop(): void {
@@ -89,7 +89,23 @@ export class Announcer {
     dismissAnnouncement();
   }
 
+  private noteTap(): void {
+    const { tapped } = usePushStore.getState();
+    if (tapped) this.tapped.add(tapped.alertId);
+    this.passOverTapped();
+  }
+
+  private passOverTapped(): void {
+    for (const id of this.tapped) {
+      const held = useAlertStore.getState().known[id];
+      if (!held || held.sequence < this.firstSequence) continue;
+      this.judged.set(id, held.alert.raisedAt);
+      this.tapped.delete(id);
+    }
+  }
+
   private announce(): void {
+    this.passOverTapped();
     const { byAlert } = useAcknowledgementStore.getState();
     const raised = Object.values(useAlertStore.getState().known)
       .filter(({ alert, sequence }) => sequence > this.firstSequence && isUnanswered(alert, byAlert))
@@ -108,10 +124,9 @@ export class Announcer {
 
   /** Whether an alert that has been raised is news. It is asked once for each time that it is raised. */
   private judge(alert: Alert): boolean {
-    const foretold = this.foretold.get(alert.id);
-    this.foretold.delete(alert.id);
     this.judged.set(alert.id, alert.raisedAt);
-    return foretold ?? (isAlarm(alert) || Date.parse(alert.raisedAt ?? '') > (this.newsFrom ?? Infinity));
+    const isRecent = this.justOpened.delete(alert.id) || Date.parse(alert.raisedAt ?? '') > (this.newsFrom ?? Infinity);
+    return isRecent || isAlarm(alert);
   }
 
   private repeatAlarm(): void {

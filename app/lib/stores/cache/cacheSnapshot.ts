@@ -19,7 +19,8 @@ export interface Snapshot {
   alerts: KnownAlerts;
 }
 
-const ALERTS_KEPT = 1000;
+/** Besides all that last or need attention. */
+const PAST_ALERTS_KEPT = 300;
 /** Each alert that is opened adds a chart and a timeline, which would otherwise crowd out the plants. */
 const DETAILS_KEPT = 20;
 
@@ -61,9 +62,10 @@ function keptQueries(queryKey: QueryKey = []): Query[] {
 /** Those that need attention come first, then those that last. */
 function keptAlerts(): [string, HeardAlert][] {
   const need = ({ alert }: HeardAlert): number => Number(alert.needsAttention) + Number(isActive(alert));
-  return Object.entries(useAlertStore.getState().known)
-    .sort(([, a], [, b]) => need(b) - need(a) || b.sequence - a.sequence)
-    .slice(0, ALERTS_KEPT);
+  const entries = Object.entries(useAlertStore.getState().known);
+  entries.sort(([, a], [, b]) => need(b) - need(a) || b.sequence - a.sequence);
+  const activeCount = entries.filter(([, { alert }]) => isActive(alert)).length;
+  return entries.slice(0, activeCount + PAST_ALERTS_KEPT);
 }
 
 /** Fills the space in order of need: the plant list, the alerts, the plants last viewed, then the alerts' details. */
