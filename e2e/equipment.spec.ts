@@ -16,21 +16,23 @@ async function openPlant(page, account) {
   await button(page, /^Northfield/).click();
 }
 
-test('an administrator adds equipment, which follows the collector, then renames and deletes it', async ({
+test('an administrator adds the equipment that the collector names, which follows the collector, then renames and deletes it', async ({
   page,
   server,
 }) => {
   const { admin, plant } = await newSite(server);
   await openPlant(page, admin);
   await button(page, 'Plant set-up').click();
-  await button(page, 'Add equipment').click();
-  await page.getByLabel('Name', { exact: true }).fill('Compressor 1');
+  await report(plant, 'running');
+  await button(page, /^Compressor 1.*Reported/).click();
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Compressor 1');
   await button(page, 'Save').click();
   await expect(page.getByText('Choose a type')).toBeVisible();
   await button(page, /^Type/).click();
   await page.getByRole('radio', { name: 'Compressor' }).click();
   await button(page, 'Save').click();
   await expect(tile(page)).toContainText('Unknown');
+  await expect(page.getByText('Names that match nothing')).toBeHidden();
   await report(plant, 'running');
   await expect(tile(page)).toContainText('Running');
 

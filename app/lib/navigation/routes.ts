@@ -34,7 +34,8 @@ export type RootRoutes = {
   /** `tag` is an unmapped tag to start from. */
   ParameterEditor: { plantId: string; parameterId?: string; tag?: string };
   RuleEditor: { plantId: string; ruleId?: string; parameterId?: string };
-  EquipmentEditor: { plantId: string; equipmentId?: string };
+  /** `name` is a reported name to start from. */
+  EquipmentEditor: { plantId: string; equipmentId?: string; name?: string };
   Report: { reportId: string };
   Profile: undefined;
   Password: undefined;

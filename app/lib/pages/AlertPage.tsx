@@ -8,7 +8,7 @@ import { FooterPage } from '../components/commons/FooterPage';
 import { Section } from '../components/commons/Section';
 import { LoadedPage } from '../components/commons/States';
 import { LeaveQuestion } from '../components/forms/FormPage';
-import { AlertMute } from '../components/mutes/AlertMute';
+import { MuteControl } from '../components/mutes/MuteControl';
 import { useAlertActions } from '../hooks/alerts/useAlertActions';
 import { type AlertWithTimeline, useAlert, useParameters } from '../hooks/data';
 import type { RootPageProps } from '../navigation/routes';
@@ -27,7 +27,7 @@ function AlertDetail({ alert, focusNote }: { alert: AlertWithTimeline; focusNote
       <Section title="Timeline">
         <Timeline alert={alert} />
       </Section>
-      <AlertMute alert={alert} />
+      <MuteControl plantId={alert.plantId} parameterId={alert.parameterId} alwaysNotify={alert.alwaysNotify} />
       <LiveValuesButton plantId={alert.plantId} />
       <LeaveQuestion when={actions?.form.dirty ?? false} />
     </FooterPage>

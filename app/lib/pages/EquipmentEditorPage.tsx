@@ -7,11 +7,11 @@ import { useItem } from '../hooks/useItem';
 import type { RootPageProps } from '../navigation/routes';
 
 export function EquipmentEditorPage({ route }: RootPageProps<'EquipmentEditor'>): ReactElement {
-  const { plantId, equipmentId } = route.params;
+  const { plantId, equipmentId, name } = route.params;
   return (
     <Permitted needs={equipmentId ? 'operate' : 'administer'}>
       <LoadedPage title="Equipment" resource={useItem(useEquipment(plantId), equipmentId)}>
-        {({ item }) => <EquipmentEditor plantId={plantId} equipment={item} />}
+        {({ item }) => <EquipmentEditor plantId={plantId} equipment={item} name={name} />}
       </LoadedPage>
     </Permitted>
   );

@@ -1,4 +1,11 @@
-import { type Equipment, type equipmentInputSchema, type equipmentPatchSchema, equipmentSchema } from '@biogas/core';
+import {
+  type Equipment,
+  type equipmentInputSchema,
+  type equipmentPatchSchema,
+  equipmentSchema,
+  type UnmatchedEquipment,
+  unmatchedEquipmentSchema,
+} from '@biogas/core';
 import type { z } from 'zod';
 import { command, request, route } from './apiClient';
 
@@ -8,6 +15,8 @@ export type EquipmentPatch = z.input<typeof equipmentPatchSchema>;
 export const equipmentService = {
   list: (plantId: string, signal?: AbortSignal): Promise<Equipment[]> =>
     request(equipmentSchema.array(), 'GET', route`/plants/${plantId}/equipment`, { signal }),
+  unmatched: (plantId: string, signal?: AbortSignal): Promise<UnmatchedEquipment[]> =>
+    request(unmatchedEquipmentSchema.array(), 'GET', route`/plants/${plantId}/unmatched-equipment`, { signal }),
   create: (plantId: string, data: EquipmentInput, actionId: string): Promise<Equipment> =>
     request(equipmentSchema, 'POST', route`/plants/${plantId}/equipment`, { data, params: { actionId } }),
   update: (id: string, data: EquipmentPatch): Promise<Equipment> =>

@@ -1,4 +1,4 @@
-import { MINUTE } from '@biogas/core';
+import { MINUTE, toIso } from '@biogas/core';
 import { screen } from '@testing-library/react-native';
 import { useReading } from '../../lib/hooks/live/useReading';
 import { COLOURS } from '../../lib/utils/theme';
@@ -61,6 +61,43 @@ test('suspect, bad and unwatched values say so', async () => {
   await happen(() => server.postReading(methane, 98, { quality: 'bad' }));
   expect(screen.getByText(/^Bad reading/)).toBeOnTheScreen();
   expect(screen.getByText('98')).toHaveStyle({ color: COLOURS.idle });
+});
+
+test.each([
+  ['ch4', 655.3499755859375, /^Sensor, 655.35\s%, Impossible value$/],
+  ['h2s', -32768, /^Sensor, -32768\s%, Impossible value$/],
+  ['raw_flow', 2147483647, /^Sensor, 2147483647\s%, Impossible value, Over ten times the plant’s capacity$/],
+  ['raw_flow', -3.4028234663852886e38, /^Sensor, -3.4e\+38\s%, Impossible value$/],
+])('an impossible %s of %s is grey, with its number', async (kind, value, name) => {
+  const { id, plantId } = server.addParameter(server.addPlant(), { kind, name: 'Sensor' });
+  await openPlant();
+  const latest = { ts: toIso(server.now()), value, quality: 'bad', impossible: true };
+  await happen(() => server.live.emit({ type: 'reading', plantId, parameterId: id, ...latest }));
+  expect(button(name)).toBeOnTheScreen();
+  expect(screen.getByText(/^Impossible value/)).toHaveStyle({ color: COLOURS.idle });
+});
+
+test('frozen values are grey on the card and the page, however fresh their stamps, until one changes', async () => {
+  const plant = server.addPlant();
+  const methane = server.addParameter(plant);
+  const announce = (frozenSince) =>
+    happen(() => {
+      Object.assign(plant, { frozenSince });
+      server.postReading(methane, 97.4);
+      server.live.emit({ type: 'changed', topic: 'plant', plantId: plant.id });
+    });
+  await renderApp('operator');
+  await announce(toIso(server.now() - 30 * MINUTE));
+  expect(screen.queryByText('Online')).toBeNull();
+  expect(screen.getByText('97.4')).toHaveStyle({ color: COLOURS.idle });
+  await tap(/^Northfield/);
+  expect(screen.getByText('This plant’s values are frozen')).toBeOnTheScreen();
+  expect(button('Methane, 97.4 %, Frozen')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '1 out of range or grey' })).toBeOnTheScreen();
+
+  await announce(null);
+  expect(button('Methane, 97.4 %, In range')).toBeOnTheScreen();
+  expect(screen.queryByText(/frozen/i)).toBeNull();
 });
 
 test('the filter shows what is out of range or grey, counts it, and moves no row', async () => {

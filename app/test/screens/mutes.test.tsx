@@ -59,6 +59,20 @@ test('one parameter is muted, and a refusal keeps what was typed', async () => {
   expect(plant.mutes).toMatchObject([{ parameterId: methane.id, reason: 'Calibration' }]);
 });
 
+test('a parameter is muted under its history, unless it always notifies', async () => {
+  await renderApp('operator');
+  await tap(/^Northfield/);
+  await tap(/^Gas detector,/);
+  expect(screen.queryByRole('button', { name: /^Mute/ })).toBeNull();
+  await tap('Live', 'tab');
+  await tap(/^Methane,/);
+  await tap('Mute Methane');
+  await type('Reason', 'Calibration');
+  await tap(/^Mute for/);
+  expect(plant.mutes).toMatchObject([{ parameterId: methane.id }]);
+  expect(button('End the mute of Methane')).toBeOnTheScreen();
+});
+
 test('a viewer sees a mute but cannot start or end one, and it goes on time with no connection', async () => {
   plant.alertsLast24h = 3;
   addMute({ parameterId: methane.id, until: toIso(server.now() + 2 * MINUTE) });

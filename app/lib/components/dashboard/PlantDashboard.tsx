@@ -20,6 +20,7 @@ import { Unloaded } from '../commons/States';
 import { ToneLabel } from '../commons/ToneLabel';
 import { EquipmentButton } from '../equipment/EquipmentButton';
 import { ReadingState } from '../live/ReadingState';
+import { MuteBanners } from '../mutes/MuteBanners';
 import { ReportingBanner } from '../plants/ReportingBanner';
 import { Grid } from '../primitives/Grid';
 import { Text } from '../primitives/Text';
@@ -123,6 +124,7 @@ export function PlantDashboard({ plant }: { plant: LivePlant }): ReactElement {
     <PageBody>
       <View>
         <ReportingBanner plant={plant} />
+        <MuteBanners plant={plant} />
         <Segments kind="radio" label="Period" options={PERIODS} value={period} onChange={setPeriod} />
       </View>
       {!figures && <Unloaded resource={ofPeriod} />}
@@ -157,11 +159,7 @@ export function PlantDashboard({ plant }: { plant: LivePlant }): ReactElement {
             ) : (
               <Grid columns={columns}>
                 {figures.equipment.map((equipment) => (
-                  <EquipmentButton
-                    key={equipment.id}
-                    equipment={equipment}
-                    current={plant.status === 'online' && !saved}
-                  />
+                  <EquipmentButton key={equipment.id} equipment={equipment} />
                 ))}
               </Grid>
             )}

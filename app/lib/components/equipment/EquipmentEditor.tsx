@@ -3,7 +3,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCan } from '../../hooks/data';
-import { useCollectorIsCurrent } from '../../hooks/equipment/useCollectorIsCurrent';
 import { useEquipmentForm } from '../../hooks/equipment/useEquipmentForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { tw } from '../../utils/theme';
@@ -23,12 +22,18 @@ const STATUSES = [
   ...EQUIPMENT_STATUSES.map((value) => ({ value, label: capitalised(value) })),
 ];
 
+interface Props {
+  plantId: string;
+  equipment?: Equipment;
+  /** The name that a new item starts with. */
+  name?: string;
+}
+
 /** Operators set the status by hand. Administrators also change the rest. */
-export function EquipmentEditor({ plantId, equipment }: { plantId: string; equipment?: Equipment }): ReactElement {
-  const { form, overriding, chooseStatus, clearOverride, remove } = useEquipmentForm(plantId, equipment);
+export function EquipmentEditor({ plantId, equipment, name }: Props): ReactElement {
+  const { form, overriding, chooseStatus, clearOverride, remove } = useEquipmentForm(plantId, equipment, name);
   const { control } = form;
   const isAdmin = useCan('administer');
-  const current = useCollectorIsCurrent(plantId);
   const offline = useIsOffline();
   const deletion = equipment && {
     label: 'Delete equipment',
@@ -53,7 +58,7 @@ export function EquipmentEditor({ plantId, equipment }: { plantId: string; equip
   return (
     <FormPage title="Equipment" form={form} deletion={isAdmin ? deletion : undefined}>
       <View style={tw`gap-2`}>
-        <EquipmentTile equipment={equipment} current={current} />
+        <EquipmentTile equipment={equipment} />
         {equipment.statusSource === 'manual' && (
           <Button
             compact

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useCan, useEquipment } from '../../hooks/data';
-import { useCollectorIsCurrent } from '../../hooks/equipment/useCollectorIsCurrent';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { IconButton } from '../commons/IconButton';
 import { Section } from '../commons/Section';
@@ -10,11 +9,11 @@ import { Loaded } from '../commons/States';
 import { Grid } from '../primitives/Grid';
 import { Text } from '../primitives/Text';
 import { EquipmentButton } from './EquipmentButton';
+import { UnmatchedEquipment } from './UnmatchedEquipment';
 
 export function EquipmentList({ plantId }: { plantId: string }): ReactElement {
   const navigation = useNavigation();
   const equipment = useEquipment(plantId);
-  const current = useCollectorIsCurrent(plantId) && !equipment.error;
   const offline = useIsOffline();
   const add = (): void => navigation.navigate('EquipmentEditor', { plantId });
   return (
@@ -32,12 +31,13 @@ export function EquipmentList({ plantId }: { plantId: string }): ReactElement {
           ) : (
             <Grid columns={2}>
               {list.map((item) => (
-                <EquipmentButton key={item.id} equipment={item} current={current} />
+                <EquipmentButton key={item.id} equipment={item} />
               ))}
             </Grid>
           )
         }
       </Loaded>
+      <UnmatchedEquipment plantId={plantId} />
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
+import { useEquipmentReport } from '../../hooks/equipment/useEquipmentReport';
 import { type Tone, tw } from '../../utils/theme';
 import { capitalised } from '../../utils/words';
 import { ToneLabel } from '../commons/ToneLabel';
@@ -20,11 +21,13 @@ const LOOKS: Record<EquipmentStatus, { tone: Tone; icon: LucideIcon }> = {
   unknown: { tone: 'idle', icon: CircleQuestionMark },
 };
 
-/** `current` is false when the collector's word on it may be out of date. */
-export function EquipmentTile({ equipment, current }: { equipment: Equipment; current: boolean }): ReactElement {
-  const { name, status, statusSource, collectorStatus, note } = equipment;
+export function EquipmentTile({ equipment }: { equipment: Equipment }): ReactElement {
+  const { name, statusSource, collectorStatus, reportedAt, note } = equipment;
+  const { current, age } = useEquipmentReport(equipment);
   const manual = statusSource === 'manual';
+  const status = manual ? equipment.status : collectorStatus;
   const old = !current && !manual && status !== 'unknown';
+  const unreported = reportedAt === null && collectorStatus === 'unknown';
   const { icon, tone } = LOOKS[status];
   return (
     <Card
@@ -42,7 +45,10 @@ export function EquipmentTile({ equipment, current }: { equipment: Equipment; cu
           Set by hand{note ? `: ${note}` : ''}
         </Text>
       )}
-      {manual && <Text variant="caption">{`Collector: ${current ? '' : 'was '}${collectorStatus}`}</Text>}
+      {manual && !unreported && (
+        <Text variant="caption">{`Collector: ${current ? '' : 'was '}${collectorStatus}`}</Text>
+      )}
+      {(age || unreported) && <Text variant="caption">{age ? `Last report ${age}` : 'No report yet'}</Text>}
     </Card>
   );
 }

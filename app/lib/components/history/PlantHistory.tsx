@@ -10,6 +10,7 @@ import { tw } from '../../utils/theme';
 import { Chip, SelectChip } from '../commons/Chip';
 import { PageBody } from '../commons/Page';
 import { EmptyState, Unloaded } from '../commons/States';
+import { MuteControl } from '../mutes/MuteControl';
 import { Row } from '../primitives/Row';
 import { HistoryResult } from './HistoryResult';
 import { PeriodPicker } from './PeriodPicker';
@@ -83,6 +84,7 @@ export function PlantHistory({ plant, parameterId, onChoose }: Props): ReactElem
           spans={period.spans}
         />
       )}
+      <MuteControl plantId={plant.id} parameterId={first.id} alwaysNotify={first.alwaysNotify} />
     </PageBody>
   );
 }

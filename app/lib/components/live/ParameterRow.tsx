@@ -26,9 +26,16 @@ const SKIPPED_OFF_SCREEN = Platform.select({
 });
 
 const Tile = memo(function Tile({ parameter, onOpen, reading }: Props & { reading: Reading }) {
-  const { text, tone, state, suspect, current } = reading;
+  const { text, tone, state, reason, suspect, current } = reading;
   const { id, name, unit, watched } = parameter;
-  const spoken = [name, text !== '—' && withUnit(text, unit), state, suspect && 'Suspect', !watched && UNWATCHED];
+  const spoken = [
+    name,
+    text !== '—' && withUnit(text, unit),
+    state,
+    reason,
+    suspect && 'Suspect',
+    !watched && UNWATCHED,
+  ];
   return (
     <View style={[tw`grow`, SKIPPED_OFF_SCREEN]}>
       <Touchable
@@ -49,6 +56,7 @@ const Tile = memo(function Tile({ parameter, onOpen, reading }: Props & { readin
           <ReadingState reading={reading} />
           {!watched && <Unwatched />}
         </Row>
+        {reason && <Text variant="caption">{reason}</Text>}
       </Touchable>
       {/* Laid over the button, so that the limits do not become part of its name. */}
       <Row aria-hidden style={[tw`absolute inset-x-4 bottom-2 items-end gap-4`, { pointerEvents: 'none' }]}>

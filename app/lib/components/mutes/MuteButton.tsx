@@ -13,12 +13,12 @@ interface Props {
   compact?: boolean;
 }
 
-/** Shows only to those who may mute, and not for a parameter that always notifies. */
+/** Shows only to those who may mute. */
 export function MuteButton({ plantId, parameterId, compact }: Props): ReactElement | null {
   const [open, setOpen] = useState(false);
   const parameters = useParameters(plantId).data;
   const parameter = parameters?.find(({ id }) => id === parameterId);
-  if (!useCan('operate') || parameter?.alwaysNotify) return null;
+  if (!useCan('operate')) return null;
   const label = `Mute ${parameter?.name ?? 'alerts'}`;
   const button = {
     disabled: !parameters,

@@ -1,8 +1,9 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type LivePlant, useMe, useMutesInForce, useNow } from '../../hooks/data';
+import { type LivePlant, useActiveAlerts, useMe, useMutesInForce, useNow } from '../../hooks/data';
 import { howToGetCover } from '../../utils/members';
 import { describeMute } from '../../utils/mutes';
 import { tw } from '../../utils/theme';
@@ -16,7 +17,18 @@ export function PlantNotes({ plant }: { plant: LivePlant }): ReactElement | null
   const now = useNow();
   // The whole plant's comes first, since it covers the others.
   const mutes = [...useMutesInForce(plant)].sort((a, b) => Number(!!a.parameterId) - Number(!!b.parameterId));
+  const faulty = useActiveAlerts({ plantId: plant.id }).filter(
+    ({ kind, state }) => kind === 'equipment_fault' && state !== 'resolved',
+  );
   const notes = [
+    faulty.length > 0 && (
+      <Note
+        key="faults"
+        icon={Wrench}
+        colour="warn"
+        title={`Equipment fault: ${faulty.map(({ parameterName }) => parameterName).join(', ')}`}
+      />
+    ),
     ...mutes
       .slice(0, MOST_MUTES)
       .map((mute) => <Note key={mute.id} icon={BellOff} colour="slate" {...describeMute(mute, now)} />),

@@ -8,13 +8,15 @@ import { Badge } from '../commons/Badge';
 const TONES: Record<PlantStatus, Tone> = { online: 'ok', stale: 'warn', offline: 'alarm' };
 
 /** A plant that has never reported is offline, but not a cause for alarm. */
-export function statusTone({ status, statusKnown, hasReported }: LivePlant): Tone {
-  return statusKnown && hasReported ? TONES[status] : 'idle';
+export function statusTone({ status, statusKnown, hasReported, frozenSince }: LivePlant): Tone {
+  if (!statusKnown || !hasReported) return 'idle';
+  return frozenSince ? 'alarm' : TONES[status];
 }
 
-export function statusLabel({ status, statusKnown }: LivePlant): string {
-  if (statusKnown) return capitalised(status);
-  return status === 'online' ? 'Status unknown' : `Was ${status}`;
+export function statusLabel({ status, statusKnown, frozenSince }: LivePlant): string {
+  const word = status === 'online' && frozenSince ? 'frozen' : status;
+  if (statusKnown) return capitalised(word);
+  return word === 'online' ? 'Status unknown' : `Was ${word}`;
 }
 
 export function PlantStatusBadge({ plant }: { plant: LivePlant }): ReactElement {

@@ -1,4 +1,5 @@
 import { SECOND, STALE_AFTER_MS } from '@biogas/core';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -58,18 +59,26 @@ function WasNotReporting({ plant, at, now }: { plant: LivePlant; at: number; now
 /** Why a plant has no current values, or what of its collector's was lately refused. */
 export function ReportingBanner({ plant }: { plant: LivePlant }): ReactElement | null {
   const now = useNow(SECOND);
-  const { lastRefusal, status, statusKnown } = plant;
+  const { lastRefusal, status, statusKnown, frozenSince } = plant;
   const refusal = lastRefusal && `Refused ${formatAge(lastRefusal.at, now)}: ${lastRefusal.reason}`;
   const { offlineSince } = useConnection();
   const silent = status !== 'online' && (statusKnown || offlineSince !== null);
   const refusedLately = lastRefusal !== null && now - Date.parse(lastRefusal.at) < STALE_AFTER_MS;
-  if (!silent && !refusedLately) return null;
+  if (!silent && !frozenSince && !refusedLately) return null;
   return (
     <View style={tw`pb-2.5`}>
       {silent && offlineSince !== null ? (
         <WasNotReporting plant={plant} at={offlineSince} now={now} />
       ) : silent ? (
         <NotReporting plant={plant} now={now} refusal={refusal} />
+      ) : frozenSince ? (
+        <Banner
+          tone={statusTone(plant)}
+          icon={Snowflake}
+          title={`This plant’s values ${statusKnown ? 'are' : 'were'} frozen`}
+        >
+          {`The collector has sent the same values since ${formatMoment(frozenSince, now)}, so none is live. Check its link to the plant’s controller.`}
+        </Banner>
       ) : (
         <Banner tone="idle" title="Some of the collector’s data was refused">
           {refusal}

@@ -1,4 +1,4 @@
-import type { Equipment } from '@biogas/core';
+import type { Equipment, UnmatchedEquipment } from '@biogas/core';
 import { type EquipmentInput, type EquipmentPatch, equipmentService } from '../../services/equipmentService';
 import { KEPT_OFFLINE, keys } from '../../stores/cache/queryClient';
 import { type Change, type Resource, useChange, useResource } from './resource';
@@ -9,6 +9,14 @@ export function useEquipment(plantId: string): Resource<Equipment[]> {
     ...KEPT_OFFLINE,
     queryKey: keys.equipment(plantId),
     queryFn: ({ signal }) => equipmentService.list(plantId, signal),
+  });
+}
+
+export function useUnmatchedEquipment(plantId: string): Resource<UnmatchedEquipment[]> {
+  return useResource({
+    queryKey: [...keys.equipment(plantId), 'unmatched'],
+    queryFn: ({ signal }) => equipmentService.unmatched(plantId, signal),
+    staleTime: 0,
   });
 }
 

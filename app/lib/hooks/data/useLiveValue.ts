@@ -2,7 +2,7 @@ import { currentValue, floorTo, formatDuration, type Latest, type Level, levelOf
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useClockStore } from '../../stores/live/clockStore';
-import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
+import { isNewestValue, useConnectionStore } from '../../stores/live/connectionStore';
 import { useLiveStore } from '../../stores/live/liveStore';
 import { type ParameterInfo, sparklinesQuery } from '../../stores/cache/queries';
 import { watchValues } from '../../stores/live/watchedPlants';
@@ -15,8 +15,10 @@ interface LiveValue {
   current: number | null;
   /** Null when there is no current value. */
   level: Level | null;
-  /** "6 min". Set only for a reading that is not current. */
+  /** "6 min". Set only for a reading that is old or bad, or may no longer be the newest. */
   age: string | null;
+  /** The reading is recent, but only a repeat from a frozen collector. */
+  frozen: boolean;
 }
 
 /** Has the socket send every reading of a plant for as long as the caller is mounted. */
@@ -33,16 +35,15 @@ export function useLiveValue(parameter: ParameterInfo | null | undefined): LiveV
     parameter && plants[parameter.plantId]?.purityId !== parameter.id ? parameter.plantId : null,
   );
   useWatchValues(watchedId);
-  const isNewest = useConnectionStore((connection) => {
-    const sentFrom = watchedId === null ? 0 : (connection.valuesFrom[watchedId] ?? Infinity);
-    return isUpToDate(connection, held?.sequence) && (held?.sequence ?? 0) > sentFrom;
-  });
+  const isNewest = useConnectionStore((connection) => isNewestValue(connection, watchedId, held?.sequence));
+  const isPlantFrozen = useLiveStore(({ plants }) => Boolean(parameter && plants[parameter.plantId]?.frozen));
   const age = useClockStore(({ now }) => {
     if (!latest || (isNewest && currentValue(latest, parameter?.intervalMin ?? null, now) !== null)) return null;
     return formatDuration(now - Date.parse(latest.ts));
   });
-  const current = age === null ? (latest?.value ?? null) : null;
-  return { latest, current, level: parameter && current !== null ? levelOf(current, parameter) : null, age };
+  const frozen = isPlantFrozen && age === null;
+  const current = age === null && !frozen ? (latest?.value ?? null) : null;
+  return { latest, current, level: parameter && current !== null ? levelOf(current, parameter) : null, age, frozen };
 }
 
 /** The last hour, a minute to an entry. All rows of a plant share one call to the server. */

@@ -2,11 +2,11 @@ import { currentValue, levelOf } from '@biogas/core';
 import { useMemo, useSyncExternalStore } from 'react';
 import type { ParameterInfo } from '../../stores/cache/queries';
 import { useClockStore } from '../../stores/live/clockStore';
-import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
+import { isNewestValue, useConnectionStore } from '../../stores/live/connectionStore';
 import { useLiveStore } from '../../stores/live/liveStore';
 
 interface TroubledIds {
-  /** Out of range, old or bad. */
+  /** Out of range, old, bad or frozen. */
   troubled: string[];
   /** Grey only because the app has yet to hear of them. */
   unheard: string[];
@@ -16,10 +16,12 @@ function sortOut(parameters: readonly ParameterInfo[]): TroubledIds {
   const { plants } = useLiveStore.getState();
   const ids: TroubledIds = { troubled: [], unheard: [] };
   for (const parameter of parameters) {
-    const held = plants[parameter.plantId]?.values[parameter.id];
+    const plant = plants[parameter.plantId];
+    const held = plant?.values[parameter.id];
+    const watchedId = plant?.purityId === parameter.id ? null : parameter.plantId;
     const current = currentValue(held?.latest ?? null, parameter.intervalMin, useClockStore.getState().now);
-    if (current === null || levelOf(current, parameter) !== 'optimal') ids.troubled.push(parameter.id);
-    else if (!isUpToDate(useConnectionStore.getState(), held?.sequence)) ids.unheard.push(parameter.id);
+    if (plant?.frozen || current === null || levelOf(current, parameter) !== 'optimal') ids.troubled.push(parameter.id);
+    else if (!isNewestValue(useConnectionStore.getState(), watchedId, held?.sequence)) ids.unheard.push(parameter.id);
   }
   return ids;
 }

@@ -18,7 +18,11 @@ interface EquipmentEditing {
 }
 
 /** With no equipment it adds one. */
-export function useEquipmentForm(plantId: string, equipment: Equipment | undefined): EquipmentEditing {
+export function useEquipmentForm(
+  plantId: string,
+  equipment: Equipment | undefined,
+  newName?: string,
+): EquipmentEditing {
   const close = useClose();
   const isAdmin = useCan('administer');
   const create = useCreateEquipment(plantId);
@@ -28,7 +32,7 @@ export function useEquipmentForm(plantId: string, equipment: Equipment | undefin
     schema: equipmentFormSchema,
     item: equipment,
     toValues: (item) => ({
-      ...asTyped(item ?? {}, ['name', 'note']),
+      ...asTyped(item ?? { name: newName }, ['name', 'note']),
       type: item?.type,
       status: item?.statusSource === 'manual' ? item.status : null,
     }),

@@ -9,6 +9,7 @@ export interface RankedPlant extends LivePlant {
 const TROUBLES: ((plant: RankedPlant) => boolean)[] = [
   ({ critical }) => critical,
   ({ status, hasReported }) => status === 'offline' && hasReported,
+  ({ frozenSince }) => frozenSince !== null,
   ({ openAlerts }) => openAlerts > 0,
   ({ status }) => status === 'stale',
   ({ hasReported }) => !hasReported,

@@ -36,6 +36,12 @@ export function isUpToDate({ status, subscribedAt }: ConnectionState, sequence =
   return status === 'online' && sequence > subscribedAt;
 }
 
+/** The same for a value. `watchedId` is its plant, unless it is one that the socket always carries. */
+export function isNewestValue(connection: ConnectionState, watchedId: string | null, sequence = 0): boolean {
+  const sentFrom = watchedId === null ? 0 : (connection.valuesFrom[watchedId] ?? Infinity);
+  return isUpToDate(connection, sequence) && sequence > sentFrom;
+}
+
 export function markOffline(attempting: boolean): void {
   useConnectionStore.setState(({ lastHeardAt }) => ({
     status: 'offline',

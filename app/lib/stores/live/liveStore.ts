@@ -10,6 +10,8 @@ export interface PlantLive {
   lastReading: { at: number | null; sequence: number };
   /** The one parameter whose readings come whether or not the plant is watched. */
   purityId?: string;
+  /** Its collector sends the same values again and again, so none is live. */
+  frozen?: boolean;
   values: Record<string, { latest: Latest | null; sequence: number }>;
   /** Null until the plant's sparklines are first asked for. */
   trails: Record<string, Trail> | null;
@@ -67,6 +69,7 @@ export function recordPlants(plants: Plant[], sequence: number): void {
     for (const { id, purityParameter, ...plant } of plants) {
       setReporting(edit(id), plant, sequence);
       edit(id).purityId = purityParameter?.id;
+      edit(id).frozen = plant.frozenSince !== null;
       if (purityParameter) setValue(edit(id), purityParameter.id, purityParameter.latest, sequence);
     }
   });
