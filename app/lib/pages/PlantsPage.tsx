@@ -2,7 +2,7 @@ import Factory from 'lucide-react-native/icons/factory';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { BandPage } from '../components/commons/BandPage';
 import { Button } from '../components/commons/Button';
 import { IconButton } from '../components/commons/IconButton';
@@ -31,6 +31,7 @@ export function PlantsPage({ navigation }: PlantsPageProps<'Plants'>): ReactElem
     disabled: useIsOffline(),
     onPress: () => navigation.navigate('PlantEditor'),
   };
+  const open = useCallback((plantId: string) => navigation.navigate('Plant', { plantId }), [navigation]);
   const hasPlants = Boolean(plants.data?.length);
   const [onMap, setOnMap] = useState(false);
   const actions = (
@@ -55,15 +56,11 @@ export function PlantsPage({ navigation }: PlantsPageProps<'Plants'>): ReactElem
         <Loaded resource={plants}>
           {(list) =>
             hasPlants && onMap ? (
-              <PlantMap plants={list} onOpen={(plantId) => navigation.navigate('Plant', { plantId })} />
+              <PlantMap plants={list} onOpen={open} />
             ) : hasPlants ? (
               <Grid columns={columns}>
                 {list.map((plant) => (
-                  <PlantCard
-                    key={plant.id}
-                    plant={plant}
-                    onPress={() => navigation.navigate('Plant', { plantId: plant.id })}
-                  />
+                  <PlantCard key={plant.id} plant={plant} onOpen={open} />
                 ))}
               </Grid>
             ) : (

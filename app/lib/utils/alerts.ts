@@ -24,10 +24,15 @@ export function criticalFirst(alerts: readonly Alert[]): Alert[] {
   return [...alerts].sort((a, b) => urgency(b) - urgency(a));
 }
 
+function compare(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
 /** Of those that began together, critical ones come first. */
 export function oldestFirst(alerts: readonly Alert[]): Alert[] {
-  const order = ({ startedAt, severity, id }: Alert): string => `${startedAt} ${severity} ${id}`;
-  return [...alerts].sort((a, b) => (order(a) < order(b) ? -1 : 1));
+  return [...alerts].sort(
+    (a, b) => compare(a.startedAt, b.startedAt) || compare(a.severity, b.severity) || compare(a.id, b.id),
+  );
 }
 
 /** Whether the peak is the lowest value or the highest. */

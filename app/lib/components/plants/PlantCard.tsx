@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { ParameterInfo } from '../../hooks/data';
 import { useReading } from '../../hooks/live/useReading';
 import type { RankedPlant } from '../../hooks/plants/usePlantOverview';
@@ -29,12 +30,22 @@ function Purity({ parameter }: { parameter: ParameterInfo | null }): ReactElemen
   );
 }
 
-export function PlantCard({ plant, onPress }: { plant: RankedPlant; onPress: () => void }): ReactElement {
+interface Props {
+  plant: RankedPlant;
+  onOpen: (plantId: string) => void;
+}
+
+/** The list is made afresh for a change of any plant, and redrawing every card would hold up a new alert's strip. */
+function isSame(before: Props, next: Props): boolean {
+  return before.onOpen === next.onOpen && shallow(before.plant, next.plant);
+}
+
+export const PlantCard = memo(function PlantCard({ plant, onOpen }: Props) {
   const alerting = plant.openAlerts > 0;
   const tone = plant.critical ? 'alarm' : 'warn';
   return (
     <Touchable
-      onPress={onPress}
+      onPress={() => onOpen(plant.id)}
       style={[cardStyle(), tw`grow gap-2.5 px-3.5 py-3`, alerting && tw`border-${tone}-band`]}
     >
       <View style={tw`flex-row gap-3`}>
@@ -58,4 +69,4 @@ export function PlantCard({ plant, onPress }: { plant: RankedPlant; onPress: () 
       <PlantNotes plant={plant} />
     </Touchable>
   );
-}
+}, isSame);
