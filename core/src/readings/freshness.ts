@@ -6,7 +6,7 @@ import { isFarAhead } from './clocks';
 export const STALE_AFTER_MS = 5 * MINUTE;
 export const OFFLINE_AFTER_MS = 30 * MINUTE;
 
-/** In figures a value holds this long at most, and a longer pause is a gap. */
+/** The longest pause that a volume spans, and how long a value holds in figures unless it is a slow analyser's. */
 export const MAX_HOLD_MS = 10 * MINUTE;
 
 export function plantStatusAt(lastReadingAt: number | null, now: number): PlantStatus {

@@ -20,16 +20,16 @@ export function encodeHour(buckets: Buckets, hour: number): Uint8Array | null {
 /** The row is the bytes of `view` from `start` on. */
 export function addHour(buckets: Buckets, hour: number, view: DataView, start: number): void {
   for (const quarter of QUARTERS) {
-    const field = (index: number): number => view.getFloat64(start + quarter * SUMMARY_BYTES + index * 8, true);
+    const at = start + quarter * SUMMARY_BYTES;
     const summary: Summary = {
-      count: field(0),
-      min: field(1),
-      max: field(2),
-      sum: field(3),
-      heldMs: field(4),
-      inBoundsMs: field(5),
-      integral: field(6),
-      integratedMs: field(7),
+      count: view.getFloat64(at, true),
+      min: view.getFloat64(at + 8, true),
+      max: view.getFloat64(at + 16, true),
+      sum: view.getFloat64(at + 24, true),
+      heldMs: view.getFloat64(at + 32, true),
+      inBoundsMs: view.getFloat64(at + 40, true),
+      integral: view.getFloat64(at + 48, true),
+      integratedMs: view.getFloat64(at + 56, true),
     };
     addSummary(buckets.at(startOf(hour, quarter)), summary);
   }

@@ -1,8 +1,7 @@
 import { type DashboardPeriod, formatShare, MINUTE } from '@biogas/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { usePlantFigures } from '../../hooks/dashboard/usePlantFigures';
-import { type DashboardFigures, type LivePlant, type Resource, useNow } from '../../hooks/data';
+import { type DashboardFigures, type LivePlant, type Resource, useNow, usePlantFigures } from '../../hooks/data';
 import { useReading } from '../../hooks/live/useReading';
 import { useColumns } from '../../hooks/useColumns';
 import { useIsOffline } from '../../hooks/useIsOffline';

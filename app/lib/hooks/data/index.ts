@@ -14,6 +14,7 @@ export * from './useMutes';
 export * from './useNotice';
 export * from './useNotifications';
 export * from './useParameters';
+export * from './usePlantFigures';
 export * from './usePlants';
 export * from './useReports';
 export * from './useRules';

@@ -97,7 +97,7 @@ export const alarmLog: Contents = {
     drawSummary(draft, totals);
     const muteWords = {
       heading: 'Mutes',
-      caption: 'Times in which alerts were logged, but nobody was told of them.',
+      caption: 'Times in which alerts were logged, but nobody was told, except of a parameter set to always notify.',
       empty: 'Nothing was muted in this period.',
     };
     drawListing(sheet, muteWords, muteTable(period), new Listing(mutes));

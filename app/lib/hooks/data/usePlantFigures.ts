@@ -1,7 +1,8 @@
 import { DASHBOARD_PERIODS, type DashboardPeriod } from '@biogas/core';
 import { useQueries } from '@tanstack/react-query';
-import { dashboardQuery } from '../../stores/cache/queries';
-import { type DashboardFigures, type Resource, useDashboard } from '../data';
+import { type DashboardFigures, dashboardQuery } from '../../stores/cache/queries';
+import type { Resource } from './resource';
+import { useDashboard } from './usePlants';
 
 const PERIODS = Object.keys(DASHBOARD_PERIODS) as DashboardPeriod[];
 
