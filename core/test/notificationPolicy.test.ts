@@ -228,6 +228,13 @@ describe('someone off call', () => {
     expect(night.told()).toEqual(['1 news 0']);
   });
 
+  test('hears of their own warning also where a critical alert covers it', () => {
+    const night = new Night({ onCall: false }, {});
+    const { id: coveredBy } = night.raise('critical');
+    for (const ownerId of ['member 0', 'member 1']) night.raise('warning', { ownerId, coveredBy, alwaysNotify: true });
+    expect([night.told(), night.told(night.crew[1])]).toEqual([['0 news 1'], ['0 news 0']]);
+  });
+
   test('always hears of their own rules, and nobody else does', () => {
     const night = new Night({ onCall: false }, {});
     night.raise('warning', { ownerId: 'member 0' });

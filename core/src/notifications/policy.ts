@@ -74,6 +74,8 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
   readonly recipients: R[];
   private readonly alerts: Raised<A>[];
   private readonly byKey: Map<string, A>;
+  /** Most recipients share a log. */
+  private readonly entriesByLog = new Map<SentLog, Entries<A>>();
   private readonly isNobodyReachable: boolean;
   private readonly isLongUnanswered: boolean;
   private heardByAnyone: Set<A> | undefined;
@@ -88,7 +90,8 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
     const waits = (this.waits = new Waits(now));
     this.recipients = recipients.filter((one) => one.orgId === plant.orgId && seesPlant(one, plant.id));
     this.alerts = alerts
-      .filter((alert): alert is Raised<A> => alert.raisedAt !== null && !alert.muted && alert.coveredBy === null)
+      .filter((alert): alert is Raised<A> => alert.raisedAt !== null && !alert.muted)
+      .filter(({ coveredBy, ownerId }) => coveredBy === null || ownerId !== null)
       .filter(({ raisedAt }) => waits.isOver(LONGEST_HOLD_MS, raisedAt - LONGEST_HOLD_MS))
       .sort((a, b) => a.startedAt - b.startedAt || (a.id < b.id ? -1 : 1));
     this.byKey = new Map(this.alerts.map((alert) => [logKey(alert), alert]));
@@ -102,7 +105,7 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
 
   dueFor(recipient: R): Due<A> {
     const entries = this.entriesOf(recipient);
-    const visible = this.alerts.filter(({ ownerId }) => ownerId === null || ownerId === recipient.memberId);
+    const visible = this.alerts.filter((alert) => this.concerns(recipient, alert));
     const meant = visible.filter((alert) => this.isMeantFor(recipient, alert));
     const news = meant.filter((alert) => this.isNews(alert, entries));
     const unwanted = visible.filter(
@@ -124,8 +127,12 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
   }
 
   private entriesOf(recipient: R): Entries<A> {
+    const log = this.logOf(recipient);
+    const known = this.entriesByLog.get(log);
+    if (known) return known;
     const entries: Entries<A> = new Map();
-    for (const entry of this.logOf(recipient)) {
+    this.entriesByLog.set(log, entries);
+    for (const entry of log) {
       for (const key of entry.alerts) {
         const alert = this.byKey.get(key);
         if (alert) entries.set(alert, entry);
@@ -138,6 +145,14 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
     return [...this.entriesOf(recipient)].some(
       ([alert, { outcome, at }]) =>
         outcome === 'failed' && isCritical(alert) && isOpen(alert) && this.waits.isOver(OUT_OF_REACH_AFTER_MS, at),
+    );
+  }
+
+  private concerns(recipient: R, { ownerId, coveredBy }: A): boolean {
+    if (ownerId !== null && ownerId !== recipient.memberId) return false;
+    // A critical alert cannot speak for the personal warning of someone off call, who is not told of it.
+    return (
+      coveredBy === null || this.alerts.some((cover) => cover.id === coveredBy && !this.isMeantFor(recipient, cover))
     );
   }
 

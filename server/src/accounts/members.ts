@@ -27,9 +27,12 @@ function toMember(row: MemberRow & { email: string; name: string }, pushToken: s
 
 /** The members who have a phone, or an alert address on a server that sends mail. */
 export async function listReachable(db: Queries, { SMTP_URL }: Config, orgId: string): Promise<StoredMember[]> {
-  const phones = db.selectFrom('sessions').select('userId').where('pushToken', 'is not', null);
   const rows = await selectMembers(db, orgId)
-    .where((eb) => eb.or([eb('members.id', 'in', phones), ...(SMTP_URL ? [eb('alertEmail', 'is not', null)] : [])]))
+    .where((eb) => {
+      const sessions = eb.selectFrom('sessions').select('userId').whereRef('userId', '=', 'members.id');
+      const hasPhone = eb.exists(sessions.where('pushToken', 'is not', null));
+      return SMTP_URL ? hasPhone.or('alertEmail', 'is not', null) : hasPhone;
+    })
     .execute();
   return rows.map((row) => toMember(row));
 }

@@ -1,7 +1,8 @@
-import { NEWS_FOR_MS, type PlantMessage, SECOND } from '@biogas/core';
+import { type PlantMessage, SECOND } from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
+import { isRecentlyResolved } from './plantAlerts';
 import { pushCarrier } from './pushCarrier';
 import { findDestinations } from './recipients';
 import { Sender } from './sender';
@@ -25,16 +26,22 @@ export class Notifier {
   /** Finds whatever was left untold when the server last stopped. */
   async start(): Promise<void> {
     const { db, clock } = this.services;
-    const since = clock.now() - NEWS_FOR_MS;
     const plants = await db.read
       .selectFrom('plants')
-      .select('id')
-      .where((eb) => {
+      .select((eb) => {
         const alerts = eb.selectFrom('alerts').select('plantId').whereRef('plantId', '=', 'plants.id');
-        return eb.or([eb.exists(alerts.where(isLive)), eb.exists(alerts.where('raisedAt', '>', since))]);
+        return [
+          'id',
+          eb.exists(alerts.where(isLive).where('severity', '=', 'critical')).as('hasCritical'),
+          eb
+            .or([eb.exists(alerts.where(isLive)), eb.exists(alerts.where(isRecentlyResolved(clock.now())))])
+            .as('hasAlerts'),
+        ];
       })
       .execute();
-    for (const id of [...plants.map((plant) => plant.id), ...(await this.logs.load())]) this.wake(id);
+    const logged = new Set(await this.logs.load());
+    for (const { id, hasAlerts, hasCritical } of plants)
+      if (hasAlerts || logged.has(id)) this.wake(id, Boolean(hasCritical));
   }
 
   /** Takes what a commit has published. It only notes the plants, so a commit's work does not grow with the phones. */
@@ -56,9 +63,9 @@ export class Notifier {
     ];
   }
 
-  private wake(plantId: string): void {
+  private wake(plantId: string, hasCritical = false): void {
     for (const sender of this.senders) {
-      sender.watchlist.wake(plantId);
+      sender.watchlist.wake(plantId, hasCritical);
       sender.nudge();
     }
   }

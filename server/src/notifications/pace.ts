@@ -1,4 +1,5 @@
 import { SECOND } from '@biogas/core';
+import type { Clock } from '../clock';
 
 interface Share {
   requestsAtOnce: number;
@@ -12,8 +13,11 @@ export interface PaceLimits {
   forOne: Share;
 }
 
+// A request reaches the service some time after it is made, so it counts from its answer, or from this long after.
+const ARRIVES_WITHIN_MS = SECOND / 4;
+
 interface Request {
-  at: number;
+  arrivedBy: number;
   isOver: boolean;
   /** One for each message. */
   orgIds: string[];
@@ -23,11 +27,15 @@ interface Request {
 export class Pace {
   private requests: Request[] = [];
 
-  constructor(private readonly limits: PaceLimits) {}
+  constructor(
+    private readonly limits: PaceLimits,
+    private readonly clock: Clock,
+  ) {}
 
   /** How many messages the next request may hold, in all or for one organisation. */
-  room(now: number, orgId?: string): number {
-    const isRecent = ({ at }: Request): boolean => Math.abs(now - at) < SECOND;
+  room(orgId?: string): number {
+    const now = this.clock.now();
+    const isRecent = ({ arrivedBy }: Request): boolean => Math.abs(now - arrivedBy) < SECOND;
     this.requests = this.requests.filter((request) => !request.isOver || isRecent(request));
     const share = orgId === undefined ? this.limits.inAll : this.limits.forOne;
     let [underWay, recent] = [0, 0];
@@ -39,9 +47,12 @@ export class Pace {
     return underWay < share.requestsAtOnce ? Math.min(this.limits.perRequest, share.perSecond - recent) : 0;
   }
 
-  async during<Result>(orgIds: string[], now: number, send: () => Promise<Result>): Promise<Result> {
-    const request = { at: now, isOver: false, orgIds };
+  during<Result>(orgIds: string[], send: () => Promise<Result>): Promise<Result> {
+    const request = { arrivedBy: this.clock.now() + ARRIVES_WITHIN_MS, isOver: false, orgIds };
     this.requests.push(request);
-    return send().finally(() => (request.isOver = true));
+    return send().finally(() => {
+      request.arrivedBy = Math.min(request.arrivedBy, this.clock.now());
+      request.isOver = true;
+    });
   }
 }

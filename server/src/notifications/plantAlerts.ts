@@ -1,4 +1,5 @@
 import { currentValue, logKey, NEWS_FOR_MS } from '@biogas/core';
+import { type RawBuilder, sql } from 'kysely';
 import { isLive } from '../alerts/alertQueries';
 import type { AlertRow, Queries } from '../db/tables';
 import { listParameters } from '../readings/latestValues';
@@ -32,6 +33,11 @@ export type RecentAlert = Pick<AlertRow, 'id' | Exclude<(typeof COLUMNS)[number]
   key: string;
 };
 
+/** With the state written out, so that the partial index serves. */
+export function isRecentlyResolved(now: number): RawBuilder<boolean> {
+  return sql<boolean>`state = 'resolved' and "raisedAt" > ${now - NEWS_FOR_MS}`;
+}
+
 /** The alerts of these plants that anyone may still have to be told of. A deleted plant has none. */
 export async function findRecentAlerts(db: Queries, plantIds: string[], now: number): Promise<RecentAlert[]> {
   const raised = db
@@ -43,33 +49,9 @@ export async function findRecentAlerts(db: Queries, plantIds: string[], now: num
   // Two halves, so that each has its index.
   const rows = await raised
     .where(isLive)
-    .unionAll(raised.where('state', '=', 'resolved').where('raisedAt', '>', now - NEWS_FOR_MS))
+    .unionAll(raised.where(isRecentlyResolved(now)))
     .execute();
   return rows.map((row) => Object.assign(row, { key: logKey(row) }));
-}
-
-/** How many critical alerts are open and unanswered at a plant, for everyone or for one rule's owner. */
-export interface Unanswered {
-  orgId: string;
-  plantId: string;
-  plantName: string;
-  ownerId: string | null;
-  count: number;
-}
-
-export function findUnanswered(db: Queries, orgIds: string[], now: number): Promise<Unanswered[]> {
-  return db
-    .selectFrom('alerts')
-    .innerJoin('plants', 'plants.id', 'alerts.plantId')
-    .select((eb) => ['plants.orgId', 'plantId', 'name as plantName', 'ownerId', eb.fn.countAll<number>().as('count')])
-    .where('plants.orgId', 'in', orgIds)
-    .where('deletedAt', 'is', null)
-    .where(isLive)
-    .where((eb) => eb.and({ state: 'open', severity: 'critical', muted: 0 }))
-    .where('raisedAt', '<=', now)
-    .groupBy(['plants.orgId', 'plantId', 'name', 'ownerId'])
-    .orderBy('name')
-    .execute();
 }
 
 /** By parameter id, for those of the alerts' parameters that have one. */

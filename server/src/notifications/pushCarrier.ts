@@ -9,8 +9,8 @@ export function pushCarrier(services: Services): Carrier {
     way: 'push',
     limits: {
       perRequest: 100,
-      inAll: { requestsAtOnce: 8, perSecond: 600 },
-      forOne: { requestsAtOnce: 6, perSecond: 500 },
+      inAll: { requestsAtOnce: 10, perSecond: 600 },
+      forOne: { requestsAtOnce: 8, perSecond: 500 },
     },
     isResting: () => pushService.isResting(),
     send: (letters) => pushService.send(letters.map(alertMessage)),

@@ -3,7 +3,7 @@ import type { Job } from '../jobs';
 import type { Services } from '../services';
 import type { Carrier, Delivery } from './carrier';
 import { Pace } from './pace';
-import { findCurrentValues, findRecentAlerts, findUnanswered, type RecentAlert, type Unanswered } from './plantAlerts';
+import { findCurrentValues, findRecentAlerts, type RecentAlert } from './plantAlerts';
 import { type Destination, findDestinations } from './recipients';
 import type { SentLogs } from './sentLogs';
 import { type Watch, Watchlist } from './watchlist';
@@ -13,6 +13,7 @@ const LONGEST_BACK_OFF_MS = 30 * SECOND;
 const AFTER_REFUSAL_MS = 10 * MINUTE;
 /** With nothing due, a plant is still looked at this often, so that its old alerts leave the log. */
 const TIDY_EVERY_MS = 10 * MINUTE;
+const READS_PER_REQUEST = 5;
 
 interface Outgoing {
   watch: Watch;
@@ -48,20 +49,16 @@ export class Sender implements Job {
     private readonly onResult: (plantId: string) => void,
   ) {
     this.name = `notices by ${carrier.way}`;
-    this.pace = new Pace(carrier.limits);
+    this.pace = new Pace(carrier.limits, services.clock);
   }
 
   /** Goes on until nothing is due or on its way. Requests overlap, so a slow answer holds up no other. */
   async run(stopping: AbortSignal): Promise<void> {
-    const { db, clock } = this.services;
     try {
       while (!stopping.aborted) {
-        if (this.watchlist.hasStrangers) await this.watchlist.placeStrangers(db.read);
-        const now = clock.now();
-        const watches = this.watchlist.take(now, (orgId) => this.room(now, orgId));
-        if (watches.length > 0) await this.sendRound(watches);
-        else if (this.requests.size > 0) await this.pause();
-        else if (!this.watchlist.hasStrangers) break;
+        if (await this.sendNext()) continue;
+        if (this.requests.size === 0) break;
+        await this.pause();
       }
     } finally {
       await Promise.all(this.requests);
@@ -81,37 +78,59 @@ export class Sender implements Job {
     }).finally(() => clearTimeout(timer));
   }
 
-  private room(now: number, orgId?: string): number {
-    return this.carrier.isResting?.() ? 0 : this.pace.room(now, orgId);
+  /** How many more messages the request that is being filled may take, in all or for one organisation. */
+  private room(batch: Outgoing[], orgId?: string): number {
+    if (this.carrier.isResting?.()) return 0;
+    const inAll = this.pace.room() - batch.length;
+    if (orgId === undefined) return inAll;
+    return Math.max(0, Math.min(inAll, this.pace.room(orgId) - batch.filter(({ to }) => to.orgId === orgId).length));
+  }
+
+  /** Fills one request and sends it off. False if there was no plant to look at. */
+  private async sendNext(): Promise<boolean> {
+    const { db, clock } = this.services;
+    const batch: Outgoing[] = [];
+    let reads = 0;
+    try {
+      // With other requests unanswered the service is slow, and a half-empty one would waste a place.
+      do {
+        while (this.watchlist.hasStrangers) await this.watchlist.placeStrangers(db.read);
+        const watches = this.watchlist.take(clock.now(), (orgId) => this.room(batch, orgId));
+        if (watches.length === 0) break;
+        await this.fill(batch, watches);
+      } while (++reads < READS_PER_REQUEST && this.requests.size > 0);
+    } finally {
+      if (batch.length > 0) this.dispatch(batch);
+    }
+    return reads > 0;
   }
 
   /** Reads everything afresh, so that access and answers hold at the moment of sending. */
-  private async sendRound(watches: Watch[]): Promise<void> {
+  private async fill(batch: Outgoing[], watches: Watch[]): Promise<void> {
     const { db, clock, config } = this.services;
     const plantIds = watches.map(({ id }) => id);
     const orgIds = [...new Set(watches.map(({ orgId }) => orgId))];
-    const [alerts, destinations, unanswered] = await Promise.all([
+    const [alerts, destinations] = await Promise.all([
       findRecentAlerts(db.read, plantIds, clock.now()),
       findDestinations(db.read, config, orgIds, clock.now()),
-      findUnanswered(db.read, orgIds, clock.now()),
     ]).catch((error: unknown) => {
       for (const id of plantIds) this.watchlist.wake(id);
       throw error;
     });
     this.watchlist.noteAudiences(orgIds, destinations);
 
-    const now = clock.now();
-    const batch: Outgoing[] = [];
     for (const watch of watches) {
       const ofPlant = alerts.filter(({ plantId }) => plantId === watch.id);
-      const due = this.look(watch, ofPlant, destinations, now);
-      const taken = batch.filter(({ to }) => to.orgId === watch.orgId).length;
-      const room = Math.max(0, Math.min(this.room(now) - batch.length, this.room(now, watch.orgId) - taken));
-      batch.push(...due.slice(0, room));
-      if (due.length > room) this.watchlist.wake(watch.id);
+      const due = this.look(watch, ofPlant, destinations, clock.now());
+      const taken = due.slice(0, this.room(batch, watch.orgId));
+      for (const { lane } of taken) this.busyLanes.add(lane);
+      batch.push(...taken);
+      if (taken.length < due.length) this.watchlist.wake(watch.id);
     }
-    if (batch.length === 0) return;
-    const request = this.deliver(batch, unanswered, now).finally(() => {
+  }
+
+  private dispatch(batch: Outgoing[]): void {
+    const request = this.deliver(batch).finally(() => {
       this.requests.delete(request);
       this.nudge();
     });
@@ -134,9 +153,7 @@ export class Sender implements Job {
     for (const lane of watch.retries.keys()) if (!lanes.has(lane)) watch.retries.delete(lane);
     const ready = due.filter((outgoing) => this.isReady(outgoing, policy.waits));
 
-    const hasCritical = alerts.some(({ severity, state }) => severity === 'critical' && state !== 'resolved');
-    if (alerts.length === 0) this.watchlist.forget(watch);
-    else this.watchlist.sleep(watch, Math.min(policy.waits.nextEnd, now + TIDY_EVERY_MS), hasCritical);
+    this.watchlist.update(watch, alerts, Math.min(policy.waits.nextEnd, now + TIDY_EVERY_MS), now);
     const isCritical = ({ notice }: Outgoing): number => Number(notice.lead.severity === 'critical');
     return ready.sort((a, b) => isCritical(b) - isCritical(a));
   }
@@ -146,14 +163,15 @@ export class Sender implements Job {
     return !this.busyLanes.has(lane) && (retry?.what !== what || waits.isOver(retry.waitMs, retry.at));
   }
 
-  private async deliver(batch: Outgoing[], unanswered: Unanswered[], sentAt: number): Promise<void> {
-    const { db, log } = this.services;
-    for (const { lane } of batch) this.busyLanes.add(lane);
+  private async deliver(batch: Outgoing[]): Promise<void> {
+    const { db, clock, log } = this.services;
+    const sentAt = clock.now();
     const orgIds = batch.map(({ to }) => to.orgId);
-    const deliveries = await this.pace.during(orgIds, sentAt, async () => {
+    const deliveries = await this.pace.during(orgIds, async () => {
       const stillOut = batch.flatMap(({ notice }) => (notice.reason === 'still_out' ? notice.alerts : []));
       // A repeat without its value is better than none.
       const currentValues = await findCurrentValues(db.read, stillOut, sentAt).catch(() => new Map<string, number>());
+      const unanswered = new Map([...new Set(orgIds)].map((id) => [id, this.watchlist.unansweredIn(id)]));
       const context = { unanswered, currentValues };
       return this.carrier.send(batch.map(({ to, notice }) => ({ to, notice, words: wordsFor(to, notice, context) })));
     });

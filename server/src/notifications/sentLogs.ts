@@ -10,12 +10,9 @@ const NOTHING: SentLog = [];
 type Stored = { to: string[]; log: SentLog }[];
 
 function toStored(logs: Map<string, SentLog>): string {
-  const shared = new Map<string, Stored[number]>();
-  for (const [id, log] of logs) {
-    const text = JSON.stringify(log);
-    if (!shared.get(text)?.to.push(id)) shared.set(text, { to: [id], log });
-  }
-  return JSON.stringify([...shared.values()]);
+  const shared = new Map<SentLog, string[]>();
+  for (const [id, log] of logs) if (!shared.get(log)?.push(id)) shared.set(log, [id]);
+  return JSON.stringify([...shared].map(([log, to]): Stored[number] => ({ to, log })));
 }
 
 /**
@@ -25,6 +22,8 @@ function toStored(logs: Map<string, SentLog>): string {
 export class SentLogs {
   private readonly byPlant = new Map<string, Map<string, SentLog>>();
   private readonly unsaved = new Set<string>();
+  /** Destinations come one after another with the same addition to the same log, and then share the result. */
+  private lastAdded: { before: SentLog; addition: string; after: SentLog } | undefined;
 
   constructor(private readonly db: Database) {}
 
@@ -42,16 +41,25 @@ export class SentLogs {
   }
 
   add(plantId: string, to: Destination, alerts: { key: string }[], outcome: Outcome, at: number): void {
+    if (alerts.length === 0) return;
     const keys = alerts.map(({ key }) => key);
-    this.set(plantId, to.id, addToLog(this.of(plantId, to), keys, outcome, at));
+    const [before, addition] = [this.of(plantId, to), `${outcome} ${at} ${keys.join()}`];
+    if (this.lastAdded?.before !== before || this.lastAdded.addition !== addition) {
+      this.lastAdded = { before, addition, after: addToLog(before, keys, outcome, at) };
+    }
+    this.set(plantId, to.id, this.lastAdded.after);
   }
 
   /** Among the logs of one `way`, forgets every other destination and alert. */
   keepOnly(plantId: string, way: Way, destinations: Destination[], alerts: { key: string }[]): void {
     const ids = new Set(destinations.map(({ id }) => id));
     const keys = new Set(alerts.map(({ key }) => key));
+    const kept = new Map<SentLog, SentLog>();
     for (const [id, log] of this.byPlant.get(plantId) ?? []) {
-      if (id.startsWith(way)) this.set(plantId, id, ids.has(id) ? keepInLog(log, (key) => keys.has(key)) : NOTHING);
+      if (!id.startsWith(way)) continue;
+      const rest = kept.get(log) ?? keepInLog(log, (key) => keys.has(key));
+      kept.set(log, rest);
+      this.set(plantId, id, ids.has(id) ? rest : NOTHING);
     }
   }
 

@@ -1,5 +1,6 @@
 import type { PlantMessage } from '@biogas/core';
 import type { Queries } from '../db/tables';
+import type { RecentAlert } from './plantAlerts';
 import type { Destination } from './recipients';
 
 const PLANTS_PER_TURN = 25;
@@ -13,11 +14,21 @@ export interface Retry {
   waitMs: number;
 }
 
+/** The open critical alerts of one plant. */
+export interface Unanswered {
+  plantId: string;
+  plantName: string;
+  /** By the owner of their rule, or null for those that are plant-wide. */
+  counts: Map<string | null, number>;
+}
+
 /** A plant with alerts that someone may have to be told of. */
 export interface Watch {
   id: string;
   orgId: string;
   hasCritical: boolean;
+  /** As of the last look. */
+  unanswered?: Unanswered;
   lookedAt: number;
   /** When time alone makes something due. */
   nextAt: number;
@@ -81,13 +92,14 @@ export class Watchlist {
     for (const destination of destinations) byOrganisation.get(destination.orgId)?.push(destination);
     for (const [orgId, audience] of byOrganisation) {
       const [before, text] = [this.audiences.get(orgId)?.text, JSON.stringify(audience)];
+      if (before === text) continue;
       this.audiences.set(orgId, { size: audience.length, text });
-      if (before === undefined || before === text) continue;
+      if (before === undefined) continue;
       for (const watch of this.watches.values()) if (watch.orgId === orgId) this.wake(watch.id);
     }
   }
 
-  /** About as many plants as will fill one request. Each must be given back to `sleep`, `wake` or `forget`. */
+  /** About as many plants as will fill one request. Each must be given back to `update` or `wake`. */
   take(now: number, room: (orgId?: string) => number): Watch[] {
     for (const watch of this.watches.values()) {
       // A look that lies ahead means that the clock has been set back.
@@ -114,19 +126,27 @@ export class Watchlist {
     return taken;
   }
 
-  sleep(watch: Watch, nextAt: number, hasCritical: boolean): void {
-    watch.nextAt = nextAt;
+  /** Takes what a look has found. A plant with no recent alert leaves the list. */
+  update(watch: Watch, alerts: RecentAlert[], nextAt: number, now: number): void {
     // What has been heard since it was taken is newer than what was read.
-    watch.hasCritical = hasCritical || (this.isWaiting(watch) && watch.hasCritical);
-  }
-
-  forget(watch: Watch): void {
-    if (this.isWaiting(watch)) return;
+    const hasNews = this.waiting.get(watch.orgId)?.has(watch) ?? false;
+    const critical = alerts.filter(
+      ({ severity, state, muted }) => severity === 'critical' && state !== 'resolved' && !muted,
+    );
+    watch.hasCritical = critical.length > 0 || (hasNews && watch.hasCritical);
+    watch.nextAt = nextAt;
+    watch.unanswered = undefined;
+    for (const { state, raisedAt, plantId, plantName, ownerId } of critical) {
+      if (state !== 'open' || (raisedAt ?? Infinity) > now) continue;
+      const { counts } = (watch.unanswered ??= { plantId, plantName, counts: new Map() });
+      counts.set(ownerId, (counts.get(ownerId) ?? 0) + 1);
+    }
+    if (alerts.length > 0 || hasNews) return;
     this.watches.delete(watch.id);
     if (!this.orgIds.includes(watch.orgId)) this.audiences.delete(watch.orgId);
   }
 
-  private isWaiting(watch: Watch): boolean {
-    return this.waiting.get(watch.orgId)?.has(watch) ?? false;
+  unansweredIn(orgId: string): Unanswered[] {
+    return [...this.watches.values()].flatMap((watch) => (watch.orgId === orgId && watch.unanswered) || []);
   }
 }

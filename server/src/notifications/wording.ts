@@ -1,6 +1,7 @@
 import { alertPeak, alertTitle, type Notice, seesPlant, type Severity } from '@biogas/core';
-import type { RecentAlert, Unanswered } from './plantAlerts';
+import type { RecentAlert } from './plantAlerts';
 import type { Destination } from './recipients';
+import type { Unanswered } from './watchlist';
 
 const NAMED_AT_MOST = 3;
 const HEADINGS: Record<Severity, [one: string, several: string]> = {
@@ -17,17 +18,23 @@ export interface Words {
 }
 
 export interface Context {
-  unanswered: Unanswered[];
+  /** By organisation. */
+  unanswered: Map<string, Unanswered[]>;
   /** By parameter id. */
   currentValues: Map<string, number>;
 }
 
 /** It is worded when it is sent, so one that an outage delayed says what has happened since. */
-function describe(alert: RecentAlert, { reason, lead }: Notice<RecentAlert>, { currentValues }: Context): string {
+function describe(
+  alert: RecentAlert,
+  { reason, lead, alerts }: Notice<RecentAlert>,
+  { currentValues }: Context,
+): string {
   const title = alertTitle(alert);
   if (reason === 'still_out') {
     if (alert.peakValue === null) return title;
-    const value = alertPeak({ ...alert, peakValue: currentValues.get(alert.parameterId ?? '') ?? null });
+    const isFrozen = alerts.some(({ kind }) => kind === 'values_frozen');
+    const value = !isFrozen && alertPeak({ ...alert, peakValue: currentValues.get(alert.parameterId ?? '') ?? null });
     return `${title}, ${value ? `now ${value}` : 'no current value'}`;
   }
   const peak = alert === lead && alertPeak(alert);
@@ -52,13 +59,10 @@ function bodyOf(notice: Notice<RecentAlert>, context: Context): string {
 /** Apple keeps only the last push for a phone that is out of reach, so each one names what it might take the place of. */
 function plantsAlsoUnanswered(to: Destination, { lead, alerts }: Notice<RecentAlert>, context: Context): string[] {
   const included = alerts.filter(({ severity, state }) => severity === 'critical' && state === 'open').length;
-  const plants = new Map<string, { name: string; count: number }>();
-  for (const { orgId, plantId, plantName, ownerId, count } of context.unanswered) {
-    if (orgId !== to.orgId || !seesPlant(to, plantId) || (ownerId ?? to.memberId) !== to.memberId) continue;
-    const before = plants.get(plantId)?.count ?? (plantId === lead.plantId ? -included : 0);
-    plants.set(plantId, { name: plantName, count: before + count });
-  }
-  return [...plants.values()].flatMap(({ name, count }) => (count > 0 ? [name] : []));
+  const isLeftOut = ({ plantId, counts }: Unanswered): boolean =>
+    (counts.get(null) ?? 0) + (counts.get(to.memberId) ?? 0) > (plantId === lead.plantId ? included : 0);
+  const plants = context.unanswered.get(to.orgId) ?? [];
+  return plants.filter((plant) => isLeftOut(plant) && seesPlant(to, plant.plantId)).map(({ plantName }) => plantName);
 }
 
 export function wordsFor(to: Destination, notice: Notice<RecentAlert>, context: Context): Words {

@@ -178,11 +178,13 @@ describe('in a storm', () => {
     const { push, server, plants, neighbour, calmPlant } = await storm();
     const answers = [];
     push.onRequest = () => new Promise((answer) => answers.push(answer));
-    for (const plant of plants) await plant.send({ CH4: 0 });
-    await until(() => answers.length === 6);
+    for (const [index, plant] of plants.entries()) {
+      await plant.send({ CH4: 0 });
+      await until(() => answers.length === Math.min(index + 1, 8));
+    }
     await calmPlant.send({ CH4: 0 });
-    await until(() => answers.length === 7);
-    expect(push.requests[6].body).toMatchObject([{ to: neighbour.phone }]);
+    await until(() => answers.length === 9);
+    expect(push.requests[8].body).toMatchObject([{ to: neighbour.phone }]);
     push.onRequest = () => undefined;
     for (const answer of answers) answer();
     await server.advance();

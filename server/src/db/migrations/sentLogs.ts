@@ -75,7 +75,12 @@ export async function createSentLogs(db: Kysely<unknown>): Promise<void> {
     .alterTable('sessions')
     .addColumn('criticalAlerts', 'integer', (column) => column.notNull().defaultTo(0))
     .execute();
-  await schema.createIndex('alertsByRaising').on('alerts').columns(['plantId', 'raisedAt']).execute();
+  await schema
+    .createIndex('resolvedAlertsByRaising')
+    .on('alerts')
+    .columns(['plantId', 'raisedAt'])
+    .where(sql<boolean>`state = 'resolved'`)
+    .execute();
   await schema.createIndex('pushTicketsBySession').on('pushTickets').column('sessionId').execute();
   await schema
     .createTable('sentLogs')
