@@ -39,6 +39,10 @@ for (const viewport of [
         await check(page, screen, text);
       }
 
+      await open('Live');
+      await button(page, 'Mute alerts').click();
+      await check(page, 'Muting', 'Includes data loss');
+
       await open('Plant set-up');
       await button(page, /^Replace key/).click();
       await check(page, 'A question', 'Replace the ingest key?');

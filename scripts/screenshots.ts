@@ -51,10 +51,14 @@ async function takeStrips(page: Page): Promise<Record<string, Buffer[]>> {
     return page.screenshot();
   }
 
-  // The demo's H₂S is critical within a minute.
-  await button(/^New critical alert/).waitFor({ timeout: 2 * MINUTE });
-  await button(/^Dismiss/).click();
-  const plants = await shoot(shown('Below optimal'));
+  // The demo's H₂S is critical within a minute, and its trip is already under way.
+  await button(/^Acknowledge Hydrogen.* 3/).waitFor({ timeout: 2 * MINUTE });
+  const dismiss = button(/^Dismiss/);
+  do {
+    await dismiss.click();
+    await page.waitForTimeout(SETTLE_MS);
+  } while (await dismiss.isVisible());
+  const plants = await shoot(shown('Needs attention'));
   await button(/^Show map/).click();
   const map = await shoot(button(/^Zoom in/));
   await button(/^Show list/).click();
@@ -70,23 +74,43 @@ async function takeStrips(page: Page): Promise<Record<string, Buffer[]>> {
   await button(/^Done/).click();
   const history = await shoot(shown('Time in range'));
 
+  await tab(/^Live/).click();
+  await button(/^Mute alerts/).click();
+  await button(/^What/).click();
+  await page.getByRole('radio', { name: /^Hydrogen/ }).click();
+  await page.getByRole('radio', { name: '4 h' }).click();
+  await page.getByLabel('Reason').fill('Changing the carbon filter');
+  const muting = await shoot(shown('Mute for 4 h'));
+  await button(/^Cancel/).click();
+  await button(/^Back/).click();
+  await button(/^Mill Brook/).click();
+  const muted = await shoot(shown('Whole plant muted'));
+
   await tab(/^Alerts/).click();
-  const inbox = await shoot(button(/^Acknowledge Methane/));
+  const inbox = await shoot(button(/^Acknowledge all/));
   await page
-    .getByRole('article', { name: /^Methane/ })
+    .getByRole('article', { name: /alerts at North Quay/ })
     .getByRole('button')
     .first()
     .click();
+  const trip = await shoot(shown('Oldest first'));
+  await button(/^Pressure/).click();
   const alert = await shoot(page.getByRole('img', { name: /^Chart of/ }));
+  await button(/^Back/).click();
   await page.context().setOffline(true);
   await shown('You are offline').waitFor({ timeout: MINUTE });
-  await page.getByLabel('Note (optional)').fill('Checking the membranes');
-  await button(/^Acknowledge$/).click();
+  await page.getByLabel('Note (optional)').fill('Restarting the compressor');
+  await button(/^Acknowledge all \d+$/).click();
   await shown('Waiting to send').waitFor();
   await button(/^Back/).click();
   const waiting = await shoot(shown('Waiting to send'));
 
-  return { overview: [plants, live, alert, dashboard], acknowledging: [inbox, waiting], comparing: [history, map] };
+  return {
+    overview: [plants, live, alert, dashboard],
+    acknowledging: [inbox, trip, waiting],
+    muting: [muting, muted],
+    comparing: [history, map],
+  };
 }
 
 const url = await startDemo();
