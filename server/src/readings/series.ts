@@ -71,13 +71,16 @@ export async function scanReadings(
     }
   });
 
+  // With stale statistics PostgreSQL sorts the whole range for each page, so a page asks for little more than it needs.
+  let reachMs = Infinity;
   for (let from = span.from; ;) {
+    const asked = { from, to: Math.min(span.to, from + reachMs) };
     const page = db
       .selectFrom('readings')
       .select(['ts as key', 'data'])
       .where('plantSeq', '=', plantSeq)
       .where('ts', '>=', from)
-      .where('ts', '<', span.to)
+      .where('ts', '<', asked.to)
       .orderBy('ts')
       .limit(ROWS_PER_PAGE);
     const rowCount = await visitRows(db, page, (ts, view, start, end) => {
@@ -90,6 +93,8 @@ export async function scanReadings(
       });
       from = ts + 1;
     });
-    if (rowCount < ROWS_PER_PAGE || isDone()) return;
+    if (rowCount < ROWS_PER_PAGE) from = asked.to;
+    if (from >= span.to || isDone()) return;
+    reachMs = Math.ceil((from - asked.from) * (rowCount < ROWS_PER_PAGE ? 4 : 1.2));
   }
 }

@@ -231,6 +231,13 @@ describe('history', () => {
     expect(points.filter(({ afterGap }) => afterGap).map(({ ts }) => ts)).toEqual([iso(from + 12 * HOUR)]);
   });
 
+  it('counts every reading once, however unevenly they fall across its pages', async () => {
+    const { plant, inputs, now } = await setUp();
+    const burst = (ago, step) => every(step, now - ago, now - ago + 2499 * step, () => ({ CH4: 97 }));
+    await plant.sendAll([...burst(3 * HOUR, 1), ...burst(2 * HOUR, 1000), ...burst(MINUTE, 7)]);
+    expect((await plant.history(inputs.CH4, now - 4 * HOUR, now)).stats.count).toBe(7500);
+  });
+
   it('refuses a range that is backwards or over a year, and another plant’s parameter', async () => {
     const { admin, plant, inputs, now } = await setUp();
     await expect(plant.history(inputs.CH4, now, now - 1)).rejects.toThrow(/422/);
