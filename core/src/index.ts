@@ -5,6 +5,7 @@ export * from './permissions';
 export * from './time';
 export * from './turns';
 export * from './alerts/attention';
+export * from './alerts/hold';
 export * from './alerts/rangeRules';
 export * from './alerts/ruleMachine';
 export * from './alerts/wording';

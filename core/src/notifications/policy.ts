@@ -1,9 +1,10 @@
 import { wasEndedByPerson } from '../alerts/attention';
+import { FURTHEST_AHEAD_MS } from '../alerts/hold';
 import { can, seesPlant } from '../permissions';
 import type { Member } from '../schemas/accounts';
 import type { Alert } from '../schemas/alerts';
 import type { Severity } from '../schemas/rules';
-import { DAY, HOUR, MINUTE, SECOND } from '../time';
+import { DAY, HOUR, MINUTE } from '../time';
 import { logKey, type SentLog } from './sentLog';
 import { Waits } from './waits';
 
@@ -15,8 +16,6 @@ export const OFF_CALL_AFTER_MS = 15 * MINUTE;
 export const OUT_OF_REACH_AFTER_MS = MINUTE;
 /** After this, only a critical alert that is still open is worth telling. */
 export const NEWS_FOR_MS = DAY;
-/** Above the hold on a backlog's alert. One raised much further ahead means that the clock has been set back. */
-const LONGEST_HOLD_MS = 45 * SECOND;
 
 /** Times are epoch milliseconds. */
 export interface AlertFacts extends Pick<Alert, 'id' | 'severity' | 'state' | 'resolution' | 'ownerId' | 'coveredBy'> {
@@ -92,7 +91,7 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
     this.alerts = alerts
       .filter((alert): alert is Raised<A> => alert.raisedAt !== null && !alert.muted)
       .filter(({ coveredBy, ownerId }) => coveredBy === null || ownerId !== null)
-      .filter(({ raisedAt }) => waits.isOver(LONGEST_HOLD_MS, raisedAt - LONGEST_HOLD_MS))
+      .filter(({ raisedAt }) => waits.isOver(FURTHEST_AHEAD_MS, raisedAt - FURTHEST_AHEAD_MS))
       .sort((a, b) => a.startedAt - b.startedAt || (a.id < b.id ? -1 : 1));
     this.byKey = new Map(this.alerts.map((alert) => [logKey(alert), alert]));
 

@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '../time';
 
 /*
  * A gateway's clock and the server's can each be wrong, and can each jump. These rules cover that:
- * 1. Nothing runs ahead of the server. A stamp that leads it a little counts from the reading's arrival.
+ * 1. Nothing runs ahead of the server. Stamps that lead it a little are moved back, the newest to its arrival.
  * 2. A stamp that leads it by much is refused. One that is stored already is not current.
  * 3. A stamp in the future never holds back a current one.
  * 4. A collector none of whose readings can be used is as good as silent.
@@ -22,9 +22,9 @@ export function isAhead(stamp: number, now: number): boolean {
   return stamp - now > CLOCK_SKEW_MS;
 }
 
-/** The time by which tiles, rules and alerts take a reading that arrives now. */
-export function countsFrom(stamp: number, now: number): number {
-  return isAhead(stamp, now) ? now : stamp;
+/** What to take off the stamps of a request whose newest is `stamp`, for the times that tiles, rules and alerts go by. */
+export function leadOver(stamp: number, now: number): number {
+  return isAhead(stamp, now) ? stamp - now : 0;
 }
 
 export function isFarAhead(stamp: number, now: number): boolean {

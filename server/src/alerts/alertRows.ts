@@ -17,6 +17,7 @@ const BLANK: Omit<AlertRow, 'id' | 'orgId' | 'plantId' | 'kind' | 'subjectId' | 
     condition: null,
     low: null,
     high: null,
+    slot: null,
     cause: null,
     state: 'open',
     late: 0,
@@ -60,11 +61,21 @@ export function ofParameter({
 /** What an alert copies from its rule. */
 export function ofRule(parameter: ParameterRow, rule: RuleRow): Omit<AlertOpening, 'startedAt' | 'openedAt'> {
   const { id: subjectId, ownerId, condition, low, high, severity } = rule;
-  return { ...ofParameter(parameter), kind: 'threshold', subjectId, ownerId, condition, low, high, severity };
+  return {
+    ...ofParameter(parameter),
+    kind: 'threshold',
+    slot: parameter.slot,
+    subjectId,
+    ownerId,
+    condition,
+    low,
+    high,
+    severity,
+  };
 }
 
 export function toAlert(row: AlertRow, plantName: string): Alert {
-  const { orgId, subjectId, openedAt, anchorTs, resolvedBy, ackReadingTs, ...shown } = row;
+  const { orgId, subjectId, openedAt, anchorTs, slot, resolvedBy, ackReadingTs, ...shown } = row;
   return {
     ...shown,
     plantName,

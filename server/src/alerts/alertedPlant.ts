@@ -1,9 +1,10 @@
 import type { RuleState } from '@biogas/core';
 import type { AlertRow, Flag, MuteRow, PlantRow } from '../db/tables';
+import { parameterClock, type Signal } from '../readings/signal';
 
 interface AlertedParameter {
   alwaysNotify: Flag;
-  signal: { ts: number };
+  signal: Signal;
 }
 
 /** What the ledger needs to know of a plant. The monitor keeps it in memory. */
@@ -21,4 +22,11 @@ export interface AlertedPlant {
 export function isRecovering(plant: AlertedPlant, { subjectId }: AlertRow): boolean {
   const state = plant.rules.get(subjectId)?.state;
   return state?.phase === 'alerting' && state.backSince !== null;
+}
+
+/** The time of the newest reading that someone who looked `agoMs` ago can have seen. Null but for a rule's live alert. */
+export function newestSeen(plant: AlertedPlant, alert: AlertRow, agoMs: number, now: number): number | null {
+  const signal = plant.parametersById.get(alert.parameterId)?.signal;
+  if (!signal || alert.kind !== 'threshold' || alert.resolvedAt !== null) return null;
+  return Math.max(alert.startedAt, Math.min(signal.ts, parameterClock(signal, now) - agoMs));
 }

@@ -1,14 +1,26 @@
-import { type AlertChange, covers, needsAttention, type PlantMessage, type Resolution } from '@biogas/core';
+import {
+  type AlertChange,
+  covers,
+  endOfHold,
+  isHeld,
+  needsAttention,
+  type PlantMessage,
+  type Resolution,
+} from '@biogas/core';
 import { type AcknowledgementRow, type AlertRow, flag, type Queries } from '../db/tables';
-import { type AlertedPlant, isRecovering } from './alertedPlant';
+import { type AlertedPlant, isRecovering, newestSeen } from './alertedPlant';
 import { type AlertOpening, newAlertRow } from './alertRows';
 import { LedgerChanges, type NewEntry } from './ledgerChanges';
-import { isMuted } from './mutes';
+import { isInForce, wasInForce } from './mutes';
 
 /** Who acknowledged an alert, and how. */
 export type Answer = Omit<AcknowledgementRow, 'alertId' | 'position' | 'type' | 'at'>;
 
 const DELETED_NAME = 'Deleted account';
+
+function differs(alert: AlertRow, update: Partial<AlertRow>): boolean {
+  return (Object.keys(update) as (keyof AlertRow)[]).some((column) => update[column] !== alert[column]);
+}
 
 /**
  * The only writer of alerts, for one transaction. Whoever opens, changes or ends an alert says what
@@ -56,16 +68,16 @@ export class Ledger {
   amend(plant: AlertedPlant, alert: AlertRow, update: Partial<AlertRow>, change: AlertChange = 'updated'): void {
     const next = { ...alert, ...update };
     const hasEnded = next.resolvedAt !== null;
-    const isEnding = hasEnded && next.resolvedAt !== alert.resolvedAt;
-    if (isEnding) Object.assign(next, this.muting(plant, next));
     // One that ends while it is being held back was never news.
-    if (hasEnded && alert.resolvedAt === null && (next.raisedAt ?? 0) > this.now) next.raisedAt = null;
+    if (hasEnded && alert.resolvedAt === null && isHeld(next.raisedAt, this.now)) next.raisedAt = null;
+    if (hasEnded && next.raisedAt === null && next.resolvedAt !== alert.resolvedAt)
+      Object.assign(next, this.muting(plant, next));
     next.state = hasEnded ? 'resolved' : next.ackAt === null ? 'open' : 'acknowledged';
     next.needsAttention = flag(needsAttention(next, this.now));
 
     if (!hasEnded) plant.liveAlerts.set(alert.subjectId, alert);
     else if (plant.liveAlerts.get(alert.subjectId) === alert) plant.liveAlerts.delete(alert.subjectId);
-    if ((Object.keys(next) as (keyof AlertRow)[]).every((column) => next[column] === alert[column])) return;
+    if (!differs(alert, next)) return;
     this.changes.add(plant, alert, hasEnded && alert.resolvedAt === null ? 'resolved' : change);
     Object.assign(alert, next);
   }
@@ -84,16 +96,16 @@ export class Ledger {
   acknowledge(plant: AlertedPlant, alert: AlertRow, answer: Answer): void {
     this.addEntry(plant, alert, { ...answer, type: 'acknowledged', at: this.now }, 'acknowledged');
     if (alert.ackAt !== null) return;
-    const newestTs = plant.parametersById.get(alert.parameterId)?.signal.ts ?? -Infinity;
-    const isLiveBreach = alert.kind === 'threshold' && alert.resolvedAt === null && Number.isFinite(newestTs);
-    if (isLiveBreach && alert.severity === 'critical' && answer.tappedAt !== null) this.answeredLate.push(alert);
+    const ackReadingTs = newestSeen(plant, alert, this.now - (answer.tappedAt ?? this.now), this.now);
+    if (ackReadingTs !== null && alert.severity === 'critical' && answer.tappedAt !== null)
+      this.answeredLate.push(alert);
     this.amend(plant, alert, {
       ackBy: answer.byId,
       ackByName: answer.byName,
       ackAt: this.now,
       ackTappedAt: answer.tappedAt,
       ackNote: answer.note,
-      ackReadingTs: isLiveBreach ? Math.min(newestTs, answer.tappedAt ?? Infinity) : null,
+      ackReadingTs,
     });
   }
 
@@ -134,12 +146,12 @@ export class Ledger {
       const isOut = !isRecovering(plant, alert);
       const coveredBy = isOut && !covered.has(alert) ? null : alert.coveredBy;
       const comesOut = muted < alert.muted || coveredBy !== alert.coveredBy || (isOut && alert.raisedAt === null);
-      if (comesOut) {
-        const raisedAt = Math.max(this.now, alert.raisedAt ?? 0);
-        this.amend(plant, alert, { muted, alwaysNotify, coveredBy, raisedAt, late: 0 });
-      } else if (muted !== alert.muted || alwaysNotify !== alert.alwaysNotify) {
-        this.amend(plant, alert, { muted, alwaysNotify });
-      }
+      const heldUntil = endOfHold(plant.parametersById.get(alert.parameterId)?.signal.ts ?? -Infinity, this.now);
+      const update: Partial<AlertRow> = { muted, alwaysNotify, coveredBy };
+      if (comesOut) Object.assign(update, { late: 0, raisedAt: Math.max(this.now, alert.raisedAt ?? 0) });
+      // Its backlog has caught up, so the long hold is no longer needed.
+      if (isHeld(alert.raisedAt, this.now)) update.raisedAt = Math.min(alert.raisedAt ?? heldUntil, heldUntil);
+      if (differs(alert, update)) this.amend(plant, alert, update);
     }
   }
 
@@ -184,11 +196,15 @@ export class Ledger {
     return this.changes.save();
   }
 
-  /** An alert that has ended is muted if it was so at its end. */
-  private muting(plant: AlertedPlant, alert: AlertRow): Pick<AlertRow, 'muted' | 'alwaysNotify'> {
-    const alwaysNotify = plant.parametersById.get(alert.parameterId)?.alwaysNotify ?? 0;
-    const at = Math.min(this.now, alert.resolvedAt ?? Infinity);
-    return { alwaysNotify, muted: flag(!alwaysNotify && isMuted(plant.mutes, alert.parameterId, at)) };
+  /** For a live alert, or one that ended before it was known, which is muted if it was so at its end. */
+  private muting(plant: AlertedPlant, { parameterId, resolvedAt }: AlertRow): Pick<AlertRow, 'muted' | 'alwaysNotify'> {
+    const alwaysNotify = plant.parametersById.get(parameterId)?.alwaysNotify ?? 0;
+    const isMuted = plant.mutes.some(
+      (mute) =>
+        (mute.parameterId ?? parameterId) === parameterId &&
+        (resolvedAt === null ? isInForce(mute, this.now) : wasInForce(mute, resolvedAt)),
+    );
+    return { alwaysNotify, muted: flag(isMuted && !alwaysNotify) };
   }
 
   /** Gives the live warnings that a live critical alert covers. They take its acknowledgement too. */

@@ -1,11 +1,13 @@
 import { LATE_ATTENTION_MS, type Mute, toIso } from '@biogas/core';
 import type { MuteRow, Queries } from '../db/tables';
 
-/** An alert with no parameter, such as data loss, is muted only with its whole plant. */
-export function isMuted(mutes: readonly MuteRow[], parameterId: string | null, at: number): boolean {
-  return mutes.some(
-    (mute) => (mute.parameterId ?? parameterId) === parameterId && mute.startedAt <= at && at < mute.until,
-  );
+/** It does not go by the start or an early end, which the server's clock can be set back past. */
+export function isInForce({ until, endedByName }: MuteRow, now: number): boolean {
+  return endedByName === null && now < until;
+}
+
+export function wasInForce({ startedAt, until }: MuteRow, at: number): boolean {
+  return startedAt <= at && at < until;
 }
 
 export function toMute({ byId, endedById, endedByName, ...row }: MuteRow): Mute {

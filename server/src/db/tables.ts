@@ -171,6 +171,8 @@ export interface AlertRow {
   condition: Condition | null;
   low: number | null;
   high: number | null;
+  /** The channel of the tag whose readings raised it. */
+  slot: number | null;
   cause: string | null;
   severity: Severity;
   state: AlertState;

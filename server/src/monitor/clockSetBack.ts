@@ -1,7 +1,14 @@
-import { isAhead, isFarAhead, staleAfterMs } from '@biogas/core';
+import { HOUR, isAhead, isFarAhead, staleAfterMs } from '@biogas/core';
 import { toReadingMessage } from '../readings/signal';
 import type { Commit } from './commit';
 import { type PlantState, setRuleState } from './plantState';
+
+/** Stamps that are stored already reach to `until`, and new ones will fall among them. */
+export function noteMixedClocks({ memory }: PlantState, now: number, until: number): void {
+  const earlier = memory.mixedClocks;
+  const { from, to } = earlier && earlier.to > now - HOUR ? earlier : { from: now, to: now };
+  memory.mixedClocks = { from: Math.min(from, now), to: Math.max(to, until) };
+}
 
 export function wasClockSetBack({ memory }: PlantState, now: number): boolean {
   return memory.lastContactAt !== null && isFarAhead(Math.max(memory.lastContactAt, memory.lastReadingAt ?? 0), now);
@@ -20,6 +27,7 @@ export function redate(commit: Commit, plant: PlantState): void {
 
   for (const { signal, parameter } of plant.channels) {
     if (!isAhead(signal.ts, now)) continue;
+    noteMixedClocks(plant, now, signal.stamp);
     signal.stamp = signal.ts = asOld(signal.ts, parameter?.intervalMin);
     signal.usableTs = Math.min(signal.usableTs, signal.ts);
     signal.usableArrivedAt = Math.min(signal.usableArrivedAt, now);
@@ -34,6 +42,7 @@ export function redate(commit: Commit, plant: PlantState): void {
   for (const field of ['lastContactAt', 'lostAt', 'recoveredAt', 'staleSince', 'unusableSince'] as const) {
     memory[field] &&= Math.min(memory[field], now);
   }
+  if (memory.steady) memory.steady.until = Math.min(memory.steady.until, now);
   if (memory.refusal) memory.refusal.at = Math.min(memory.refusal.at, now);
   memory.timersRanUntil = asOld(memory.timersRanUntil);
   commit.announceChange(row.id, 'plant');

@@ -12,6 +12,8 @@ import type { PlantState } from './plantState';
 const SAVE_STATES = new Upsert('plantStates', ['plantSeq'], ['memory', 'signals']);
 const SAVE_PAGES = new Upsert('signalPages', ['plantSeq', 'page'], ['data']);
 
+export type Moment = Pick<Commit, 'now' | 'listeningSince'>;
+
 /** Collects what a transaction does to its plants, writes it in few statements, and says what to publish. */
 export class Commit {
   readonly rows: RowWriter;

@@ -1,7 +1,6 @@
-import { type CollectorMessage, countsFrom, DAY, LIMITS, matchKey, MINUTE, supersedes } from '@biogas/core';
+import { type CollectorMessage, DAY, leadOver, LIMITS, matchKey, MINUTE, raisedAt, supersedes } from '@biogas/core';
 import type { Commit } from './commit';
 import type { PlantState, WatchedEquipment } from './plantState';
-import { raisedAt } from './thresholds';
 
 const UNKNOWN_NAMES_KEPT = 20;
 // Clients age a tile by its report, so they must hear of fresh ones, but not of each.
@@ -27,7 +26,7 @@ function followFault({ ledger, now }: Commit, plant: PlantState, item: WatchedEq
     return ledger.resolve(plant, item.id, ts, 'fault_cleared');
   }
   memory.faultyEquipmentIds.push(item.id);
-  const times = { startedAt: ts, openedAt: ts, raisedAt: raisedAt({ intervalMin: null }, ts, now) };
+  const times = { startedAt: ts, openedAt: ts, raisedAt: raisedAt(ts, now) };
   ledger.open(plant, {
     kind: 'equipment_fault',
     subjectId: item.id,
@@ -44,7 +43,7 @@ export function takeEquipment(
   warnings: Set<string>,
 ): void {
   const { memory, row } = plant;
-  const ts = countsFrom(message.ts, commit.now);
+  const ts = message.ts - leadOver(message.ts, commit.now);
   for (const { name, status } of message.equipment) {
     const item = plant.equipment.get(matchKey(name));
     if (!item) {

@@ -10,13 +10,13 @@ const subjectOf = ({ row }: PlantState): string => `${row.id} frozen`;
 /** Call when a parameter's newest value differs from the one before. */
 export function noteChange({ memory }: PlantState, { signal }: WatchedParameter, ts: number): void {
   signal.hasChanged = true;
-  memory.steady = { since: ts, until: ts, forMs: 0 };
+  memory.steady = { since: ts, until: Math.max(ts, memory.steady?.until ?? ts), forMs: 0 };
 }
 
 /** Call when it is the same. Only the plant's own data counts, so an outage adds little. */
 export function noteRepeat({ memory: { steady } }: PlantState, ts: number): void {
-  if (!steady || ts === steady.until) return;
-  steady.forMs += Math.min(Math.max(0, ts - steady.until), MAX_HOLD_MS);
+  if (!steady || ts <= steady.until) return;
+  steady.forMs += Math.min(ts - steady.until, MAX_HOLD_MS);
   steady.until = ts;
 }
 

@@ -2,7 +2,8 @@ import {
   type CollectorMessage,
   type CollectorReading,
   type CollectorRequest,
-  countsFrom,
+  isAhead,
+  leadOver,
   LIMITS,
   matchKey,
   qualityOf,
@@ -13,12 +14,19 @@ import {
 } from '@biogas/core';
 import { MAX_SLOT, type RowEntry } from '../readings/rowFormat';
 import { emptySignal, hasOwnReading, markUsable } from '../readings/signal';
+import { noteMixedClocks } from './clockSetBack';
 import type { Commit } from './commit';
 import { noteChange, noteRepeat } from './frozen';
 import { extendSpans, type LateSpan } from './lateSpans';
 import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
 import { unmappedRoom } from './retagging';
 import { evaluateRules } from './thresholds';
+
+/** By the `matchKey` of each tag, since a request can carry the stamps of several clocks. Undefined where none leads. */
+function leadsOf({ messages }: CollectorRequest, now: number): Map<string, number> | undefined {
+  if (!isAhead(messages.at(-1)?.ts ?? now, now)) return undefined;
+  return new Map(messages.flatMap(({ ts, readings }) => readings.map(({ tag }) => [matchKey(tag), leadOver(ts, now)])));
+}
 
 /** Takes the readings of one collector request: stores each, moves tiles and runs rules. */
 export class Intake {
@@ -31,12 +39,15 @@ export class Intake {
   /** By slot: the first readings of tags, where this request brought them. */
   readonly starts = new Map<number, number>();
   private unmappedRoom: number | undefined;
+  private readonly leads: Map<string, number> | undefined;
 
   constructor(
     private readonly commit: Commit,
     private readonly plant: PlantState,
     private readonly request: CollectorRequest,
-  ) {}
+  ) {
+    this.leads = leadsOf(request, commit.now);
+  }
 
   take({ ts, index, readings }: CollectorMessage): void {
     const entries = this.commit.rows.entriesAt(this.plant.cursor, ts);
@@ -71,21 +82,21 @@ export class Intake {
       signal.firstTs = stamp;
       this.starts.set(slot, stamp);
     }
-    const ts = countsFrom(stamp, now);
+    const ts = stamp - (this.leads?.get(matchKey(reading.tag)) ?? 0);
     const quality = parameter ? qualityOf(value, reading.quality, parameter.possible) : reading.quality;
     const usable = usableValue({ value, quality });
     const isNewest = supersedes(stamp, signal.stamp, now);
 
     if (isNewest) {
       const before = signal.value;
+      if (isAhead(signal.stamp, now) && stamp < signal.stamp) noteMixedClocks(plant, now, signal.stamp);
       signal.stamp = stamp;
       signal.ts = ts;
       signal.value = value;
       signal.quality = reading.quality;
       if (parameter) this.follow(parameter, usable, before);
     }
-    if (usable !== null && (isNewest || stamp > signal.usableTs))
-      markUsable(signal, Math.min(ts, signal.ts), usable, now);
+    if (usable !== null && (isNewest || stamp > signal.usableTs)) markUsable(signal, Math.min(ts, signal.ts), now);
 
     const isLate = !isNewest || ts < plant.memory.timersRanUntil;
     if (isLate && parameter?.rules.length) extendSpans(this.late, stamp, stamp).parameterIds.add(parameter.id);

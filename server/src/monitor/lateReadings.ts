@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import { HOUR, isAhead, SECOND, usableValue } from '@biogas/core';
+import { HOUR, SECOND, usableValue } from '@biogas/core';
 import type { AlertRow, Queries } from '../db/tables';
 import type { Job } from '../jobs';
 import { loadSeries, scanReadings, type Series } from '../readings/series';
 import { parameterClock } from '../readings/signal';
 import type { Services } from '../services';
 import type { Commit } from './commit';
-import { correctLog, coverLateWarnings } from './correctLog';
+import { coverLateWarnings, LogCorrection } from './correctLog';
 import { joinSpanRows, type LateSpan } from './lateSpans';
 import { loadPlantState, type PlantState } from './plantState';
-import { earliestPendingStart, RuleReplay } from './ruleReplay';
+import { earliestPendingStart, leadOf, RuleReplay } from './ruleReplay';
 
 const SPANS_PER_RUN = 1000;
 const FIRST_LOOK_AHEAD_MS = HOUR;
@@ -33,7 +33,7 @@ async function readLogs(db: Queries, ruleIds: string[], from: number, to: number
 /** The replay of one run of late readings. It is read off the writer, and only its last stretch inside the commit. */
 class SpanReplay {
   private logs = new Map<string, AlertRow[]>();
-  /** By parameter: the newest reading that its rules have been shown. */
+  /** By parameter: the stamp of the newest reading that its rules have been shown. */
   private readonly readUntil = new Map<string, number>();
 
   private constructor(
@@ -48,15 +48,15 @@ class SpanReplay {
     series: Series[],
     span: LateSpan,
   ): Promise<SpanReplay | undefined> {
-    const watched = plant.parameters.filter(({ id, signal }) => span.parameterIds.has(id) && span.from <= signal.ts);
+    const watched = plant.parameters.filter(({ id, signal }) => span.parameterIds.has(id) && span.from <= signal.stamp);
     const rules = watched.flatMap((parameter) => parameter.rules);
     if (rules.length === 0) return undefined;
-    const from = Math.min(...rules.map((rule) => earliestPendingStart(rule, span.from)));
+    const from = Math.min(...rules.map((rule) => earliestPendingStart(rule, span.from - leadOf(plant, rule))));
     const ruleIds = rules.map(({ id }) => id);
     const logs = await readLogs(db, ruleIds, from, span.from);
     const replay = new SpanReplay(
       series.filter(({ id }) => watched.some((parameter) => parameter.id === id)),
-      rules.map((rule) => new RuleReplay(rule, span, logs.get(rule.id) ?? [])),
+      rules.map((rule) => new RuleReplay(rule, span, logs.get(rule.id) ?? [], leadOf(plant, rule))),
     );
     const newest = Math.max(...watched.map(({ signal }) => signal.ts));
     for (let ahead = FIRST_LOOK_AHEAD_MS; ; ahead *= 8) {
@@ -65,7 +65,7 @@ class SpanReplay {
     }
   }
 
-  /** False if the replay must be tried again later. */
+  /** False if a rule has changed meanwhile, so that the replay must start again. */
   async apply(commit: Commit, plant: PlantState): Promise<boolean> {
     const isAsReplayed = ({ rule }: RuleReplay): boolean => {
       const now = plant.rules.get(rule.id);
@@ -74,10 +74,8 @@ class SpanReplay {
       );
     };
     if (!this.replays.every(isAsReplayed)) return false;
-    const until = Math.max(...this.replays.map(({ stoppedAt }) => stoppedAt ?? Number.MAX_SAFE_INTEGER - 1));
+    const until = Math.max(...this.replays.map(({ stoppedAt }) => stoppedAt ?? Number.MAX_SAFE_INTEGER));
     await this.readTo(commit.trx, plant, until);
-    // Readings from a fast clock are stored ahead of where live rules took them, so the present cannot be replayed.
-    if (isAhead(plant.cursor.newestTs, commit.now) && this.running.length > 0) return false;
 
     for (const parameter of plant.parameters) {
       const alerts: AlertRow[] = [];
@@ -87,7 +85,7 @@ class SpanReplay {
         if (replay.stoppedAt === null)
           replay.finish(Math.max(parameter.signal.ts, parameterClock(parameter.signal, commit.now)));
         const log = (await commit.ledger.take(this.logs.get(rule.id) ?? [])).map(({ alert }) => alert);
-        alerts.push(...(await correctLog(commit, plant, rule, replay, log)));
+        alerts.push(...(await new LogCorrection(commit, plant, rule, replay, log).apply()));
       }
       coverLateWarnings(commit, plant, alerts);
     }
@@ -108,8 +106,10 @@ class SpanReplay {
 
     const reads = this.series.flatMap((series) => {
       const replays = running.filter(({ rule }) => rule.parameterId === series.id);
-      const after = this.readUntil.get(series.id) ?? Math.min(...replays.map((replay) => replay.from)) - 1;
-      const until = Math.min(to, plant.parametersById.get(series.id)?.signal.ts ?? -Infinity);
+      const leadMs = replays[0]?.leadMs ?? 0;
+      const { ts = -Infinity, stamp = ts } = plant.parametersById.get(series.id)?.signal ?? {};
+      const after = this.readUntil.get(series.id) ?? Math.min(...replays.map((replay) => replay.from)) + leadMs - 1;
+      const until = Math.min(to + leadMs, leadMs > 0 ? stamp : ts);
       return replays.length > 0 && after < until ? [{ series, replays, after, until }] : [];
     });
     if (reads.length === 0) return;

@@ -74,7 +74,7 @@ export class Monitor {
     // A mute may have ended, or an upgrade brought new rules, and nobody may be told before the ledger has looked.
     // If that cannot be stored now, the timers try again.
     const alerted = plants.filter(({ id }) => this.plants.get(id)?.liveAlerts.size);
-    await Promise.allSettled(alerted.map(({ id }) => this.enqueue({ plantId: id, run() {} })));
+    await Promise.allSettled(alerted.map(({ id }) => this.enqueueTimers(id)));
   }
 
   collectorOf(keyHash: string): Collector | undefined {
@@ -128,17 +128,19 @@ export class Monitor {
 
   private async runTimers(): Promise<void> {
     const now = this.clock.now();
-    const listeningSince = this.listeningSince(now);
+    const moment = { now, listeningSince: this.listeningSince(now) };
     const isDue = (plant: PlantState | null): boolean =>
       !plant ||
-      hasRuleTimerDue(plant, { now, listeningSince }) ||
+      hasRuleTimerDue(plant, moment) ||
       hasMuteEnded(plant, now) ||
       wasClockSetBack(plant, now) ||
-      isSilenceCheckDue(plant, now, listeningSince);
+      isSilenceCheckDue(plant, moment);
     const due = [...this.plants].filter(([, plant]) => isDue(plant));
-    await Promise.all(
-      due.map(([plantId]) => this.enqueue({ plantId, run: (commit, plant) => plant && runRuleTimers(commit, plant) })),
-    );
+    await Promise.all(due.map(([plantId]) => this.enqueueTimers(plantId)));
+  }
+
+  private enqueueTimers(plantId: string): Promise<void> {
+    return this.enqueue({ plantId, run: (commit, plant) => plant && runRuleTimers(commit, plant) });
   }
 
   private listeningSince(now: number): number {

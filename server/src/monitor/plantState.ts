@@ -9,6 +9,7 @@ import {
   type RuleLimits,
   ruleLimits,
   type RuleState,
+  type Span,
 } from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
 import { findRecentMutes } from '../alerts/mutes';
@@ -42,6 +43,8 @@ export interface PlantMemory {
   ruleStates: Record<string, RuleState>;
   /** The latest moment at which a rule's timer has ended, by its parameter's clock. */
   timersRanUntil: number;
+  /** The last time in which readings were stored under stamps from two clocks, and so not in their true order. */
+  mixedClocks: Span | null;
   /** When the newest mute to have ended did so, as far as that has been acted on. */
   mutesEndedAt: number;
   /** Parameters whose present silence has had its alert. */
@@ -122,6 +125,7 @@ export function readMemory(json: string | null | undefined): PlantMemory {
     frozenSince: null,
     ruleStates: {},
     timersRanUntil: 0,
+    mixedClocks: null,
     mutesEndedAt: 0,
     silentParameterIds: [],
     equipmentTs: {},

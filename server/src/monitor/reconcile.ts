@@ -6,7 +6,7 @@ import type { Commit } from './commit';
 import { forgetDeletedEquipment } from './equipmentReports';
 import { type PlantState, setRuleState, type WatchedRule } from './plantState';
 import { hasOtherValues, lendSignals, unmappedRoom } from './retagging';
-import { evaluateRule, runRuleTimers } from './thresholds';
+import { evaluateChangedRule, runRuleTimers } from './thresholds';
 
 /** Whether it is the same rule, with the same limits, on the same instrument's values. */
 function watchesTheSame(before: WatchedRule, after: WatchedRule): boolean {
@@ -50,9 +50,8 @@ export function reconcile(commit: Commit, before: PlantState | undefined, plant:
     const { signal, intervalMin, possible } = parameter;
     const latest = hasReported(signal) ? toLatest(signal, possible) : null;
     // A change of unit or capacity can make the newest value one that is possible.
-    const usable = latest && usableValue(latest);
-    const isMended = usable !== null && signal.usableTs < signal.ts;
-    if (isMended) markUsable(signal, signal.ts, usable, commit.now);
+    const isMended = latest !== null && usableValue(latest) !== null && signal.usableTs < signal.ts;
+    if (isMended) markUsable(signal, signal.ts, commit.now);
 
     const value = currentValue(latest, intervalMin, commit.now);
     if (value === null) continue;
@@ -61,7 +60,7 @@ export function reconcile(commit: Commit, before: PlantState | undefined, plant:
       // A rule that has seen this value must not see it again: resolving by hand waits for the next.
       const hasSeenValue = was?.enabled === 1 && !isMended && !hasOtherValues(was.parameter, parameter);
       const isUnchanged = hasSeenValue && isDeepStrictEqual(was.limits, rule.limits);
-      if (!isUnchanged) evaluateRule(commit, plant, rule, value);
+      if (!isUnchanged) evaluateChangedRule(commit, plant, rule, value);
     }
   }
   forgetDeletedEquipment(commit, plant);

@@ -1,7 +1,9 @@
 import {
   advanceRule,
+  CLOCK_SKEW_MS,
   IDLE,
   MINUTE,
+  type RuleLimits,
   type RuleState,
   type RuleStep,
   sameBounds,
@@ -10,7 +12,7 @@ import {
   wasEndedByPerson,
 } from '@biogas/core';
 import type { AlertRow } from '../db/tables';
-import type { WatchedRule } from './plantState';
+import type { PlantState, WatchedRule } from './plantState';
 
 export type ReplayedAlert = Pick<AlertRow, 'startedAt' | 'openedAt' | 'resolvedAt' | 'resolution'> & {
   peakValue: number;
@@ -20,13 +22,22 @@ export type ReplayedAlert = Pick<AlertRow, 'startedAt' | 'openedAt' | 'resolvedA
 export interface SettledAlert {
   alert: AlertRow;
   endsAt: number;
+  /** Whether it was raised by the limits and the tag that the rule has now. */
+  isComparable: boolean;
 }
 
-/** A person ended it, or its rule has changed since. */
+const delayOf = ({ openedAt, startedAt }: AlertRow): number => (openedAt - startedAt) / MINUTE;
+
+function isComparable(alert: AlertRow, rule: WatchedRule): boolean {
+  return sameBounds(alert, rule) && alert.slot === rule.parameter.slot;
+}
+
+/** A person ended it or answered it as over, or its rule has changed since. */
 export function isSettled(alert: AlertRow, rule: WatchedRule): boolean {
   if (alert.resolvedAt === null) return false;
-  const hadThisDelay = alert.openedAt - alert.startedAt === rule.delayMin * MINUTE;
-  return wasEndedByPerson(alert) || !hadThisDelay || !sameBounds(alert, rule) || alert.severity !== rule.severity;
+  const wasAnsweredAsOver = alert.ackAt !== null && alert.ackReadingTs === null;
+  const hasThisRule = isComparable(alert, rule) && alert.severity === rule.severity && delayOf(alert) === rule.delayMin;
+  return wasEndedByPerson(alert) || wasAnsweredAsOver || !hasThisRule;
 }
 
 /** `log` is one rule's alerts, oldest first. */
@@ -34,13 +45,20 @@ export function settledAlerts(log: AlertRow[], rule: WatchedRule): SettledAlert[
   return log.flatMap((alert, index) => {
     // A person ends an alert by the server's clock, and the next can start earlier by a gateway's.
     const endsAt = Math.min(alert.resolvedAt ?? Infinity, (log[index + 1]?.startedAt ?? Infinity) - 1);
-    return isSettled(alert, rule) && endsAt >= alert.startedAt ? [{ alert, endsAt }] : [];
+    return isSettled(alert, rule) && endsAt >= alert.startedAt
+      ? [{ alert, endsAt, isComparable: isComparable(alert, rule) }]
+      : [];
   });
 }
 
 /** The earliest start of an excursion that a late reading at `ts` could join, unless that is in the log already. */
 export function earliestPendingStart(rule: WatchedRule, ts: number): number {
   return ts - rule.delayMin * MINUTE;
+}
+
+/** How far a steady clock's stamps lead the server. Of two clocks there is no telling which made a stamp. */
+export function leadOf({ memory: { mixedClocks } }: PlantState, { parameter: { signal } }: WatchedRule): number {
+  return mixedClocks && mixedClocks.to >= signal.ts ? 0 : signal.stamp - signal.ts;
 }
 
 /**
@@ -53,6 +71,9 @@ export class RuleReplay {
   /** Null until it has stopped. If it never does, it reaches the present, and `state` is the rule's. */
   stoppedAt: number | null = null;
   state: RuleState = IDLE;
+  /** The longest time without a reading since the rule was last idle. */
+  longestGapMs = 0;
+  private lastTs = NaN;
   private log: AlertRow[] = [];
   private acknowledgedAt: number[] = [];
   private settled: SettledAlert[] = [];
@@ -61,10 +82,13 @@ export class RuleReplay {
     readonly rule: WatchedRule,
     private readonly late: Span,
     log: AlertRow[],
+    /** How far the stored stamps lead the times by which the live rule took them. */
+    readonly leadMs: number,
   ) {
-    const touchedFrom = earliestPendingStart(rule, late.from);
-    const touched = log.find((alert) => !isSettled(alert, rule) && (alert.resolvedAt ?? Infinity) >= touchedFrom);
-    this.from = Math.min(touchedFrom, touched?.startedAt ?? Infinity);
+    const touchedFrom = earliestPendingStart(rule, late.from - leadMs);
+    const touched = log.find(({ resolvedAt }) => (resolvedAt ?? Infinity) >= touchedFrom);
+    // A lead is known only as well as the network's delay.
+    this.from = Math.min(touchedFrom, touched?.startedAt ?? Infinity) - (leadMs > 0 ? CLOCK_SKEW_MS : 0);
   }
 
   /** Gives it the rule's alerts, oldest first, as far as the readings that follow. People may have acted since the last. */
@@ -75,13 +99,17 @@ export class RuleReplay {
   }
 
   /** `value` is null unless the reading is usable. */
-  take(ts: number, value: number | null): void {
+  take(stamp: number, value: number | null): void {
+    const ts = stamp - this.leadMs;
     if (ts < this.from || this.stoppedAt !== null) return;
     this.endWithSettled(ts);
     const { state } = this;
     const isAcknowledged =
-      state.phase === 'alerting' && this.acknowledgedAt.some((at) => state.startedAt <= at && at < ts);
-    this.apply(stepRule(state, this.rule.limits, ts, value, isAcknowledged));
+      state.phase === 'alerting' && this.acknowledgedAt.some((at) => state.startedAt - CLOCK_SKEW_MS <= at && at < ts);
+    this.apply(stepRule(state, this.limitsAt(ts), ts, value, isAcknowledged));
+    const goesOn = state.phase !== 'idle' && this.state.phase !== 'idle' && state.startedAt === this.state.startedAt;
+    this.longestGapMs = goesOn ? Math.max(this.longestGapMs, ts - this.lastTs) : 0;
+    this.lastTs = ts;
 
     if (ts <= this.late.to || value === null || this.state.phase !== 'idle') return;
     const isLogged = this.log.some(({ startedAt, resolvedAt }) => startedAt <= ts && ts < (resolvedAt ?? Infinity));
@@ -91,7 +119,16 @@ export class RuleReplay {
   /** After the newest reading, lets the time since then pass. */
   finish(clock: number): void {
     this.endWithSettled(Infinity);
-    this.apply(advanceRule(this.state, this.rule.limits, clock));
+    this.apply(advanceRule(this.state, this.limitsAt(clock), clock));
+  }
+
+  /** A live alert keeps the delay under which it opened, though the rule's has been made longer since. */
+  private limitsAt(ts: number): RuleLimits {
+    const { limits } = this.rule;
+    const live = this.log.at(-1);
+    if (live?.resolvedAt !== null || delayOf(live) >= limits.delayMin) return limits;
+    const startedAt = this.state.phase === 'idle' ? ts : this.state.startedAt;
+    return ts >= live.startedAt && startedAt <= live.openedAt ? { ...limits, delayMin: delayOf(live) } : limits;
   }
 
   private endWithSettled(before: number): void {

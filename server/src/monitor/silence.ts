@@ -1,7 +1,6 @@
 import {
   isAsGoodAsSilent,
   isInGrace,
-  MINUTE,
   OFFLINE_AFTER_MS,
   plantStatusAt,
   silentAfterMs,
@@ -11,11 +10,9 @@ import {
 } from '@biogas/core';
 import { ofParameter } from '../alerts/alertRows';
 import { hasReported } from '../readings/signal';
-import type { Commit } from './commit';
+import type { Commit, Moment } from './commit';
 import { checkFrozen } from './frozen';
 import type { PlantState, WatchedParameter } from './plantState';
-
-const RECOVERY_GRACE_MS = 5 * MINUTE;
 
 /** Online, or behind by a steady few minutes, as with a slow clock. A backlog that is passing through is neither. */
 function isReporting({ memory, parameters }: PlantState, now: number): boolean {
@@ -67,7 +64,7 @@ export function noteUnusable(commit: Commit, plant: PlantState, cause: string): 
   if (memory.lossArmed && isAsGoodAsSilent(memory.unusableSince, commit.now)) openDataLoss(commit, plant, cause);
 }
 
-function isDataLossDue({ memory }: PlantState, now: number, listeningSince: number): boolean {
+function isDataLossDue({ memory }: PlantState, { now, listeningSince }: Moment): boolean {
   if (memory.status !== 'offline' || !memory.lossArmed || memory.lastReadingAt === null) return false;
   const lapsedWhileDown = memory.lostAt !== null && memory.lostAt <= listeningSince;
   return !lapsedWhileDown || !isInGrace(listeningSince, now);
@@ -77,24 +74,35 @@ function silentSince({ signal }: WatchedParameter): number {
   return signal.usableTs === -Infinity ? signal.firstTs : signal.usableTs;
 }
 
-function newlySilent(plant: PlantState, now: number): WatchedParameter[] {
-  const { lastReadingAt, recoveredAt, silentParameterIds } = plant.memory;
-  if (lastReadingAt === null || !isReporting(plant, now)) return [];
-  if (recoveredAt !== null && now - recoveredAt < RECOVERY_GRACE_MS) return [];
+/** After an outage, the plant's or the server's own, a sensor gets as long to report again as its tile stays current. */
+function mayYetReport(
+  { signal, intervalMin }: WatchedParameter,
+  { memory }: PlantState,
+  { now, listeningSince }: Moment,
+): boolean {
+  const wasHeardBefore = signal.usableArrivedAt > -Infinity && signal.usableArrivedAt < listeningSince;
+  const backSince = Math.max(memory.recoveredAt ?? -Infinity, wasHeardBefore ? listeningSince : -Infinity);
+  return Math.abs(now - backSince) < staleAfterMs(intervalMin);
+}
+
+function newlySilent(plant: PlantState, moment: Moment): WatchedParameter[] {
+  const { lastReadingAt, silentParameterIds } = plant.memory;
+  if (lastReadingAt === null || !isReporting(plant, moment.now)) return [];
   return plant.parameters.filter(
     (parameter) =>
       lastReadingAt - silentSince(parameter) > silentAfterMs(parameter.intervalMin) &&
       parameter.rules.length > 0 &&
       hasReported(parameter.signal) &&
-      !silentParameterIds.includes(parameter.id),
+      !silentParameterIds.includes(parameter.id) &&
+      !mayYetReport(parameter, plant, moment),
   );
 }
 
-export function isSilenceCheckDue(plant: PlantState, now: number, listeningSince: number): boolean {
+export function isSilenceCheckDue(plant: PlantState, moment: Moment): boolean {
   return (
-    plantStatusAt(plant.memory.lastReadingAt, now) !== plant.memory.status ||
-    isDataLossDue(plant, now, listeningSince) ||
-    newlySilent(plant, now).length > 0
+    plantStatusAt(plant.memory.lastReadingAt, moment.now) !== plant.memory.status ||
+    isDataLossDue(plant, moment) ||
+    newlySilent(plant, moment).length > 0
   );
 }
 
@@ -124,8 +132,8 @@ export function checkSilence(commit: Commit, plant: PlantState): void {
   if (plant.memory.silentParameterIds.length > 0) endSilences(commit, plant);
   checkFrozen(commit, plant, isReporting(plant, now));
 
-  if (isDataLossDue(plant, now, commit.listeningSince)) openDataLoss(commit, plant, null);
-  for (const parameter of newlySilent(plant, now)) {
+  if (isDataLossDue(plant, commit)) openDataLoss(commit, plant, null);
+  for (const parameter of newlySilent(plant, commit)) {
     plant.memory.silentParameterIds.push(parameter.id);
     commit.ledger.open(plant, {
       ...ofParameter(parameter),

@@ -1,4 +1,4 @@
-import { type CollectorRequest, type IngestResult, LIMITS } from '@biogas/core';
+import { type CollectorRequest, type IngestResult, LIMITS, STALE_AFTER_MS } from '@biogas/core';
 import { toReadingMessage } from '../readings/signal';
 import { invalidateSummaries } from '../readings/summariser';
 import type { Commit } from './commit';
@@ -57,9 +57,13 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
 
   const refused = rejected[0];
   const refusal = refused?.tag ? `${refused.tag}: ${refused.reason}` : refused?.reason;
+  // Stragglers with silence between them are no run of late readings.
+  const isStraggler =
+    !refusal && intake.accepted > 0 && commit.now - (plant.memory.lastContactAt ?? 0) > STALE_AFTER_MS;
+  if (movedTiles.length > 0 || isStraggler) plant.memory.unusableSince = null;
+  if (movedTiles.length === 0 && (refusal || intake.accepted > 0))
+    noteUnusable(commit, plant, refusal ? refusedFor(refusal) : ALL_LATE);
   noteContact(commit, plant, refusal);
-  if (movedTiles.length > 0) plant.memory.unusableSince = null;
-  else if (refusal || intake.accepted > 0) noteUnusable(commit, plant, refusal ? refusedFor(refusal) : ALL_LATE);
 
   return {
     accepted: intake.accepted,

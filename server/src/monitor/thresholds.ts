@@ -4,23 +4,15 @@ import {
   excess,
   IDLE,
   isInGrace,
+  raisedAt,
   ruleDeadline,
   type RuleStep,
-  SECOND,
-  staleAfterMs,
   stepRule,
 } from '@biogas/core';
 import { ofRule } from '../alerts/alertRows';
 import { parameterClock } from '../readings/signal';
-import type { Commit } from './commit';
+import type { Commit, Moment } from './commit';
 import { type PlantState, setRuleState, type WatchedParameter, type WatchedRule } from './plantState';
-
-const BACKLOG_HOLD_MS = 30 * SECOND;
-
-/** When an alert that rests on a reading of time `ts` is news. The next request of a backlog often resolves an old one. */
-export function raisedAt({ intervalMin }: Pick<WatchedParameter, 'intervalMin'>, ts: number, now: number): number {
-  return now - ts > staleAfterMs(intervalMin) ? now + BACKLOG_HOLD_MS : now;
-}
 
 function apply({ ledger, now }: Commit, plant: PlantState, rule: WatchedRule, step: RuleStep): void {
   if (step.state === rule.state) return;
@@ -31,12 +23,10 @@ function apply({ ledger, now }: Commit, plant: PlantState, rule: WatchedRule, st
     if (event.type === 'peaked' && live) ledger.amend(plant, live, { peakValue: event.peak });
     if (event.type !== 'opened') continue;
     const { at: openedAt, startedAt, peak: peakValue } = event;
-    const times = { startedAt, openedAt, raisedAt: raisedAt(rule.parameter, openedAt, now) };
+    const times = { startedAt, openedAt, raisedAt: raisedAt(openedAt, now) };
     ledger.open(plant, { ...ofRule(rule.parameter, rule), ...times, peakValue });
   }
 }
-
-type Moment = Pick<Commit, 'now' | 'listeningSince'>;
 
 /** A delay that ran out while the server was not listening waits for the collector's word, for a while. */
 function awaitsCollector(
@@ -57,6 +47,14 @@ export function evaluateRule(commit: Commit, plant: PlantState, rule: WatchedRul
   }
   const isAcknowledged = plant.liveAlerts.get(rule.id)?.state === 'acknowledged';
   apply(commit, plant, rule, stepRule(rule.state, rule.limits, rule.parameter.signal.ts, value, isAcknowledged));
+}
+
+/** After a change of set-up. The value is current, so however long ago it was read, an alert is news at once. */
+export function evaluateChangedRule(commit: Commit, plant: PlantState, rule: WatchedRule, value: number): void {
+  const before = plant.liveAlerts.get(rule.id);
+  evaluateRule(commit, plant, rule, value);
+  const alert = plant.liveAlerts.get(rule.id);
+  if (alert && alert !== before) commit.ledger.amend(plant, alert, { raisedAt: commit.now });
 }
 
 /** As `evaluateRule`, for all of a parameter's rules. Nearly every reading concerns none of them. */

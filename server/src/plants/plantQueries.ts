@@ -1,7 +1,7 @@
 import { currentValue, DAY, isOnCallFor, type Plant, plantStatusAt, toIso } from '@biogas/core';
 import { listReachable } from '../accounts/members';
 import { isLive } from '../alerts/alertQueries';
-import { findMutesEndingAfter, toMute } from '../alerts/mutes';
+import { findMutesEndingAfter, isInForce, toMute } from '../alerts/mutes';
 import type { Config } from '../config';
 import type { Queries } from '../db/tables';
 import { notFound } from '../http/errors';
@@ -47,7 +47,7 @@ export async function listPlants(db: Queries, config: Config, plantIds: string[]
       purityParameter,
       openAlerts: openAlerts ?? 0,
       alertsLast24h: alertsLast24h ?? 0,
-      mutes: mutes.filter(({ plantId }) => plantId === shown.id).map(toMute),
+      mutes: mutes.filter((mute) => mute.plantId === shown.id && isInForce(mute, now)).map(toMute),
       responders: reachable.filter((member) => isOnCallFor(member, shown.id)).length,
       frozenSince: toIso(frozenSince),
       lastContactAt: toIso(lastContactAt),

@@ -8,13 +8,12 @@ export interface Signal {
   quality: Quality;
   /** Whether its value has ever differed from the one before. */
   hasChanged: boolean;
-  /** The newest usable reading, which is what rules go by. */
+  /** The time of the newest usable reading, which is what rules go by. */
   usableTs: number;
-  usableValue: number;
   usableArrivedAt: number;
   /** The tag's earliest reading, at which it takes over from a former tag. */
   firstTs: number;
-  /** The newest reading's time as it was sent. It is not stored. */
+  /** The newest reading's time as it was sent. */
   stamp: number;
 }
 
@@ -26,7 +25,6 @@ export function emptySignal(): Signal {
     quality: 'bad',
     hasChanged: false,
     usableTs: never,
-    usableValue: NaN,
     usableArrivedAt: never,
     firstTs: never,
     stamp: never,
@@ -64,9 +62,8 @@ export function toReadingMessage(parameter: {
 }
 
 /** Takes a reading as the newest that rules, timers and the plant's status go by. */
-export function markUsable(signal: Signal, ts: number, value: number, now: number): void {
+export function markUsable(signal: Signal, ts: number, now: number): void {
   signal.usableTs = ts;
-  signal.usableValue = value;
   signal.usableArrivedAt = now;
 }
 

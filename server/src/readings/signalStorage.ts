@@ -5,7 +5,7 @@ import { emptySignal, type Signal } from './signal';
 
 /*
  * A plant's signals are stored by slot, each as seven little-endian float64s: ts, value, quality, usableTs,
- * usableValue, usableArrivedAt and firstTs. `HAS_CHANGED` is added to the quality's code.
+ * stamp, usableArrivedAt and firstTs. `HAS_CHANGED` is added to the quality's code.
  */
 const SIGNAL_BYTES = 7 * 8;
 const HAS_CHANGED = 4;
@@ -23,7 +23,7 @@ export function encodeSignals(channels: readonly { signal: Signal }[]): Buffer {
     view.setFloat64(at + 8, signal.value ?? NaN, true);
     view.setFloat64(at + 16, QUALITY_CODES.indexOf(signal.quality) + (signal.hasChanged ? HAS_CHANGED : 0), true);
     view.setFloat64(at + 24, signal.usableTs, true);
-    view.setFloat64(at + 32, signal.usableValue, true);
+    view.setFloat64(at + 32, signal.stamp, true);
     view.setFloat64(at + 40, signal.usableArrivedAt, true);
     view.setFloat64(at + 48, signal.firstTs, true);
   });
@@ -40,10 +40,9 @@ export function decodeSignal(bytes: Uint8Array | undefined, slot: number): Signa
     quality: QUALITY_CODES[field(2) % HAS_CHANGED] ?? 'bad',
     hasChanged: field(2) >= HAS_CHANGED,
     usableTs: field(3),
-    usableValue: field(4),
     usableArrivedAt: field(5),
     firstTs: field(6),
-    stamp: field(0),
+    stamp: field(4),
   };
 }
 

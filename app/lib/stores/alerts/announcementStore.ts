@@ -1,4 +1,4 @@
-import { type Alert, MINUTE, SECOND, type Severity, takesWarnings } from '@biogas/core';
+import { type Alert, FURTHEST_AHEAD_MS, SECOND, type Severity, takesWarnings } from '@biogas/core';
 import { create } from 'zustand';
 import { alarmSound } from '../../services/alarmSound';
 import { clockIn } from '../../utils/calendar';
@@ -37,7 +37,7 @@ function isAlarm({ severity }: Alert): boolean {
 /** The server holds a backlog's alert back briefly. A shorter lead is the link's delay, and a longer one a clock's step. */
 function isHeldBack({ raisedAt }: Alert): boolean {
   const lead = Date.parse(raisedAt ?? '') - serverNow();
-  return lead > SECOND && lead < MINUTE;
+  return lead > SECOND && lead < FURTHEST_AHEAD_MS;
 }
 
 function wantsWarningsNow(): boolean {

@@ -8,6 +8,7 @@ const COLUMNS: [table: string, name: string, type: ColumnDataType, fill?: number
   ['parameters', 'alwaysNotify', 'integer', 0],
   ['alerts', 'revision', 'integer', 1],
   ['alerts', 'ownerName', 'text'],
+  ['alerts', 'slot', 'integer'],
   ['alerts', 'cause', 'text'],
   ['alerts', 'anchorTs', 'bigint', 0],
   ['alerts', 'raisedAt', 'bigint'],
@@ -35,6 +36,7 @@ export async function addLedgerColumns(db: Kysely<unknown>): Promise<void> {
   await sql`
     update alerts set
       "ownerName" = (select name from users where users.id = "ownerId"),
+      slot = (select slot from parameters where parameters.id = "parameterId"),
       "anchorTs" = "openedAt",
       "raisedAt" = case when late = 0 then "openedAt" end,
       "ackReadingTs" = case when kind = 'threshold' and "ackAt" <= coalesce("resolvedAt", "ackAt") then "ackAt" end,
