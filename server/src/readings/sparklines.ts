@@ -1,7 +1,9 @@
 import { floorTo, HOUR, MINUTE, type Sparklines, toIso, usableValue } from '@biogas/core';
 import type { Clock } from '../clock';
 import type { Queries } from '../db/tables';
-import { loadSeries, scanReadings } from './series';
+import { loadSeries, type ReadingVisitor, scanReadings } from './series';
+
+const PART_MS = HOUR / 3;
 
 type Minutes = Sparklines['series'][number]['minutes'];
 
@@ -9,14 +11,17 @@ async function loadSparklines(db: Queries, plantId: string, now: number): Promis
   const from = floorTo(now, MINUTE) + MINUTE - HOUR;
   const series = await loadSeries(db, plantId);
   const lines = series.map(({ id }) => ({ parameterId: id, minutes: Array(HOUR / MINUTE).fill(null) as Minutes }));
-  await scanReadings(db, series, { from, to: from + HOUR }, (index, ts, read, quality) => {
+  const visit: ReadingVisitor = (index, ts, read, quality) => {
     const value = usableValue({ value: read, quality });
     if (value === null) return;
     const minutes = lines[index]?.minutes as Minutes;
     const range = (minutes[Math.floor((ts - from) / MINUTE)] ??= [value, value]);
     if (value < range[0]) range[0] = value;
     if (value > range[1]) range[1] = value;
-  });
+  };
+  // In parts at once, so that the database reads one while another is being unpacked.
+  const starts = [from, from + PART_MS, from + 2 * PART_MS];
+  await Promise.all(starts.map((start) => scanReadings(db, series, { from: start, to: start + PART_MS }, visit)));
   return { from: toIso(from), series: lines };
 }
 

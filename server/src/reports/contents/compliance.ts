@@ -84,7 +84,7 @@ function dayColumns(threshold: number): Column<Figures>[] {
     purity.heldMs > 0 ? formatExactDuration(belowMs) : NONE,
   );
   const statistic = (heading: string, name: 'min' | 'mean' | 'max'): Column<Figures> =>
-    numberColumn(heading, 52, ({ purity }) => purityText(statistics(purity)[name], threshold));
+    numberColumn(heading, name === 'mean' ? 52 : 47, ({ purity }) => purityText(statistics(purity)[name], threshold));
   return [
     numberColumn('At or above (%)', 78, ({ aboveThresholdPct }) => percent(aboveThresholdPct)),
     numberColumn('While flowing (%)', 86, ({ flowing }) => percent(inBoundsPct(flowing))),
@@ -92,7 +92,7 @@ function dayColumns(threshold: number): Column<Figures>[] {
     statistic('Min (%)', 'min'),
     statistic('Mean (%)', 'mean'),
     statistic('Max (%)', 'max'),
-    coverageColumn('Coverage (%)'),
+    { ...coverageColumn('Coverage (%)'), width: 72 },
   ];
 }
 
