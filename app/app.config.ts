@@ -20,7 +20,7 @@ const config: ExpoConfig = {
   name: 'Biogas Monitor',
   slug: 'biogas-monitor',
   scheme: 'biogas-monitor',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
   backgroundColor: white,
