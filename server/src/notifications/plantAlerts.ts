@@ -38,19 +38,27 @@ export function isRecentlyResolved(now: number): RawBuilder<boolean> {
   return sql<boolean>`state = 'resolved' and "raisedAt" > ${now - NEWS_FOR_MS}`;
 }
 
-/** The alerts of these plants that anyone may still have to be told of. A deleted plant has none. */
-export async function findRecentAlerts(db: Queries, plantIds: string[], now: number): Promise<RecentAlert[]> {
+/**
+ * The alerts of these plants that anyone may still have to be told of. One that is both acknowledged and over counts
+ * only at the plants `owing` a push that failed. A deleted plant has none.
+ */
+export async function findRecentAlerts(
+  db: Queries,
+  plantIds: string[],
+  owing: string[],
+  now: number,
+): Promise<RecentAlert[]> {
   const raised = db
     .selectFrom('alerts')
     .innerJoin('plants', 'plants.id', 'alerts.plantId')
     .select([...COLUMNS, 'plants.name as plantName'])
     .where('plantId', 'in', plantIds)
     .where('deletedAt', 'is', null);
+  const over = raised
+    .where(isRecentlyResolved(now))
+    .where((eb) => eb.or([eb('ackAt', 'is', null), ...owing.map((id) => eb('plantId', '=', id))]));
   // Two halves, so that each has its index.
-  const rows = await raised
-    .where(isLive)
-    .unionAll(raised.where(isRecentlyResolved(now)))
-    .execute();
+  const rows = await raised.where(isLive).unionAll(over).execute();
   return rows.map((row) => Object.assign(row, { key: logKey(row) }));
 }
 

@@ -110,8 +110,9 @@ export class Sender implements Job {
     const { db, clock, config } = this.services;
     const plantIds = watches.map(({ id }) => id);
     const orgIds = [...new Set(watches.map(({ orgId }) => orgId))];
+    const owing = plantIds.filter((id) => this.logs.hasFailed(id));
     const [alerts, destinations] = await Promise.all([
-      findRecentAlerts(db.read, plantIds, clock.now()),
+      findRecentAlerts(db.read, plantIds, owing, clock.now()),
       findDestinations(db.read, config, orgIds, clock.now()),
     ]).catch((error: unknown) => {
       for (const id of plantIds) this.watchlist.wake(id);

@@ -40,6 +40,11 @@ export class SentLogs {
     return this.byPlant.get(plantId)?.get(id) ?? NOTHING;
   }
 
+  hasFailed(plantId: string): boolean {
+    const logs = [...(this.byPlant.get(plantId)?.values() ?? [])];
+    return logs.some((log) => log.some(({ outcome }) => outcome === 'failed'));
+  }
+
   add(plantId: string, to: Destination, alerts: { key: string }[], outcome: Outcome, at: number): void {
     if (alerts.length === 0) return;
     const keys = alerts.map(({ key }) => key);

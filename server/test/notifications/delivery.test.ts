@@ -63,7 +63,8 @@ describe('while the push service is failing', () => {
     push.outage = 503;
     await post(95.5);
     if (state === 'resolved') await post(97, MINUTE);
-    else await admin.post(`/alerts/${(await plant.alerts())[0].id}/acknowledge`);
+    if (state === 'acknowledged' || severity === 'warning')
+      await admin.post(`/alerts/${(await plant.alerts())[0].id}/acknowledge`);
     await server.advance(6 * MINUTE);
     push.outage = null;
     await server.restart();

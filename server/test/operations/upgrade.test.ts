@@ -88,6 +88,13 @@ describe('what the first release stored', () => {
     expect(push.sent).toMatchObject([{ to: V1.phone, data: { alertId: id } }]);
   });
 
+  it('goes on reminding of the critical alert that it had pushed', async () => {
+    const { push, server } = await upgraded();
+    await server.advance(10 * MINUTE);
+    const titles = push.sent.slice(1).map(({ title }) => title);
+    expect(titles.sort()).toEqual(['Alerts', 'Waiting'].map((plant) => `Critical, not yet acknowledged: ${plant}`));
+  });
+
   it('leaves a failed read of the flow out of the day’s volume, though it was in the summaries', async () => {
     const { operator } = await upgraded();
     const day = `from=2026-02-01T23:00:00Z&to=2026-02-02T23:00:00Z&parameterId=${V1.parameters.flow}`;
