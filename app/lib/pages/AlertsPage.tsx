@@ -34,7 +34,7 @@ export function AlertsPage(): ReactElement {
           </>
         }
         ListEmptyComponent={<EmptyInbox inbox={inbox} />}
-        ListFooterComponent={
+        footer={
           hasMore ? <Button variant="quiet" label="Show older alerts" busy={isLoadingMore} onPress={loadMore} /> : null
         }
       />

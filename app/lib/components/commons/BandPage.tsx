@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tw } from '../../utils/theme';
 import { Container, type ContentWidth } from '../primitives/Container';
 import { Text } from '../primitives/Text';
+import { PageEnd } from './PageEnd';
 
 interface Props {
   title: string;
@@ -35,6 +36,7 @@ export function BandPage({ title, subtitle, ground = 'leaf', width, band, childr
         <View style={tw`mt-5 grow rounded-t-sheet bg-white`}>
           <Container width={width} style={tw`gap-3 pb-10 pt-4`}>
             {children}
+            <PageEnd />
           </Container>
         </View>
       </ScrollView>

@@ -11,6 +11,7 @@ import { useKeepNotesAbove } from '../../hooks/useFooterHeight';
 import { tw } from '../../utils/theme';
 import { Container, containerStyle } from '../primitives/Container';
 import { Page } from './Page';
+import { PageEnd } from './PageEnd';
 
 /** Room for whatever stands over a view that is scrolled to, such as its section's title. */
 const HEADROOM = 56;
@@ -48,6 +49,7 @@ export function FooterPage({
         <View ref={content} collapsable={false} style={tw`gap-4`}>
           <ScrollIntoView value={scrollIntoView}>{children}</ScrollIntoView>
         </View>
+        <PageEnd />
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>

@@ -7,6 +7,7 @@ import { tw } from '../../utils/theme';
 import { Container, containerStyle, type ContentWidth } from '../primitives/Container';
 import { Text } from '../primitives/Text';
 import { IconButton } from './IconButton';
+import { PageEnd } from './PageEnd';
 
 const LONG_TITLE = 22;
 
@@ -60,6 +61,7 @@ export function PageBody({ width, children }: { width?: ContentWidth; children: 
       contentContainerStyle={[containerStyle(width), tw`gap-3 pt-1`, { paddingBottom: bottom + 36 }]}
     >
       {children}
+      <PageEnd />
     </ScrollView>
   );
 }

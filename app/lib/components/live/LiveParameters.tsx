@@ -80,7 +80,7 @@ export function LiveParameters({ plant, filtered, onFilter, onOpen }: Props): Re
         </>
       }
       ListEmptyComponent={all.length > 0 ? ALL_WELL : parameters.data ? empty : <Unloaded resource={parameters} />}
-      ListFooterComponent={mayAdd && !offline ? <UnmappedTags plantId={plant.id} onPick={add} /> : null}
+      footer={mayAdd && !offline ? <UnmappedTags plantId={plant.id} onPick={add} /> : null}
     />
   );
 }

@@ -7,6 +7,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { type Notice, useNotice } from '../../hooks/data';
+import { setFailureHeight } from '../../hooks/useFailureHeight';
 import { tw } from '../../utils/theme';
 import { IconButton } from '../commons/IconButton';
 import { Icon } from '../primitives/Icon';
@@ -28,13 +29,18 @@ function Bar({ notice, dismiss }: { notice: Notice; dismiss: (id: number) => voi
     const timer = lastsMs === null ? undefined : setTimeout(() => dismiss(notice.id), lastsMs);
     return () => clearTimeout(timer);
   }, [notice, dismiss]);
+  const isFailure = notice.tone === 'error';
+  useEffect(() => (isFailure ? () => setFailureHeight(0) : undefined), [isFailure]);
   const { icon, ground } = LOOKS[notice.tone];
   const closable = notice.tone !== 'success';
   return (
-    <View style={[tw`w-full items-center`, closable ? touches.around : touches.through]}>
+    <View
+      onLayout={({ nativeEvent }) => isFailure && setFailureHeight(nativeEvent.layout.height)}
+      style={[tw`w-full items-center`, closable ? touches.around : touches.through]}
+    >
       <Animated.View
         entering={FadeInDown.duration(150)}
-        role={notice.tone === 'error' ? 'alert' : 'status'}
+        role={isFailure ? 'alert' : 'status'}
         style={tw`min-h-12 w-full max-w-form flex-row items-center gap-2.5 rounded-control pl-3.5 pr-1 bg-${ground}`}
       >
         <Icon glyph={icon} colour="white" />
