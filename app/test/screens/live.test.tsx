@@ -75,6 +75,8 @@ test.each([
   await happen(() => server.live.emit({ type: 'reading', plantId, parameterId: id, ...latest }));
   expect(button(name)).toBeOnTheScreen();
   expect(screen.getByText(/^Impossible value/)).toHaveStyle({ color: COLOURS.idle });
+  await happen(() => server.setLink('cut'));
+  expect(screen.getByText(/^Impossible value \d+\ss ago$/)).toBeOnTheScreen();
 });
 
 test('frozen values are grey on the card and the page, however fresh their stamps, until one changes', async () => {
@@ -95,6 +97,10 @@ test('frozen values are grey on the card and the page, however fresh their stamp
   expect(button('Methane, 97.4 %, Frozen')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: '1 out of range or grey' })).toBeOnTheScreen();
 
+  await happen(() => server.setLink('cut'));
+  expect(button(/^Methane, 97.4\s%, Was frozen \d+\ss ago$/)).toBeOnTheScreen();
+  await happen(() => server.setLink('up'));
+  await pass(MINUTE);
   await announce(null);
   expect(button('Methane, 97.4 %, In range')).toBeOnTheScreen();
   expect(screen.queryByText(/frozen/i)).toBeNull();

@@ -17,7 +17,7 @@ interface LiveValue {
   level: Level | null;
   /** "6 min". Set only for a reading that is old or bad, or may no longer be the newest. */
   age: string | null;
-  /** The reading is recent, but only a repeat from a frozen collector. */
+  /** The reading is only a repeat from a frozen collector, so the value is older than its `age`. */
   frozen: boolean;
 }
 
@@ -36,12 +36,11 @@ export function useLiveValue(parameter: ParameterInfo | null | undefined): LiveV
   );
   useWatchValues(watchedId);
   const isNewest = useConnectionStore((connection) => isNewestValue(connection, watchedId, held?.sequence));
-  const isPlantFrozen = useLiveStore(({ plants }) => Boolean(parameter && plants[parameter.plantId]?.frozen));
+  const frozen = useLiveStore(({ plants }) => Boolean(parameter && plants[parameter.plantId]?.frozen));
   const age = useClockStore(({ now }) => {
     if (!latest || (isNewest && currentValue(latest, parameter?.intervalMin ?? null, now) !== null)) return null;
     return formatDuration(now - Date.parse(latest.ts));
   });
-  const frozen = isPlantFrozen && age === null;
   const current = age === null && !frozen ? (latest?.value ?? null) : null;
   return { latest, current, level: parameter && current !== null ? levelOf(current, parameter) : null, age, frozen };
 }

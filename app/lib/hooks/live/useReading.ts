@@ -1,6 +1,7 @@
 import { formatValue, isCurrent, type Level, optimalBounds } from '@biogas/core';
 import type { Tone } from '../../utils/theme';
 import { type ParameterInfo, serverNow, useLiveValue } from '../data';
+import { useIsOffline } from '../useIsOffline';
 
 const TONES: Record<Level, Tone> = { optimal: 'ok', warning: 'warn', alarm: 'alarm' };
 const STATES: Record<Level, [low: string, high: string]> = {
@@ -29,14 +30,20 @@ function formatImpossible(value: number): string {
   return String(Number.isInteger(value) ? value : Number(value.toPrecision(7)));
 }
 
+function whyNotLive(frozen: boolean, age: string | null): string {
+  if (!frozen) return `Last read ${age} ago`;
+  return age === null ? 'Frozen' : `Was frozen ${age} ago`;
+}
+
 /** How a parameter's newest reading is shown. Only a current value gets a colour; any other shows its age. */
 export function useReading(parameter: ParameterInfo | null | undefined): Reading {
   const { latest, current, level, age, frozen } = useLiveValue(parameter);
+  const offline = useIsOffline();
   if (!parameter || !latest) return { tone: 'idle', text: '—', state: 'No reading yet', current };
   const { optMin, optMax, alarmMin, alarmMax } = parameter;
   if (latest.impossible && latest.value !== null) {
     const isFlow = parameter.kind === 'raw_flow' || parameter.kind === 'biomethane_flow';
-    const isRecent = isCurrent(Date.parse(latest.ts), parameter.intervalMin, serverNow());
+    const isRecent = !offline && isCurrent(Date.parse(latest.ts), parameter.intervalMin, serverNow());
     const state = isRecent ? 'Impossible value' : `Impossible value ${age} ago`;
     const reason = isFlow && latest.value > 0 ? 'Over ten times the plant’s capacity' : undefined;
     return {
@@ -49,7 +56,7 @@ export function useReading(parameter: ParameterInfo | null | undefined): Reading
   }
   const text = latest.value === null ? '—' : formatValue(latest.value, [optMin, optMax, alarmMin, alarmMax]);
   if (current === null || level === null) {
-    const state = latest.quality === 'bad' ? `Bad reading ${age} ago` : frozen ? 'Frozen' : `Last read ${age} ago`;
+    const state = latest.quality === 'bad' ? `Bad reading ${age} ago` : whyNotLive(frozen, age);
     return { tone: 'idle', text, state, current };
   }
   const state = STATES[level][current < (optimalBounds(parameter).low ?? -Infinity) ? 0 : 1];
