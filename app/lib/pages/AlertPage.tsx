@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { AlertActionBar } from '../components/alerts/AlertActionBar';
 import { AlertChart } from '../components/alerts/AlertChart';
 import { AlertSummary } from '../components/alerts/AlertSummary';
+import { GoneAlert } from '../components/alerts/GoneAlert';
 import { LiveValuesButton } from '../components/alerts/LiveValuesButton';
 import { Timeline } from '../components/alerts/Timeline';
 import { FooterPage } from '../components/commons/FooterPage';
@@ -13,9 +14,16 @@ import { useAlertActions } from '../hooks/alerts/useAlertActions';
 import { type AlertWithTimeline, useAlert, useParameters } from '../hooks/data';
 import type { RootPageProps } from '../navigation/routes';
 
-function AlertDetail({ alert, focusNote }: { alert: AlertWithTimeline; focusNote: boolean }): ReactElement {
+interface Props {
+  alert: AlertWithTimeline;
+  isGone: boolean;
+  focusNote: boolean;
+}
+
+function AlertDetail({ alert, isGone, focusNote }: Props): ReactElement {
   const parameter = useParameters(alert.plantId).data?.find(({ id }) => id === alert.parameterId);
   const actions = useAlertActions(alert, parameter);
+  if (isGone) return <GoneAlert plantId={alert.plantId} note={actions?.form.getValues('note')} />;
   return (
     <FooterPage
       title="Alert"
@@ -35,9 +43,15 @@ function AlertDetail({ alert, focusNote }: { alert: AlertWithTimeline; focusNote
 }
 
 export function AlertPage({ route: { params } }: RootPageProps<'Alert'>): ReactElement {
+  const resource = useAlert(params.alertId);
+  // Kept, so that a half-typed note outlives an alert that a backlog withdraws.
+  const [seen, setSeen] = useState(resource.data);
+  if (resource.data && resource.data.id !== seen?.id) setSeen(resource.data);
+  const alert = resource.data ?? (seen?.id === params.alertId ? seen : undefined);
+  if (!alert && resource.error?.isDenied) return <GoneAlert />;
   return (
-    <LoadedPage title="Alert" resource={useAlert(params.alertId)}>
-      {(alert) => <AlertDetail alert={alert} focusNote={params.focus === 'note'} />}
+    <LoadedPage title="Alert" resource={{ ...resource, data: alert }}>
+      {(shown) => <AlertDetail alert={shown} isGone={!resource.data} focusNote={params.focus === 'note'} />}
     </LoadedPage>
   );
 }

@@ -1,4 +1,4 @@
-import { type Alert, brokenBounds, type Severity, type TimelineEntry } from '@biogas/core';
+import { type Alert, alertTitle, brokenBounds, type Severity, type TimelineEntry } from '@biogas/core';
 
 export const SEVERITIES = {
   warning: { label: 'Warning', tone: 'warn' },
@@ -9,6 +9,11 @@ export const SEVERITY_OPTIONS = (['warning', 'critical'] as const).map((value) =
   value,
   label: SEVERITIES[value].label,
 }));
+
+/** Short enough for a strip. A data loss's cause can run to lines, so it is shown apart. */
+export function headline(alert: Alert): string {
+  return alert.cause === null ? alertTitle(alert) : 'Data loss: the collector sends nothing usable';
+}
 
 /** Whether an alert still lasts, or still needs attention. */
 export function isActive({ state, needsAttention }: Alert): boolean {

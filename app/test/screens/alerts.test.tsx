@@ -107,7 +107,8 @@ test('resolving says what will follow and keeps the typed note, and notes can be
   await tap('Save note');
   lost = false;
   await tap('Save note');
-  expect(screen.getByText('Note by Otto Operator')).toBeOnTheScreen();
+  // Once in the summary, and once in the timeline.
+  expect(screen.getAllByText('Note by Otto Operator')).toHaveLength(2);
   expect(screen.getByText('Back at noon')).toBeOnTheScreen();
 });
 
@@ -181,6 +182,37 @@ test('a new alert is announced over any screen until a colleague takes it', asyn
   expect(button('New critical alert at Northfield: Methane below 96 %')).toBeOnTheScreen();
   await happen(() => server.acknowledge(alert, server.users.admin));
   expect(screen.queryByText(/^New critical alert/)).toBeNull();
+});
+
+test('an alert that a backlog withdraws while its page is open says so, and keeps the typed note', async () => {
+  server.openAlert(methane);
+  await openInbox();
+  await tap(/^With note/);
+  await type('Note (optional)', 'Checked the analyser');
+  server.alerts.pop();
+  await happen(() => server.live.emit({ type: 'changed', topic: 'plant', plantId: methane.plantId }));
+  expect(screen.getByText('This alert is gone')).toBeOnTheScreen();
+  expect(screen.getByText('Checked the analyser')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Acknowledge/ })).toBeNull();
+});
+
+test('the latest note added afterwards is in an alert’s summary', async () => {
+  const alert = server.openAlert(methane);
+  server.acknowledge(alert, server.users.operator);
+  for (const note of ['Belt snapped', 'Fitter called']) server.addNote(alert, server.users.operator, { note });
+  tapNotification(alert.id);
+  await renderApp('viewer');
+  await pass();
+  expect(screen.getByText('“Fitter called”')).toBeOnTheScreen();
+  expect(screen.queryByText('“Belt snapped”')).toBeNull();
+});
+
+test('a data loss has a short headline, with its cause under it', async () => {
+  const cause = 'its readings are older than those already stored: check the collector’s clock';
+  await renderApp('operator');
+  await happen(() => server.openAlert(methane, { kind: 'data_loss', severity: 'critical', cause }));
+  expect(button('New critical alert at Northfield: Data loss: the collector sends nothing usable')).toBeOnTheScreen();
+  expect(screen.getByText(`Cause: ${cause}`)).toBeOnTheScreen();
 });
 
 test('a covered warning has no card of its own, and says in the log what covers it', async () => {

@@ -1,11 +1,12 @@
-import { type Alert, resolutionText } from '@biogas/core';
+import { resolutionText } from '@biogas/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useNow, useWaitingAcknowledgements } from '../../hooks/data';
+import { type AlertWithTimeline, useNow, useWaitingAcknowledgements } from '../../hooks/data';
 import { formatMoment } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { Icon } from '../primitives/Icon';
@@ -36,16 +37,25 @@ function Answer({ icon, title, time, note }: AnswerProps): ReactElement {
   );
 }
 
-/** Who has the alert in hand, and how it ended: what a colleague opens it to learn. */
-export function AlertAnswers({ alert }: { alert: Alert }): ReactElement {
+/** Who has the alert in hand, the last word on it, and how it ended: what a colleague opens it to learn. */
+export function AlertAnswers({ alert }: { alert: AlertWithTimeline }): ReactElement {
   const now = useNow();
   const waiting = useWaitingAcknowledgements().get(alert.id);
   const { ackAt, ackByName, ackNote, resolvedAt, resolvedByName, resolution, resolveNote } = alert;
+  const lastNote = alert.timeline?.filter(({ type }) => type === 'note').at(-1);
   return (
     <>
       {waiting && <Answer icon={CloudUpload} title="Your acknowledgement" time="Not sent yet" note={waiting.note} />}
       {ackAt && (
         <Answer icon={Check} title={`Acknowledged by ${ackByName}`} time={formatMoment(ackAt, now)} note={ackNote} />
+      )}
+      {lastNote && (
+        <Answer
+          icon={MessageSquareText}
+          title={`Note by ${lastNote.byName}`}
+          time={formatMoment(lastNote.at, now)}
+          note={lastNote.note}
+        />
       )}
       {resolvedAt && (
         <Answer

@@ -17,9 +17,15 @@ function Owner({ alert: { ownerId, ownerName } }: { alert: Alert }): ReactElemen
 }
 
 /** What sets an alert apart from an ordinary one of the plant's. */
-export function AlertRemarks({ alert }: { alert: Alert }): ReactElement {
+export function AlertRemarks({ alert, brief }: { alert: Alert; brief?: boolean }): ReactElement {
+  const { cause } = alert;
   return (
     <>
+      {cause !== null && (
+        <Text variant="caption" colour="ink" numberOfLines={brief ? 2 : undefined}>
+          {`Cause: ${cause}`}
+        </Text>
+      )}
       {alert.ownerId !== null && <Owner alert={alert} />}
       {alert.coveredBy !== null && <Cover criticalId={alert.coveredBy} />}
     </>

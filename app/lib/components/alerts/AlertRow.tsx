@@ -1,10 +1,10 @@
-import { type Alert, alertPeak, alertTitle } from '@biogas/core';
+import { type Alert, alertPeak } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/data';
-import { peakLabel, SEVERITIES } from '../../utils/alerts';
+import { headline, peakLabel, SEVERITIES } from '../../utils/alerts';
 import { formatToSecond } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { ToneLabel } from '../commons/ToneLabel';
@@ -33,7 +33,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {
       style={[cardStyle(alert.needsAttention ? tone : 'plain'), tw`flex-row items-center gap-1 py-2 pl-3 pr-2`]}
     >
       <View style={tw`flex-1 gap-0.5`}>
-        <Text variant="strong">{alertTitle(alert)}</Text>
+        <Text variant="strong">{headline(alert)}</Text>
         <Row style={tw`flex-wrap gap-y-0`}>
           <ToneLabel tone={tone} text={`${label}, ${formatToSecond(alert.startedAt, now)}`} />
           <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>

@@ -1,9 +1,9 @@
-import { type Alert, alertTitle, formatDuration, formatValue, SECOND } from '@biogas/core';
+import { formatDuration, formatValue, SECOND } from '@biogas/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { type ParameterInfo, useNow, usePlantName } from '../../hooks/data';
+import { type AlertWithTimeline, type ParameterInfo, useNow, usePlantName } from '../../hooks/data';
 import { useReading } from '../../hooks/live/useReading';
-import { isActive, peakLabel, SEVERITIES } from '../../utils/alerts';
+import { headline, isActive, peakLabel, SEVERITIES } from '../../utils/alerts';
 import { formatMoment } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { Quantity } from '../commons/Quantity';
@@ -40,7 +40,7 @@ export function AlertSummary({
   alert,
   parameter,
 }: {
-  alert: Alert;
+  alert: AlertWithTimeline;
   parameter: ParameterInfo | undefined;
 }): ReactElement {
   const now = useNow(SECOND);
@@ -53,7 +53,7 @@ export function AlertSummary({
       </Row>
       <View style={tw`gap-1`}>
         <Text role="heading" aria-level={2} variant="strong" style={tw`text-[18px] leading-[24px]`}>
-          {alertTitle(alert)}
+          {headline(alert)}
         </Text>
         <Text variant="label">{usePlantName(alert)}</Text>
         <Text variant="caption">

@@ -1,4 +1,3 @@
-import { alertTitle } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
@@ -6,7 +5,7 @@ import { View } from 'react-native';
 import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
 import { useNow, usePlantName } from '../../hooks/data';
 import { type AlertGroup, secondMention } from '../../utils/alertGroups';
-import { SEVERITIES } from '../../utils/alerts';
+import { headline, SEVERITIES } from '../../utils/alerts';
 import { formatToSecond } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { Ago } from '../commons/Ago';
@@ -49,7 +48,7 @@ function SeveralAlerts({ group: { alerts, lead }, place }: Props): ReactElement 
         <Row>
           <View style={tw`flex-1 gap-0.5`}>
             <Text variant="strong" style={tw`text-[16px]`}>
-              {alertTitle(lead)}
+              {headline(lead)}
             </Text>
             <Row style={tw`flex-wrap items-baseline gap-y-0`}>
               <Text variant="label" numberOfLines={2} style={tw`shrink`}>
@@ -59,7 +58,7 @@ function SeveralAlerts({ group: { alerts, lead }, place }: Props): ReactElement 
             </Row>
             {mention && (
               <Text variant="caption" colour="ink" numberOfLines={2}>
-                {`Also: ${alertTitle(mention)}`}
+                {`Also: ${headline(mention)}`}
               </Text>
             )}
           </View>

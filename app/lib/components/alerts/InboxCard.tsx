@@ -1,10 +1,10 @@
-import { type Alert, alertPeak, alertTitle } from '@biogas/core';
+import { type Alert, alertPeak } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
 import { usePlantName } from '../../hooks/data';
-import { peakLabel, SEVERITIES } from '../../utils/alerts';
+import { headline, peakLabel, SEVERITIES } from '../../utils/alerts';
 import { tw } from '../../utils/theme';
 import { Ago } from '../commons/Ago';
 import { Card } from '../primitives/Card';
@@ -24,7 +24,7 @@ function handling({ ackByName, ackAt, ackNote, needsAttention, state }: Alert): 
 export function InboxCard({ alert, place }: { alert: Alert; place: number }): ReactElement {
   const navigation = useNavigation();
   const acknowledgement = useAcknowledgement([alert], place);
-  const title = alertTitle(alert);
+  const title = headline(alert);
   const plantName = usePlantName(alert);
   const peak = alertPeak(alert);
   const footnote = acknowledgement.waiting ? 'Your acknowledgement is saved on this device.' : handling(alert);
@@ -53,7 +53,7 @@ export function InboxCard({ alert, place }: { alert: Alert; place: number }): Re
             </Text>
             {peak && <Text variant="caption">{`${peakLabel(alert)} ${peak}`}</Text>}
           </Row>
-          <AlertRemarks alert={alert} />
+          <AlertRemarks brief alert={alert} />
           {footnote && (
             <Text variant="caption" colour="ink" numberOfLines={2}>
               {footnote}

@@ -79,6 +79,19 @@ interface Props {
   height: number;
 }
 
+/** Outlined in white, since the readings may run through it. */
+function LimitLabel({ text, ...look }: { text: string; fill: string; x: number; y: number }): ReactElement {
+  const label = { ...LABEL, fontFamily: FONTS.strong, ...look };
+  return (
+    <>
+      <Text {...label} stroke="white" strokeWidth={5} strokeLinejoin="round">
+        {text}
+      </Text>
+      <Text {...label}>{text}</Text>
+    </>
+  );
+}
+
 /** The part of a chart that stays still under a moving finger. */
 export const ChartPlot = memo(function ChartPlot({ data, plot, width, height }: Props) {
   const { from, to, band, highlight, limits = [] } = data;
@@ -128,9 +141,7 @@ export const ChartPlot = memo(function ChartPlot({ data, plot, width, height }: 
             strokeWidth={1.5}
             strokeDasharray="6 4"
           />
-          <Text {...LABEL} fontFamily={FONTS.strong} fill={COLOURS[tone]} x={start + 4} y={left.y(value) - 6}>
-            {label}
-          </Text>
+          <LimitLabel text={label} fill={COLOURS[tone]} x={start + 4} y={left.y(value) - 6} />
         </G>
       ))}
     </Svg>

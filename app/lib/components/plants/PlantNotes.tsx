@@ -15,8 +15,7 @@ const MOST_MUTES = 2;
 export function PlantNotes({ plant }: { plant: LivePlant }): ReactElement | null {
   const me = useMe();
   const now = useNow();
-  // The whole plant's comes first, since it covers the others.
-  const mutes = [...useMutesInForce(plant)].sort((a, b) => Number(!!a.parameterId) - Number(!!b.parameterId));
+  const mutes = useMutesInForce(plant);
   const faulty = useActiveAlerts({ plantId: plant.id }).filter(
     ({ kind, state }) => kind === 'equipment_fault' && state !== 'resolved',
   );

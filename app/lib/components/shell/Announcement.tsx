@@ -1,4 +1,3 @@
-import { alertTitle } from '@biogas/core';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
@@ -7,7 +6,7 @@ import { useAcknowledgement } from '../../hooks/alerts/useAcknowledgement';
 import type { Strip } from '../../hooks/alerts/useAttention';
 import { useNow, usePlantName } from '../../hooks/data';
 import { severityCounts } from '../../utils/alertGroups';
-import { SEVERITIES } from '../../utils/alerts';
+import { headline, SEVERITIES } from '../../utils/alerts';
 import { formatToSecond } from '../../utils/dates';
 import { tw } from '../../utils/theme';
 import { counted } from '../../utils/words';
@@ -30,8 +29,8 @@ export function Announcement({ strip: { group, mention, otherPlants, dismiss } }
   const isOne = alerts.length === 1;
   const counts = severityCounts(alerts).map((count) => count.label);
   const heading = `${isOne ? `New ${lead.severity} alert` : counts.join(', ')} at ${plantName}`;
-  const title = isOne ? alertTitle(lead) : `${formatToSecond(lead.startedAt, now)} · ${alertTitle(lead)}`;
-  const also = mention && `Also: ${alertTitle(mention)}`;
+  const title = isOne ? headline(lead) : `${formatToSecond(lead.startedAt, now)} · ${headline(lead)}`;
+  const also = mention && `Also: ${headline(mention)}`;
   const spoken = [`${heading}: ${title}`, also].filter(Boolean).join('. ');
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
 

@@ -5,9 +5,15 @@ import { keys } from '../../stores/cache/queryClient';
 import { useClockStore } from '../../stores/live/clockStore';
 import { type Change, useChange } from './resource';
 
-/** Each leaves the list when its time is up, offline too. */
+/** Each leaves the list when its time is up, offline too. The whole plant's comes first, since it covers the others. */
 export function useMutesInForce({ mutes }: Pick<Plant, 'mutes'>): Mute[] {
-  return useClockStore(useShallow(({ now }) => mutes.filter(({ until }) => Date.parse(until) > now)));
+  return useClockStore(
+    useShallow(({ now }) =>
+      mutes
+        .filter(({ until }) => Date.parse(until) > now)
+        .sort((a, b) => Number(!!a.parameterId) - Number(!!b.parameterId)),
+    ),
+  );
 }
 
 export function useStartMute(plantId: string): Change<MuteInput, Mute> {

@@ -1,10 +1,11 @@
-import { acknowledgeSchema, type Alert, alertTitle, toIso } from '@biogas/core';
+import { acknowledgeSchema, type Alert, toIso } from '@biogas/core';
 import { create } from 'zustand';
 import { acknowledgementStorage, type QueuedAcknowledgement } from '../../services/acknowledgementStorage';
 import { alertService } from '../../services/alertService';
 import { ApiError } from '../../services/apiError';
 import { randomUUID } from '../../services/randomId';
 import type { Session } from '../../services/sessionStorage';
+import { headline } from '../../utils/alerts';
 import { refreshTimelines } from '../cache/queryClient';
 import { markClock } from '../live/clockStore';
 import { showNotice } from '../noticeStore';
@@ -87,7 +88,7 @@ export async function acknowledge(alerts: Alert[], typedNote: string | null = nu
   const entry = {
     actionId: randomUUID(),
     alertIds: alerts.map(({ id }) => id),
-    title: `${first.plantName}: ${alertTitle(first)}${alerts.length > 1 ? ` and ${alerts.length - 1} more` : ''}`,
+    title: `${first.plantName}: ${headline(first)}${alerts.length > 1 ? ` and ${alerts.length - 1} more` : ''}`,
     note: input.data.note,
     tappedAt: toIso(markClock()?.server ?? null),
   };
