@@ -107,7 +107,8 @@ test('a flood from strangers does not shut out collectors, people signed in or /
   const { server, admin, plant } = await scene();
   const stranger = client(server);
   await until(async () => {
-    startUpload(server, '/auth/sign-in', {}).write(' '.repeat(10 * 1024));
+    // Written first, or the probe could hold the last of the room each time that an upload asks for it.
+    await new Promise((resolve) => startUpload(server, '/auth/sign-in', {}).write(' '.repeat(10 * 1024), resolve));
     return (await stranger.try('GET', '/auth/sign-up')).status === 503;
   });
   expect(await plant.send({ CH4: 90 })).toMatchObject({ accepted: 1 });
