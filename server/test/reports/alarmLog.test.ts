@@ -168,4 +168,7 @@ test('the mutes of the period are listed, and the alerts under them are marked',
   const text = (await pagesOf(report)).join(' ');
   expect(text).toContain('The whole plant 2026-06-01 01:00:00 4 h By Ada Admin: “Service” · Ended early by Ada Admin');
   expect(text).toContain('Critical, muted');
+
+  await admin.post(`/alerts/${(await plant.alerts())[0].id}/acknowledge`);
+  expect((await make('alarms', '2026-06-01')).summary.alarms).toMatchObject({ count: 1, muted: 0 });
 });

@@ -58,7 +58,7 @@ export function alertRow(alert: LoggedAlert, period: Period): CsvRow {
     'Alert id': alert.id,
     'Covered by': alert.coverStartedAt === null ? null : alert.coveredBy,
     'Personal rule of': alert.ownerName,
-    Muted: alert.muted ? 'yes' : 'no',
+    Muted: wasMuted(alert) ? 'yes' : 'no',
   };
 }
 
@@ -87,8 +87,9 @@ function remarks(alert: LoggedAlert, period: Period, sheet: Sheet): string {
   return `${text.slice(0, LONGEST_REMARKS)}… (continued in this report’s CSV)`;
 }
 
-function standing({ severity, coverStartedAt, muted }: LoggedAlert): string {
-  const marks = [coverStartedAt !== null && 'covered', muted && 'muted'];
+function standing(alert: LoggedAlert): string {
+  const { severity, coverStartedAt } = alert;
+  const marks = [coverStartedAt !== null && 'covered', wasMuted(alert) && 'muted'];
   return [severity === 'critical' ? 'Critical' : 'Warning', ...marks].filter(Boolean).join(', ');
 }
 
@@ -132,4 +133,9 @@ export function muteTable(period: Period): Table<MuteRow> {
     note: ({ byName, reason, endedByName }) =>
       withNote(`By ${byName}`, reason) + (endedByName ? ` · Ended early by ${endedByName}` : ''),
   };
+}
+
+/** One that was acknowledged did reach someone, whatever mute came later. */
+export function wasMuted({ muted, ackAt }: LoggedAlert): boolean {
+  return muted === 1 && ackAt === null;
 }

@@ -7,14 +7,14 @@ import { COLOURS } from '../pdf/style';
 import { drawListing } from '../pdf/table';
 import type { Period } from '../period';
 import { count } from '../wording';
-import { alertRow, alertTable, ENTRY_COLUMNS, muteRow, muteTable } from './alarmEntries';
+import { alertRow, alertTable, ENTRY_COLUMNS, muteRow, muteTable, wasMuted } from './alarmEntries';
 import { type Contents, coverageTile, type Draft, drawGaps, holdNote, NO_PURITY, USABLE_NOTE } from './shared';
 
 const NOTES = [
   'The log holds every alert that was live at some time in the period, in its state at the time of making. ' +
     'A threshold alert starts at the first reading that broke its rule, and its peak is the reading furthest past the limit.',
   'A covered warning is the same excursion as a critical alert in the log, so it is listed but not counted. ' +
-    'A muted alert was under a mute when it ended, or still is.',
+    'A muted alert is one that nobody acknowledged, and that was under a mute when it ended, or still is.',
   'A late alert was found among readings that arrived after newer ones. Nobody was notified of it.',
   'An acknowledgement is dated by its arrival. Where it waited on a device, the time of the tap by that device is given too.',
 ];
@@ -38,7 +38,7 @@ class AlertTotals {
     const isUnanswered = alert.ackAt === null && !alert.muted;
     counts.count += 1;
     if (isCritical) counts.critical += 1;
-    if (alert.muted) counts.muted += 1;
+    if (wasMuted(alert)) counts.muted += 1;
     if (isUnanswered) counts.unacknowledged += 1;
     if (isUnanswered && isCritical) this.unacknowledgedCritical += 1;
     if (alert.resolvedAt === null) counts.unresolved += 1;
