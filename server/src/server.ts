@@ -43,9 +43,12 @@ export async function startServerOn(
   try {
     const api = createApi(config);
     const hub: Hub = new Hub(db, clock, (plantId) => monitor.cardOf(plantId));
-    const monitor = new Monitor(db, clock, api.log, (messages) => {
-      notifier.hear(messages);
-      hub.publish(messages);
+    const monitor = new Monitor(db, clock, api.log, {
+      isFollowed: (plantId) => hub.isFollowed(plantId),
+      publish(messages) {
+        notifier.hear(messages);
+        hub.publish(messages);
+      },
     });
     const mailer = new Mailer(config, clock, api.log);
     const pushService = new PushService(config, clock);

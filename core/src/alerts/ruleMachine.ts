@@ -101,6 +101,7 @@ export function stepRule(
   const isAnswered = isAcknowledged && state.phase === 'alerting';
   const during = value === null ? takeBad(before.state) : takeValue(before.state, rule, ts, value, isAnswered);
   const after = advanceRule(during.state, rule, ts);
+  if (before.events.length + during.events.length === 0) return after;
   return { state: after.state, events: [...before.events, ...during.events, ...after.events] };
 }
 
@@ -148,7 +149,7 @@ function comeBack(state: Alerting, rule: RuleLimits, ts: number, value: number):
   const isGreen = isBack && excess(value, rule.green) === 0;
   // After bad readings it resolves no earlier than this one.
   const backSince = Math.max(Math.min(state.backSince ?? ts, ts), state.isUnsure ? ts - AUTO_RESOLVE_MS : -Infinity);
-  return {
+  const next: Alerting = {
     phase: 'alerting',
     startedAt,
     peak,
@@ -156,4 +157,6 @@ function comeBack(state: Alerting, rule: RuleLimits, ts: number, value: number):
     greenSince: isGreen ? Math.min(state.greenSince ?? ts, ts) : undefined,
     hasRecovered: hasRecovered(state, ts),
   };
+  const isSame = next.backSince === state.backSince && next.greenSince === state.greenSince;
+  return isSame && next.hasRecovered === state.hasRecovered && !state.isUnsure ? state : next;
 }

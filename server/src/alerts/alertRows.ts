@@ -49,17 +49,19 @@ export function newAlertRow(plant: Pick<PlantRow, 'id' | 'orgId'>, opening: Aler
   return { id: randomUUID(), orgId: plant.orgId, plantId: plant.id, ...BLANK, anchorTs: opening.openedAt, ...opening };
 }
 
+type NamedParameter = Pick<ParameterRow, 'id' | 'name' | 'unit' | 'slot'>;
+
 /** What an alert copies from its parameter. */
 export function ofParameter({
   id,
   name,
   unit,
-}: ParameterRow): Pick<AlertRow, 'parameterId' | 'parameterName' | 'unit'> {
+}: NamedParameter): Pick<AlertRow, 'parameterId' | 'parameterName' | 'unit'> {
   return { parameterId: id, parameterName: name, unit };
 }
 
 /** What an alert copies from its rule. */
-export function ofRule(parameter: ParameterRow, rule: RuleRow): Omit<AlertOpening, 'startedAt' | 'openedAt'> {
+export function ofRule(parameter: NamedParameter, rule: RuleRow): Omit<AlertOpening, 'startedAt' | 'openedAt'> {
   const { id: subjectId, ownerId, condition, low, high, severity } = rule;
   return {
     ...ofParameter(parameter),

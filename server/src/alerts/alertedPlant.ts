@@ -12,6 +12,8 @@ export interface AlertedPlant {
   row: Pick<PlantRow, 'id' | 'orgId' | 'name'>;
   /** By subject. */
   liveAlerts: Map<string, AlertRow>;
+  /** Whoever changes an alert, a rule's state or what is muted clears it. Most commits do none of that. */
+  isReviewed: boolean;
   /** Those in force, and those recent enough to matter to a backlog. */
   mutes: readonly MuteRow[];
   parametersById: ReadonlyMap<string | null, AlertedParameter>;

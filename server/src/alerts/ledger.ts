@@ -131,6 +131,7 @@ export class Ledger {
     if (heir) for (const entry of entries) this.addEntry(plant, heir, entry);
     if (plant.liveAlerts.get(alert.subjectId) === alert) plant.liveAlerts.delete(alert.subjectId);
     this.changes.remove(alert);
+    plant.isReviewed = false;
     const covered = await this.trx.selectFrom('alerts').selectAll().where('coveredBy', '=', alert.id).execute();
     for (const { alert: warning } of await this.take(covered)) {
       if (!this.changes.isRemoved(warning)) this.amend(plant, warning, { coveredBy: heir?.id ?? null });
@@ -139,6 +140,7 @@ export class Ledger {
 
   /** Brings a plant's live alerts into line with each other and with its mutes. Call it last in a commit. */
   review(plant: AlertedPlant): void {
+    if (plant.isReviewed) return;
     const covered = this.linkCovered(plant);
     for (const alert of plant.liveAlerts.values()) {
       const { muted, alwaysNotify } = this.muting(plant, alert);
@@ -153,6 +155,7 @@ export class Ledger {
       if (isHeld(alert.raisedAt, this.now)) update.raisedAt = Math.min(alert.raisedAt ?? heldUntil, heldUntil);
       if (differs(alert, update)) this.amend(plant, alert, update);
     }
+    plant.isReviewed = ![...plant.liveAlerts.values()].some(({ raisedAt }) => isHeld(raisedAt, this.now));
   }
 
   /** Takes the names of deleted accounts off alerts and mutes, in organisations that these people have left too. */

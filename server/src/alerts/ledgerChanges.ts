@@ -30,6 +30,7 @@ export class LedgerChanges {
   }
 
   add(plant: AlertedPlant, alert: AlertRow, change: AlertChange): void {
+    plant.isReviewed = false;
     const earlier = this.changed.get(alert.id)?.change;
     if (earlier && BY_WEIGHT.indexOf(earlier) >= BY_WEIGHT.indexOf(change)) return;
     this.changed.set(alert.id, { alert, plantName: plant.row.name, change });

@@ -1,4 +1,4 @@
-import { MINUTE, type PlantMessage, SECOND, toIso } from '@biogas/core';
+import { MINUTE, type PlantMessage, SECOND, toIso, usableValue } from '@biogas/core';
 import type { CardState } from '../monitor/plantState';
 import { Pacer } from './pacer';
 
@@ -26,7 +26,7 @@ export class CardNews {
       const purity = readings.findLast(({ parameterId }) => parameterId === card.purityId);
       if (purity) this.purity.offer(plantId, purity);
       // A usable purity tells the age too.
-      if (purity?.ts === lastReadingAt && purity.quality !== 'bad') this.age.drop(plantId);
+      if (purity?.ts === lastReadingAt && usableValue(purity) !== null) this.age.drop(plantId);
       else this.age.offer(plantId, { type: 'status', plantId, status: card.status, lastReadingAt });
     }
     if (others.some(({ type }) => type === 'status')) this.age.drop(plantId);

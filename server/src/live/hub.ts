@@ -99,6 +99,10 @@ export class Hub {
     );
   }
 
+  isFollowed(plantId: string): boolean {
+    return this.byPlant.has(plantId);
+  }
+
   /** Call after a user's sessions or membership change. Their sockets close or narrow before it settles. */
   async recheckUser(userId: string): Promise<void> {
     await Promise.all(this.where(({ id }) => id === userId).map((subscriber) => this.check(subscriber)));

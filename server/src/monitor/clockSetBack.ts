@@ -1,7 +1,8 @@
 import { HOUR, isAhead, isFarAhead, staleAfterMs } from '@biogas/core';
-import { toReadingMessage } from '../readings/signal';
+import { hasReported } from '../readings/signal';
 import type { Commit } from './commit';
 import { type PlantState, setRuleState } from './plantState';
+import { updateStatus } from './silence';
 
 /** Stamps that are stored already reach to `until`, and new ones will fall among them. */
 export function noteMixedClocks({ memory }: PlantState, now: number, until: number): void {
@@ -32,8 +33,11 @@ export function redate(commit: Commit, plant: PlantState): void {
     signal.usableTs = Math.min(signal.usableTs, signal.ts);
     signal.usableArrivedAt = Math.min(signal.usableArrivedAt, now);
     signal.firstTs = Math.min(signal.firstTs, signal.ts);
-    if (parameter) commit.messages.push(toReadingMessage(parameter));
   }
+  commit.announceReadings(
+    row.id,
+    plant.parameters.filter(({ signal }) => hasReported(signal)),
+  );
   for (const rule of plant.rules.values()) {
     const { state } = rule;
     if (state.phase === 'pending' && state.startedAt > now) setRuleState(plant, rule, { ...state, startedAt: now });
@@ -42,8 +46,8 @@ export function redate(commit: Commit, plant: PlantState): void {
   for (const field of ['lastContactAt', 'lostAt', 'recoveredAt', 'staleSince', 'unusableSince'] as const) {
     memory[field] &&= Math.min(memory[field], now);
   }
-  if (memory.steady) memory.steady.until = Math.min(memory.steady.until, now);
   if (memory.refusal) memory.refusal.at = Math.min(memory.refusal.at, now);
   memory.timersRanUntil = asOld(memory.timersRanUntil);
+  updateStatus(commit, plant);
   commit.announceChange(row.id, 'plant');
 }

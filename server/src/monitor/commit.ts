@@ -5,9 +5,10 @@ import { executeWithNext } from '../db/batchingDriver';
 import type { ChannelRow, Queries, Tables } from '../db/tables';
 import { Upsert } from '../db/upsert';
 import { RowWriter } from '../readings/rowWriter';
+import { toReadingMessage } from '../readings/signal';
 import { changedPages, encodeSignals, firstPageOf } from '../readings/signalStorage';
 import { sinceAcknowledged } from './lateSpans';
-import type { PlantState } from './plantState';
+import { type PlantState, type WatchedParameter, writeMemory } from './plantState';
 
 const SAVE_STATES = new Upsert('plantStates', ['plantSeq'], ['memory', 'signals']);
 const SAVE_PAGES = new Upsert('signalPages', ['plantSeq', 'page'], ['data']);
@@ -27,6 +28,9 @@ export class Commit {
   readonly dataLosses: { plantId: string; cause: string | null }[] = [];
   /** For subscribers, once all is on disk. */
   readonly messages: PlantMessage[] = [];
+  private readonly readings: PlantMessage[] = [];
+  /** By plant. They are put into words last, and only for a plant that someone follows. */
+  private readonly movedTiles = new Map<string, WatchedParameter[]>();
   private readonly announced = new Set<string>();
 
   constructor(
@@ -54,6 +58,22 @@ export class Commit {
     this.messages.push({ type: 'changed', plantId, topic });
   }
 
+  /** Call before a plant's tiles move, so that an earlier request's values are not lost. */
+  keepReadings(plantId: string): void {
+    for (const parameter of this.movedTiles.get(plantId) ?? []) this.readings.push(toReadingMessage(parameter));
+    this.movedTiles.delete(plantId);
+  }
+
+  announceReadings(plantId: string, parameters: WatchedParameter[]): void {
+    this.movedTiles.set(plantId, parameters);
+  }
+
+  /** Call once it is on disk, and before the next commit. */
+  news(isFollowed: (plantId: string) => boolean): PlantMessage[] {
+    for (const plantId of this.movedTiles.keys()) if (isFollowed(plantId)) this.keepReadings(plantId);
+    return this.readings.concat(this.messages);
+  }
+
   async save(): Promise<void> {
     const { trx } = this;
     await this.rows.save(this.now);
@@ -77,8 +97,10 @@ export class Commit {
     for (const plant of this.plants.values()) {
       const plantSeq = plant.row.seq;
       const signals = encodeSignals(plant.channels);
-      states.push({ plantSeq, memory: JSON.stringify(plant.memory), signals: firstPageOf(signals) });
-      pages.push(...changedPages(plantSeq, signals, plant.savedSignals));
+      states.push({ plantSeq, memory: writeMemory(plant.memory), signals: firstPageOf(signals) });
+      const changed = changedPages(plantSeq, signals, plant.savedSignals);
+      if (changed.length === 0) continue;
+      pages.push(...changed);
       plant.savedSignals = signals;
     }
     await SAVE_STATES.execute(this.trx, states);

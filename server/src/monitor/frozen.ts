@@ -1,30 +1,28 @@
 import { MAX_HOLD_MS, silentAfterMs, usableValue } from '@biogas/core';
 import type { Commit } from './commit';
-import type { PlantState, WatchedParameter } from './plantState';
+import type { PlantState } from './plantState';
 
 // One steady sensor is no fault. This many noisy ones that agree to the last digit are.
 const FEWEST_VALUES = 5;
 
 const subjectOf = ({ row }: PlantState): string => `${row.id} frozen`;
 
-/** Call when a parameter's newest value differs from the one before. */
-export function noteChange({ memory }: PlantState, { signal }: WatchedParameter, ts: number): void {
-  signal.hasChanged = true;
-  memory.steady = { since: ts, until: Math.max(ts, memory.steady?.until ?? ts), forMs: 0 };
+/**
+ * Call for each message. `previousTs` is the plant's newest reading before it. Only the plant's own
+ * data counts as time without change, so an outage adds little, and a tag that lags behind adds nothing.
+ */
+export function noteValues({ memory }: PlantState, hasChanged: boolean, previousTs: number, ts: number): void {
+  if (hasChanged) memory.steady = null;
+  if (hasChanged || ts <= previousTs) return;
+  const steady = (memory.steady ??= { since: previousTs, forMs: 0 });
+  steady.forMs += Math.min(ts - previousTs, MAX_HOLD_MS);
 }
 
-/** Call when it is the same. Only the plant's own data counts, so an outage adds little. */
-export function noteRepeat({ memory: { steady } }: PlantState, ts: number): void {
-  if (!steady || ts <= steady.until) return;
-  steady.forMs += Math.min(ts - steady.until, MAX_HOLD_MS);
-  steady.until = ts;
-}
-
-function isFrozen({ memory: { steady }, parameters }: PlantState): boolean {
+function isFrozen({ memory: { steady, lastReadingAt }, parameters }: PlantState): boolean {
   if (!steady || steady.forMs < silentAfterMs(null)) return false;
   const stuck = parameters.filter(({ signal, intervalMin }) => {
     const value = usableValue(signal);
-    const isStillSent = steady.until - signal.ts <= MAX_HOLD_MS;
+    const isStillSent = (lastReadingAt ?? Infinity) - signal.ts <= MAX_HOLD_MS;
     // A slow analyser's result is rightly repeated until its next.
     const isOverdue = steady.forMs >= silentAfterMs(intervalMin);
     return signal.hasChanged && isStillSent && isOverdue && value !== null && !Number.isInteger(value);

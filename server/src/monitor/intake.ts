@@ -16,7 +16,7 @@ import { MAX_SLOT, type RowEntry } from '../readings/rowFormat';
 import { emptySignal, hasOwnReading, markUsable } from '../readings/signal';
 import { noteMixedClocks } from './clockSetBack';
 import type { Commit } from './commit';
-import { noteChange, noteRepeat } from './frozen';
+import { noteValues } from './frozen';
 import { extendSpans, type LateSpan } from './lateSpans';
 import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
 import { unmappedRoom } from './retagging';
@@ -39,6 +39,9 @@ export class Intake {
   /** By slot: the first readings of tags, where this request brought them. */
   readonly starts = new Map<number, number>();
   private unmappedRoom: number | undefined;
+  /** The time of the plant's newest usable reading so far, and whether the present message has changed a value. */
+  private newestTs: number;
+  private hasChanged = false;
   private readonly leads: Map<string, number> | undefined;
 
   constructor(
@@ -46,12 +49,15 @@ export class Intake {
     private readonly plant: PlantState,
     private readonly request: CollectorRequest,
   ) {
+    this.newestTs = plant.memory.lastReadingAt ?? -Infinity;
     this.leads = leadsOf(request, commit.now);
   }
 
   take({ ts, index, readings }: CollectorMessage): void {
     const entries = this.commit.rows.entriesAt(this.plant.cursor, ts);
-    const bySlot: RowEntry[] = [];
+    const previousTs = this.newestTs;
+    this.hasChanged = false;
+    const bySlot = new Array<RowEntry | undefined>(this.plant.channels.length);
     for (const entry of entries) bySlot[entry.slot] = entry;
     for (const reading of readings) {
       const { tag, value, quality } = reading;
@@ -70,6 +76,8 @@ export class Intake {
         rejectReading(this.request, { message: index, tag, reason });
       }
     }
+    if (previousTs > -Infinity) noteValues(this.plant, this.hasChanged, previousTs, this.newestTs);
+    if (this.newestTs > previousTs) this.plant.memory.lastReadingAt = this.newestTs;
   }
 
   private moveSignal({ slot, signal, parameter }: Channel, stamp: number, reading: CollectorReading): void {
@@ -107,9 +115,9 @@ export class Intake {
     const { commit, plant } = this;
     this.movedTiles[parameter.slot] = parameter;
     evaluateRules(commit, plant, parameter, value);
-    if (value === null || before === null) return;
-    if (value === before) noteRepeat(plant, parameter.signal.ts);
-    else noteChange(plant, parameter, parameter.signal.ts);
+    if (value === null) return;
+    if (parameter.signal.ts > this.newestTs) this.newestTs = parameter.signal.ts;
+    if (before !== null && value !== before) this.hasChanged = parameter.signal.hasChanged = true;
   }
 
   /** Gives a new tag a channel while there is room, so that mapping it later finds its history. */

@@ -14,5 +14,6 @@ export function hasMuteEnded(plant: PlantState, now: number): boolean {
 export function noteMuteEnds(commit: Commit, plant: PlantState): void {
   if (!hasMuteEnded(plant, commit.now)) return;
   plant.memory.mutesEndedAt = lastEnd(plant, commit.now);
+  plant.isReviewed = false;
   commit.announceChange(plant.row.id, 'plant');
 }

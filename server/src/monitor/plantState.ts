@@ -35,8 +35,8 @@ export interface PlantMemory {
   staleSince: number | null;
   /** The first of the requests, in a row, that brought only refused or late readings. */
   unusableSince: number | null;
-  /** The time since any value last changed, and how much of that the plant's data covers. */
-  steady: { since: number; until: number; forMs: number } | null;
+  /** Set while values are repeated: when one last changed, and how much of the time since the plant's data covers. */
+  steady: { since: number; forMs: number } | null;
   /** Set once that has had its alert. */
   frozenSince: number | null;
   /** The rules that are not idle. */
@@ -64,7 +64,10 @@ export interface Channel {
   signal: Signal;
 }
 
-export interface WatchedParameter extends ParameterRow {
+export interface WatchedParameter extends Omit<
+  ParameterRow,
+  'position' | 'tag' | 'equipmentId' | 'rangeAlerts' | 'keptDelays'
+> {
   signal: Signal;
   possible: Possible;
   /** Its enabled rules. */
@@ -91,7 +94,7 @@ export interface PlantState {
   row: PlantRow;
   memory: PlantMemory;
   cursor: RowCursor;
-  /** As the last commit wrote them, if there has been one since it was loaded. */
+  /** As they were when a page after the first was last written, if one has been since it was loaded. */
   savedSignals: Buffer | undefined;
   /** By slot. */
   channels: Channel[];
@@ -105,6 +108,7 @@ export interface PlantState {
   equipment: Map<string, WatchedEquipment>;
   /** By subject. */
   liveAlerts: Map<string, AlertRow>;
+  isReviewed: boolean;
   mutes: MuteRow[];
 }
 
@@ -135,16 +139,54 @@ export function readMemory(json: string | null | undefined): PlantMemory {
   };
 }
 
+/** Leaves out the nulls, zeros and empty lists, which are most of it, since every commit writes this. */
+export function writeMemory(memory: PlantMemory): string {
+  const set: Record<string, unknown> = {};
+  for (const field in memory) {
+    const value = memory[field as keyof PlantMemory];
+    if (value !== null && value !== 0 && !(Array.isArray(value) && value.length === 0)) set[field] = value;
+  }
+  return JSON.stringify(set);
+}
+
 export function addChannel(plant: PlantState, channel: Channel): void {
   plant.channels[channel.slot] = channel;
   if (channel.tag !== null) plant.channelsByTag.set(channel.tag, channel).set(matchKey(channel.tag), channel);
 }
 
-export function setRuleState({ memory }: PlantState, rule: WatchedRule, state: RuleState): void {
+export function setRuleState(plant: PlantState, rule: WatchedRule, state: RuleState): void {
+  const { memory } = plant;
+  plant.isReviewed = false;
   rule.state = state;
   rule.parameter.idleWithin = null;
   if (state.phase === 'idle') delete memory.ruleStates[rule.id];
   else memory.ruleStates[rule.id] = state;
+}
+
+// Field by field, since V8 makes a slow dictionary of a copy with this many, and every reading goes through it.
+function watch(row: ParameterRow, name: string, plant: PlantRow, signals: Uint8Array | undefined): WatchedParameter {
+  const { id, plantId, kind, slot, formerTags, unit, intervalMin, deadband, alwaysNotify } = row;
+  const { optMin, optMax, alarmMin, alarmMax } = row;
+  return {
+    signal: decodeSignal(signals, slot),
+    possible: possibleValues(row, plant.capacityNm3h),
+    rules: [],
+    idleWithin: null,
+    id,
+    plantId,
+    kind,
+    name,
+    slot,
+    formerTags,
+    unit,
+    intervalMin,
+    deadband,
+    alwaysNotify,
+    optMin,
+    optMax,
+    alarmMin,
+    alarmMax,
+  };
 }
 
 /** Undefined for a deleted plant. */
@@ -171,18 +213,8 @@ export async function loadPlantState(db: Queries, plantId: string, now: number):
   const memory = readMemory(stored?.memory);
   // Alerts and mutes take their names from here.
   const names = distinctNames(parameters, ({ tag }) => tag);
-  // Not `{ ...row, more }`, which gives each object a hidden class of its own and halves the speed of ingest.
   const watched = new Map<string | null, WatchedParameter>(
-    parameters.map((one, index) => [
-      one.id,
-      Object.assign(one, {
-        name: names[index] ?? one.name,
-        signal: decodeSignal(signals.get(plantId), one.slot),
-        possible: possibleValues(one, row.capacityNm3h),
-        rules: [],
-        idleWithin: null,
-      }),
-    ]),
+    parameters.map((one, index) => [one.id, watch(one, names[index] ?? one.name, row, signals.get(plantId))]),
   );
   const plant: PlantState = {
     row,
@@ -196,6 +228,7 @@ export async function loadPlantState(db: Queries, plantId: string, now: number):
     rules: new Map(),
     equipment: new Map(equipment.map((item) => [matchKey(item.name), item])),
     liveAlerts: new Map(liveAlerts.map((alert) => [alert.subjectId, alert])),
+    isReviewed: false,
     mutes,
   };
   for (const row of rules) {

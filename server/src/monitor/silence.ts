@@ -22,6 +22,10 @@ function isReporting({ memory, parameters }: PlantState, now: number): boolean {
   return arrivedAt - staleSince >= STALE_AFTER_MS && now - arrivedAt < STALE_AFTER_MS;
 }
 
+export function hasStatusLapsed({ memory }: PlantState, now: number): boolean {
+  return plantStatusAt(memory.lastReadingAt, now) !== memory.status;
+}
+
 /** Brings the plant's status up to date, without raising anything. */
 export function updateStatus(commit: Commit, plant: PlantState): void {
   const { memory, row } = plant;
@@ -99,11 +103,7 @@ function newlySilent(plant: PlantState, moment: Moment): WatchedParameter[] {
 }
 
 export function isSilenceCheckDue(plant: PlantState, moment: Moment): boolean {
-  return (
-    plantStatusAt(plant.memory.lastReadingAt, moment.now) !== plant.memory.status ||
-    isDataLossDue(plant, moment) ||
-    newlySilent(plant, moment).length > 0
-  );
+  return hasStatusLapsed(plant, moment.now) || isDataLossDue(plant, moment) || newlySilent(plant, moment).length > 0;
 }
 
 function endSilences(commit: Commit, plant: PlantState): void {

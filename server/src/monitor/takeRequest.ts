@@ -1,5 +1,4 @@
 import { type CollectorRequest, type IngestResult, LIMITS, STALE_AFTER_MS } from '@biogas/core';
-import { toReadingMessage } from '../readings/signal';
 import { invalidateSummaries } from '../readings/summariser';
 import type { Commit } from './commit';
 import { takeEquipment } from './equipmentReports';
@@ -40,6 +39,7 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
     plant.cursor,
     messages.map(({ ts }) => ts),
   );
+  commit.keepReadings(plantId);
   const intake = new Intake(commit, plant, request);
   for (const message of messages) {
     intake.take(message);
@@ -47,11 +47,13 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
   }
 
   // From there on a former tag's readings no longer count, also in hours that this request did not touch.
-  const takeovers = [...intake.starts].flatMap(([slot, ts]) => (takesOver(plant, slot) ? ts : []));
-  if (takeovers.length > 0) await invalidateSummaries(commit.trx, plant.row.seq, { from: Math.min(...takeovers) });
+  if (intake.starts.size > 0) {
+    const takeovers = [...intake.starts].flatMap(([slot, ts]) => (takesOver(plant, slot) ? ts : []));
+    if (takeovers.length > 0) await invalidateSummaries(commit.trx, plant.row.seq, { from: Math.min(...takeovers) });
+  }
 
   const movedTiles = intake.movedTiles.filter(Boolean);
-  for (const parameter of movedTiles) commit.messages.push(toReadingMessage(parameter));
+  commit.announceReadings(plantId, movedTiles);
   if (intake.accepted > movedTiles.length) commit.announceChange(plantId, 'backlog');
   for (const span of intake.late) commit.lateSpans.push(toSpanRow(plantId, span));
 

@@ -56,6 +56,7 @@ export class Watchlist {
 
   /** Whether the message calls for a look. */
   hear(message: PlantMessage): boolean {
+    if (message.type === 'reading') return false;
     const watch = this.watches.get(message.plantId);
     if (message.type === 'changed' && message.topic === 'plant' && watch) this.wake(watch.id);
     else if (message.type === 'alert') {

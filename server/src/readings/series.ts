@@ -15,7 +15,7 @@ export interface Series extends ParameterRow {
   earlier: FormerTag[];
 }
 
-export function formerTagsOf({ formerTags }: ParameterRow): FormerTag[] {
+export function formerTagsOf({ formerTags }: Pick<ParameterRow, 'formerTags'>): FormerTag[] {
   return JSON.parse(formerTags) as FormerTag[];
 }
 

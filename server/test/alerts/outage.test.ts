@@ -200,7 +200,7 @@ it('ends with the same log for any order and split of requests, also after a cut
       );
       for (const plant of [steady, cut]) await admin.delete(`${plant.base}?confirmName=${plant.name}`);
     }),
-    { seed: Number(process.env.SEED ?? 10), numRuns: Number(process.env.RUNS ?? 25) },
+    { seed: 10, numRuns: 25 },
   );
   expect(alertsSeen).toBeGreaterThan(100);
-}, 900_000);
+});

@@ -1,4 +1,12 @@
-import type { Latest, LiveMessage, Parameter, Plant, PlantStatus, Sparklines } from '@biogas/core';
+import {
+  type Latest,
+  type LiveMessage,
+  type Parameter,
+  type Plant,
+  type PlantStatus,
+  type Sparklines,
+  usableValue,
+} from '@biogas/core';
 import { create } from 'zustand';
 import { nextSequence } from '../sequence';
 import { createBatch } from './batch';
@@ -48,10 +56,10 @@ function setReporting(plant: PlantLive, from: Pick<Plant, 'status' | 'lastReadin
 function applyMessage(plant: PlantLive, message: PlantMessage, sequence: number): void {
   if (message.type === 'status') return setReporting(plant, message, sequence);
   const { type, plantId, parameterId, ...latest } = message;
-  const { ts, value, quality } = latest;
   setValue(plant, parameterId, latest, sequence);
-  if (value === null || quality === 'bad') return;
-  const at = Date.parse(ts);
+  const value = usableValue(latest);
+  if (value === null) return;
+  const at = Date.parse(latest.ts);
   if (plant.trails) plant.trails[parameterId] = extendTrail(plant.trails[parameterId], at, value);
   if (at > (plant.lastReading.at ?? 0)) plant.lastReading = { at, sequence };
 }
