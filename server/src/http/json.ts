@@ -29,12 +29,11 @@ function checkShape(json: Buffer): void {
 }
 
 /** Whether parsed JSON goes on for more than `levels`, counting itself. */
-function isDeeperThan(levels: number, parent: object): boolean {
+function isDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
   if (levels === 0) return true;
-  const isDeep = (child: unknown): boolean =>
-    typeof child === 'object' && child !== null && isDeeperThan(levels - 1, child);
-  if (Array.isArray(parent)) return parent.some(isDeep);
-  for (const key in parent) if (isDeep((parent as Record<string, unknown>)[key])) return true;
+  if (Array.isArray(value)) return value.some((child) => isDeeperThan(levels - 1, child));
+  for (const key in value) if (isDeeperThan(levels - 1, (value as Record<string, unknown>)[key])) return true;
   return false;
 }
 
@@ -57,7 +56,6 @@ export function parseJson(body: Buffer): unknown {
   } catch (error) {
     throw notJson(text, error as Error);
   }
-  if (isSmall && typeof parsed === 'object' && parsed !== null && isDeeperThan(LIMITS.jsonDepth, parsed))
-    throw tooDeep();
+  if (isSmall && isDeeperThan(LIMITS.jsonDepth, parsed)) throw tooDeep();
   return parsed;
 }

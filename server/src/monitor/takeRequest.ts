@@ -1,4 +1,4 @@
-import { type CollectorRequest, type IngestResult, LIMITS, STALE_AFTER_MS } from '@biogas/core';
+import { type CollectorMessage, type CollectorRequest, type IngestResult, LIMITS, STALE_AFTER_MS } from '@biogas/core';
 import { invalidateSummaries } from '../readings/summariser';
 import type { Commit } from './commit';
 import { takeEquipment } from './equipmentReports';
@@ -27,18 +27,24 @@ export function noteRefusedRequest(commit: Commit, plant: PlantState, reason: st
   noteUnusable(commit, plant, refusedFor(reason));
 }
 
+/** So that readings sent again are recognised. */
+async function readStoredRows({ rows }: Commit, { cursor }: PlantState, messages: CollectorMessage[]): Promise<void> {
+  // Once the server's clock has gone back, the time that it supplies may have been used.
+  const unstamped = messages.filter(({ stamped }) => !stamped);
+  const freeTs = unstamped[0] && (await rows.firstFreeTime(cursor, unstamped[0].ts));
+  for (const message of unstamped) message.ts = freeTs ?? message.ts;
+  await rows.prepare(
+    cursor,
+    messages.map(({ ts }) => ts),
+  );
+}
+
 /** Applies one collector request to its plant. */
 export async function takeRequest(commit: Commit, plant: PlantState, request: CollectorRequest): Promise<IngestResult> {
   const { messages, rejected, warnings } = request;
   const plantId = plant.row.id;
-  // Once the server's clock has gone back, the time that it supplies may have been used.
-  const unstamped = messages.filter(({ stamped }) => !stamped);
-  const freeTs = unstamped[0] && (await commit.rows.firstFreeTime(plant.cursor, unstamped[0].ts));
-  for (const message of unstamped) message.ts = freeTs ?? message.ts;
-  await commit.rows.prepare(
-    plant.cursor,
-    messages.map(({ ts }) => ts),
-  );
+  // Nearly every request is newer than all that is stored, and has nothing to be checked against.
+  if ((messages[0]?.ts ?? Infinity) <= plant.cursor.newestTs) await readStoredRows(commit, plant, messages);
   commit.keepReadings(plantId);
   const intake = new Intake(commit, plant, request);
   for (const message of messages) {

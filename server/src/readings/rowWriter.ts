@@ -62,7 +62,7 @@ export class RowWriter {
     return this.entriesAt(cursor, ts).length === 0 ? ts : this.firstFreeTime(cursor, ts + 1);
   }
 
-  /** The entries at a prepared time. Whatever is appended to them is saved. */
+  /** The entries at a time that is prepared, or newer than all that is stored. Whatever is appended to them is saved. */
   entriesAt(cursor: RowCursor, ts: number): RowEntry[] {
     const rows = this.rowsOf(cursor);
     let row = rows.get(ts);
