@@ -106,11 +106,11 @@ test('a flood from strangers does not shut out collectors, people signed in or /
   lowerLimit('otherBytesInFlight', 10 * 8 * 1024);
   const { server, admin, plant } = await scene();
   const stranger = client(server);
-  await until(async () => {
-    // Written first, or the probe could hold the last of the room each time that an upload asks for it.
-    await new Promise((resolve) => startUpload(server, '/auth/sign-in', {}).write(' '.repeat(10 * 1024), resolve));
-    return (await stranger.try('GET', '/auth/sign-up')).status === 503;
-  });
+  // Eight fill the strangers' share. Nothing else is asked until the ninth is refused, or it could take their room.
+  const uploads = Array.from({ length: 9 }, () => startUpload(server, '/auth/sign-in', {}));
+  for (const upload of uploads) upload.write(' '.repeat(10 * 1024));
+  expect((await Promise.race(uploads.map(({ answer }) => answer))).status).toBe(503);
+  expect((await stranger.try('GET', '/auth/sign-up')).status).toBe(503);
   expect(await plant.send({ CH4: 90 })).toMatchObject({ accepted: 1 });
   expect(await admin.post(`/alerts/${(await plant.alerts())[0].id}/acknowledge`)).toHaveProperty(
     'state',
