@@ -12,8 +12,7 @@ import { z } from 'zod';
 import { access, type Api } from '../http/api';
 import { ApiError, sendError, toApiError, unauthorised } from '../http/errors';
 import { parseJson } from '../http/json';
-import type { Collector } from '../monitor/monitor';
-import { hashSecret } from '../secrets';
+import type { Collector } from '../monitor/collectors';
 import type { Services } from '../services';
 import { unpackUpTo } from './unpack';
 
@@ -47,9 +46,8 @@ function toRefusal(error: FastifyError, request: FastifyRequest): ApiError {
 
 /** Needs a scope of its own, since it reads JSON under any content type. */
 export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
-  api.decorateRequest('keyHash', '');
   const collectorOf = (request: FastifyRequest): Collector | undefined =>
-    monitor.collectorOf(request.getDecorator<string>('keyHash'));
+    monitor.collectorOf(String(request.headers['x-ingest-key'] ?? ''));
 
   async function ingest(request: FastifyRequest, bytes: Buffer): Promise<IngestResult> {
     const collector = collectorOf(request);
@@ -95,7 +93,6 @@ export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
       onRequest(request, _reply, done) {
         // Fastify refuses a malformed content type before any parser sees the body.
         request.raw.headers['content-type'] = undefined;
-        request.setDecorator('keyHash', hashSecret(String(request.headers['x-ingest-key'] ?? '')));
         done(collectorOf(request) ? undefined : unknownKey());
       },
     },

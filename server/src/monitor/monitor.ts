@@ -6,22 +6,15 @@ import type { Database, WriteOutcome } from '../db/database';
 import type { Queries } from '../db/tables';
 import type { Job } from '../jobs';
 import { redate, wasClockSetBack } from './clockSetBack';
+import { type Collector, Collectors } from './collectors';
 import { Commit } from './commit';
 import { FairQueue } from './fairQueue';
 import { hasMuteEnded, noteMuteEnds } from './muteEnds';
 import { type CardState, loadPlantState, type PlantState } from './plantState';
 import { reconcile } from './reconcile';
-import { checkSilence, hasStatusLapsed, isSilenceCheckDue, updateStatus } from './silence';
+import { checkSilence, isSilenceCheckDue } from './silence';
 import { noteRefusedRequest, takeRequest } from './takeRequest';
 import { hasRuleTimerDue, runRuleTimers } from './thresholds';
-
-/** The holder of a plant's ingest key. */
-export interface Collector {
-  plantId: string;
-  siteCode: string;
-  /** The last time that the server put on a message with none. */
-  lastStamp: number;
-}
 
 /** Whoever hears of what has been committed. */
 interface Audience {
@@ -29,15 +22,14 @@ interface Audience {
   publish(messages: PlantMessage[]): void;
 }
 
-interface Task {
-  plantId: string;
-  /** `plant` is undefined if it has been deleted meanwhile. */
-  run(commit: Commit, plant: PlantState | undefined): Promise<void> | void;
-}
+/** Work on one plant. It is left out if the plant has been deleted meanwhile. */
+type Task<Result> = (commit: Commit, plant: PlantState) => Promise<Result> | Result;
 
 interface WaitingTask {
-  task: Task;
-  resolve(): void;
+  plantId: string;
+  run: Task<unknown>;
+  result: unknown;
+  resolve(result: unknown): void;
   reject(error: unknown): void;
 }
 
@@ -51,7 +43,7 @@ const ALERTS_PER_COMMIT = 400;
 export class Monitor {
   /** Null where memory cannot be trusted and the plant must be loaded again. */
   private readonly plants = new Map<string, PlantState | null>();
-  private readonly collectors = new Map<string, Collector>();
+  private readonly collectors = new Collectors();
   /** By organisation. */
   private readonly waiting = new FairQueue<WaitingTask>();
   private isCommitting = false;
@@ -75,35 +67,26 @@ export class Monitor {
 
   async start(): Promise<void> {
     const plants = await this.db.read.selectFrom('plants').select('id').execute();
-    for (const { id } of plants) this.remember(id, await loadPlantState(this.db.read, id, this.clock.now()));
+    for (const { id } of plants) await this.reload(this.db.read, id);
     this.storingSince = this.clock.now();
     // A mute may have ended, or an upgrade brought new rules, and nobody may be told before the ledger has looked.
     // If that cannot be stored now, the timers try again.
     const alerted = plants.filter(({ id }) => this.plants.get(id)?.liveAlerts.size);
-    await Promise.allSettled(alerted.map(({ id }) => this.enqueueTimers(id)));
+    await Promise.allSettled(alerted.map(({ id }) => this.enqueue(id, runRuleTimers)));
   }
 
-  collectorOf(keyHash: string): Collector | undefined {
-    return this.collectors.get(keyHash);
+  collectorOf(ingestKey: string): Collector | undefined {
+    return this.collectors.find(ingestKey);
   }
 
   /** Settles once the readings and their alerts are on disk; undefined if the plant has gone. */
-  async ingest(plantId: string, request: CollectorRequest): Promise<IngestResult | undefined> {
-    let result: IngestResult | undefined;
-    await this.enqueue({
-      plantId,
-      async run(commit, plant) {
-        if (!plant) return;
-        if (hasStatusLapsed(plant, commit.now)) updateStatus(commit, plant);
-        result = await takeRequest(commit, plant, request);
-      },
-    });
-    return result;
+  ingest(plantId: string, request: CollectorRequest): Promise<IngestResult | undefined> {
+    return this.enqueue(plantId, (commit, plant) => takeRequest(commit, plant, request));
   }
 
   /** Shows on the plant why a whole request was refused. */
   noteRefusal(plantId: string, reason: string): Promise<void> {
-    return this.enqueue({ plantId, run: (commit, plant) => plant && noteRefusedRequest(commit, plant, reason) });
+    return this.enqueue(plantId, (commit, plant) => noteRefusedRequest(commit, plant, reason));
   }
 
   /** Runs `edit`, which may change these plants' set-up in SQL, then brings their rules and alerts into line. */
@@ -142,11 +125,7 @@ export class Monitor {
       wasClockSetBack(plant, now) ||
       isSilenceCheckDue(plant, moment);
     const due = [...this.plants].filter(([, plant]) => isDue(plant));
-    await Promise.all(due.map(([plantId]) => this.enqueueTimers(plantId)));
-  }
-
-  private enqueueTimers(plantId: string): Promise<void> {
-    return this.enqueue({ plantId, run: (commit, plant) => plant && runRuleTimers(commit, plant) });
+    await Promise.all(due.map(([plantId]) => this.enqueue(plantId, runRuleTimers)));
   }
 
   private listeningSince(now: number): number {
@@ -154,9 +133,9 @@ export class Monitor {
   }
 
   /** Group commit: whatever arrives while one transaction is being synced shares the next. */
-  private enqueue(task: Task): Promise<void> {
+  private enqueue<Result>(plantId: string, run: Task<Result>): Promise<Result | undefined> {
     return new Promise((resolve, reject) => {
-      this.waiting.add(this.plants.get(task.plantId)?.row.orgId ?? '', { task, resolve, reject });
+      this.waiting.add(this.plants.get(plantId)?.row.orgId ?? '', { plantId, run, result: undefined, resolve, reject });
       if (!this.isCommitting) void this.commitWhileWaiting();
     });
   }
@@ -170,7 +149,7 @@ export class Monitor {
       try {
         await this.db.write((trx, outcome) => this.runGroup(group, trx, outcome));
         // The next group goes to the disk first, and is synced while this one's answers are written.
-        void setImmediate().then(() => group.forEach(({ resolve }) => resolve()));
+        void setImmediate().then(() => group.forEach(({ resolve, result }) => resolve(result)));
       } catch (error) {
         this.storingSince = null;
         for (const { reject } of group) reject(error);
@@ -188,7 +167,8 @@ export class Monitor {
       const next = this.waiting.take();
       if (!next) break;
       group.push(next);
-      await next.task.run(commit, await commit.plant(next.task.plantId));
+      const plant = await commit.plant(next.plantId);
+      if (plant) next.result = await next.run(commit, plant);
     }
     await this.finish(commit, outcome);
   }
@@ -198,7 +178,8 @@ export class Monitor {
     const now = this.clock.now();
     const touched: string[] = [];
     const commit: Commit = new Commit(trx, now, this.listeningSince(now), async (plantId) => {
-      const plant = await this.plant(trx, plantId);
+      if (this.plants.get(plantId) === null) await this.reload(trx, plantId);
+      const plant = this.plants.get(plantId);
       if (!plant) return undefined;
       touched.push(plantId);
       redate(commit, plant);
@@ -222,20 +203,13 @@ export class Monitor {
     });
   }
 
-  private async plant(trx: Queries, plantId: string): Promise<PlantState | undefined> {
-    if (this.plants.get(plantId) === null) this.remember(plantId, await loadPlantState(trx, plantId, this.clock.now()));
-    return this.plants.get(plantId) ?? undefined;
+  private async reload(trx: Queries, plantId: string): Promise<void> {
+    this.remember(plantId, await loadPlantState(trx, plantId, this.clock.now()));
   }
 
   private remember(plantId: string, plant: PlantState | undefined): void {
-    let lastStamp = 0;
-    for (const [keyHash, collector] of this.collectors) {
-      if (collector.plantId !== plantId) continue;
-      lastStamp = collector.lastStamp;
-      this.collectors.delete(keyHash);
-    }
-    if (!plant) return void this.plants.delete(plantId);
-    this.plants.set(plantId, plant);
-    this.collectors.set(plant.row.ingestKeyHash, { plantId, siteCode: plant.row.siteCode, lastStamp });
+    this.collectors.update(plantId, plant?.row);
+    if (plant) this.plants.set(plantId, plant);
+    else this.plants.delete(plantId);
   }
 }

@@ -6,7 +6,7 @@ import { Intake } from './intake';
 import { toSpanRow } from './lateSpans';
 import type { PlantState } from './plantState';
 import { takesOver } from './retagging';
-import { noteUnusable } from './silence';
+import { hasStatusLapsed, noteUnusable, updateStatus } from './silence';
 
 // Clients hear of a run of refusals once in this time, not once for each request.
 const REFUSAL_NOTICE_MS = 10_000;
@@ -43,6 +43,7 @@ async function readStoredRows({ rows }: Commit, { cursor }: PlantState, messages
 export async function takeRequest(commit: Commit, plant: PlantState, request: CollectorRequest): Promise<IngestResult> {
   const { messages, rejected, warnings } = request;
   const plantId = plant.row.id;
+  if (hasStatusLapsed(plant, commit.now)) updateStatus(commit, plant);
   // Nearly every request is newer than all that is stored, and has nothing to be checked against.
   if ((messages[0]?.ts ?? Infinity) <= plant.cursor.newestTs) await readStoredRows(commit, plant, messages);
   commit.keepReadings(plantId);
