@@ -13,7 +13,7 @@ import { addRangeChanges } from './migrations/rangeChanges';
 import { createReadingTables } from './migrations/readings';
 import { createReportTables } from './migrations/reports';
 import { createSentLogs } from './migrations/sentLogs';
-import { createSignalPages } from './migrations/signalPages';
+import { splitStates } from './migrations/splitStates';
 import type { Queries } from './tables';
 
 // A released migration never changes. Add a new one below.
@@ -33,7 +33,7 @@ function migrations(engine: Engine): Record<string, Migration> {
     '009-former-settings': up(addFormerSettings),
     '010-former-tags': up(addFormerTags),
     '011-range-changes': up(addRangeChanges),
-    '012-signal-pages': up(createSignalPages),
+    '012-split-states': up(splitStates),
   };
 }
 

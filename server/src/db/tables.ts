@@ -276,6 +276,8 @@ export interface Tables {
   plantStates: { plantSeq: number; memory: string; signals: Uint8Array };
   /** The signals that do not fit in a plant's state row. */
   signalPages: { plantSeq: number; page: number; data: Uint8Array };
+  /** JSON, by rule, for those of a plant that are not idle. */
+  ruleStates: { plantSeq: number; states: string };
   readings: { plantSeq: number; ts: number; data: Uint8Array };
   /**
    * Each hour that readings touch. `pending` counts the changes since its summaries were made, and `rangeChanges`

@@ -3,15 +3,11 @@ import { Ledger } from '../alerts/ledger';
 import { batches } from '../db/batches';
 import { executeWithNext } from '../db/batchingDriver';
 import type { ChannelRow, Queries, Tables } from '../db/tables';
-import { Upsert } from '../db/upsert';
 import { RowWriter } from '../readings/rowWriter';
 import { toReadingMessage } from '../readings/signal';
-import { changedPages, encodeSignals, firstPageOf } from '../readings/signalStorage';
 import { sinceAcknowledged } from './lateSpans';
-import { type PlantState, type WatchedParameter, writeMemory } from './plantState';
-
-const SAVE_STATES = new Upsert('plantStates', ['plantSeq'], ['memory', 'signals']);
-const SAVE_PAGES = new Upsert('signalPages', ['plantSeq', 'page'], ['data']);
+import type { PlantState, WatchedParameter } from './plantState';
+import { saveStates } from './saveStates';
 
 export type Moment = Pick<Commit, 'now' | 'listeningSince'>;
 
@@ -77,7 +73,7 @@ export class Commit {
   async save(): Promise<void> {
     const { trx } = this;
     await this.rows.save(this.now);
-    await this.saveStates();
+    await saveStates(trx, this.plants.values());
     for (const batch of batches(this.channels)) await executeWithNext(trx, trx.insertInto('channels').values(batch));
     this.lateSpans.push(...this.ledger.answeredLate.map(sinceAcknowledged));
     for (const batch of batches(this.lateSpans)) await executeWithNext(trx, trx.insertInto('lateSpans').values(batch));
@@ -89,21 +85,5 @@ export class Commit {
 
   async saveAlerts(): Promise<void> {
     for (const message of await this.ledger.save()) this.messages.push(message);
-  }
-
-  private async saveStates(): Promise<void> {
-    const states: Tables['plantStates'][] = [];
-    const pages: Tables['signalPages'][] = [];
-    for (const plant of this.plants.values()) {
-      const plantSeq = plant.row.seq;
-      const signals = encodeSignals(plant.channels);
-      states.push({ plantSeq, memory: writeMemory(plant.memory), signals: firstPageOf(signals) });
-      const changed = changedPages(plantSeq, signals, plant.savedSignals);
-      if (changed.length === 0) continue;
-      pages.push(...changed);
-      plant.savedSignals = signals;
-    }
-    await SAVE_STATES.execute(this.trx, states);
-    await SAVE_PAGES.execute(this.trx, pages);
   }
 }

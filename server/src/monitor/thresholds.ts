@@ -70,8 +70,8 @@ export function evaluateRules(
   parameter.idleWithin = rules.every(({ state }) => state.phase === 'idle') ? commonBounds(rules) : null;
 }
 
-function rulesWithTimerDue({ memory, rules }: PlantState, moment: Moment): WatchedRule[] {
-  return Object.keys(memory.ruleStates).flatMap((id) => {
+function rulesWithTimerDue({ ruleStates, rules }: PlantState, moment: Moment): WatchedRule[] {
+  return [...ruleStates.keys()].flatMap((id) => {
     const rule = rules.get(id);
     const isDue = rule && ruleDeadline(rule.state, rule.limits) <= parameterClock(rule.parameter.signal, moment.now);
     return isDue && !awaitsCollector(moment, rule) ? [rule] : [];

@@ -2,7 +2,7 @@ import { DAY, type Equipment, isCurrent, LIMITS, matchKey, toIso, type Unmatched
 import type { EquipmentRow, Queries } from '../db/tables';
 import { invalid } from '../http/errors';
 import type { Commit } from '../monitor/commit';
-import { type PlantMemory, readMemory } from '../monitor/plantState';
+import { type PlantMemory, readMemory } from '../monitor/plantMemory';
 
 async function memoryOf(db: Queries, plantId: string): Promise<PlantMemory> {
   const row = await db

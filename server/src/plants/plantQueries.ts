@@ -5,7 +5,7 @@ import { findMutesEndingAfter, isInForce, toMute } from '../alerts/mutes';
 import type { Config } from '../config';
 import type { Queries } from '../db/tables';
 import { notFound } from '../http/errors';
-import { readMemory } from '../monitor/plantState';
+import { readMemory } from '../monitor/plantMemory';
 import { listParameters } from '../readings/latestValues';
 
 /** The plants are of one organisation. */

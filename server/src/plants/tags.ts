@@ -5,7 +5,7 @@ import type { Commit } from '../monitor/commit';
 import { MAX_SLOT } from '../readings/rowFormat';
 import { formerTagsOf } from '../readings/series';
 import { hasOwnReading } from '../readings/signal';
-import { decodeSignal, loadSignals } from '../readings/signalStorage';
+import { loadSignals } from '../readings/signalStorage';
 
 async function findChannel(
   trx: Queries,
@@ -47,7 +47,7 @@ export async function formerTagsAfter(commit: Commit, old: ParameterRow, slot: n
 }
 
 export async function listUnmappedTags(db: Queries, plantId: string): Promise<UnmappedTag[]> {
-  const [channels, signals] = await Promise.all([
+  const [channels, signalOf] = await Promise.all([
     db
       .selectFrom('channels')
       .innerJoin('plants', 'plants.seq', 'channels.plantSeq')
@@ -60,7 +60,7 @@ export async function listUnmappedTags(db: Queries, plantId: string): Promise<Un
     loadSignals(db, [plantId]),
   ]);
   return channels.flatMap(({ slot, tag }) => {
-    const signal = decodeSignal(signals.get(plantId), slot);
+    const signal = signalOf(plantId, slot);
     return tag !== null && hasOwnReading(signal)
       ? [{ tag, lastValue: signal.value, lastSeenAt: toIso(signal.ts) }]
       : [];

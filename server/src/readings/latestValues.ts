@@ -1,7 +1,7 @@
 import { type Parameter, type ParameterKind, possibleValues } from '@biogas/core';
 import type { Queries } from '../db/tables';
 import { hasReported, toLatest } from './signal';
-import { decodeSignal, loadSignals } from './signalStorage';
+import { loadSignals } from './signalStorage';
 
 export async function listParameters(db: Queries, plantIds: string[], kind?: ParameterKind): Promise<Parameter[]> {
   const all = db
@@ -19,12 +19,12 @@ export async function listParameters(db: Queries, plantIds: string[], kind?: Par
     )
     .where('plantId', 'in', plantIds)
     .orderBy('position');
-  const [rows, signals] = await Promise.all([
+  const [rows, signalOf] = await Promise.all([
     (kind ? all.where('kind', '=', kind) : all).execute(),
     loadSignals(db, plantIds),
   ]);
   return rows.map(({ slot, position, keptDelays, formerTags, enabledRules, capacityNm3h, ...shown }) => {
-    const signal = decodeSignal(signals.get(shown.plantId), slot);
+    const signal = signalOf(shown.plantId, slot);
     return {
       ...shown,
       rangeAlerts: shown.rangeAlerts === 1,

@@ -2,8 +2,8 @@ import { type Possible, possibleValues, type Quality, qualityOf, type Span } fro
 import { visitRows } from '../db/joinedRows';
 import type { FormerTag, ParameterRow, Queries } from '../db/tables';
 import { forEachEntryBetween } from './rowFormat';
-import { hasOwnReading } from './signal';
-import { decodeSignal, loadSignals } from './signalStorage';
+import { emptySignal, hasOwnReading } from './signal';
+import { loadSignals, type SignalOf } from './signalStorage';
 
 const ROWS_PER_PAGE = 2000;
 
@@ -20,10 +20,10 @@ export function formerTagsOf({ formerTags }: Pick<ParameterRow, 'formerTags'>): 
 }
 
 /** Ends each former tag at the first reading of any later one. */
-function earlierOf(parameter: ParameterRow, signals: Uint8Array | undefined): FormerTag[] {
+function earlierOf(parameter: ParameterRow, signalOf: SignalOf): FormerTag[] {
   const formerTags = formerTagsOf(parameter);
   const starts = [...formerTags, parameter].map(({ slot }) => {
-    const signal = decodeSignal(signals, slot);
+    const signal = signalOf(parameter.plantId, slot);
     return hasOwnReading(signal) ? signal.firstTs : Infinity;
   });
   return formerTags.map(({ slot, until }, index) => ({ slot, until: Math.min(until, ...starts.slice(index + 1)) }));
@@ -40,11 +40,11 @@ export async function loadSeries(db: Queries, plantId: string): Promise<Series[]
     .orderBy('position')
     .execute();
   const isRetagged = rows.some((row) => formerTagsOf(row).length > 0);
-  const signals = isRetagged ? (await loadSignals(db, [plantId])).get(plantId) : undefined;
+  const signalOf = isRetagged ? await loadSignals(db, [plantId]) : emptySignal;
   return rows.map(({ capacityNm3h, ...row }) => ({
     ...row,
     possible: possibleValues(row, capacityNm3h),
-    earlier: earlierOf(row, signals),
+    earlier: earlierOf(row, signalOf),
   }));
 }
 

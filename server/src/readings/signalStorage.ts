@@ -1,74 +1,95 @@
 import { sql } from 'kysely';
-import type { Queries, Tables } from '../db/tables';
+import type { Queries } from '../db/tables';
 import { QUALITY_CODES, viewOf } from './rowFormat';
 import { emptySignal, type Signal } from './signal';
 
 /*
- * A plant's signals are stored by slot, each as seven little-endian float64s: ts, value, quality, usableTs,
- * stamp, usableArrivedAt and firstTs. `HAS_CHANGED` is added to the quality's code.
+ * A plant's signals are stored in pages, in order of slot. Each is a byte of its quality's code plus these flags, then
+ * its value, then with `OWN_TIMES` its ts, stamp, usableTs, usableArrivedAt and firstTs, all as little-endian float64s.
+ * Without that flag its times are those of the signal before it, as they are for the tags of one message.
  */
-const SIGNAL_BYTES = 7 * 8;
 const HAS_CHANGED = 4;
+const OWN_TIMES = 8;
+const VALUE_BYTES = 1 + 8;
+const TIMES_BYTES = 5 * 8;
 
 // The first page is in the plant's state row, and with it stays under the 2 kB at which PostgreSQL would compress it.
 // The others have rows of their own, so that one reading does not rewrite a large plant's every signal.
-const PAGE_BYTES = 24 * SIGNAL_BYTES;
+const SIGNALS_PER_PAGE = 32;
 
-export function encodeSignals(channels: readonly { signal: Signal }[]): Buffer {
-  const bytes = Buffer.allocUnsafe(channels.length * SIGNAL_BYTES);
-  const view = viewOf(bytes);
-  channels.forEach(({ signal }, slot) => {
-    const at = slot * SIGNAL_BYTES;
-    view.setFloat64(at, signal.ts, true);
-    view.setFloat64(at + 8, signal.value ?? NaN, true);
-    view.setFloat64(at + 16, QUALITY_CODES.indexOf(signal.quality) + (signal.hasChanged ? HAS_CHANGED : 0), true);
-    view.setFloat64(at + 24, signal.usableTs, true);
-    view.setFloat64(at + 32, signal.stamp, true);
-    view.setFloat64(at + 40, signal.usableArrivedAt, true);
-    view.setFloat64(at + 48, signal.firstTs, true);
-  });
-  return bytes;
+const scratch = Buffer.alloc(SIGNALS_PER_PAGE * (VALUE_BYTES + TIMES_BYTES));
+const scratchView = viewOf(scratch);
+
+function haveSameTimes(a: Signal, b: Signal): boolean {
+  return (
+    a.ts === b.ts &&
+    a.stamp === b.stamp &&
+    a.usableTs === b.usableTs &&
+    a.usableArrivedAt === b.usableArrivedAt &&
+    a.firstTs === b.firstTs
+  );
 }
 
-export function decodeSignal(bytes: Uint8Array | undefined, slot: number): Signal {
-  if (!bytes || (slot + 1) * SIGNAL_BYTES > bytes.length) return emptySignal();
-  const view = viewOf(bytes);
-  const field = (index: number): number => view.getFloat64(slot * SIGNAL_BYTES + index * 8, true);
-  return {
-    ts: field(0),
-    value: Number.isNaN(field(1)) ? null : field(1),
-    quality: QUALITY_CODES[field(2) % HAS_CHANGED] ?? 'bad',
-    hasChanged: field(2) >= HAS_CHANGED,
-    usableTs: field(3),
-    usableArrivedAt: field(5),
-    firstTs: field(6),
-    stamp: field(4),
-  };
+function encodePage(channels: readonly { signal: Signal }[]): Buffer {
+  let at = 0;
+  let previous: Signal | undefined;
+  for (const { signal } of channels) {
+    const ownTimes = previous && haveSameTimes(previous, signal) ? 0 : OWN_TIMES;
+    previous = signal;
+    scratchView.setUint8(at, QUALITY_CODES.indexOf(signal.quality) + (signal.hasChanged ? HAS_CHANGED : 0) + ownTimes);
+    scratchView.setFloat64(at + 1, signal.value ?? NaN, true);
+    at += VALUE_BYTES;
+    if (!ownTimes) continue;
+    for (const time of [signal.ts, signal.stamp, signal.usableTs, signal.usableArrivedAt, signal.firstTs]) {
+      scratchView.setFloat64(at, time, true);
+      at += 8;
+    }
+  }
+  return Buffer.from(scratch.subarray(0, at));
 }
 
-export function firstPageOf(signals: Buffer): Buffer {
-  return signals.length > PAGE_BYTES ? signals.subarray(0, PAGE_BYTES) : signals;
-}
-
-/** The pages after the first that differ from those `saved`. */
-export function changedPages(plantSeq: number, signals: Buffer, saved: Buffer | undefined): Tables['signalPages'][] {
+export function encodeSignals(channels: readonly { signal: Signal }[]): Buffer[] {
   const pages = [];
-  for (let at = PAGE_BYTES; at < signals.length; at += PAGE_BYTES) {
-    const data = signals.subarray(at, at + PAGE_BYTES);
-    if (!saved?.subarray(at, at + PAGE_BYTES).equals(data)) pages.push({ plantSeq, page: at / PAGE_BYTES, data });
+  for (let slot = 0; slot < channels.length; slot += SIGNALS_PER_PAGE) {
+    pages.push(encodePage(channels.slice(slot, slot + SIGNALS_PER_PAGE)));
   }
   return pages;
 }
 
-/** Each plant's stored signals, for `decodeSignal`. Until its next commit, an upgraded plant has them all on its first page. */
-export async function loadSignals(db: Queries, plantIds: string[]): Promise<Map<string, Uint8Array>> {
+export function decodeSignals(page: Uint8Array): Signal[] {
+  const view = viewOf(page);
+  const signals: Signal[] = [];
+  for (let at = 0, timesAt = 0; at < page.length;) {
+    const flags = view.getUint8(at);
+    const value = view.getFloat64(at + 1, true);
+    at += VALUE_BYTES;
+    if (flags & OWN_TIMES) [timesAt, at] = [at, at + TIMES_BYTES];
+    const time = (index: number): number => view.getFloat64(timesAt + index * 8, true);
+    signals.push({
+      ts: time(0),
+      value: Number.isNaN(value) ? null : value,
+      quality: QUALITY_CODES[flags % HAS_CHANGED] ?? 'bad',
+      hasChanged: (flags & HAS_CHANGED) > 0,
+      usableTs: time(2),
+      usableArrivedAt: time(3),
+      firstTs: time(4),
+      stamp: time(1),
+    });
+  }
+  return signals;
+}
+
+/** Gives an empty signal where none is stored. */
+export type SignalOf = (plantId: string, slot: number) => Signal;
+
+export async function loadSignals(db: Queries, plantIds: string[]): Promise<SignalOf> {
   const plants = db.selectFrom('plants').where('id', 'in', plantIds);
-  const pages = await plants
+  const rows = await plants
     .innerJoin('plantStates', 'plantStates.plantSeq', 'plants.seq')
     .select(['id', sql<number>`0`.as('page'), 'signals as data'])
     .unionAll(plants.innerJoin('signalPages', 'signalPages.plantSeq', 'plants.seq').select(['id', 'page', 'data']))
     .execute();
-  const byPlant = new Map<string, Uint8Array[]>();
-  for (const { id, page, data } of pages) byPlant.set(id, Object.assign(byPlant.get(id) ?? [], { [page]: data }));
-  return new Map([...byPlant].map(([id, own]) => [id, Buffer.concat(own)]));
+  const pages = new Map(rows.map(({ id, page, data }) => [`${id} ${page}`, decodeSignals(data)]));
+  return (plantId, slot) =>
+    pages.get(`${plantId} ${Math.floor(slot / SIGNALS_PER_PAGE)}`)?.[slot % SIGNALS_PER_PAGE] ?? emptySignal();
 }

@@ -58,7 +58,7 @@ async function useEverything(admin, push) {
   await admin.post('/invites', { email: newEmail(), role: 'viewer' });
   await admin.post(`/members/${operator.id}/reset-code`);
   await plant.send({ CH4: 97 }, server.now() - 3 * HOUR);
-  await plant.send({ CH4: 95, ...Object.fromEntries(Array.from({ length: 30 }, (_, tag) => [`UNKNOWN${tag}`, 1])) });
+  await plant.send({ CH4: 95, ...Object.fromEntries(Array.from({ length: 40 }, (_, tag) => [`UNKNOWN${tag}`, 1])) });
   const warning = (await plant.alerts()).find(({ severity }) => severity === 'warning');
   await operator.post(`/alerts/${warning.id}/acknowledge`, { note: 'Seen' });
   const parameterId = (await plant.parameter('SPARE')).id;

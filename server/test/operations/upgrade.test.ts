@@ -115,6 +115,27 @@ describe('what the first release stored', () => {
     expect((await operator.get(history)).stats.coveragePct).toBe(50);
   });
 
+  it('keeps the latest value of each tag of a large plant', async () => {
+    const file = unpack();
+    const db = new Sqlite(file);
+    const seq = db.prepare('select seq from plants where id = ?').pluck().get(V1.plants.Alerts.id);
+    let signals = db.prepare('select signals from plantStates where plantSeq = ?').pluck().get(seq);
+    const tags = Array.from({ length: 70 }, (_, index) => ({ tag: `X${index}`, value: index / 2, ts: V1.now - index }));
+    for (const { tag, value, ts } of tags) {
+      db.prepare('insert into channels values (?, ?, ?, null)').run(seq, signals.length / 56, tag);
+      signals = Buffer.concat([signals, Buffer.from(Float64Array.of(ts, value, 0, ts, value, ts, ts).buffer)]);
+    }
+    db.prepare('update plantStates set signals = ? where plantSeq = ?').run(signals, seq);
+    db.close();
+
+    const { operator, send } = await upgraded((settings) => restore(settings, file, { replace: false }));
+    const expected = tags.map(({ tag, value, ts }) => ({ tag, lastValue: value, lastSeenAt: iso(ts) }));
+    const listed = () => operator.get(`/plants/${V1.plants.Alerts.id}/unmapped-tags`);
+    expect(await listed()).toEqual(expected);
+    await send('Alerts', { OPEN: 0.4 });
+    expect(await listed()).toEqual(expected);
+  });
+
   it('has its live alerts go on from where they were', async () => {
     const { server, send, unanswered } = await upgraded();
     await send('Alerts', { ACKED: 14, OPEN: 0.4 });
