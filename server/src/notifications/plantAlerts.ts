@@ -1,11 +1,11 @@
-import { currentValue, logKey, NEWS_FOR_MS } from '@biogas/core';
+import { currentValue, distinctNames, logKey, NEWS_FOR_MS } from '@biogas/core';
 import { type RawBuilder, sql } from 'kysely';
 import { isLive } from '../alerts/alertQueries';
 import type { AlertRow, Queries } from '../db/tables';
 import { listParameters } from '../readings/latestValues';
 
 const COLUMNS = [
-  'alerts.id',
+  'id',
   'plantId',
   'kind',
   'ownerId',
@@ -27,7 +27,7 @@ const COLUMNS = [
   'ackAt',
 ] as const;
 
-export type RecentAlert = Pick<AlertRow, 'id' | Exclude<(typeof COLUMNS)[number], 'alerts.id'>> & {
+export type RecentAlert = Pick<AlertRow, (typeof COLUMNS)[number]> & {
   plantName: string;
   /** Its name in the log of what was sent. */
   key: string;
@@ -36,6 +36,23 @@ export type RecentAlert = Pick<AlertRow, 'id' | Exclude<(typeof COLUMNS)[number]
 /** With the state written out, so that the partial index serves. */
 export function isRecentlyResolved(now: number): RawBuilder<boolean> {
   return sql<boolean>`state = 'resolved' and "raisedAt" > ${now - NEWS_FOR_MS}`;
+}
+
+/** By id, for the plants of these plants' organisations. Namesakes have their site codes, as in the app. */
+async function findPlantNames(db: Queries, plantIds: string[]): Promise<Map<string, string>> {
+  const plants = await db
+    .selectFrom('plants')
+    .select(['id', 'orgId', 'name', 'siteCode'])
+    .where('orgId', 'in', db.selectFrom('plants').select('orgId').where('id', 'in', plantIds))
+    .where('deletedAt', 'is', null)
+    .execute();
+  return new Map(
+    [...new Set(plants.map(({ orgId }) => orgId))].flatMap((orgId) => {
+      const own = plants.filter((plant) => plant.orgId === orgId);
+      const names = distinctNames(own, ({ siteCode }) => siteCode);
+      return own.map(({ id, name }, index) => [id, names[index] ?? name]);
+    }),
+  );
 }
 
 /**
@@ -48,18 +65,19 @@ export async function findRecentAlerts(
   owing: string[],
   now: number,
 ): Promise<RecentAlert[]> {
-  const raised = db
-    .selectFrom('alerts')
-    .innerJoin('plants', 'plants.id', 'alerts.plantId')
-    .select([...COLUMNS, 'plants.name as plantName'])
-    .where('plantId', 'in', plantIds)
-    .where('deletedAt', 'is', null);
+  const raised = db.selectFrom('alerts').select(COLUMNS).where('plantId', 'in', plantIds);
   const over = raised
     .where(isRecentlyResolved(now))
     .where((eb) => eb.or([eb('ackAt', 'is', null), ...owing.map((id) => eb('plantId', '=', id))]));
   // Two halves, so that each has its index.
-  const rows = await raised.where(isLive).unionAll(over).execute();
-  return rows.map((row) => Object.assign(row, { key: logKey(row) }));
+  const [rows, names] = await Promise.all([
+    raised.where(isLive).unionAll(over).execute(),
+    findPlantNames(db, plantIds),
+  ]);
+  return rows.flatMap((row) => {
+    const plantName = names.get(row.plantId);
+    return plantName === undefined ? [] : Object.assign(row, { plantName, key: logKey(row) });
+  });
 }
 
 /** By parameter id, for those of the alerts' parameters that have one. */

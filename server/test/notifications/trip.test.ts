@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, SECOND } from '@biogas/core';
 import { expect, test } from 'vitest';
-import { iso, newPlant, newWatchedPlant } from '../support';
+import { iso, newOrganisation, newPlant, newWatchedPlant } from '../support';
 import { pushScene } from './scene';
 
 /** A plant "North" whose parameters are critical above 10 and warn above 5. */
@@ -37,6 +37,20 @@ async function trip() {
     },
   };
 }
+
+test('a push names the site code of a plant that has a namesake in its organisation, and of no other', async () => {
+  const { admin, plant, server, send, acknowledgeAll } = await trip();
+  await newPlant(await newOrganisation(server), { name: 'North' });
+  await send({ Oil: 11 });
+  await acknowledgeAll();
+  const namesake = await newPlant(admin, { name: 'north' });
+  await send({ Flow: 11 });
+  await acknowledgeAll();
+  await admin.delete(`${namesake.base}?confirmName=north`);
+  await send({ Heat: 11 });
+  const names = ['North', `North (${plant.siteCode})`, 'North'];
+  expect(admin.pushes().map(({ title }) => title)).toEqual(names.map((name) => `Critical: ${name}`));
+});
 
 test('a trip is one push at once, one for what follows, and one reminder, each in the place of the last', async () => {
   const { admin, plant, server, send, words, acknowledgeAll } = await trip();
