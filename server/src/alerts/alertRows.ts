@@ -64,7 +64,6 @@ export function ofParameter({
 export function ofRule(parameter: NamedParameter, rule: RuleRow): Omit<AlertOpening, 'startedAt' | 'openedAt'> {
   const { id: subjectId, ownerId, condition, low, high, severity } = rule;
   return {
-    ...ofParameter(parameter),
     kind: 'threshold',
     slot: parameter.slot,
     subjectId,
@@ -73,23 +72,49 @@ export function ofRule(parameter: NamedParameter, rule: RuleRow): Omit<AlertOpen
     low,
     high,
     severity,
+    ...ofParameter(parameter),
   };
 }
 
+// Field by field, since a storm makes thousands and copying the rest of a row is several times slower.
 export function toAlert(row: AlertRow, plantName: string): Alert {
-  const { orgId, subjectId, openedAt, anchorTs, slot, resolvedBy, ackReadingTs, ...shown } = row;
+  const { id, revision, kind, plantId, severity, state, cause, coveredBy, ownerId, ownerName } = row;
+  const { parameterId, parameterName, unit, condition, low, high, peakValue } = row;
+  const { ackBy, ackByName, ackNote, resolution, resolvedByName, resolveNote } = row;
   return {
-    ...shown,
+    id,
+    revision,
+    kind,
+    plantId,
     plantName,
-    ruleId: row.kind === 'threshold' ? subjectId : null,
+    ruleId: kind === 'threshold' ? row.subjectId : null,
+    ownerId,
+    ownerName,
+    parameterId,
+    parameterName,
+    unit,
+    condition,
+    low,
+    high,
+    cause,
+    severity,
+    state,
+    startedAt: toIso(row.startedAt),
+    peakValue,
     late: row.late === 1,
+    raisedAt: toIso(row.raisedAt),
+    coveredBy,
     muted: row.muted === 1,
     alwaysNotify: row.alwaysNotify === 1,
     needsAttention: row.needsAttention === 1,
-    startedAt: toIso(row.startedAt),
-    raisedAt: toIso(row.raisedAt),
+    ackBy,
+    ackByName,
     ackAt: toIso(row.ackAt),
     ackTappedAt: toIso(row.ackTappedAt),
+    ackNote,
     resolvedAt: toIso(row.resolvedAt),
+    resolution,
+    resolvedByName,
+    resolveNote,
   };
 }

@@ -30,10 +30,7 @@ export function hasOtherValues(before: WatchedParameter, after: WatchedParameter
   return before.signal.usableTs !== after.signal.usableTs;
 }
 
-/** Whether some parameter's history passes from one tag to another at this channel's first reading. */
-export function takesOver({ parameters }: PlantState, slot: number): boolean {
-  return parameters.some((parameter) => {
-    const slots = [...formerTagsOf(parameter).map((former) => former.slot), parameter.slot];
-    return slots.indexOf(slot) > 0;
-  });
+/** The channels at whose first reading some parameter's history passes from one tag to another. */
+export function takeoverSlots({ parameters }: PlantState): number[] {
+  return parameters.flatMap((parameter) => [...formerTagsOf(parameter), parameter].slice(1).map(({ slot }) => slot));
 }

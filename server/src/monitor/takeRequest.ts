@@ -5,7 +5,7 @@ import { takeEquipment } from './equipmentReports';
 import { Intake } from './intake';
 import { toSpanRow } from './lateSpans';
 import type { PlantState } from './plantState';
-import { takesOver } from './retagging';
+import { takeoverSlots } from './retagging';
 import { hasStatusLapsed, noteUnusable, updateStatus } from './silence';
 
 // Clients hear of a run of refusals once in this time, not once for each request.
@@ -55,7 +55,7 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
 
   // From there on a former tag's readings no longer count, also in hours that this request did not touch.
   if (intake.starts.size > 0) {
-    const takeovers = [...intake.starts].flatMap(([slot, ts]) => (takesOver(plant, slot) ? ts : []));
+    const takeovers = takeoverSlots(plant).flatMap((slot) => intake.starts.get(slot) ?? []);
     if (takeovers.length > 0) await invalidateSummaries(commit.trx, plant.row.seq, { from: Math.min(...takeovers) });
   }
 
