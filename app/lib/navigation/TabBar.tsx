@@ -3,15 +3,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../components/primitives/Text';
 import { Touchable } from '../components/primitives/Touchable';
+import { useAlertsLabel } from '../hooks/alerts/useAttention';
 import { COLOURS, tw } from '../utils/theme';
 
 /** The forest bar. The current tab's icon sits in a raised circle. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  // Asked here, since as an option of its tab it would redraw the whole navigator with each new alert.
+  const alertsLabel = useAlertsLabel();
   return (
     <View style={[tw`bg-forest`, { paddingBottom: insets.bottom }]}>
       <View role="tablist" aria-label="Main" style={tw`w-full max-w-form flex-row self-center px-2`}>
         {state.routes.map((route, index) => {
-          const { title = route.name, tabBarIcon, tabBarAccessibilityLabel } = descriptors[route.key]?.options ?? {};
+          const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
           const focused = index === state.index;
           function open(): void {
             // A stack inside the tab hears this, and returns to its first screen on a second press.
@@ -22,7 +25,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={tabBarAccessibilityLabel ?? title}
+              aria-label={route.name === 'Alerts' ? alertsLabel : title}
               aria-selected={focused}
               onPress={open}
               style={tw`min-h-16 flex-1 flex-col-reverse items-center gap-0.5 pb-2`}

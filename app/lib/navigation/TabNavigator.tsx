@@ -10,7 +10,6 @@ import { enableScreens } from 'react-native-screens';
 import { AlertBell } from '../components/alerts/AlertBell';
 import { Icon } from '../components/primitives/Icon';
 import { withPageBoundary } from '../components/shell/PageBoundary';
-import { useAlertsLabel } from '../hooks/alerts/useAttention';
 import { AlertsPage } from '../pages/AlertsPage';
 import { PlantPage } from '../pages/PlantPage';
 import { PlantSetupPage } from '../pages/PlantSetupPage';
@@ -41,7 +40,6 @@ function tab(title: string, glyph: LucideIcon): BottomTabNavigationOptions {
 }
 
 export function TabNavigator(): ReactElement {
-  const alertsLabel = useAlertsLabel();
   return (
     <Tabs.Navigator
       backBehavior="history"
@@ -53,7 +51,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="Alerts"
         component={AlertsPage}
-        options={{ tabBarAccessibilityLabel: alertsLabel, tabBarIcon: ({ size }) => <AlertBell size={size} /> }}
+        options={{ tabBarIcon: ({ size }) => <AlertBell size={size} /> }}
       />
       <Tabs.Screen name="Reports" component={ReportsPage} options={tab('Reports', FileText)} />
       <Tabs.Screen name="Settings" component={SettingsPage} options={tab('Settings', Settings)} />

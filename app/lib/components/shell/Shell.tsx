@@ -24,7 +24,7 @@ export function Shell({ signedIn, shown, children }: Props): ReactElement {
   const outOfTouch = (useIsOffline() && signedIn) || lost !== null;
   const strip = useStrip(shown);
   const ground = outOfTouch ? 'slate' : strip && SEVERITIES[strip.group.lead.severity].tone;
-  const pageInsets = useMemo(() => (ground ? { ...insets, top: 0 } : insets), [ground, insets]);
+  const pageInsets = useMemo(() => (ground && insets.top > 0 ? { ...insets, top: 0 } : insets), [ground, insets]);
   return (
     <View style={tw`flex-1 bg-white`}>
       <StatusBar style={ground ? 'light' : 'dark'} />

@@ -16,6 +16,7 @@ import {
 } from '../../stores/cache/alertQueries';
 import { keys } from '../../stores/cache/queryClient';
 import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
+import { splitByPlant } from '../../utils/alertGroups';
 import { isActive } from '../../utils/alerts';
 import { type Change, type Resource, useAction, useChange, useResource } from './resource';
 
@@ -51,11 +52,20 @@ export function useAlerts(filter: AlertFilter = {}): AlertList {
   };
 }
 
+// Every plant's card asks after each change, so the store is searched once for them all.
+const activeIn = new WeakMap<KnownAlerts, { all: Alert[]; byPlant: Map<string, Alert[]> }>();
+
 /** The store holds every alert that lasts or needs attention. A covered warning counts as part of its critical alert. */
 function activeAlerts(known: KnownAlerts, filter: AlertFilter): Alert[] {
-  return Object.values(known)
-    .map(({ alert }) => alert)
-    .filter((alert) => isActive(alert) && alert.coveredBy === null && matches(alert, filter));
+  let active = activeIn.get(known);
+  if (!active) {
+    const all = Object.values(known)
+      .map(({ alert }) => alert)
+      .filter((alert) => isActive(alert) && alert.coveredBy === null);
+    activeIn.set(known, (active = { all, byPlant: splitByPlant(all) }));
+  }
+  const alerts = filter.plantId === undefined ? active.all : (active.byPlant.get(filter.plantId) ?? []);
+  return alerts.filter((alert) => matches(alert, filter));
 }
 
 /** Those that last or need attention, in no order. */

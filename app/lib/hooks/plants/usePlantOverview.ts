@@ -16,7 +16,7 @@ const TROUBLES: ((plant: RankedPlant) => boolean)[] = [
   () => true,
 ];
 
-function rank(plant: RankedPlant): number {
+export function rank(plant: RankedPlant): number {
   return TROUBLES.findIndex((applies) => applies(plant));
 }
 

@@ -1,5 +1,5 @@
-/** Messages gather for this long, so that a collector's post is one write and one redraw. */
-const BATCH_MS = 40;
+/** After a quiet spell a message shows at once. Those that follow gather for this long, and are one redraw. */
+const GATHER_MS = 40;
 
 interface Batch<Item> {
   add: (item: Item) => void;
@@ -7,16 +7,33 @@ interface Batch<Item> {
   clear: () => void;
 }
 
+// All batches share the timer, so that a reading and its alert are drawn together.
+const waiting = new Set<() => void>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function applyWaiting(): void {
+  const due = [...waiting];
+  waiting.clear();
+  // The wait begins after the redraw, so that a slow phone has time for taps and further messages.
+  timer = due.length > 0 ? setTimeout(() => (timer = setTimeout(applyWaiting, GATHER_MS)), 0) : undefined;
+  for (const apply of due) apply();
+}
+
 export function createBatch<Item>(apply: (items: Item[]) => void): Batch<Item> {
   const items: Item[] = [];
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const applyItems = (): void => apply(items.splice(0));
   return {
     add(item) {
-      if (items.push(item) === 1) timer = setTimeout(() => apply(items.splice(0)), BATCH_MS);
+      items.push(item);
+      waiting.add(applyItems);
+      timer ??= setTimeout(applyWaiting, 0);
     },
     clear() {
-      clearTimeout(timer);
       items.length = 0;
+      waiting.delete(applyItems);
+      if (waiting.size > 0) return;
+      clearTimeout(timer);
+      timer = undefined;
     },
   };
 }
