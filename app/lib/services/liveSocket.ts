@@ -22,11 +22,11 @@ export function backOffMs(failures: number, random = Math.random()): number {
   return (ceiling * (1 + random)) / 2;
 }
 
-function parseMessage(data: unknown): LiveMessage | null {
+function parseMessages(data: unknown): (LiveMessage | null)[] {
   try {
-    return JSON.parse(String(data)) as LiveMessage | null;
+    return [JSON.parse(String(data)) as LiveMessage | LiveMessage[] | null].flat();
   } catch {
-    return null;
+    return [null];
   }
 }
 
@@ -53,13 +53,13 @@ export class LiveSocket {
     } catch {
       return this.drop();
     }
-    this.socket.onmessage = ({ data }) => this.receive(parseMessage(data));
+    this.socket.onmessage = ({ data }) => this.receive(parseMessages(data));
     this.socket.onclose = () => this.drop();
   }
 
   /** Does nothing until the server has spoken. */
   subscribe(plantIds: string[], valuesFor: string[]): void {
-    const message: SubscribeMessage = { type: 'subscribe', plantIds, valuesFor };
+    const message: SubscribeMessage = { type: 'subscribe', plantIds, valuesFor, lists: true };
     if (this.isGreeted) this.socket?.send(JSON.stringify(message));
   }
 
@@ -73,8 +73,12 @@ export class LiveSocket {
     this.socket = null;
   }
 
-  private receive(message: LiveMessage | null): void {
-    if (!message) return this.drop();
+  private receive(messages: (LiveMessage | null)[]): void {
+    if (!messages.every((message) => message !== null)) return this.drop();
+    for (const message of messages) this.take(message);
+  }
+
+  private take(message: LiveMessage): void {
     const isFirst = !this.isGreeted;
     this.isGreeted = true;
     if (message.type === 'subscribed') this.failures = 0;

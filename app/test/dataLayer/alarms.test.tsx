@@ -57,6 +57,15 @@ test('a restart does not silence a critical alert, unless it was answered meanwh
   expect(await soundsInAMinute()).toBe(3);
 });
 
+test('an alert sounds at once, though the last heartbeat was slow to arrive', async () => {
+  const { result } = await renderData(useApp, 'operator');
+  const asHeard = server.now.bind(server);
+  jest.spyOn(server, 'now').mockImplementation(() => asHeard() + 8 * SECOND);
+  const { id } = await happen(openCritical);
+  expect(result.current.alerts).toMatchObject([{ id }]);
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+});
+
 test('the cache alone raises no alarm', async () => {
   openCritical();
   const app = await renderData(useApp, 'operator');

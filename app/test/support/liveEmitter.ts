@@ -16,6 +16,7 @@ export function createLiveEmitter(host: Host) {
   class StandInSocket {
     plantIds = [];
     valuesFor = [];
+    lists = false;
     onmessage = null;
     onclose = null;
     heartbeat;
@@ -35,12 +36,13 @@ export function createLiveEmitter(host: Host) {
     }
 
     deliver(message: LiveMessage) {
-      if (host.link === 'up') this.onmessage?.({ data: JSON.stringify(message) });
+      const sent = this.lists && message.plantId ? [message] : message;
+      if (host.link === 'up') this.onmessage?.({ data: JSON.stringify(sent) });
     }
 
     send(text) {
-      const { plantIds, valuesFor } = JSON.parse(text);
-      Object.assign(this, { plantIds, valuesFor });
+      const { plantIds, valuesFor, lists } = JSON.parse(text);
+      Object.assign(this, { plantIds, valuesFor, lists });
       void Promise.resolve().then(() => this.deliver({ type: 'subscribed', plantIds, valuesFor }));
     }
 

@@ -161,7 +161,15 @@ class StandInServer {
 
   publish(detail: AlertDetail, change: AlertChange) {
     const { timeline, delayMin, ...alert } = detail;
-    this.live.emit({ type: 'alert', plantId: alert.plantId, alertId: alert.id, state: alert.state, change, alert });
+    this.live.emit({
+      type: 'alert',
+      ts: toIso(this.now()),
+      plantId: alert.plantId,
+      alertId: alert.id,
+      state: alert.state,
+      change,
+      alert,
+    });
     return detail;
   }
 

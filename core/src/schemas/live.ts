@@ -19,6 +19,8 @@ export const subscribeSchema = z.object({
   plantIds: z.array(z.string()).max(LIMITS.plantsPerOrganisation),
   /** Those of the plants whose every reading is wanted; without it, all. Of the rest come only purity and age. */
   valuesFor: z.array(z.string()).max(LIMITS.plantsPerOrganisation).optional(),
+  /** Whether a plant's messages may come several at a time, as a list. */
+  lists: z.boolean().optional(),
 });
 export type SubscribeMessage = z.infer<typeof subscribeSchema>;
 
@@ -39,7 +41,16 @@ export type LiveMessage =
   | { type: 'subscribed'; plantIds: string[]; valuesFor?: string[] }
   | ({ type: 'reading'; plantId: string; parameterId: string } & Latest)
   | { type: 'status'; plantId: string; status: PlantStatus; lastReadingAt: string | null }
-  | { type: 'alert'; plantId: string; alertId: string; state: AlertState; change: AlertChange; alert: Alert }
+  // `ts` is the server's time, against which `raisedAt` says whether the alert is being held back.
+  | {
+      type: 'alert';
+      ts: string;
+      plantId: string;
+      alertId: string;
+      state: AlertState;
+      change: AlertChange;
+      alert: Alert;
+    }
   | { type: 'changed'; plantId: string | null; topic: ChangeTopic };
 
 /** What the followers of one plant are sent. */

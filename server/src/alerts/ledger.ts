@@ -196,7 +196,7 @@ export class Ledger {
 
   /** Writes all that has changed so far, and gives what to tell subscribers once it is on disk. */
   save(): Promise<PlantMessage[]> {
-    return this.changes.save();
+    return this.changes.save(this.now);
   }
 
   /** For a live alert, or one that ended before it was known, which is muted if it was so at its end. */

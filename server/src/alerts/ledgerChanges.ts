@@ -1,4 +1,4 @@
-import type { AlertChange, PlantMessage } from '@biogas/core';
+import { type AlertChange, type PlantMessage, toIso } from '@biogas/core';
 import { batches } from '../db/batches';
 import { executeWithNext } from '../db/batchingDriver';
 import type { AcknowledgementRow, AlertRow, Queries } from '../db/tables';
@@ -50,7 +50,7 @@ export class LedgerChanges {
     return this.removed.has(id);
   }
 
-  async save(): Promise<PlantMessage[]> {
+  async save(now: number): Promise<PlantMessage[]> {
     const { trx, changed, removed } = this;
     if (changed.size + removed.size === 0) return [];
     const alerts = [...changed.values()].map(({ alert }) => alert);
@@ -67,9 +67,10 @@ export class LedgerChanges {
     }
     await this.saveEntries();
 
+    const ts = toIso(now);
     const messages = [...changed.values()].map(({ alert, plantName, change }): PlantMessage => {
       const { id: alertId, plantId, state } = alert;
-      return { type: 'alert', plantId, alertId, state, change, alert: toAlert(alert, plantName) };
+      return { type: 'alert', ts, plantId, alertId, state, change, alert: toAlert(alert, plantName) };
     });
     for (const plantId of new Set([...removed.values()].map(({ plantId }) => plantId))) {
       messages.push({ type: 'changed', plantId, topic: 'plant' });

@@ -19,7 +19,7 @@ import type { Database } from '../db/database';
 import type { Job } from '../jobs';
 import type { CardState } from '../monitor/plantState';
 import { CardNews } from './cardNews';
-import { toFrames } from './frames';
+import { type Packing, toFrames } from './frames';
 
 const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
 const TRY_AGAIN_LATER = 1013;
@@ -28,6 +28,8 @@ export interface Subscriber {
   socket: WebSocket;
   /** The connection under the socket, which takes frames that are already made. */
   stream: Duplex;
+  takesCompressed: boolean;
+  packing: Packing;
   sessionId: string;
   member: Membership;
   plantIds: string[];
@@ -62,13 +64,16 @@ export class Hub {
     this.cardNews = new CardNews(cardOf);
   }
 
-  join(connection: Pick<Subscriber, 'socket' | 'stream' | 'sessionId' | 'member'>): Subscriber | undefined {
+  join(
+    connection: Pick<Subscriber, 'socket' | 'stream' | 'takesCompressed' | 'sessionId' | 'member'>,
+  ): Subscriber | undefined {
     if (this.where(({ id }) => id === connection.member.id).length >= LIMITS.socketsPerAccount) {
       connection.socket.close(CLOSE_CODES.tooManySockets, `An account may have ${LIMITS.socketsPerAccount} sockets`);
       return undefined;
     }
-    const subscriber = {
+    const subscriber: Subscriber = {
       ...connection,
+      packing: 'single',
       plantIds: [],
       valuesFor: undefined,
       heartbeatAt: 0,
@@ -82,6 +87,8 @@ export class Hub {
   }
 
   subscribe(subscriber: Subscriber, wanted: SubscribeMessage): Promise<void> {
+    const lists = subscriber.takesCompressed ? 'compressedLists' : 'lists';
+    subscriber.packing = wanted.lists ? lists : 'single';
     return this.check(subscriber, wanted);
   }
 
@@ -132,13 +139,16 @@ export class Hub {
     };
   }
 
-  /** Frames each list of messages once, so that a follower costs one write however many readings there are. */
+  /** Frames messages once for all who take them alike, so that a follower costs one write however many readings there are. */
   private broadcast(parts: { to: Set<Subscriber> | undefined; messages: PlantMessage[] }[]): void {
     const bursts = new Map<Subscriber, Buffer[]>();
     for (const { to, messages } of parts) {
       if (!to?.size || messages.length === 0) continue;
-      const frames = toFrames(messages);
-      for (const subscriber of to) append(bursts, subscriber, frames);
+      const frames: Partial<Record<Packing, Buffer>> = {};
+      for (const subscriber of to) {
+        const { packing } = subscriber;
+        append(bursts, subscriber, (frames[packing] ??= toFrames(messages, packing)));
+      }
     }
     for (const [subscriber, burst] of bursts) this.write(subscriber, burst);
   }
@@ -172,7 +182,7 @@ export class Hub {
   }
 
   private send(subscriber: Subscriber, message: LiveMessage): void {
-    this.write(subscriber, [toFrames([message])]);
+    this.write(subscriber, [toFrames([message], 'single')]);
   }
 
   private write(subscriber: Subscriber, burst: Buffer[]): void {

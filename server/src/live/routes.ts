@@ -5,7 +5,11 @@ import type { Services } from '../services';
 
 export async function acceptSockets(api: Api): Promise<void> {
   await api.register(websocket, {
-    options: { maxPayload: LIMITS.socketFrameBytes, handleProtocols: (offered) => offered.has('bearer') && 'bearer' },
+    options: {
+      maxPayload: LIMITS.socketFrameBytes,
+      perMessageDeflate: true,
+      handleProtocols: (offered) => offered.has('bearer') && 'bearer',
+    },
     errorHandler(error, socket, request) {
       // A frame that breaks the protocol or a limit is the client's fault, and its socket is already closing.
       if (socket.readyState !== socket.OPEN) return;
@@ -31,11 +35,14 @@ export function liveRoutes(api: Api, { hub }: Services): void {
       config: access('view'),
       schema: {
         summary:
-          'WebSocket. Send {"type": "subscribe", "plantIds"} to hear of readings, status and alerts. Add "valuesFor", a list of those plants, to hear only the purity and age of the others.',
+          'WebSocket. Send {"type": "subscribe", "plantIds"} to hear of readings, status and alerts. Add "valuesFor", a list of those plants, to hear only the purity and age of the others, and "lists": true to take several messages at a time.',
       },
     },
     (socket, { raw, caller, member }) => {
-      const subscriber = hub.join({ socket, stream: raw.socket, sessionId: caller.sessionId, member });
+      // Frames are compressed once for everyone, with a window that a client may not ask to be smaller.
+      const takesCompressed =
+        socket.extensions !== '' && !raw.headers['sec-websocket-extensions']?.includes('server_max_window_bits');
+      const subscriber = hub.join({ socket, stream: raw.socket, takesCompressed, sessionId: caller.sessionId, member });
       if (!subscriber) return;
       socket.on('message', (data) => {
         const subscription = parseSubscription(String(data));

@@ -26,7 +26,7 @@ it('sends a request’s newest reading, the new status and the alert, then a col
   ]);
   expect(await live.received('status')).toMatchObject([{ plantId: plant.id, status: 'online' }]);
   expect(await live.received('alert')).toMatchObject([
-    { alertId, state: 'open', change: 'opened' },
+    { alertId, state: 'open', change: 'opened', ts: iso(now) },
     { alertId, state: 'acknowledged', alert: { ackByName: admin.name } },
   ]);
 });

@@ -135,7 +135,13 @@ class LiveSync {
     if (message.type === 'heartbeat') this.onHeartbeat(Date.parse(message.ts), isFirst);
     else if (message.type === 'subscribed') this.onSubscribed(message.plantIds, message.valuesFor);
     else applyNews(message);
-    if (message.type === 'alert' && message.change === 'opened') this.announcer.opened(message.alertId);
+    if (message.type === 'alert') this.onAlert(message);
+  }
+
+  private onAlert({ ts, change, alertId }: Extract<LiveMessage, { type: 'alert' }>): void {
+    // After a heartbeat that was slow to arrive the clock is behind, and a new alert would seem to be held back.
+    if (Date.parse(ts) > serverNow()) setServerTime(Date.parse(ts));
+    if (change === 'opened') this.announcer.opened(alertId);
   }
 
   private onHeartbeat(ts: number, isFirst: boolean): void {
