@@ -1,10 +1,29 @@
-import { DAY, type Grid, HOUR, type Span, SUMMARY_MS } from '@biogas/core';
+import { DAY, floorTo, type Grid, HOUR, type Span, SUMMARY_MS } from '@biogas/core';
 import { sql } from 'kysely';
-import { visitRows } from '../db/joinedRows';
+import { type RowVisitor, visitRows } from '../db/joinedRows';
 import type { Queries } from '../db/tables';
 import { hoursFrom, hoursHeldOn, Measures, spanOfHour } from './measures';
 import type { Series } from './series';
 import { addHour } from './summaryFormat';
+
+const MOST_PARTS = 6;
+const SHORTEST_PART_HOURS = 1000;
+
+/**
+ * A long stretch of summaries is read in parts at once, since PostgreSQL is slow to hand over megabytes in one.
+ * No bucket lies in two parts, so its sums do not depend on which answers first.
+ */
+function partsOf(firstHour: number, lastHour: number, step: number): [first: number, last: number][] {
+  // An edge of a bucket falls on each multiple of this many hours.
+  const edges = step / SUMMARY_MS;
+  const length = Math.max(SHORTEST_PART_HOURS, (lastHour - firstHour) / MOST_PARTS);
+  const parts: [number, number][] = [];
+  for (let first = firstHour, next; first <= lastHour; first = next) {
+    next = floorTo(first + length, edges) + edges;
+    parts.push([first, Math.min(next - 1, lastHour)]);
+  }
+  return parts;
+}
 
 /** Measures one plant's `series`. Stored summaries serve each whole hour that is up to date, and readings the rest. */
 export async function measure(
@@ -36,14 +55,16 @@ export async function measure(
   );
   const fromReadings = new Set(touched.filter((hour) => hour >= first && hour <= last).sort((a, b) => a - b));
 
-  for (const [slot, buckets] of firstWhole <= lastWhole ? measures.bySlot : []) {
+  const parts = partsOf(firstWhole, lastWhole, grid.step);
+  for (const [slot, buckets] of measures.bySlot) {
     const rows = db
       .selectFrom('summaries')
       .select(['hour as key', 'data'])
       .where('plantSeq', '=', plantSeq)
-      .where('slot', '=', slot)
-      .where((eb) => eb.between('hour', firstWhole, lastWhole));
-    await visitRows(db, rows, (hour, view, start) => fromReadings.has(hour) || addHour(buckets, hour, view, start));
+      .where('slot', '=', slot);
+    const add: RowVisitor = (hour, view, start) => fromReadings.has(hour) || addHour(buckets, hour, view, start);
+    const queries = parts.map(([from, to]) => rows.where((eb) => eb.between('hour', from, to)));
+    await Promise.all(queries.map((query) => visitRows(db, query, add)));
   }
   const withinGrid = ({ from, to }: Span): Span => ({ from: Math.max(from, grid.from), to: Math.min(to, grid.to) });
   await measures.addReadings(db, [...fromReadings].map(spanOfHour).map(withinGrid), now);

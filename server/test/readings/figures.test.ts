@@ -238,6 +238,16 @@ describe('history', () => {
     expect((await plant.history(inputs.CH4, now - 4 * HOUR, now)).stats.count).toBe(7500);
   });
 
+  it('counts every hour of a long range once, with the same points from summaries as from readings', async () => {
+    const { plant, inputs, now } = await setUp();
+    await plant.sendAll(every(HOUR, now - 100 * DAY, now - HOUR, (i) => ({ CH4: 90 + (i % 8) })));
+    const history = () => plant.history(inputs.CH4, now - 100 * DAY, now);
+    const fromReadings = await history();
+    await server().advance();
+    expect(fromReadings.stats).toMatchObject({ count: 2400, mean: 93.5 });
+    expect(await history()).toEqual(fromReadings);
+  });
+
   it('refuses a range that is backwards or over a year, and another plant’s parameter', async () => {
     const { admin, plant, inputs, now } = await setUp();
     await expect(plant.history(inputs.CH4, now, now - 1)).rejects.toThrow(/422/);
