@@ -59,9 +59,12 @@ export class Intake {
     this.hasChanged = false;
     const bySlot = new Array<RowEntry | undefined>(this.plant.channels.length);
     for (const entry of entries) bySlot[entry.slot] = entry;
+    const { lastOrder } = this.plant;
+    let place = 0;
     for (const reading of readings) {
       const { tag, value, quality } = reading;
-      const channel = this.channelOf(tag);
+      if (lastOrder[place]?.tag !== tag) lastOrder[place] = this.channelOf(tag);
+      const channel = lastOrder[place++];
       if (!channel?.parameter) this.unmapped.add(channel?.tag ?? tag);
       if (!channel) continue;
       const stored = bySlot[channel.slot];

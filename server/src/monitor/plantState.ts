@@ -61,6 +61,8 @@ export interface PlantState {
   channels: Channel[];
   /** By the tag as it was set up, and by its `matchKey`. */
   channelsByTag: Map<string, Channel>;
+  /** Those of the last message. The next mostly has the same order, and comparing a tag is quicker than looking it up. */
+  lastOrder: (Channel | undefined)[];
   parameters: WatchedParameter[];
   parametersById: Map<string | null, WatchedParameter>;
   /** Disabled ones too. */
@@ -154,6 +156,7 @@ export async function loadPlantState(db: Queries, plantId: string, now: number):
     savedPages: [],
     channels: [],
     channelsByTag: new Map(),
+    lastOrder: [],
     parameters: [...watched.values()],
     parametersById: watched,
     rules: new Map(),
