@@ -28,7 +28,6 @@ export interface Subscriber {
   socket: WebSocket;
   /** The connection under the socket, which takes frames that are already made. */
   stream: Duplex;
-  takesCompressed: boolean;
   packing: Packing;
   sessionId: string;
   member: Membership;
@@ -64,9 +63,7 @@ export class Hub {
     this.cardNews = new CardNews(cardOf);
   }
 
-  join(
-    connection: Pick<Subscriber, 'socket' | 'stream' | 'takesCompressed' | 'sessionId' | 'member'>,
-  ): Subscriber | undefined {
+  join(connection: Pick<Subscriber, 'socket' | 'stream' | 'sessionId' | 'member'>): Subscriber | undefined {
     if (this.where(({ id }) => id === connection.member.id).length >= LIMITS.socketsPerAccount) {
       connection.socket.close(CLOSE_CODES.tooManySockets, `An account may have ${LIMITS.socketsPerAccount} sockets`);
       return undefined;
@@ -87,7 +84,7 @@ export class Hub {
   }
 
   subscribe(subscriber: Subscriber, wanted: SubscribeMessage): Promise<void> {
-    const lists = subscriber.takesCompressed ? 'compressedLists' : 'lists';
+    const lists = subscriber.socket.extensions ? 'compressedLists' : 'lists';
     subscriber.packing = wanted.lists ? lists : 'single';
     return this.check(subscriber, wanted);
   }

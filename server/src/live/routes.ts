@@ -3,6 +3,11 @@ import websocket from '@fastify/websocket';
 import { access, type Api } from '../http/api';
 import type { Services } from '../services';
 
+// What browsers and Android offer. Frames are compressed once for everyone, so no client can have terms of its own.
+const PLAIN_DEFLATE = /^permessage-deflate(; ?client_max_window_bits)?$/;
+/** Of the largest messages. */
+const MOST_UNANSWERED = 8;
+
 export async function acceptSockets(api: Api): Promise<void> {
   await api.register(websocket, {
     options: {
@@ -33,23 +38,28 @@ export function liveRoutes(api: Api, { hub }: Services): void {
     {
       websocket: true,
       config: access('view'),
+      async onRequest({ headers }) {
+        if (!PLAIN_DEFLATE.test(headers['sec-websocket-extensions'] ?? '')) delete headers['sec-websocket-extensions'];
+      },
       schema: {
         summary:
           'WebSocket. Send {"type": "subscribe", "plantIds"} to hear of readings, status and alerts. Add "valuesFor", a list of those plants, to hear only the purity and age of the others, and "lists": true to take several messages at a time.',
       },
     },
     (socket, { raw, caller, member }) => {
-      // Frames are compressed once for everyone, with a window that a client may not ask to be smaller.
-      const takesCompressed =
-        socket.extensions !== '' && !raw.headers['sec-websocket-extensions']?.includes('server_max_window_bits');
-      const subscriber = hub.join({ socket, stream: raw.socket, takesCompressed, sessionId: caller.sessionId, member });
+      const subscriber = hub.join({ socket, stream: raw.socket, sessionId: caller.sessionId, member });
       if (!subscriber) return;
-      socket.on('message', (data) => {
-        const subscription = parseSubscription(String(data));
+      let unansweredLength = 0;
+      socket.on('message', async (data) => {
+        if (socket.readyState !== socket.OPEN) return;
+        const text = String(data);
+        const subscription = parseSubscription(text);
         if (!subscription) return socket.close(CLOSE_CODES.badMessage, 'Send {"type": "subscribe", "plantIds": []}');
-        // Reading no more until this is answered keeps a flood of messages out of memory.
+        // Reading no more until all is answered keeps a flood out of memory, unless one read unpacks to a flood.
         socket.pause();
-        void hub.subscribe(subscriber, subscription).then(() => socket.resume());
+        if ((unansweredLength += text.length) > MOST_UNANSWERED * LIMITS.socketFrameBytes) return socket.terminate();
+        await hub.subscribe(subscriber, subscription);
+        if ((unansweredLength -= text.length) === 0) socket.resume();
       });
     },
   );
