@@ -15,7 +15,7 @@ import { DeletionBanner } from '../components/plants/DeletionBanner';
 import { PlantCard } from '../components/plants/PlantCard';
 import { Grid } from '../components/primitives/Grid';
 import { useCan, useMe } from '../hooks/data';
-import { rank, usePlantOverview } from '../hooks/plants/usePlantOverview';
+import { usePlantOverview } from '../hooks/plants/usePlantOverview';
 import { useColumns } from '../hooks/useColumns';
 import { useIsOffline } from '../hooks/useIsOffline';
 import type { PlantsPageProps } from '../navigation/routes';
@@ -60,8 +60,8 @@ export function PlantsPage({ navigation }: PlantsPageProps<'Plants'>): ReactElem
             ) : hasPlants ? (
               <Grid columns={columns}>
                 {list.map((plant) => (
-                  // A card that changes rank is made anew. To bring one up the list, React would move all the others.
-                  <PlantCard key={`${rank(plant)} ${plant.id}`} plant={plant} onOpen={open} />
+                  // A card that turns critical is made anew. To bring it to the top, React would move all the others.
+                  <PlantCard key={`${plant.critical} ${plant.id}`} plant={plant} onOpen={open} />
                 ))}
               </Grid>
             ) : (

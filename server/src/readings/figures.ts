@@ -6,7 +6,7 @@ import { hoursFrom, hoursHeldOn, Measures, spanOfHour } from './measures';
 import type { Series } from './series';
 import { addHour } from './summaryFormat';
 
-const MOST_PARTS = 6;
+const MOST_PARTS = 4;
 const SHORTEST_PART_HOURS = 1000;
 
 /**

@@ -89,7 +89,13 @@ export async function loadSignals(db: Queries, plantIds: string[]): Promise<Sign
     .select(['id', sql<number>`0`.as('page'), 'signals as data'])
     .unionAll(plants.innerJoin('signalPages', 'signalPages.plantSeq', 'plants.seq').select(['id', 'page', 'data']))
     .execute();
-  const pages = new Map(rows.map(({ id, page, data }) => [`${id} ${page}`, decodeSignals(data)]));
-  return (plantId, slot) =>
-    pages.get(`${plantId} ${Math.floor(slot / SIGNALS_PER_PAGE)}`)?.[slot % SIGNALS_PER_PAGE] ?? emptySignal();
+  // A list of plants wants one signal of each, so a page is decoded only when asked for.
+  const pages = new Map<string, { data: Uint8Array; signals?: Signal[] }>(
+    rows.map((row) => [`${row.id} ${row.page}`, row]),
+  );
+  return (plantId, slot) => {
+    const page = pages.get(`${plantId} ${Math.floor(slot / SIGNALS_PER_PAGE)}`);
+    const signals = page && (page.signals ??= decodeSignals(page.data));
+    return signals?.[slot % SIGNALS_PER_PAGE] ?? emptySignal();
+  };
 }

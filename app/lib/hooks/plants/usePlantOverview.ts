@@ -16,7 +16,7 @@ const TROUBLES: ((plant: RankedPlant) => boolean)[] = [
   () => true,
 ];
 
-export function rank(plant: RankedPlant): number {
+function rank(plant: RankedPlant): number {
   return TROUBLES.findIndex((applies) => applies(plant));
 }
 
