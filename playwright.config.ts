@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './scripts/programs.js';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   // With TEST_ENGINE=postgres, this starts the cluster that the tests' servers use.
   globalSetup: process.env.TEST_ENGINE === 'postgres' ? './server/test/support/globalSetup.ts' : undefined,
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() >= 4 ? 3 : 2,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
