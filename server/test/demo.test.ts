@@ -6,6 +6,7 @@ import { client, until } from './support';
 
 it('serves three simulated plants to the accounts that it prints', async () => {
   const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
+  onTestFinished(() => printed.mockRestore());
   const demo = await runDemo({ PORT: '0', DATABASE_URL: 'postgres://127.0.0.1:1/never-touched' });
   onTestFinished(() => demo.stop());
 
