@@ -50,7 +50,7 @@ export async function addLedgerColumns(db: Kysely<unknown>): Promise<void> {
   await schema
     .createIndex('alertsNeedingAttention')
     .on('alerts')
-    .columns(['orgId', 'startedAt', 'id', 'plantId', 'severity', 'needsAttention'])
+    .columns(['orgId', 'startedAt', 'id', 'plantId', 'severity', 'state', 'needsAttention'])
     .where(sql<boolean>`"needsAttention" = 1`)
     .execute();
   await schema
