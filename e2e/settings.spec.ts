@@ -193,7 +193,7 @@ test('an organisation is renamed and moved; being empty it goes at once, and the
   await expect(button(page, 'Silence')).toBeHidden();
   await button(page, 'Delete my account').click();
   await button(page, 'Delete account').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('This server has no accounts yet')).toBeVisible();
   expect((await admin.try('GET', '/me')).status).toBe(401);
 });
 
