@@ -47,10 +47,11 @@ export async function addLedgerColumns(db: Kysely<unknown>): Promise<void> {
       end`.execute(db);
 
   // SQLite counts from a partial index alone only if it also holds the columns of its condition.
+  // With that column second, it also prefers this index to the one of all the organisation's alerts.
   await schema
     .createIndex('alertsNeedingAttention')
     .on('alerts')
-    .columns(['orgId', 'startedAt', 'id', 'plantId', 'severity', 'state', 'needsAttention'])
+    .columns(['orgId', 'needsAttention', 'startedAt', 'id', 'plantId', 'severity', 'state'])
     .where(sql<boolean>`"needsAttention" = 1`)
     .execute();
   await schema
