@@ -36,7 +36,7 @@ function layer(folder, above) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/', 'data/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'test-results/', 'data/']),
   { files: ['app/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
   { ignores: ['app/**'], extends: [typescript.configs.recommended] },
   {
