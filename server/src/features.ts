@@ -74,5 +74,6 @@ export function backgroundJobs(services: Services, notifier: Notifier): Job[] {
     reportsJob(services),
     plantPurgeJob(db),
     expirySweepJob(services),
+    { name: 'checkpoints', everyMs: 100, run: () => db.checkpoint() },
   ];
 }

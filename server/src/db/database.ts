@@ -16,6 +16,8 @@ export interface Writer {
   queries: Queries;
   /** Settles when it can never write again. */
   lost: Promise<void>;
+  /** For an engine with no process of its own to do this. */
+  checkpoint?(): Promise<void>;
   release(): Promise<void>;
 }
 
@@ -45,6 +47,11 @@ export class Database {
   /** Runs `work` in a transaction, and settles once that is on disk. Never call it from inside another. */
   write<Result>(work: (trx: Queries, outcome: WriteOutcome) => Promise<Result>): Promise<Result> {
     return this.writes.take(() => this.transact(work));
+  }
+
+  /** Runs beside the writes, and holds none up. */
+  async checkpoint(): Promise<void> {
+    await this.writer.checkpoint?.();
   }
 
   async close(): Promise<void> {

@@ -6,6 +6,7 @@ import type { Writer } from './database';
 import { DatabaseInUse } from './faults';
 import { migrate } from './migrate';
 import { connectSqlite } from './sqlite';
+import { Checkpoints } from './sqliteCheckpoints';
 
 /** SQLite's binary is made by an install script, which npm 12 skips unless told, and fits one version of Node. */
 export function checkSqliteLoads(): void {
@@ -43,12 +44,17 @@ export function lockFolder(folder: string): () => void {
 export async function claimSqlite(folder: string): Promise<Writer> {
   const unlock = lockFolder(folder);
   const queries = connectSqlite({ file: sqliteFile(folder), readonly: false });
-  const release = (): Promise<void> => queries.destroy().finally(unlock);
+  const checkpoints = new Checkpoints(sqliteFile(folder));
+  const release = (): Promise<void> =>
+    checkpoints
+      .close()
+      .then(() => queries.destroy())
+      .finally(unlock);
   try {
     await migrate(queries, 'sqlite');
   } catch (error) {
     await release();
     throw error;
   }
-  return { queries, lost: new Promise(() => {}), release };
+  return { queries, lost: new Promise(() => {}), checkpoint: () => checkpoints.keepUp(), release };
 }

@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import { sqliteFile } from '../../src/db/sqliteFolder';
-import { newOrganisation, newWatchedPlant, subscribe } from '../support';
+import { newOrganisation, newWatchedPlant, startTestServer, subscribe } from '../support';
 import { ownStorage, run, startProcess } from '../support/command';
 
 test('a second server on one folder is refused, until the first has been killed', async () => {
@@ -44,3 +45,25 @@ test.runIf(process.platform === 'linux')(
     expect((await plant.history(ch4, start, Date.now())).stats.count).toBe(5001);
   },
 );
+
+test('a long log is copied into the database beside the writer, and a short one is left', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  const file = sqliteFile(server.settings.DATA_DIR);
+  const write = (statement) => server.db.write((trx) => statement.execute(trx));
+  await write(sql`create table ballast as select zeroblob(100000) as bytes`);
+  await server.advance();
+  expect(statSync(file).size).toBeLessThan(100_000);
+
+  await write(sql`insert into ballast values (zeroblob(5000000))`);
+  // While a write is under way, so neither can have waited for the other.
+  await server.db.write(async (trx) => {
+    await sql`insert into ballast values (1)`.execute(trx);
+    await server.jobs.runAll(['checkpoints']);
+  });
+  expect(statSync(file).size).toBeGreaterThan(5_000_000);
+
+  await server.restart();
+  const { rows } = await sql`select sum(length(bytes)) as total from ballast`.execute(server.db.read);
+  expect(rows).toEqual([{ total: 5_100_001 }]);
+});
