@@ -37,3 +37,6 @@ declare module 'fastify' {
     access?: RouteAccess;
   }
 }
+
+/** A `serializerCompiler` for answers that would take as long to check against their schema as to make. */
+export const unchecked = (): ((answer: unknown) => string) => JSON.stringify;

@@ -9,7 +9,7 @@ import {
 } from '@biogas/core';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { access, type Api } from '../http/api';
+import { access, type Api, unchecked } from '../http/api';
 import { ApiError, sendError, toApiError, unauthorised } from '../http/errors';
 import { parseJson } from '../http/json';
 import type { Collector } from '../monitor/collectors';
@@ -89,7 +89,7 @@ export function ingestRoutes(api: Api, { monitor, clock }: Services): void {
         response: { 200: ingestResultSchema },
       },
       validatorCompiler: () => (value) => ({ value }),
-      serializerCompiler: () => (result) => JSON.stringify(result),
+      serializerCompiler: unchecked,
       onRequest(request, _reply, done) {
         // Fastify refuses a malformed content type before any parser sees the body.
         request.raw.headers['content-type'] = undefined;

@@ -13,7 +13,7 @@ import {
   sparklinesSchema,
   toIso,
 } from '@biogas/core';
-import { access, type Api } from '../http/api';
+import { access, type Api, unchecked } from '../http/api';
 import { notFound } from '../http/errors';
 import type { Services } from '../services';
 import { measure } from './figures';
@@ -33,6 +33,7 @@ export function readingRoutes(api: Api, { db, clock }: Services): void {
         querystring: historyQuerySchema,
         response: { 200: historySchema },
       },
+      serializerCompiler: unchecked,
     },
     async ({ plantId, query }): Promise<History> => {
       const series = (await loadSeries(db.read, plantId)).find(({ id }) => id === query.parameterId);
@@ -62,8 +63,7 @@ export function readingRoutes(api: Api, { db, clock }: Services): void {
     {
       config: access('view', 'plant'),
       schema: { summary: 'The last hour of every parameter', params: idParams, response: { 200: sparklinesSchema } },
-      // Checking 30,000 pairs against the schema would take as long as reading them.
-      serializerCompiler: () => JSON.stringify,
+      serializerCompiler: unchecked,
     },
     ({ plantId }): Promise<Sparklines> => loadSparklines(plantId),
   );

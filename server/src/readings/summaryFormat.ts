@@ -1,8 +1,9 @@
 import { addSummary, type Buckets, HOUR, type Summary, SUMMARY_MS } from '@biogas/core';
 
-/* A row holds an hour's four summaries, each as eight little-endian float64s in this order. */
-const FIELDS = ['count', 'min', 'max', 'sum', 'heldMs', 'inBoundsMs', 'integral', 'integratedMs'] as const;
-const SUMMARY_BYTES = FIELDS.length * 8;
+/* A row holds an hour's four summaries, each as these float64s and then these uint32s, all little-endian. */
+const DECIMALS = ['min', 'max', 'sum', 'integral'] as const;
+const WHOLE_NUMBERS = ['count', 'heldMs', 'inBoundsMs', 'integratedMs'] as const;
+const SUMMARY_BYTES = DECIMALS.length * 8 + WHOLE_NUMBERS.length * 4;
 const QUARTERS = [0, 1, 2, 3];
 
 const startOf = (hour: number, quarter: number): number => hour * HOUR + quarter * SUMMARY_MS;
@@ -13,7 +14,10 @@ export function encodeHour(buckets: Buckets, hour: number): Uint8Array | null {
   if (summaries.every(({ count, heldMs, integratedMs }) => count + heldMs + integratedMs === 0)) return null;
   const bytes = Buffer.allocUnsafe(QUARTERS.length * SUMMARY_BYTES);
   let offset = 0;
-  for (const summary of summaries) for (const field of FIELDS) offset = bytes.writeDoubleLE(summary[field], offset);
+  for (const summary of summaries) {
+    for (const field of DECIMALS) offset = bytes.writeDoubleLE(summary[field], offset);
+    for (const field of WHOLE_NUMBERS) offset = bytes.writeUInt32LE(Math.round(summary[field]), offset);
+  }
   return bytes;
 }
 
@@ -22,14 +26,14 @@ export function addHour(buckets: Buckets, hour: number, view: DataView, start: n
   for (const quarter of QUARTERS) {
     const at = start + quarter * SUMMARY_BYTES;
     const summary: Summary = {
-      count: view.getFloat64(at, true),
-      min: view.getFloat64(at + 8, true),
-      max: view.getFloat64(at + 16, true),
-      sum: view.getFloat64(at + 24, true),
-      heldMs: view.getFloat64(at + 32, true),
-      inBoundsMs: view.getFloat64(at + 40, true),
-      integral: view.getFloat64(at + 48, true),
-      integratedMs: view.getFloat64(at + 56, true),
+      count: view.getUint32(at + 32, true),
+      min: view.getFloat64(at, true),
+      max: view.getFloat64(at + 8, true),
+      sum: view.getFloat64(at + 16, true),
+      heldMs: view.getUint32(at + 36, true),
+      inBoundsMs: view.getUint32(at + 40, true),
+      integral: view.getFloat64(at + 24, true),
+      integratedMs: view.getUint32(at + 44, true),
     };
     addSummary(buckets.at(startOf(hour, quarter)), summary);
   }

@@ -84,6 +84,8 @@ export async function addLedgerColumns(db: Kysely<unknown>): Promise<void> {
     .execute();
   await schema.createIndex('mutesByPlant').on('mutes').columns(['plantId', 'until']).execute();
 
-  // Summaries made before this may hold impossible values, or too short a hold for a slow analyser.
+  // Summaries made before this have a longer layout, and may hold impossible values or too short a hold for a slow
+  // analyser. The readings answer for them until they have been remade.
+  await sql`delete from summaries`.execute(db);
   await sql`update "readingHours" set pending = pending + 1`.execute(db);
 }
