@@ -15,7 +15,7 @@ const READ_SILENCE_MS = 30 * SECOND;
 const WRITE_SILENCE_MS = 10 * SECOND;
 const KEEP_ALIVE_MS = SECOND;
 const MOST_PREPARED = 500;
-const LONGEST_PREPARED = 2000;
+const LONGEST_PREPARED = 10000;
 // "biogas" in ASCII. Advisory locks belong to one database, so others in the cluster are not affected.
 const ACTIVE_SERVER_LOCK = 0x62696f676173;
 

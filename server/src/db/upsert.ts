@@ -6,7 +6,8 @@ import type { Queries, Tables } from './tables';
 type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
 type AnyTables = Record<string, Record<string, unknown>>;
 
-const MOST_ROWS_REMEMBERED = 100;
+// Short statements repeat, so neither we nor the database have to make them anew.
+const VALUES_PER_STATEMENT = 200;
 
 /** Inserts or updates rows. For the statements of every commit, it builds the SQL once for each number of rows. */
 export class Upsert<Table extends keyof Tables> {
@@ -23,7 +24,7 @@ export class Upsert<Table extends keyof Tables> {
   }
 
   async execute(trx: Queries, rows: readonly Tables[Table][]): Promise<void> {
-    for (const batch of batches(rows)) {
+    for (const batch of batches(rows, Math.ceil(VALUES_PER_STATEMENT / this.columns.length))) {
       const parameters: unknown[] = [];
       for (const row of batch) for (const column of this.columns) parameters.push(row[column]);
       const query = CompiledQuery.raw(this.sqlFor(trx, batch.length), parameters);
@@ -35,9 +36,7 @@ export class Upsert<Table extends keyof Tables> {
     const { adapter } = trx.getExecutor();
     const known = this.sqlByDialect.get(adapter) ?? [];
     this.sqlByDialect.set(adapter, known);
-    const text = known[rowCount] ?? this.build(trx as unknown as Kysely<AnyTables>, rowCount);
-    if (rowCount <= MOST_ROWS_REMEMBERED) known[rowCount] = text;
-    return text;
+    return (known[rowCount] ??= this.build(trx as unknown as Kysely<AnyTables>, rowCount));
   }
 
   private build(db: Kysely<AnyTables>, rowCount: number): string {
