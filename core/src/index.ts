@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './groupBy';
 export * from './names';
 export * from './numbers';
 export * from './permissions';

@@ -1,4 +1,5 @@
 import { matchKey } from './collector/fields';
+import { groupBy } from './groupBy';
 
 const LONG_CODE = 20;
 
@@ -15,13 +16,9 @@ export function distinctNames<Item extends { name: string }>(
   items: readonly Item[],
   codeOf: (item: Item) => string,
 ): string[] {
-  const codesByName = new Map<string, string[]>();
-  for (const item of items) {
-    const key = matchKey(item.name);
-    codesByName.set(key, [...(codesByName.get(key) ?? []), codeOf(item)]);
-  }
+  const namesakes = groupBy(items, ({ name }) => matchKey(name));
   return items.map((item) => {
-    const codes = codesByName.get(matchKey(item.name)) ?? [];
+    const codes = namesakes.get(matchKey(item.name))?.map(codeOf) ?? [];
     return codes.length > 1 ? `${item.name} (${withoutSharedStart(codeOf(item), codes)})` : item.name;
   });
 }

@@ -1,4 +1,4 @@
-import type { Alert, Severity } from '@biogas/core';
+import { type Alert, groupBy, type Severity } from '@biogas/core';
 import { criticalFirst, oldestFirst } from './alerts';
 import { counted } from './words';
 
@@ -16,23 +16,14 @@ export function groupOf(alerts: readonly [Alert, ...Alert[]]): AlertGroup {
   return { id: lead.plantId, alerts: sorted, lead };
 }
 
-export function splitByPlant(alerts: readonly Alert[]): Map<string, [Alert, ...Alert[]]> {
-  const byPlant = new Map<string, [Alert, ...Alert[]]>();
-  for (const alert of alerts) {
-    const ofPlant = byPlant.get(alert.plantId);
-    if (ofPlant) ofPlant.push(alert);
-    else byPlant.set(alert.plantId, [alert]);
-  }
-  return byPlant;
-}
-
 /**
  * The gravest plant comes first, then the one whose trouble began last, so further alerts do not move a card.
  * Alerts whose acknowledgement is `waiting` give way to any that have none, so that a card names what its button answers.
  */
 export function groupByPlant(alerts: readonly Alert[], waiting: { has: (alertId: string) => boolean }): AlertGroup[] {
   const withNews = new Set(alerts.filter(({ id }) => !waiting.has(id)).map(({ plantId }) => plantId));
-  const byPlant = splitByPlant(alerts.filter(({ id, plantId }) => !waiting.has(id) || !withNews.has(plantId)));
+  const shown = alerts.filter(({ id, plantId }) => !waiting.has(id) || !withNews.has(plantId));
+  const byPlant = groupBy(shown, ({ plantId }) => plantId);
   const groups = new Map([...byPlant].map(([plantId, ofPlant]) => [plantId, groupOf(ofPlant)]));
   const gravest = [...groups.values()].flatMap((group) => criticalFirst(group.alerts).slice(0, 1));
   return criticalFirst(oldestFirst(gravest).reverse()).flatMap(({ plantId }) => groups.get(plantId) ?? []);

@@ -2,6 +2,7 @@ import {
   type AlertChange,
   covers,
   endOfHold,
+  groupBy,
   isHeld,
   needsAttention,
   type PlantMessage,
@@ -87,7 +88,8 @@ export class Ledger {
     const alert = plant.liveAlerts.get(subjectId);
     if (!alert) return;
     // A backlog can open and end both alerts of an excursion before any review.
-    this.linkCovered(plant);
+    const related = [...plant.liveAlerts.values()].filter(({ parameterId }) => parameterId === alert.parameterId);
+    this.linkCovered(plant, related);
     // After the server's clock has been set back, the end could come before the start.
     this.amend(plant, alert, { resolvedAt: Math.max(resolvedAt, alert.startedAt), resolution });
   }
@@ -141,7 +143,8 @@ export class Ledger {
   /** Brings a plant's live alerts into line with each other and with its mutes. Call it last in a commit. */
   review(plant: AlertedPlant): void {
     if (plant.isReviewed) return;
-    const covered = this.linkCovered(plant);
+    const byParameter = groupBy(plant.liveAlerts.values(), ({ parameterId }) => parameterId);
+    const covered = new Set([...byParameter.values()].flatMap((related) => this.linkCovered(plant, related)));
     for (const alert of plant.liveAlerts.values()) {
       const { muted, alwaysNotify } = this.muting(plant, alert);
       // One that is on its way out is no news, so it stays as it was.
@@ -210,19 +213,14 @@ export class Ledger {
     return { alwaysNotify, muted: flag(isMuted && !alwaysNotify) };
   }
 
-  /** Gives the live warnings that a live critical alert covers. They take its acknowledgement too. */
-  private linkCovered(plant: AlertedPlant): Set<AlertRow> {
-    const covered = new Set<AlertRow>();
-    const criticals = new Map<string | null, AlertRow[]>();
-    for (const alert of plant.liveAlerts.values()) {
-      const { severity, parameterId } = alert;
-      if (severity === 'critical') criticals.set(parameterId, [...(criticals.get(parameterId) ?? []), alert]);
-    }
-    for (const warning of plant.liveAlerts.values()) {
-      const candidates = criticals.get(warning.parameterId)?.filter((critical) => covers(critical, warning));
-      const cover = candidates?.find(({ id }) => id === warning.coveredBy) ?? candidates?.[0];
+  /** Of one parameter's live alerts, gives the warnings that a critical one covers. They take its acknowledgement too. */
+  private linkCovered(plant: AlertedPlant, related: AlertRow[]): AlertRow[] {
+    const covered: AlertRow[] = [];
+    for (const warning of related) {
+      const candidates = related.filter((critical) => covers(critical, warning));
+      const cover = candidates.find(({ id }) => id === warning.coveredBy) ?? candidates[0];
       if (!cover) continue;
-      covered.add(warning);
+      covered.push(warning);
       if (warning.coveredBy !== cover.id) this.amend(plant, warning, { coveredBy: cover.id });
       if (cover.ackByName === null || warning.ackAt !== null) continue;
       const { ackBy: byId, ackByName: byName, ackNote: note } = cover;

@@ -1,6 +1,7 @@
 import type { Duplex } from 'node:stream';
 import {
   CLOSE_CODES,
+  groupBy,
   HEARTBEAT_MS,
   HOUR,
   LIMITS,
@@ -43,12 +44,6 @@ export interface Subscriber {
 /** A plant's followers, by whether they want its values or only what its card shows. */
 type Audience = Record<'values' | 'card', Set<Subscriber>>;
 
-function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
-  const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
-}
-
 /** The open sockets, and which plants each may hear of. */
 export class Hub {
   private readonly subscribers = new Set<Subscriber>();
@@ -90,13 +85,10 @@ export class Hub {
   }
 
   publish(messages: readonly PlantMessage[]): void {
-    const followed = new Map<string, PlantMessage[]>();
-    for (const message of messages) {
-      if (this.byPlant.has(message.plantId)) append(followed, message.plantId, message);
-    }
+    const followed = [...groupBy(messages, ({ plantId }) => plantId)].filter(([id]) => this.isFollowed(id));
     const now = this.clock.now();
     this.broadcast(
-      [...followed].flatMap(([plantId, ofPlant]) => [
+      followed.flatMap(([plantId, ofPlant]) => [
         { to: this.byPlant.get(plantId)?.values, messages: ofPlant },
         { to: this.byPlant.get(plantId)?.card, messages: this.cardNews.sift(plantId, ofPlant, now) },
       ]),
@@ -138,16 +130,13 @@ export class Hub {
 
   /** Frames messages once for all who take them alike, so that a follower costs one write however many readings there are. */
   private broadcast(parts: { to: Set<Subscriber> | undefined; messages: PlantMessage[] }[]): void {
-    const bursts = new Map<Subscriber, Buffer[]>();
-    for (const { to, messages } of parts) {
-      if (!to?.size || messages.length === 0) continue;
-      const frames: Partial<Record<Packing, Buffer>> = {};
-      for (const subscriber of to) {
-        const { packing } = subscriber;
-        append(bursts, subscriber, (frames[packing] ??= toFrames(messages, packing)));
-      }
-    }
-    for (const [subscriber, burst] of bursts) this.write(subscriber, burst);
+    const pieces = parts.flatMap(({ to, messages }) => {
+      if (!to || messages.length === 0) return [];
+      const made: Partial<Record<Packing, Buffer>> = {};
+      const framesFor = ({ packing }: Subscriber): Buffer => (made[packing] ??= toFrames(messages, packing));
+      return [...to].map((subscriber) => ({ subscriber, frames: framesFor(subscriber) }));
+    });
+    for (const [subscriber, burst] of groupBy(pieces, (piece) => piece.subscriber)) this.write(subscriber, burst);
   }
 
   /** With `wanted` it answers a subscription; without, it holds the present one to the member's access. */
@@ -179,10 +168,10 @@ export class Hub {
   }
 
   private send(subscriber: Subscriber, message: LiveMessage): void {
-    this.write(subscriber, [toFrames([message], 'single')]);
+    this.write(subscriber, [{ frames: toFrames([message], 'single') }]);
   }
 
-  private write(subscriber: Subscriber, burst: Buffer[]): void {
+  private write(subscriber: Subscriber, burst: { frames: Buffer }[]): void {
     const { socket, stream } = subscriber;
     if (socket.readyState !== socket.OPEN) return;
     // Judged before the burst, so that only a client that has not taken earlier ones is too slow.
@@ -190,7 +179,7 @@ export class Hub {
       return this.close(subscriber, CLOSE_CODES.tooSlow, 'Too slow: reconnect and refetch');
     }
     stream.cork();
-    for (const frames of burst) stream.write(frames);
+    for (const { frames } of burst) stream.write(frames);
     stream.uncork();
   }
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { HOUR, SECOND, usableValue } from '@biogas/core';
+import { groupBy, HOUR, SECOND, usableValue } from '@biogas/core';
 import type { AlertRow, Queries } from '../db/tables';
 import type { Job } from '../jobs';
 import { loadSeries, scanReadings, type Series } from '../readings/series';
@@ -16,7 +16,6 @@ const FIRST_LOOK_AHEAD_MS = HOUR;
 
 /** The alerts of these rules that were live at some time from `from` to `to`, by rule and oldest first. */
 async function readLogs(db: Queries, ruleIds: string[], from: number, to: number): Promise<Map<string, AlertRow[]>> {
-  const logs = new Map(ruleIds.map((id): [string, AlertRow[]] => [id, []]));
   const alerts = await db
     .selectFrom('alerts')
     .selectAll()
@@ -26,8 +25,7 @@ async function readLogs(db: Queries, ruleIds: string[], from: number, to: number
     .orderBy('startedAt')
     .orderBy('openedAt')
     .execute();
-  for (const alert of alerts) logs.get(alert.subjectId)?.push(alert);
-  return logs;
+  return groupBy(alerts, ({ subjectId }) => subjectId);
 }
 
 /** The replay of one run of late readings. It is read off the writer, and only its last stretch inside the commit. */

@@ -1,4 +1,4 @@
-import { currentValue, distinctNames, logKey, NEWS_FOR_MS } from '@biogas/core';
+import { currentValue, distinctNames, groupBy, logKey, NEWS_FOR_MS } from '@biogas/core';
 import { type RawBuilder, sql } from 'kysely';
 import { isLive } from '../alerts/alertQueries';
 import type { AlertRow, Queries } from '../db/tables';
@@ -47,8 +47,7 @@ async function findPlantNames(db: Queries, plantIds: string[]): Promise<Map<stri
     .where('deletedAt', 'is', null)
     .execute();
   return new Map(
-    [...new Set(plants.map(({ orgId }) => orgId))].flatMap((orgId) => {
-      const own = plants.filter((plant) => plant.orgId === orgId);
+    [...groupBy(plants, ({ orgId }) => orgId).values()].flatMap((own) => {
       const names = distinctNames(own, ({ siteCode }) => siteCode);
       return own.map(({ id, name }, index) => [id, names[index] ?? name]);
     }),

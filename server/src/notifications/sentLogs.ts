@@ -1,4 +1,4 @@
-import { addToLog, keepInLog, type Outcome, type SentLog } from '@biogas/core';
+import { addToLog, groupBy, keepInLog, type Outcome, type SentLog } from '@biogas/core';
 import type { Database } from '../db/database';
 import { Upsert } from '../db/upsert';
 import type { Destination, Way } from './recipients';
@@ -10,8 +10,7 @@ const NOTHING: SentLog = [];
 type Stored = { to: string[]; log: SentLog }[];
 
 function toStored(logs: Map<string, SentLog>): string {
-  const shared = new Map<SentLog, string[]>();
-  for (const [id, log] of logs) if (!shared.get(log)?.push(id)) shared.set(log, [id]);
+  const shared = groupBy(logs.keys(), (id) => logs.get(id) ?? NOTHING);
   return JSON.stringify([...shared].map(([log, to]): Stored[number] => ({ to, log })));
 }
 

@@ -1,4 +1,4 @@
-import type { PlantMessage } from '@biogas/core';
+import { groupBy, type PlantMessage } from '@biogas/core';
 import type { Queries } from '../db/tables';
 import type { RecentAlert } from './plantAlerts';
 import type { Destination } from './recipients';
@@ -89,9 +89,9 @@ export class Watchlist {
 
   /** Wakes the plants of each of these organisations whose members, phones or wishes have changed. */
   noteAudiences(orgIds: string[], destinations: Destination[]): void {
-    const byOrganisation = new Map(orgIds.map((id) => [id, [] as Destination[]]));
-    for (const destination of destinations) byOrganisation.get(destination.orgId)?.push(destination);
-    for (const [orgId, audience] of byOrganisation) {
+    const byOrganisation = groupBy(destinations, ({ orgId }) => orgId);
+    for (const orgId of orgIds) {
+      const audience = byOrganisation.get(orgId) ?? [];
       const [before, text] = [this.audiences.get(orgId)?.text, JSON.stringify(audience)];
       if (before === text) continue;
       this.audiences.set(orgId, { size: audience.length, text });

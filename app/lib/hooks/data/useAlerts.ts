@@ -1,4 +1,4 @@
-import type { Alert, AlertCounts } from '@biogas/core';
+import { type Alert, type AlertCounts, groupBy } from '@biogas/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -16,7 +16,6 @@ import {
 } from '../../stores/cache/alertQueries';
 import { keys } from '../../stores/cache/queryClient';
 import { isUpToDate, useConnectionStore } from '../../stores/live/connectionStore';
-import { splitByPlant } from '../../utils/alertGroups';
 import { isActive } from '../../utils/alerts';
 import { type Change, type Resource, useAction, useChange, useResource } from './resource';
 
@@ -62,7 +61,7 @@ function activeAlerts(known: KnownAlerts, filter: AlertFilter): Alert[] {
     const all = Object.values(known)
       .map(({ alert }) => alert)
       .filter((alert) => isActive(alert) && alert.coveredBy === null);
-    activeIn.set(known, (active = { all, byPlant: splitByPlant(all) }));
+    activeIn.set(known, (active = { all, byPlant: groupBy(all, ({ plantId }) => plantId) }));
   }
   const alerts = filter.plantId === undefined ? active.all : (active.byPlant.get(filter.plantId) ?? []);
   return alerts.filter((alert) => matches(alert, filter));
