@@ -107,8 +107,11 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
     const visible = this.alerts.filter((alert) => this.concerns(recipient, alert));
     const meant = visible.filter((alert) => this.isMeantFor(recipient, alert));
     const news = meant.filter((alert) => this.isNews(alert, entries));
-    const unwanted = visible.filter(
-      (alert) => !isCritical(alert) && !this.isMeantFor(recipient, alert) && this.isNews(alert, entries),
+    // A critical alert that is over and was heard must stay no news when whoever heard it has left.
+    const unwanted = visible.filter((alert) =>
+      isCritical(alert)
+        ? !isOpen(alert) && !isAnswered(alert) && !entries.has(alert) && this.heard.has(alert)
+        : !this.isMeantFor(recipient, alert) && this.isNews(alert, entries),
     );
 
     const own = news

@@ -1,4 +1,4 @@
-/** `failed` is still owed. `skipped` is a warning that came when it was not wanted, and is not sent later either. */
+/** `failed` is still owed. `skipped` was not wanted at the time, and is not sent later either. */
 export type Outcome = 'sent' | 'failed' | 'skipped';
 
 /** What became of a plant's alerts for one phone or address. An alert stands in one entry at most. It is stored. */

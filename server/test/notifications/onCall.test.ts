@@ -20,6 +20,20 @@ async function mailScene() {
 }
 
 describe('on call', () => {
+  test.each([
+    ['is removed', (admin, operator) => admin.delete(`/members/${operator.id}`)],
+    ['signs out', (_, operator) => operator.post('/auth/sign-out')],
+  ])('nobody off call is woken for an alert that is over, when the one who heard of it %s', async (_, leave) => {
+    const { server, admin, join, post } = await pushScene(CRITICAL);
+    const operator = await join('operator');
+    await admin.patch('/me', { onCall: false });
+    await post(90);
+    for (const minutes of [1, 6]) await post(97, minutes * MINUTE);
+    await leave(admin, operator);
+    await server.advance(3 * SECOND);
+    expect(counts(operator, admin)).toEqual([1, 0]);
+  });
+
   test('is on at first, and is the member’s or an administrator’s to set', async () => {
     const { admin, join } = await pushScene();
     const operator = await join('operator');
