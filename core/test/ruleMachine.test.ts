@@ -82,6 +82,15 @@ it('leaves a narrow rule room to come back, whatever the deadband', () => {
   expect(run(rule, rows, 9)).toEqual(['opened@0', 'resolved@7']);
 });
 
+it.each([
+  ['the kind’s zero', { low: null, high: 1.5 }, { kind: 'h2s', unit: 'ppm', optMin: null, optMax: 5 }, [3, 0.8, 0.75]],
+  ['the far side of green', { low: 14, high: null }, { optMin: 10, optMax: 15 }, [13, 14.4, 14.5]],
+])('leaves a one-sided rule room to come back before %s', (_, bounds, fields, values) => {
+  const rule = ruleLimits({ ...bounds, delayMin: 0, severity: 'warning' }, { ...RANGES, ...fields, deadband: 2 });
+  const rows = values.map((value, minute) => [minute, value]);
+  expect(run(rule, rows, 9)).toEqual(['opened@0', 'resolved@7']);
+});
+
 it('agrees with looking back over the held values, for any series', () => {
   const series = fc.array(fc.tuple(fc.integer({ min: 1, max: 8 }), fc.constantFrom(90, 95.9, 96, 97)), {
     maxLength: 40,

@@ -129,12 +129,13 @@ describe('freshness', () => {
 });
 
 it.each([
-  ['a current one', 0, true],
-  ['one a minute old', -MINUTE, true],
-  ['an older one', -MINUTE - 1, false],
-  ['an earlier one from the same fast clock', 4 * MINUTE - SECOND, false],
-])('after a stamp four minutes ahead, %s (%d ms) takes over: %s', (_, ts, expected) => {
-  expect(supersedes(ts, 4 * MINUTE, 0)).toBe(expected);
+  ['a current one', 0, true, false],
+  ['one a minute old', -MINUTE, true, false],
+  ['an older one', -MINUTE - 1, false, false],
+  ['an earlier one from the same fast clock', 4 * MINUTE - SECOND, false, true],
+  ['one from that clock that only looks current', 0, false, true],
+])('after a stamp four minutes ahead, %s (%d ms) takes over: %s', (_, ts, expected, isFromFastClock) => {
+  expect(supersedes(ts, isFromFastClock, 4 * MINUTE, 0)).toBe(expected);
 });
 
 describe('charts', () => {

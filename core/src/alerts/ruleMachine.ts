@@ -1,4 +1,5 @@
-import { type Bounds, excess, optimalBounds, type Ranges, sideOf } from '../readings/ranges';
+import { naturalBounds, type Quantity } from '../readings/possible';
+import { type Bounds, excess, optimalBounds, type Ranges, sideOf, widthOf } from '../readings/ranges';
 import type { Severity } from '../schemas/rules';
 import { MINUTE } from '../time';
 
@@ -16,11 +17,14 @@ export interface RuleLimits extends Bounds {
 
 export function ruleLimits(
   { low, high, delayMin, severity }: Omit<RuleLimits, 'deadband' | 'green'>,
-  parameter: Ranges & { deadband: number | null },
+  parameter: Quantity & Ranges & { deadband: number | null },
 ): RuleLimits {
+  const green = optimalBounds(parameter);
+  const natural = naturalBounds(parameter);
   // A rule of its own can be narrower than the ranges, and must still leave room to come back.
-  const deadband = Math.min(parameter.deadband ?? 0, ((high ?? Infinity) - (low ?? -Infinity)) / 2);
-  return { low, high, delayMin, severity, deadband, green: optimalBounds(parameter) };
+  const width = widthOf({ low: low ?? green.low, high: high ?? green.high }, natural);
+  const widest = width < widthOf(green, natural) ? width / 2 : Infinity;
+  return { low, high, delayMin, severity, deadband: Math.min(parameter.deadband ?? 0, widest), green };
 }
 
 /** Out of range, waiting for the delay. The peak says on which side. */
@@ -37,7 +41,9 @@ interface Alerting {
   peak: number;
   /** Set while the value is back in range. */
   backSince: number | null;
-  /** Set while it is also green. */
+  /** The value breaks no limit, but is not yet far enough inside to be back. */
+  isInDeadband?: boolean;
+  /** Set while it is back and green. */
   greenSince?: number;
   /** It has been green for long enough since the last breach. */
   hasRecovered?: boolean;
@@ -63,6 +69,11 @@ export interface RuleStep {
 
 export const IDLE: RuleState = { phase: 'idle' };
 const STILL_IDLE: RuleStep = { state: IDLE, events: [] };
+
+/** Whether the rule has a live alert whose value is still past the limit. */
+export function isStillOut(state: RuleState): boolean {
+  return state.phase === 'alerting' && state.backSince === null && !state.isInDeadband;
+}
 
 /** When the running delay or auto-resolve timer ends, on the parameter's clock. */
 export function ruleDeadline(state: RuleState, rule: RuleLimits): number {
@@ -154,9 +165,10 @@ function comeBack(state: Alerting, rule: RuleLimits, ts: number, value: number):
     startedAt,
     peak,
     backSince: isBack ? backSince : null,
+    isInDeadband: !isBack,
     greenSince: isGreen ? Math.min(state.greenSince ?? ts, ts) : undefined,
     hasRecovered: hasRecovered(state, ts),
   };
-  const isSame = next.backSince === state.backSince && next.greenSince === state.greenSince;
-  return isSame && next.hasRecovered === state.hasRecovered && !state.isUnsure ? state : next;
+  const fields = ['backSince', 'isInDeadband', 'greenSince', 'hasRecovered', 'isUnsure'] as const;
+  return fields.every((field) => next[field] === state[field]) ? state : next;
 }

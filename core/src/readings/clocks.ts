@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from '../time';
  * A gateway's clock and the server's can each be wrong, and can each jump. These rules cover that:
  * 1. Nothing runs ahead of the server. Stamps that lead it a little are moved back, the newest to its arrival.
  * 2. A stamp that leads it by much is refused. One that is stored already is not current.
- * 3. A stamp in the future never holds back a current one.
+ * 3. A stamp in the future never holds back a current one, unless that is the same fast clock's backlog.
  * 4. A collector none of whose readings can be used is as good as silent.
  * 5. Time in which the server was not listening proves nothing, until collectors have had time to speak.
  */
@@ -13,6 +13,7 @@ import { MINUTE, SECOND } from '../time';
 export const CLOCK_SKEW_MS = 5 * SECOND;
 const MAX_LEAD_MS = 5 * MINUTE;
 const UNUSABLE_FOR_MS = 5 * MINUTE;
+const SHORTEST_OUTAGE_MS = 90 * SECOND;
 const GRACE_MS = 2 * MINUTE;
 
 /** The server looks at its clock several times a second, so a longer step is a pause or a jump. */
@@ -31,9 +32,15 @@ export function isFarAhead(stamp: number, now: number): boolean {
   return stamp - now > MAX_LEAD_MS;
 }
 
-/** Whether a reading takes over from the newest one. */
-export function supersedes(stamp: number, newestStamp: number, now: number): boolean {
-  return stamp > newestStamp || (newestStamp > now && stamp >= now - MINUTE && !isAhead(stamp, now));
+/** Whether a reading takes over from the newest one. Part of a fast clock's backlog has stamps that look current. */
+export function supersedes(stamp: number, isFromFastClock: boolean, newestStamp: number, now: number): boolean {
+  if (stamp > newestStamp) return true;
+  return !isFromFastClock && isAhead(newestStamp, now) && stamp >= now - MINUTE;
+}
+
+/** Whether a pause between two stamps is long enough for a backlog to be expected in it. */
+export function isOutage(from: number, to: number): boolean {
+  return to - from > SHORTEST_OUTAGE_MS;
 }
 
 /** `since` is the first of a collector's requests, in a row, that brought only refused or late readings. */

@@ -2,7 +2,7 @@ import type { Quality } from '../schemas/parameters';
 import type { ParameterKind } from './kinds';
 import type { Bounds, Ranges } from './ranges';
 
-interface Quantity {
+export interface Quantity {
   kind: ParameterKind;
   unit: string;
 }

@@ -74,11 +74,15 @@ export function rangeErrors({ optMin, optMax, alarmMin, alarmMax }: Ranges): Rec
   return errors;
 }
 
-/** A deadband must leave values that count as back in range. `natural` closes a side that has no limit. */
+/** `natural` closes a side that has no limit. */
+export function widthOf({ low, high }: Bounds, natural: Bounds): number {
+  return Math.max(0, (high ?? natural.high ?? Infinity) - (low ?? natural.low ?? -Infinity));
+}
+
+/** A deadband must leave values that count as back in range. */
 export function deadbandErrors(deadband: number | null, ranges: Ranges, natural: Bounds): Record<string, string> {
-  const { low, high } = optimalBounds(ranges);
-  const width = (high ?? natural.high ?? Infinity) - (low ?? natural.low ?? -Infinity);
-  const widest = low !== null && high !== null ? width / 2 : width;
+  const green = optimalBounds(ranges);
+  const widest = widthOf(green, natural) / (green.low !== null && green.high !== null ? 2 : 1);
   if (!deadband || deadband < widest) return {};
   return { deadband: `Must be below ${Number(widest.toPrecision(6))}, or no value would count as back in range` };
 }

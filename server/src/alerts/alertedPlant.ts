@@ -1,4 +1,4 @@
-import type { RuleState } from '@biogas/core';
+import { isStillOut, type RuleState } from '@biogas/core';
 import type { AlertRow, Flag, MuteRow, PlantRow } from '../db/tables';
 import { parameterClock, type Signal } from '../readings/signal';
 
@@ -20,10 +20,10 @@ export interface AlertedPlant {
   rules: ReadonlyMap<string, { state: RuleState }>;
 }
 
-/** Whether a live alert's value is back in range, and only waits to resolve. */
+/** Whether a live alert's value no longer breaks its limit. */
 export function isRecovering(plant: AlertedPlant, { subjectId }: AlertRow): boolean {
   const state = plant.rules.get(subjectId)?.state;
-  return state?.phase === 'alerting' && state.backSince !== null;
+  return state?.phase === 'alerting' && !isStillOut(state);
 }
 
 /** The time of the newest reading that someone who looked `agoMs` ago can have seen. Null but for a rule's live alert. */

@@ -4,8 +4,10 @@ import {
   endOfHold,
   groupBy,
   isHeld,
+  isInGrace,
   needsAttention,
   type PlantMessage,
+  raisedAt,
   type Resolution,
 } from '@biogas/core';
 import { type AcknowledgementRow, type AlertRow, flag, type Queries } from '../db/tables';
@@ -141,7 +143,7 @@ export class Ledger {
   }
 
   /** Brings a plant's live alerts into line with each other and with its mutes. Call it last in a commit. */
-  review(plant: AlertedPlant): void {
+  review(plant: AlertedPlant, listeningSince: number): void {
     if (plant.isReviewed) return;
     const byParameter = groupBy(plant.liveAlerts.values(), ({ parameterId }) => parameterId);
     const covered = new Set([...byParameter.values()].flatMap((related) => this.linkCovered(plant, related)));
@@ -151,14 +153,17 @@ export class Ledger {
       const isOut = !isRecovering(plant, alert);
       const coveredBy = isOut && !covered.has(alert) ? null : alert.coveredBy;
       const comesOut = muted < alert.muted || coveredBy !== alert.coveredBy || (isOut && alert.raisedAt === null);
-      const heldUntil = endOfHold(plant.parametersById.get(alert.parameterId)?.signal.ts ?? -Infinity, this.now);
+      const newestTs = plant.parametersById.get(alert.parameterId)?.signal.ts ?? -Infinity;
+      const heldUntil = endOfHold(newestTs, this.now);
+      // After the server's own absence, a backlog may yet show that it was over before its mute was.
+      const newsAt = alert.muted && isInGrace(listeningSince, this.now) ? raisedAt(newestTs, this.now) : this.now;
       const update: Partial<AlertRow> = { muted, alwaysNotify, coveredBy };
-      if (comesOut) Object.assign(update, { late: 0, raisedAt: Math.max(this.now, alert.raisedAt ?? 0) });
+      if (comesOut) Object.assign(update, { late: 0, raisedAt: Math.max(newsAt, alert.raisedAt ?? 0) });
       // Its backlog has caught up, so the long hold is no longer needed.
       if (isHeld(alert.raisedAt, this.now)) update.raisedAt = Math.min(alert.raisedAt ?? heldUntil, heldUntil);
       if (differs(alert, update)) this.amend(plant, alert, update);
     }
-    plant.isReviewed = ![...plant.liveAlerts.values()].some(({ raisedAt }) => isHeld(raisedAt, this.now));
+    plant.isReviewed = ![...plant.liveAlerts.values()].some((alert) => isHeld(alert.raisedAt, this.now));
   }
 
   /** Takes the names of deleted accounts off alerts and mutes, in organisations that these people have left too. */

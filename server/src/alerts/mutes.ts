@@ -1,16 +1,16 @@
 import { LATE_ATTENTION_MS, type Mute, toIso } from '@biogas/core';
 import type { MuteRow, Queries } from '../db/tables';
 
-/** It does not go by the start or an early end, which the server's clock can be set back past. */
-export function isInForce({ until, endedByName }: MuteRow, now: number): boolean {
-  return endedByName === null && now < until;
+/** It does not go by the start, which the server's clock can be set back past. */
+export function isInForce({ until, isOver }: MuteRow, now: number): boolean {
+  return !isOver && now < until;
 }
 
 export function wasInForce({ startedAt, until }: MuteRow, at: number): boolean {
   return startedAt <= at && at < until;
 }
 
-export function toMute({ byId, endedById, endedByName, ...row }: MuteRow): Mute {
+export function toMute({ byId, isOver, endedById, endedByName, ...row }: MuteRow): Mute {
   return { ...row, startedAt: toIso(row.startedAt), until: toIso(row.until) };
 }
 

@@ -228,6 +228,8 @@ export interface MuteRow {
   startedAt: number;
   /** Moved up when someone ends it early. */
   until: number;
+  /** Set once it has ended, so that setting the server's clock back cannot bring it into force again. */
+  isOver: Flag;
   endedById: string | null;
   endedByName: string | null;
 }

@@ -20,6 +20,7 @@ export class Commit {
   readonly channels: ChannelRow[] = [];
   readonly lateSpans: Tables['lateSpans'][] = [];
   readonly equipmentStatuses = new Map<string, EquipmentStatus>();
+  readonly lapsedMuteIds: string[] = [];
   /** For the server's log. */
   readonly dataLosses: { plantId: string; cause: string | null }[] = [];
   /** For subscribers, once all is on disk. */
@@ -79,6 +80,9 @@ export class Commit {
     for (const batch of batches(this.lateSpans)) await executeWithNext(trx, trx.insertInto('lateSpans').values(batch));
     for (const [id, collectorStatus] of this.equipmentStatuses) {
       await executeWithNext(trx, trx.updateTable('equipment').set({ collectorStatus }).where('id', '=', id));
+    }
+    for (const ids of batches(this.lapsedMuteIds)) {
+      await executeWithNext(trx, trx.updateTable('mutes').set({ isOver: 1 }).where('id', 'in', ids));
     }
     await this.saveAlerts();
   }

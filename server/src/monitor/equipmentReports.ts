@@ -1,4 +1,15 @@
-import { type CollectorMessage, DAY, leadOver, LIMITS, matchKey, MINUTE, raisedAt, supersedes } from '@biogas/core';
+import {
+  type CollectorMessage,
+  type CollectorRequest,
+  DAY,
+  isAhead,
+  leadOver,
+  LIMITS,
+  matchKey,
+  MINUTE,
+  raisedAt,
+  supersedes,
+} from '@biogas/core';
 import type { Commit } from './commit';
 import type { PlantState, WatchedEquipment } from './plantState';
 
@@ -40,10 +51,12 @@ export function takeEquipment(
   commit: Commit,
   plant: PlantState,
   message: CollectorMessage,
-  warnings: Set<string>,
+  { messages, warnings }: CollectorRequest,
 ): void {
   const { memory, row } = plant;
-  const ts = message.ts - leadOver(message.ts, commit.now);
+  const lead = leadOver(message.ts, commit.now);
+  const ts = message.ts - lead;
+  const isFromFastClock = isAhead(messages.at(-1)?.ts ?? ts, commit.now);
   for (const { name, status } of message.equipment) {
     const item = plant.equipment.get(matchKey(name));
     if (!item) {
@@ -53,7 +66,8 @@ export function takeEquipment(
       continue;
     }
     const before = memory.equipmentTs[item.id] ?? -Infinity;
-    if (!supersedes(message.ts, before, commit.now)) continue;
+    if (!supersedes(message.ts, isFromFastClock, before + (item.lead ?? 0), commit.now)) continue;
+    item.lead = lead;
     memory.equipmentTs[item.id] = ts;
     const hasChanged = item.collectorStatus !== status;
     if (hasChanged) commit.equipmentStatuses.set(item.id, (item.collectorStatus = status));

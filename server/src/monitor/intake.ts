@@ -3,6 +3,7 @@ import {
   type CollectorReading,
   type CollectorRequest,
   isAhead,
+  isOutage,
   leadOver,
   LIMITS,
   matchKey,
@@ -83,29 +84,34 @@ export class Intake {
     if (this.newestTs > previousTs) this.plant.memory.lastReadingAt = this.newestTs;
   }
 
-  private moveSignal({ slot, signal, parameter }: Channel, stamp: number, reading: CollectorReading): void {
+  private moveSignal(channel: Channel, stamp: number, reading: CollectorReading): void {
+    const { slot, signal, parameter, fastClockOutage: outage } = channel;
     const { commit, plant } = this;
     const { now } = commit;
     const { value } = reading;
     if (stamp < signal.firstTs || !hasOwnReading(signal)) {
-      // A value that was lent by a former tag gives way, even to an older one.
-      if (!hasOwnReading(signal)) Object.assign(signal, emptySignal());
+      // A value that was lent by a former tag gives way, even to an older one. Silence still counts from it.
+      const { usableTs, usableArrivedAt } = signal;
+      if (!hasOwnReading(signal)) Object.assign(signal, emptySignal(), { usableTs, usableArrivedAt });
       signal.firstTs = stamp;
       this.starts.set(slot, stamp);
     }
-    const ts = stamp - (this.leads?.get(matchKey(reading.tag)) ?? 0);
+    const lead = this.leads?.get(matchKey(reading.tag)) ?? 0;
+    const ts = stamp - lead;
     const quality = parameter ? qualityOf(value, reading.quality, parameter.possible) : reading.quality;
     const usable = usableValue({ value, quality });
-    const isNewest = supersedes(stamp, signal.stamp, now);
+    const isFromFastClock = lead > 0 || (outage !== null && outage.from < stamp && stamp < outage.to);
+    const isNewest = supersedes(stamp, isFromFastClock, signal.stamp, now);
 
     if (isNewest) {
-      const before = signal.value;
-      if (isAhead(signal.stamp, now) && stamp < signal.stamp) noteMixedClocks(plant, now, signal.stamp);
+      if (stamp < signal.stamp) noteMixedClocks(plant, now, signal.stamp);
+      const isStillFast = lead > 0 && signal.stamp > signal.ts;
+      if (isStillFast && isOutage(signal.stamp, stamp)) channel.fastClockOutage = { from: signal.stamp, to: stamp };
       signal.stamp = stamp;
       signal.ts = ts;
       signal.value = value;
       signal.quality = reading.quality;
-      if (parameter) this.follow(parameter, usable, before);
+      if (parameter) this.follow(parameter, usable);
     }
     if (usable !== null && (isNewest || stamp > signal.usableTs)) markUsable(signal, Math.min(ts, signal.ts), now);
 
@@ -114,13 +120,14 @@ export class Intake {
   }
 
   /** `value` is the parameter's newest, if that is usable. */
-  private follow(parameter: WatchedParameter, value: number | null, before: number | null): void {
+  private follow(parameter: WatchedParameter, value: number | null): void {
     const { commit, plant } = this;
     this.movedTiles[parameter.slot] = parameter;
     evaluateRules(commit, plant, parameter, value);
     if (value === null) return;
     if (parameter.signal.ts > this.newestTs) this.newestTs = parameter.signal.ts;
-    if (before !== null && value !== before) this.hasChanged = parameter.signal.hasChanged = true;
+    if (value !== (parameter.lastUsable ?? value)) this.hasChanged = parameter.signal.hasChanged = true;
+    parameter.lastUsable = value;
   }
 
   /** Gives a new tag a channel while there is room, so that mapping it later finds its history. */
@@ -140,8 +147,7 @@ export class Intake {
       return undefined;
     }
     this.unmappedRoom -= 1;
-    const channel: Channel = { slot, tag, dismissed: false, parameter: undefined, signal: emptySignal() };
-    addChannel(plant, channel);
+    const channel = addChannel(plant, { slot, tag, dismissed: false, parameter: undefined, signal: emptySignal() });
     commit.channels.push({ plantSeq: plant.row.seq, slot, tag, dismissed: 0 });
     commit.announceChange(plant.row.id, 'collector');
     return channel;

@@ -9,7 +9,7 @@ import { redate, wasClockSetBack } from './clockSetBack';
 import { type Collector, Collectors } from './collectors';
 import { Commit } from './commit';
 import { FairQueue } from './fairQueue';
-import { hasMuteEnded, noteMuteEnds } from './muteEnds';
+import { lapsedMutes, noteMuteEnds } from './muteEnds';
 import { type CardState, loadPlantState, type PlantState } from './plantState';
 import { reconcile } from './reconcile';
 import { checkSilence, isSilenceCheckDue } from './silence';
@@ -121,7 +121,7 @@ export class Monitor {
     const isDue = (plant: PlantState | null): boolean =>
       !plant ||
       hasRuleTimerDue(plant, moment) ||
-      hasMuteEnded(plant, now) ||
+      lapsedMutes(plant, now).length > 0 ||
       wasClockSetBack(plant, now) ||
       isSilenceCheckDue(plant, moment);
     const due = [...this.plants].filter(([, plant]) => isDue(plant));
@@ -193,7 +193,7 @@ export class Monitor {
     for (const plant of commit.plants.values()) {
       checkSilence(commit, plant);
       noteMuteEnds(commit, plant);
-      commit.ledger.review(plant);
+      commit.ledger.review(plant, commit.listeningSince);
     }
     await commit.save();
     outcome.onCommit(() => {

@@ -1,19 +1,18 @@
+import type { MuteRow } from '../db/tables';
 import type { Commit } from './commit';
 import type { PlantState } from './plantState';
 
-function lastEnd({ mutes }: PlantState, now: number): number {
-  return mutes.reduce((last, { until }) => (until <= now ? Math.max(last, until) : last), 0);
-}
-
 /** A mute ends with no request, so a timer has to notice. */
-export function hasMuteEnded(plant: PlantState, now: number): boolean {
-  return lastEnd(plant, now) !== plant.memory.mutesEndedAt;
+export function lapsedMutes({ mutes }: PlantState, now: number): MuteRow[] {
+  return mutes.filter(({ until, isOver }) => !isOver && until <= now);
 }
 
 /** Tells the plant's viewers. The ledger's review does the rest. */
 export function noteMuteEnds(commit: Commit, plant: PlantState): void {
-  if (!hasMuteEnded(plant, commit.now)) return;
-  plant.memory.mutesEndedAt = lastEnd(plant, commit.now);
-  plant.isReviewed = false;
-  commit.announceChange(plant.row.id, 'plant');
+  for (const mute of lapsedMutes(plant, commit.now)) {
+    mute.isOver = 1;
+    commit.lapsedMuteIds.push(mute.id);
+    plant.isReviewed = false;
+    commit.announceChange(plant.row.id, 'plant');
+  }
 }

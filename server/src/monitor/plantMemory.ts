@@ -25,8 +25,6 @@ export interface PlantMemory {
   timersRanUntil: number;
   /** The last time in which readings were stored under stamps from two clocks, and so not in their true order. */
   mixedClocks: Span | null;
-  /** When the newest mute to have ended did so, as far as that has been acted on. */
-  mutesEndedAt: number;
   /** Parameters whose present silence has had its alert. */
   silentParameterIds: string[];
   /** When each item's collector status dates from. */
@@ -53,7 +51,6 @@ export function readMemory(json: string | null | undefined): PlantMemory {
     frozenSince: null,
     timersRanUntil: 0,
     mixedClocks: null,
-    mutesEndedAt: 0,
     silentParameterIds: [],
     equipmentTs: {},
     faultyEquipmentIds: [],

@@ -5,9 +5,12 @@ import {
   matchKey,
   type Possible,
   possibleValues,
+  qualityOf,
   type RuleLimits,
   ruleLimits,
   type RuleState,
+  type Span,
+  usableValue,
 } from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
 import { findRecentMutes } from '../alerts/mutes';
@@ -23,6 +26,8 @@ export interface Channel {
   dismissed: boolean;
   parameter: WatchedParameter | undefined;
   signal: Signal;
+  /** The stamps on either side of its last outage, if both led the server. Its backlog falls between them. */
+  fastClockOutage: Span | null;
 }
 
 export interface WatchedParameter extends Omit<
@@ -31,6 +36,8 @@ export interface WatchedParameter extends Omit<
 > {
   signal: Signal;
   possible: Possible;
+  /** Its newest usable value, which a bad reading leaves as it is. Null if none is known. */
+  lastUsable: number | null;
   /** Its enabled rules. */
   rules: WatchedRule[];
   /** The values that would change no rule. Null unless all are known to be idle. */
@@ -43,7 +50,10 @@ export interface WatchedRule extends RuleRow {
   state: RuleState;
 }
 
-export type WatchedEquipment = Pick<EquipmentRow, 'id' | 'name' | 'collectorStatus'>;
+export interface WatchedEquipment extends Pick<EquipmentRow, 'id' | 'name' | 'collectorStatus'> {
+  /** How far the stamp of its last report led the server. */
+  lead?: number;
+}
 
 /** What keeps a plant's card true. */
 export interface CardState extends Pick<PlantMemory, 'status' | 'lastReadingAt'> {
@@ -78,9 +88,11 @@ export interface PlantState {
   mutes: MuteRow[];
 }
 
-export function addChannel(plant: PlantState, channel: Channel): void {
-  plant.channels[channel.slot] = channel;
-  if (channel.tag !== null) plant.channelsByTag.set(channel.tag, channel).set(matchKey(channel.tag), channel);
+export function addChannel(plant: PlantState, fields: Omit<Channel, 'fastClockOutage'>): Channel {
+  const { slot, tag, dismissed, parameter, signal } = fields;
+  const channel = (plant.channels[slot] = { slot, tag, dismissed, parameter, signal, fastClockOutage: null });
+  if (tag !== null) plant.channelsByTag.set(tag, channel).set(matchKey(tag), channel);
+  return channel;
 }
 
 export function setRuleState(plant: PlantState, rule: WatchedRule, state: RuleState): void {
@@ -96,9 +108,12 @@ export function setRuleState(plant: PlantState, rule: WatchedRule, state: RuleSt
 function watch(row: ParameterRow, name: string, plant: PlantRow, signal: Signal): WatchedParameter {
   const { id, plantId, kind, slot, formerTags, unit, intervalMin, deadband, alwaysNotify } = row;
   const { optMin, optMax, alarmMin, alarmMax } = row;
+  const possible = possibleValues(row, plant.capacityNm3h);
+  const { value, quality } = signal;
   return {
     signal,
-    possible: possibleValues(row, plant.capacityNm3h),
+    possible,
+    lastUsable: usableValue({ value, quality: qualityOf(value, quality, possible) }),
     rules: [],
     idleWithin: null,
     id,

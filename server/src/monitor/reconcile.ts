@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { currentValue, IDLE, type Resolution, sameBounds, usableValue } from '@biogas/core';
+import { currentValue, IDLE, isStillOut, qualityOf, type Resolution, sameBounds, usableValue } from '@biogas/core';
 import { ofRule } from '../alerts/alertRows';
 import { hasReported, markUsable, toLatest } from '../readings/signal';
 import type { Commit } from './commit';
@@ -8,9 +8,11 @@ import { type PlantState, setRuleState, type WatchedRule } from './plantState';
 import { hasOtherValues, lendSignals, unmappedRoom } from './retagging';
 import { evaluateChangedRule, runRuleTimers } from './thresholds';
 
-/** Whether it is the same rule, with the same limits, on the same instrument's values. */
+/** Whether it is the same rule, with the same limits, on the same instrument's values, all still possible. */
 function watchesTheSame(before: WatchedRule, after: WatchedRule): boolean {
-  return sameBounds(before, after) && !hasOtherValues(before.parameter, after.parameter);
+  const { state } = before;
+  const isPeakPossible = state.phase === 'idle' || qualityOf(state.peak, 'good', after.parameter.possible) === 'good';
+  return isPeakPossible && sameBounds(before, after) && !hasOtherValues(before.parameter, after.parameter);
 }
 
 function reasonToEnd(before: WatchedRule, after: WatchedRule | undefined): Resolution | null {
@@ -29,7 +31,7 @@ function endChangedRules({ ledger, now }: Commit, before: PlantState, plant: Pla
 
     // Where only the severity has changed, the time that the rule has been broken still counts.
     const keepsLimits = rule?.enabled === 1 && watchesTheSame(old, rule);
-    if (reason && keepsLimits && state.phase === 'alerting' && state.backSince === null) {
+    if (reason && keepsLimits && state.phase === 'alerting' && isStillOut(state)) {
       const { startedAt, peak: peakValue } = state;
       ledger.open(plant, { ...ofRule(rule.parameter, rule), startedAt, openedAt: now, peakValue });
     }
@@ -58,7 +60,7 @@ export function reconcile(commit: Commit, before: PlantState | undefined, plant:
     for (const rule of parameter.rules) {
       const was = before?.rules.get(rule.id);
       // A rule that has seen this value must not see it again: resolving by hand waits for the next.
-      const hasSeenValue = was?.enabled === 1 && !isMended && !hasOtherValues(was.parameter, parameter);
+      const hasSeenValue = was?.enabled === 1 && !isMended && watchesTheSame(was, rule);
       const isUnchanged = hasSeenValue && isDeepStrictEqual(was.limits, rule.limits);
       if (!isUnchanged) evaluateChangedRule(commit, plant, rule, value);
     }

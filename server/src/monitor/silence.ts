@@ -3,6 +3,8 @@ import {
   isInGrace,
   OFFLINE_AFTER_MS,
   plantStatusAt,
+  type Resolution,
+  type Severity,
   silentAfterMs,
   STALE_AFTER_MS,
   staleAfterMs,
@@ -64,8 +66,10 @@ function openDataLoss({ ledger, now, dataLosses }: Commit, plant: PlantState, ca
 /** Call for a request whose readings were all refused or late. */
 export function noteUnusable(commit: Commit, plant: PlantState, cause: string): void {
   const { memory } = plant;
-  memory.unusableSince ??= commit.now;
-  if (memory.lossArmed && isAsGoodAsSilent(memory.unusableSince, commit.now)) openDataLoss(commit, plant, cause);
+  const { now, listeningSince } = commit;
+  memory.unusableSince ??= now;
+  if (!memory.lossArmed || isInGrace(listeningSince, now)) return;
+  if (isAsGoodAsSilent(memory.unusableSince, now)) openDataLoss(commit, plant, cause);
 }
 
 function isDataLossDue({ memory }: PlantState, { now, listeningSince }: Moment): boolean {
@@ -106,22 +110,28 @@ export function isSilenceCheckDue(plant: PlantState, moment: Moment): boolean {
   return hasStatusLapsed(plant, moment.now) || isDataLossDue(plant, moment) || newlySilent(plant, moment).length > 0;
 }
 
-function endSilences(commit: Commit, plant: PlantState): void {
-  const { memory } = plant;
+function severityOfSilence({ rules }: WatchedParameter): Severity {
+  return rules.some(({ severity }) => severity === 'critical') ? 'critical' : 'warning';
+}
+
+/** Null while a parameter's silence goes on as it was. */
+function endOfSilence(plant: PlantState, id: string, now: number): Resolution | null {
+  const parameter = plant.parametersById.get(id);
+  if (!parameter?.rules.length) {
+    return [...plant.rules.values()].some(({ parameterId }) => parameterId === id) ? 'rule_disabled' : 'rule_deleted';
+  }
   // By the plant's own clock, where that is slow.
-  const present = isReporting(plant, commit.now) ? (memory.lastReadingAt ?? commit.now) : commit.now;
-  memory.silentParameterIds = memory.silentParameterIds.filter((id) => {
-    const parameter = plant.parametersById.get(id);
-    const watched = parameter !== undefined && parameter.rules.length > 0;
-    if (watched && present - parameter.signal.usableTs >= staleAfterMs(parameter.intervalMin)) return true;
-    const hasRule = [...plant.rules.values()].some(({ parameterId }) => parameterId === id);
-    commit.ledger.resolve(
-      plant,
-      id,
-      commit.now,
-      watched ? 'data_returned' : hasRule ? 'rule_disabled' : 'rule_deleted',
-    );
-    return false;
+  const present = isReporting(plant, now) ? (plant.memory.lastReadingAt ?? now) : now;
+  if (present - parameter.signal.usableTs < staleAfterMs(parameter.intervalMin)) return 'data_returned';
+  const alert = plant.liveAlerts.get(id);
+  return alert && alert.severity !== severityOfSilence(parameter) ? 'rule_changed' : null;
+}
+
+function endSilences({ ledger, now }: Commit, plant: PlantState): void {
+  plant.memory.silentParameterIds = plant.memory.silentParameterIds.filter((id) => {
+    const resolution = endOfSilence(plant, id, now);
+    if (resolution) ledger.resolve(plant, id, now, resolution);
+    return !resolution;
   });
 }
 
@@ -139,7 +149,7 @@ export function checkSilence(commit: Commit, plant: PlantState): void {
       ...ofParameter(parameter),
       kind: 'sensor_silent',
       subjectId: parameter.id,
-      severity: parameter.rules.some(({ severity }) => severity === 'critical') ? 'critical' : 'warning',
+      severity: severityOfSilence(parameter),
       startedAt: silentSince(parameter),
       openedAt: now,
     });

@@ -50,7 +50,7 @@ export async function takeRequest(commit: Commit, plant: PlantState, request: Co
   const intake = new Intake(commit, plant, request);
   for (const message of messages) {
     intake.take(message);
-    takeEquipment(commit, plant, message, warnings);
+    takeEquipment(commit, plant, message, request);
   }
 
   // From there on a former tag's readings no longer count, also in hours that this request did not touch.

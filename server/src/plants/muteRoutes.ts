@@ -28,7 +28,11 @@ function endMutes(
   { trx, now }: Commit,
   by: { id: string; name: string },
 ): UpdateQueryBuilder<Tables, 'mutes', 'mutes', UpdateResult> {
-  return trx.updateTable('mutes').set({ until: now, endedById: by.id, endedByName: by.name }).where('until', '>', now);
+  return trx
+    .updateTable('mutes')
+    .set({ until: now, isOver: 1, endedById: by.id, endedByName: by.name })
+    .where('isOver', '=', 0)
+    .where('until', '>', now);
 }
 
 export function muteRoutes(api: Api): void {
@@ -56,6 +60,7 @@ export function muteRoutes(api: Api): void {
           byName: user.name,
           startedAt: now,
           until: checkEnd(Date.parse(until), now),
+          isOver: 0,
           endedById: null,
           endedByName: null,
         };

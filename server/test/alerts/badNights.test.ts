@@ -1,39 +1,10 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@biogas/core';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { iso, ownServer, registerDevice, startPushService } from '../support';
-import { pressurePlant } from './pressure';
+import { describe, expect, it } from 'vitest';
+import { iso } from '../support';
+import { night, times } from './night';
 
 // Outages, wrong clocks and people's actions together, judged by what reaches the phone.
 
-/** `lead` is how far the gateway's clock is ahead of the server's. */
-async function night({ lead = 0, fields = {}, ...options } = {}) {
-  const push = await startPushService();
-  onTestFinished(() => push.stop());
-  const server = await ownServer({ env: { PUSH_URL: push.url }, ...options });
-  const scene = await pressurePlant(server, fields);
-  const { admin, plant } = scene;
-  await registerDevice(scene.operator);
-  return {
-    ...scene,
-    server,
-    woken: () => push.sent.filter(({ title }) => /^Critical:/.test(title)).map(({ body }) => body),
-    async post(values, ms = SECOND, skew = 0) {
-      await server.advance(ms);
-      await plant.send(typeof values === 'number' ? { P: values } : values, server.now() + lead + skew);
-      await server.advance();
-    },
-    /** One value each `everyMs` after `from`. */
-    async backlog(from, values, everyMs = MINUTE) {
-      await plant.sendAll(values.map((P, step) => [from + lead + (step + 1) * everyMs, { P }]));
-      await server.advance(2 * SECOND);
-    },
-    async setDelay(delayMin) {
-      for (const { id } of await admin.get(`${plant.base}/rules`)) await admin.patch(`/rules/${id}`, { delayMin });
-    },
-    mute: (ms) => admin.post(`${plant.base}/mutes`, { until: iso(server.now() + ms), reason: 'Service' }),
-  };
-}
-const times = (count, value) => Array(count).fill(value);
 const SECOND_TRIP = expect.stringContaining('reached 0.2');
 
 describe.each([0, 10 * SECOND, 4 * MINUTE, -6 * MINUTE])('with a gateway %d ms ahead, a second trip wakes', (lead) => {
@@ -243,4 +214,38 @@ describe('a mute', () => {
     await server.advance(5 * MINUTE);
     expect(await criticals()).toMatchObject([{ state: 'resolved', muted: false, needsAttention: true }]);
   });
+});
+
+it.each([false, true])('a mute that ran out stays ended when the clock steps back (restart: %s)', async (restart) => {
+  const { server, plant, mute, post, woken } = await night();
+  await mute(20 * MINUTE);
+  await post(14, 25 * MINUTE);
+  await (restart ? server.restart(-2 * HOUR) : server.advance(-2 * HOUR));
+  await post(0.5);
+  expect([woken().length, (await plant.read()).mutes]).toEqual([1, []]);
+  await mute(HOUR);
+  expect(await plant.alerts()).toMatchObject([{ muted: true }, { muted: true }]);
+});
+
+it('a mute that ran out while the server was down wakes nobody for what the backlog shows to be over', async () => {
+  const { server, mute, post, backlog, told } = await night();
+  await mute(HOUR);
+  await post(0.5);
+  const from = server.now();
+  await server.restart(2 * HOUR);
+  await server.advance(5 * SECOND);
+  await backlog(from, times(120, 14));
+  await post(14, 3 * MINUTE);
+  expect(told()).toEqual([]);
+});
+
+it('the server’s own downtime does not count as a run of refused readings, but a real run does', async () => {
+  const { server, post, told, woken } = await night();
+  await post(14);
+  await post({ P: 'n/a' });
+  await server.restart(6 * MINUTE);
+  await post({ P: 'n/a' });
+  expect(told()).toEqual([]);
+  await post({ P: 'n/a' }, 2 * MINUTE);
+  expect(woken()).toEqual([expect.stringContaining('refused')]);
 });

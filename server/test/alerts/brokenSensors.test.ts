@@ -115,6 +115,11 @@ describe('a gateway that resends its last values with fresh stamps', () => {
     expect(await plant.read()).toMatchObject({ frozenSince: null });
   });
 
+  it.each([{ value: 0, quality: 'bad' }, null, 3.4e38])('is not hidden by a failed read, %j', async (failed) => {
+    const { plant } = await after(55, (minute) => ({ ...stuck(minute), ...(minute % 20 === 19 && { A: failed }) }));
+    expect(await plant.alerts()).toMatchObject([{ kind: 'values_frozen', state: 'open' }]);
+  });
+
   it('is not raised again at once when resolved by hand', async () => {
     const { admin, plant } = await after(40, stuck);
     await admin.post(`/alerts/${(await plant.alerts())[0].id}/resolve`);
@@ -126,6 +131,11 @@ describe('a gateway that resends its last values with fresh stamps', () => {
   it.each([
     ['one value that still moves', (minute) => ({ ...stuck(minute), E: 97.01 + minute / 100 }), {}],
     ['only four values that are not whole', (minute) => ({ ...stuck(minute), E: 97 }), {}],
+    [
+      'values that move between failed reads',
+      (minute) => all(minute > 2 && minute % 2 === 0 ? null : 97.001 + minute / 100),
+      {},
+    ],
     ['values that never moved', () => all(97.1), {}],
     ['a plant at rest, at zero', (minute) => all(minute < 2 ? 97.1 + minute : 0), {}],
     ['hourly analysers', stuck, { intervalMin: 60 }],

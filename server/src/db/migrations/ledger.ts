@@ -79,6 +79,7 @@ export async function addLedgerColumns(db: Kysely<unknown>): Promise<void> {
     .addColumn('byName', 'text', required)
     .addColumn('startedAt', 'bigint', required)
     .addColumn('until', 'bigint', required)
+    .addColumn('isOver', 'integer', required)
     .addColumn('endedById', 'text')
     .addColumn('endedByName', 'text')
     .execute();
