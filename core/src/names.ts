@@ -3,6 +3,14 @@ import { groupBy } from './groupBy';
 
 const LONG_CODE = 20;
 
+// `localeCompare` with options would make a collator for each comparison.
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** "Pump 2" comes before "Pump 10". */
+export function byName(a: { name: string }, b: { name: string }): number {
+  return collator.compare(a.name, b.name);
+}
+
 /** Long tags tend to share a path, which would push the part that differs out of sight. */
 function withoutSharedStart(code: string, codes: string[]): string {
   if (code.length <= LONG_CODE) return code;

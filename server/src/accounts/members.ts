@@ -1,4 +1,4 @@
-import { type Me, type Member, type Organisation, type Role, toIso } from '@biogas/core';
+import { byName, type Me, type Member, type Organisation, type Role, toIso } from '@biogas/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Config } from '../config';
 import type { MemberRow, OrganisationRow, Queries, Tables } from '../db/tables';
@@ -105,7 +105,7 @@ export async function listMembers(db: Queries, orgId: string): Promise<StoredMem
   const rows = await selectMembers(db, orgId).execute();
   return rows
     .map((row) => toMember(row))
-    .sort((a, b) => a.name.localeCompare(b.name) || a.email.localeCompare(b.email));
+    .sort((a, b) => byName(a, b) || a.email.localeCompare(b.email));
 }
 
 export async function findMember(db: Queries, orgId: string, id: string): Promise<StoredMember> {

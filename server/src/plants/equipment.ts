@@ -1,4 +1,4 @@
-import { DAY, type Equipment, isCurrent, LIMITS, matchKey, toIso, type UnmatchedEquipment } from '@biogas/core';
+import { byName, DAY, type Equipment, isCurrent, LIMITS, matchKey, toIso, type UnmatchedEquipment } from '@biogas/core';
 import type { EquipmentRow, Queries } from '../db/tables';
 import { invalid } from '../http/errors';
 import type { Commit } from '../monitor/commit';
@@ -28,7 +28,7 @@ export async function listEquipment(db: Queries, plantId: string, now: number): 
   ]);
   return rows
     .map((row) => toEquipment(row, memory, now))
-    .sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+    .sort(byName);
 }
 
 /** The names that the collector has reported in the last day, and that no equipment has. */

@@ -1,3 +1,4 @@
+import { byName } from '@biogas/core';
 import { type LivePlant, type Resource, useCriticalPlantIds, usePlants } from '../data';
 
 export interface RankedPlant extends LivePlant {
@@ -26,6 +27,6 @@ export function usePlantOverview(): Resource<RankedPlant[]> {
   const critical = useCriticalPlantIds();
   const data = plants.data
     ?.map((plant) => ({ ...plant, critical: critical.has(plant.id) }))
-    .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, undefined, { numeric: true }));
+    .sort((a, b) => rank(a) - rank(b) || byName(a, b));
   return { ...plants, data };
 }
