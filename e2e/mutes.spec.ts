@@ -17,6 +17,8 @@ test('an alert is muted from its page, a colleague sees who and why, and ending 
 
   await button(page, /^Mute Methane/).click();
   await page.getByLabel('Reason').fill('Calibration');
+  // Beside the dialog.
+  await page.mouse.click(5, 300);
   await button(page, 'Mute for 1 h').click();
   const notice = page.getByRole('status').filter({ hasText: /muted until \S+( \w+, \S+)?$/ });
   const [bar, field] = [await notice.boundingBox(), await page.getByLabel(/note/i).first().boundingBox()];

@@ -1,4 +1,5 @@
 import type { Alert } from '@biogas/core';
+import Activity from 'lucide-react-native/icons/activity';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { LiveValuesButton } from '../components/alerts/LiveValuesButton';
 import { NoteField } from '../components/alerts/NoteField';
 import { Button } from '../components/commons/Button';
 import { FooterPage } from '../components/commons/FooterPage';
+import { IconButton } from '../components/commons/IconButton';
 import { Section } from '../components/commons/Section';
 import { EmptyState, LoadedPage, Unloaded } from '../components/commons/States';
 import { LeaveQuestion } from '../components/forms/FormPage';
@@ -18,6 +20,7 @@ import { Row } from '../components/primitives/Row';
 import { Text } from '../components/primitives/Text';
 import { type PlantAlerts, usePlantAlerts } from '../hooks/alerts/usePlantAlerts';
 import { type LivePlant, usePlant } from '../hooks/data';
+import { useOpenPlant } from '../hooks/plants/useOpenPlant';
 import { useIsOffline } from '../hooks/useIsOffline';
 import type { RootPageProps } from '../navigation/routes';
 import { describeLasting } from '../utils/alertGroups';
@@ -71,9 +74,11 @@ function AlertsOfPlant({ plant, focusNote }: { plant: LivePlant; focusNote: bool
   const alerts = usePlantAlerts(plant.id);
   const { list, needingAttention, waiting, lasting, count, form } = alerts;
   const lastingText = describeLasting(lasting);
+  const openPlant = useOpenPlant();
   return (
     <FooterPage
       title={plant.name}
+      action={<IconButton icon={Activity} label="Live values" onPress={() => openPlant(plant.id)} />}
       width="reading"
       footer={count > 0 && <Footer alerts={alerts} focusNote={focusNote} />}
     >

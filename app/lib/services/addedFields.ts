@@ -41,6 +41,7 @@ const ADDED_FIELDS: { [Name in keyof Answers]: Partial<Answers[Name]> } = {
     cause: null,
     muted: false,
     alwaysNotify: false,
+    backInRange: false,
     ackTappedAt: null,
     resolvedByName: null,
     resolveNote: null,

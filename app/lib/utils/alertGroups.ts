@@ -45,12 +45,18 @@ export function severityCounts(alerts: readonly Alert[]): { severity: Severity; 
   });
 }
 
+function standingOf(alerts: readonly Alert[]): string {
+  if (alerts.some(({ kind }) => kind !== 'threshold')) return 'not yet resolved';
+  const out = alerts.filter(({ backInRange }) => !backInRange).length;
+  if (out === 0) return 'back in range';
+  return out === alerts.length ? 'still out of range' : `${out} still out of range`;
+}
+
 /** "2 acknowledged, still out of range", of alerts that last and need no attention; null if there are none. */
 export function describeLasting(alerts: readonly Alert[]): string | null {
   if (alerts.length === 0) return null;
   const acknowledged = alerts.filter(({ ackAt }) => ackAt !== null).length;
   const muted = alerts.length - acknowledged;
   const counts = [acknowledged > 0 && `${acknowledged} acknowledged`, muted > 0 && `${muted} muted`];
-  const standing = alerts.every(({ kind }) => kind === 'threshold') ? 'still out of range' : 'not yet resolved';
-  return `${counts.filter(Boolean).join(' and ')}, ${standing}`;
+  return `${counts.filter(Boolean).join(' and ')}, ${standingOf(alerts)}`;
 }

@@ -26,6 +26,10 @@ test('an alert is acknowledged in one tap, and the tab’s count follows', async
   expect(screen.getByText('1 acknowledged, still out of range')).toBeOnTheScreen();
   const muted = await happen(() => server.openAlert(methane, { muted: true }));
   expect(screen.getByText('1 acknowledged and 1 muted, still out of range')).toBeOnTheScreen();
+  await happen(() => server.update(alert, { backInRange: true }, 'updated'));
+  expect(screen.getByText('1 acknowledged and 1 muted, 1 still out of range')).toBeOnTheScreen();
+  await happen(() => server.update(muted, { backInRange: true }, 'updated'));
+  expect(screen.getByText('1 acknowledged and 1 muted, back in range')).toBeOnTheScreen();
   await happen(() => [alert, muted].map((one) => server.resolve(one)));
   expect(screen.getByText('Nothing needs attention')).toBeOnTheScreen();
 });
@@ -162,6 +166,21 @@ describe('a trip', () => {
     expect(gas.state).toBe('open');
     await tap('Acknowledge all 4 new alerts');
     expect(screen.getByText('4 acknowledged, still out of range')).toBeOnTheScreen();
+  });
+
+  test('is counted as the rest over one of its alerts, and is found from its plant once acknowledged', async () => {
+    await renderApp('operator');
+    await happen(() => [openAt(5, 'Pressure'), openAt(4, 'Flow'), openAt(3, 'Purity')]);
+    await pass(2 * SECOND);
+    await tap(/^Northfield/);
+    await tap('Show this plant’s 3 alerts');
+    await tap(/^Pressure below/);
+    expect(screen.getByText('Another 2 warnings at Northfield')).toBeOnTheScreen();
+    await tap('Back');
+    await tap('Acknowledge all 3');
+    await tap('Live values');
+    await tap('Show this plant’s 3 alerts');
+    expect(button(/^Pressure below.*Acknowledged by Otto/)).toBeOnTheScreen();
   });
 });
 

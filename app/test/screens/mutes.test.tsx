@@ -36,6 +36,10 @@ test('a plant is muted with a reason by the server’s clock, says so on its pag
   await pass(MINUTE / 12);
   expect(screen.getByText(/^Whole plant muted until 5 Feb/)).toBeOnTheScreen();
 
+  await tap('Mute alerts');
+  expect(screen.getByText(/^This replaces a mute until 5 Feb/)).toBeOnTheScreen();
+  await tap('Cancel');
+
   await tap('Back');
   await tap(/Otto Operator: Compressor service/);
   await tap('End the mute of the whole plant');

@@ -86,6 +86,7 @@ export function buildAlert(plant: Plant, parameter: Parameter, startedAt: string
     muted: false,
     alwaysNotify: false,
     needsAttention: true,
+    backInRange: false,
     ackBy: null,
     ackByName: null,
     ackAt: null,

@@ -54,6 +54,8 @@ export const alertSchema = z.object({
   muted: z.boolean(),
   alwaysNotify: z.boolean(),
   needsAttention: z.boolean(),
+  /** For a live alert that is acknowledged or muted: its value no longer breaks the limit. */
+  backInRange: z.boolean(),
   ackBy: id.nullable(),
   ackByName: z.string().nullable(),
   ackAt: instant.nullable(),

@@ -77,6 +77,7 @@ export class Ledger {
       Object.assign(next, this.muting(plant, next));
     next.state = hasEnded ? 'resolved' : next.ackAt === null ? 'open' : 'acknowledged';
     next.needsAttention = flag(needsAttention(next, this.now));
+    if (hasEnded) next.backInRange = 0;
 
     if (!hasEnded) plant.liveAlerts.set(alert.subjectId, alert);
     else if (plant.liveAlerts.get(alert.subjectId) === alert) plant.liveAlerts.delete(alert.subjectId);
@@ -157,7 +158,8 @@ export class Ledger {
       const heldUntil = endOfHold(newestTs, this.now);
       // After the server's own absence, a backlog may yet show that it was over before its mute was.
       const newsAt = alert.muted && isInGrace(listeningSince, this.now) ? raisedAt(newestTs, this.now) : this.now;
-      const update: Partial<AlertRow> = { muted, alwaysNotify, coveredBy };
+      const backInRange = flag(!isOut && coveredBy === null && (muted === 1 || alert.ackAt !== null));
+      const update: Partial<AlertRow> = { muted, alwaysNotify, coveredBy, backInRange };
       if (comesOut) Object.assign(update, { late: 0, raisedAt: Math.max(newsAt, alert.raisedAt ?? 0) });
       // Its backlog has caught up, so the long hold is no longer needed.
       if (isHeld(alert.raisedAt, this.now)) update.raisedAt = Math.min(alert.raisedAt ?? heldUntil, heldUntil);

@@ -189,6 +189,7 @@ export interface AlertRow {
   muted: Flag;
   alwaysNotify: Flag;
   needsAttention: Flag;
+  backInRange: Flag;
   ackBy: string | null;
   ackByName: string | null;
   ackAt: number | null;

@@ -249,3 +249,21 @@ it('the server’s own downtime does not count as a run of refused readings, but
   await post({ P: 'n/a' }, 2 * MINUTE);
   expect(woken()).toEqual([expect.stringContaining('refused')]);
 });
+
+it('an acknowledged alert says whether its value is back in range, for as long as it lasts', async () => {
+  const { post, acknowledgeAll, criticals } = await night();
+  await post(0.5);
+  await acknowledgeAll();
+  const seen = [];
+  for (const [value, ms] of [
+    [1, SECOND],
+    [14, SECOND],
+    [1, SECOND],
+    [14, SECOND],
+    [14, 6 * MINUTE],
+  ]) {
+    await post(value, ms);
+    seen.push(...(await criticals()).map(({ state, backInRange }) => (backInRange ? 'back' : state)));
+  }
+  expect(seen).toEqual(['acknowledged', 'back', 'acknowledged', 'back', 'resolved']);
+});

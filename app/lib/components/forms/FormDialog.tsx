@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { FormStatus } from '../../hooks/forms/useSchemaForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { tw } from '../../utils/theme';
@@ -21,7 +22,8 @@ export function FormDialog({ title, form, submitLabel, onClose, children }: Prop
   return (
     <Dialog
       title={title}
-      onClose={() => form.saving || onClose()}
+      // A tap beside it is often meant for the keyboard, so only Cancel discards what was typed.
+      onClose={form.saving || form.dirty ? Keyboard.dismiss : onClose}
       actions={
         <>
           <Button variant="outline" label="Cancel" disabled={form.saving} onPress={onClose} {...shared} />

@@ -1,10 +1,12 @@
 import { LIMITS } from '@biogas/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { type ParameterInfo, useNow } from '../../hooks/data';
+import { type ParameterInfo, useMutesInForce, useNow, usePlants } from '../../hooks/data';
 import { muteEnd, useMuteForm } from '../../hooks/mutes/useMuteForm';
 import { formatMoment } from '../../utils/dates';
+import { describeMute } from '../../utils/mutes';
 import { tw } from '../../utils/theme';
+import { Banner } from '../commons/Banner';
 import { SegmentsField, SelectField, TextField } from '../forms/fields';
 import { FormDialog } from '../forms/FormDialog';
 import { FormFailure } from '../forms/FormPage';
@@ -31,6 +33,8 @@ export function MuteDialog({ plantId, parameters, parameterId, onClose }: Props)
   const { control } = form;
   const [chosenId, hours] = useWatch({ control, name: ['parameterId', 'hours'] });
   const now = useNow();
+  const mutes = useMutesInForce(usePlants().data?.find(({ id }) => id === plantId) ?? { mutes: [] });
+  const replaced = mutes.find((mute) => mute.parameterId === chosenId);
   const exempt = parameters.filter(({ alwaysNotify }) => alwaysNotify).map(({ name }) => name);
   const options = [
     { value: null, label: 'The whole plant' },
@@ -70,6 +74,11 @@ export function MuteDialog({ plantId, parameters, parameterId, onClose }: Props)
         maxLength={LIMITS.muteReasonLength}
         onSubmitEditing={form.submit}
       />
+      {replaced && !form.saving && (
+        <Banner tone="warn" title={`This replaces a mute until ${formatMoment(replaced.until, now)}`}>
+          {describeMute(replaced, now).detail}
+        </Banner>
+      )}
       <FormFailure form={form} />
     </FormDialog>
   );

@@ -65,7 +65,7 @@ export function RuleEditor(start: RuleStart): ReactElement {
           ? {
               label: 'Delete rule',
               title: 'Delete this rule?',
-              message: 'An alert that it has open will be resolved.',
+              message: 'Its live alert, if it has one, will be resolved.',
               confirmLabel: 'Delete',
               onConfirm: () => remove(rule.id),
             }

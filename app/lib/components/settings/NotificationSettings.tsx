@@ -36,7 +36,7 @@ export function NotificationSettings({ member }: { member: Member }): ReactEleme
           />
           <Text variant="caption">
             {notifyLevel === 'all'
-              ? 'Warnings and critical alerts notify you.'
+              ? 'While you are on call, warnings notify you too.'
               : 'Warnings are not pushed. An open app still shows them.'}
           </Text>
         </View>

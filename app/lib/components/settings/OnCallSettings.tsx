@@ -54,7 +54,7 @@ export function OnCallSettings({ member }: { member: Member }): ReactElement {
           />
         )}
       </ListGroup>
-      {onCall && !reachable && (
+      {!reachable && (
         <Banner tone="warn" title="Nothing would wake you">
           {`Sign in on the phone app and allow its notifications${hasMail ? ', or set an alert address' : ''}.`}
         </Banner>

@@ -20,7 +20,8 @@ import { Touchable } from '../primitives/Touchable';
 const ON_STRIP = { colour: 'white', maxFontSizeMultiplier: 1.2 } as const;
 
 /** A plant's new alerts, which stay until they are acknowledged, resolved or dismissed. */
-export function Announcement({ strip: { group, mention, otherPlants, dismiss } }: { strip: Strip }): ReactElement {
+export function Announcement({ strip }: { strip: Strip }): ReactElement {
+  const { group, isPartial, mention, otherPlants, dismiss } = strip;
   const navigation = useNavigation();
   const now = useNow();
   const { alerts, lead } = group;
@@ -28,7 +29,8 @@ export function Announcement({ strip: { group, mention, otherPlants, dismiss } }
   const plantName = usePlantName(lead);
   const isOne = alerts.length === 1;
   const counts = severityCounts(alerts).map((count) => count.label);
-  const heading = `${isOne ? `New ${lead.severity} alert` : counts.join(', ')} at ${plantName}`;
+  const several = `${isPartial ? 'Another ' : ''}${counts.join(', ')}`;
+  const heading = `${isOne ? `New ${lead.severity} alert` : several} at ${plantName}`;
   const title = isOne ? headline(lead) : `${formatToSecond(lead.startedAt, now)} · ${headline(lead)}`;
   const also = mention && `Also: ${headline(mention)}`;
   const spoken = [`${heading}: ${title}`, also].filter(Boolean).join('. ');

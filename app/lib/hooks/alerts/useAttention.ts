@@ -31,11 +31,8 @@ export function useLasting(filter: AlertFilter = {}): Lasting | null {
   const alerts = useActiveAlerts({ ...filter, needsAttention: false });
   const text = describeLasting(alerts);
   if (text === null) return null;
-  return {
-    text,
-    tone: alerts.some(({ severity }) => severity === 'critical') ? 'alarm' : 'warn',
-    alerts,
-  };
+  const isCritical = alerts.some(({ severity, backInRange }) => severity === 'critical' && !backInRange);
+  return { text, tone: isCritical ? 'alarm' : 'warn', alerts };
 }
 
 /** The alert, or the plant's list of alerts, whose page is open and so needs no announcing. */
@@ -49,6 +46,8 @@ export interface ShownAlerts {
 export interface Strip {
   /** All that needs attention at the plant with the gravest news. */
   group: AlertGroup;
+  /** Whether the open page shows more of the plant's alerts, which the group leaves out. */
+  isPartial: boolean;
   /** What is new there, besides the group's lead. */
   mention: Alert | undefined;
   /** How many more plants have news. */
@@ -66,12 +65,12 @@ export function useStrip(shown: ShownAlerts): Strip | null {
     alerts.filter((alert) => !isHidden(alert)),
     waiting,
   );
-  const [first, ...rest] = useActiveAlerts({ plantId: news?.id ?? '', needsAttention: true }).filter(
-    (alert) => !isHidden(alert) && !waiting.has(alert.id),
-  );
+  const ofPlant = useActiveAlerts({ plantId: news?.id ?? '', needsAttention: true });
+  const [first, ...rest] = ofPlant.filter((alert) => !isHidden(alert) && !waiting.has(alert.id));
   if (!news || !first) return null;
   const group = groupOf([first, ...rest]);
-  return { group, mention: secondMention(group.lead, news.alerts), otherPlants: others.length, dismiss };
+  const mention = secondMention(group.lead, news.alerts);
+  return { group, isPartial: ofPlant.some(isHidden), mention, otherPlants: others.length, dismiss };
 }
 
 /** The Alerts tab's name for screen readers, which cannot see its count. */

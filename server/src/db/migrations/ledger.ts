@@ -16,6 +16,7 @@ const COLUMNS: [table: string, name: string, type: ColumnDataType, fill?: number
   ['alerts', 'muted', 'integer', 0],
   ['alerts', 'alwaysNotify', 'integer', 0],
   ['alerts', 'needsAttention', 'integer', 0],
+  ['alerts', 'backInRange', 'integer', 0],
   ['alerts', 'ackTappedAt', 'bigint'],
   ['alerts', 'ackReadingTs', 'bigint'],
   ['alerts', 'resolveNote', 'text'],
