@@ -199,7 +199,30 @@ describe('repeats', () => {
   });
 });
 
+test('the 12-hour repeat neither replaces an unanswered alert nor puts off its reminder', () => {
+  const night = new Night({});
+  night.acknowledge(night.raise('critical'));
+  night.pass(12 * HOUR - 5 * MINUTE);
+  const unanswered = night.raise('critical');
+  night.pass(12 * MINUTE);
+  night.acknowledge(unanswered);
+  expect(night.told()).toEqual(['0 news 0', '715 news 1', '725 reminder 1', expect.stringMatching(/^727 still_out/)]);
+});
+
 describe('someone off call', () => {
+  test.each([
+    [16, ['16 news 1']],
+    [61, []],
+  ])('of an unanswered alarm that comes back after %d minutes, is told %j', (minutes, told) => {
+    const night = new Night({ onCall: false }, {});
+    const first = night.raise('critical');
+    night.pass(13 * MINUTE);
+    night.change(first, { state: 'resolved', resolution: 'back_in_range' });
+    night.pass((minutes - 13) * MINUTE);
+    night.raise('critical');
+    expect(night.told()).toEqual(told);
+  });
+
   test('is told only of a critical alert that has gone unanswered for 15 minutes', () => {
     const night = new Night({ onCall: false }, {});
     night.raise('warning');

@@ -12,6 +12,8 @@ export const GATHER_MS: Record<Severity, number> = { critical: 2 * MINUTE, warni
 export const REMIND_AFTER_MS = 10 * MINUTE;
 export const STILL_OUT_AFTER_MS = 12 * HOUR;
 export const OFF_CALL_AFTER_MS = 15 * MINUTE;
+/** A critical alert that comes back within this time of an unanswered one goes on from its count. */
+const RECURS_WITHIN_MS = HOUR;
 /** Whoever a critical alert has not got through to for this long does not count as reachable. */
 export const OUT_OF_REACH_AFTER_MS = MINUTE;
 /** After this, only a critical alert that is still open is worth telling. */
@@ -96,10 +98,10 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
     this.byKey = new Map(this.alerts.map((alert) => [logKey(alert), alert]));
 
     this.isNobodyReachable = !this.recipients.some((one) => isOnCallFor(one, plant.id) && !this.isOutOfReach(one));
-    this.isLongUnanswered = this.alerts.some(
-      (alert) =>
-        isCritical(alert) && isOpen(alert) && alert.ownerId === null && waits.isOver(OFF_CALL_AFTER_MS, alert.raisedAt),
-    );
+    this.isLongUnanswered = this.alerts
+      .filter((alert) => isCritical(alert) && alert.ownerId === null && !isAnswered(alert))
+      .filter((alert) => isOpen(alert) || now - alert.raisedAt < RECURS_WITHIN_MS)
+      .some(({ raisedAt }) => waits.isOver(OFF_CALL_AFTER_MS, raisedAt));
   }
 
   dueFor(recipient: R): Due<A> {
@@ -217,11 +219,10 @@ export class PlantPolicy<A extends AlertFacts, R extends Recipient> {
       alerts[0] ? { reason, lead: alerts[0], alerts, news: [] } : false;
 
     const open = critical.filter(isOpen);
-    if (
-      open.length > 0 &&
-      this.waits.isOver(REMIND_AFTER_MS, ...[...entries.keys()].filter(isCritical).flatMap(sentAt))
-    ) {
-      return notice('reminder', open);
+    // A repeat of what is acknowledged would take the unanswered alerts' place on the phone, so it waits for them.
+    if (open.length > 0) {
+      const pushedAt = [...entries.keys()].filter(isCritical).flatMap(sentAt);
+      return this.waits.isOver(REMIND_AFTER_MS, ...pushedAt) && notice('reminder', open);
     }
     // When one is due they all go, so that a trip acknowledged in pieces is still one push.
     const stillOut = critical.filter(({ state }) => state === 'acknowledged');

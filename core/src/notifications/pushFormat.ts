@@ -24,7 +24,7 @@ export interface PushData {
 
 /** A push takes the place of an earlier one with its tag. Apple allows 64 bytes. */
 export function pushTag(
-  alert: Pick<Alert, 'id' | 'plantId' | 'severity'> & { alwaysNotify: boolean | number },
+  alert: Pick<Alert, 'parameterId' | 'plantId' | 'severity'> & { alwaysNotify: boolean | number },
 ): string {
-  return alert.alwaysNotify ? `alert-${alert.id}` : `${alert.severity}-${alert.plantId}`;
+  return `${alert.severity}-${alert.alwaysNotify ? alert.parameterId : alert.plantId}`;
 }

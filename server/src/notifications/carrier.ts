@@ -8,7 +8,7 @@ import type { Words } from './wording';
 export type Delivery =
   | { status: 'accepted'; ticketId?: string }
   /** Trying again soon can help after `failed`, and is unlikely to after the others. */
-  | { status: 'failed' | 'refused' | 'unregistered'; reason: string };
+  | { status: 'failed' | 'refused' | 'unregistered'; reason: string; retryInMs?: number };
 
 /** One notice on its way to one destination. */
 export interface Letter {
@@ -21,8 +21,6 @@ export interface Letter {
 export interface Carrier {
   way: Way;
   limits: PaceLimits;
-  /** Whether it has asked to be left alone for now. */
-  isResting?(): boolean;
   /** Gives a result for each letter, in order, and never throws. */
   send(letters: Letter[]): Promise<Delivery[]>;
   /** For what it has to store, once the log has the results. */

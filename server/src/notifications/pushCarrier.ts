@@ -12,7 +12,6 @@ export function pushCarrier(services: Services): Carrier {
       inAll: { requestsAtOnce: 10, perSecond: 600 },
       forOne: { requestsAtOnce: 8, perSecond: 500 },
     },
-    isResting: () => pushService.isResting(),
     send: (letters) => pushService.send(letters.map(alertMessage)),
     afterwards: (results, sentAt) =>
       noteDeliveries(

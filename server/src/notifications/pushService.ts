@@ -84,6 +84,7 @@ export class PushService {
   /** Gives a result for each message, in order, and never throws. */
   async send(messages: PushMessage[]): Promise<Delivery[]> {
     const tokens = messages.map(({ to }) => to);
+    const retryInMs = this.isResting() ? this.rest.until - this.clock.now() : undefined;
     try {
       const tickets = await this.call('send', messages, ticketSchema.array().length(messages.length), tokens);
       return tickets.map((ticket, index) => toDelivery(ticket, tokens[index]));
@@ -92,7 +93,7 @@ export class PushService {
       const reason = message || String(code);
       const isRefused = error instanceof StatusError && error.status === 400;
       if (!isRefused || messages.length === 1)
-        return messages.map(() => ({ status: isRefused ? 'refused' : 'failed', reason }));
+        return messages.map(() => ({ status: isRefused ? 'refused' : 'failed', reason, retryInMs }));
       // One malformed token, or one from another build of the app, has the whole request refused. Halving isolates it.
       const half = Math.ceil(messages.length / 2);
       return (await Promise.all([this.send(messages.slice(0, half)), this.send(messages.slice(half))])).flat();

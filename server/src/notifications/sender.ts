@@ -80,7 +80,6 @@ export class Sender implements Job {
 
   /** How many more messages the request that is being filled may take, in all or for one organisation. */
   private room(batch: Outgoing[], orgId?: string): number {
-    if (this.carrier.isResting?.()) return 0;
     const inAll = this.pace.room() - batch.length;
     if (orgId === undefined) return inAll;
     return Math.max(0, Math.min(inAll, this.pace.room(orgId) - batch.filter(({ to }) => to.orgId === orgId).length));
@@ -210,7 +209,7 @@ export class Sender implements Job {
     this.logs.add(watch.id, to, notice.news, 'failed', sentAt);
     const failures = watch.retries.get(lane)?.failures ?? 0;
     const backOffMs = Math.min(SECOND * 2 ** failures, LONGEST_BACK_OFF_MS);
-    const waitMs = delivery.status === 'refused' ? AFTER_REFUSAL_MS : backOffMs;
+    const waitMs = delivery.status === 'refused' ? AFTER_REFUSAL_MS : (delivery.retryInMs ?? backOffMs);
     watch.retries.set(lane, { what, failures: failures + 1, at: this.services.clock.now(), waitMs });
     return failures === 0 ? [delivery.reason] : [];
   }

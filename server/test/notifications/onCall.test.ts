@@ -162,3 +162,13 @@ describe('an alert address', () => {
     expect((await operator.patch('/me', { alertEmail: ' ' })).member.alertEmail).toBeNull();
   });
 });
+
+test('a push service that has asked for a pause does not put off the mail to those off call', async () => {
+  const { server, admin, operator, push, post, paged } = await mailScene();
+  await operator.patch('/me', { onCall: false });
+  Object.assign(push, { outage: 429, retryAfter: '600' });
+  await admin.try('POST', '/me/test-notification');
+  await post(90);
+  await server.advance(MINUTE);
+  expect([paged().length, push.requests.length]).toEqual([1, 1]);
+});
