@@ -134,8 +134,8 @@ it.each([
   ['an older one', -MINUTE - 1, false, false],
   ['an earlier one from the same fast clock', 4 * MINUTE - SECOND, false, true],
   ['one from that clock that only looks current', 0, false, true],
-])('after a stamp four minutes ahead, %s (%d ms) takes over: %s', (_, ts, expected, isFromFastClock) => {
-  expect(supersedes(ts, isFromFastClock, 4 * MINUTE, 0)).toBe(expected);
+])('after a stamp four minutes ahead, %s (%d ms) takes over: %s', (_, ts, expected, mayBeBacklog) => {
+  expect(supersedes(ts, mayBeBacklog, 4 * MINUTE, 0)).toBe(expected);
 });
 
 describe('charts', () => {

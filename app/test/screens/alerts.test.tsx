@@ -170,9 +170,9 @@ describe('a trip', () => {
 
   test('is counted as the rest over one of its alerts, and is found from its plant once acknowledged', async () => {
     await renderApp('operator');
-    await happen(() => [openAt(5, 'Pressure'), openAt(4, 'Flow'), openAt(3, 'Purity')]);
+    await happen(() => [openAt(5, 'Pressure'), openAt(4, 'Flow'), openAt(3, 'Level')]);
     await pass(2 * SECOND);
-    await tap(/^Northfield/);
+    await tap(/^Northfield.*Purity/);
     await tap('Show this plant’s 3 alerts');
     await tap(/^Pressure below/);
     expect(screen.getByText('Another 2 warnings at Northfield')).toBeOnTheScreen();

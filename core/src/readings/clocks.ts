@@ -13,7 +13,7 @@ import { MINUTE, SECOND } from '../time';
 export const CLOCK_SKEW_MS = 5 * SECOND;
 const MAX_LEAD_MS = 5 * MINUTE;
 const UNUSABLE_FOR_MS = 5 * MINUTE;
-const SHORTEST_OUTAGE_MS = 90 * SECOND;
+const BACKLOG_PAUSE_MS = 15 * SECOND;
 const GRACE_MS = 2 * MINUTE;
 
 /** The server looks at its clock several times a second, so a longer step is a pause or a jump. */
@@ -32,15 +32,20 @@ export function isFarAhead(stamp: number, now: number): boolean {
   return stamp - now > MAX_LEAD_MS;
 }
 
-/** Whether a reading takes over from the newest one. Part of a fast clock's backlog has stamps that look current. */
-export function supersedes(stamp: number, isFromFastClock: boolean, newestStamp: number, now: number): boolean {
-  if (stamp > newestStamp) return true;
-  return !isFromFastClock && isAhead(newestStamp, now) && stamp >= now - MINUTE;
+/** Whether a reading is too old to be a live one that has only been overtaken. */
+export function isFromBacklog(stamp: number, newestStamp: number, now: number): boolean {
+  return stamp < newestStamp && stamp < now - MINUTE;
 }
 
-/** Whether a pause between two stamps is long enough for a backlog to be expected in it. */
-export function isOutage(from: number, to: number): boolean {
-  return to - from > SHORTEST_OUTAGE_MS;
+/** `backlogAt` is when the last reading from a backlog arrived. */
+export function isBacklogUnderWay(backlogAt: number, now: number): boolean {
+  return Math.abs(now - backlogAt) < BACKLOG_PAUSE_MS;
+}
+
+/** Whether a reading takes over from the newest one. Part of a fast clock's backlog has stamps that look current. */
+export function supersedes(stamp: number, mayBeBacklog: boolean, newestStamp: number, now: number): boolean {
+  if (stamp > newestStamp) return true;
+  return !mayBeBacklog && isAhead(newestStamp, now) && !isFromBacklog(stamp, newestStamp, now);
 }
 
 /** `since` is the first of a collector's requests, in a row, that brought only refused or late readings. */

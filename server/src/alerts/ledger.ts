@@ -7,7 +7,6 @@ import {
   isInGrace,
   needsAttention,
   type PlantMessage,
-  raisedAt,
   type Resolution,
 } from '@biogas/core';
 import { type AcknowledgementRow, type AlertRow, flag, type Queries } from '../db/tables';
@@ -149,15 +148,17 @@ export class Ledger {
     const byParameter = groupBy(plant.liveAlerts.values(), ({ parameterId }) => parameterId);
     const covered = new Set([...byParameter.values()].flatMap((related) => this.linkCovered(plant, related)));
     for (const alert of plant.liveAlerts.values()) {
-      const { muted, alwaysNotify } = this.muting(plant, alert);
+      const { muted: isUnderMute, alwaysNotify } = this.muting(plant, alert);
       // One that is on its way out is no news, so it stays as it was.
       const isOut = !isRecovering(plant, alert);
+      const muted = isOut ? isUnderMute : isUnderMute || alert.muted;
       const coveredBy = isOut && !covered.has(alert) ? null : alert.coveredBy;
       const comesOut = muted < alert.muted || coveredBy !== alert.coveredBy || (isOut && alert.raisedAt === null);
-      const newestTs = plant.parametersById.get(alert.parameterId)?.signal.ts ?? -Infinity;
-      const heldUntil = endOfHold(newestTs, this.now);
+      const signal = plant.parametersById.get(alert.parameterId)?.signal;
       // After the server's own absence, a backlog may yet show that it was over before its mute was.
-      const newsAt = alert.muted && isInGrace(listeningSince, this.now) ? raisedAt(newestTs, this.now) : this.now;
+      const awaitsCollector = isInGrace(listeningSince, this.now) && (signal?.usableArrivedAt ?? 0) < listeningSince;
+      const heldUntil = endOfHold(signal && !awaitsCollector ? signal.ts : -Infinity, this.now);
+      const newsAt = alert.muted && awaitsCollector ? heldUntil : this.now;
       const backInRange = flag(!isOut && coveredBy === null && (muted === 1 || alert.ackAt !== null));
       const update: Partial<AlertRow> = { muted, alwaysNotify, coveredBy, backInRange };
       if (comesOut) Object.assign(update, { late: 0, raisedAt: Math.max(newsAt, alert.raisedAt ?? 0) });
@@ -220,11 +221,17 @@ export class Ledger {
     return { alwaysNotify, muted: flag(isMuted && !alwaysNotify) };
   }
 
+  /** Whether an alert is on its way out with nobody told of it. It cannot speak for a value that is still amber. */
+  private goesUntold(plant: AlertedPlant, alert: AlertRow): boolean {
+    return isRecovering(plant, alert) && (alert.raisedAt === null || alert.muted > this.muting(plant, alert).muted);
+  }
+
   /** Of one parameter's live alerts, gives the warnings that a critical one covers. They take its acknowledgement too. */
   private linkCovered(plant: AlertedPlant, related: AlertRow[]): AlertRow[] {
     const covered: AlertRow[] = [];
     for (const warning of related) {
-      const candidates = related.filter((critical) => covers(critical, warning));
+      const speaks = (critical: AlertRow): boolean => isRecovering(plant, warning) || !this.goesUntold(plant, critical);
+      const candidates = related.filter((critical) => covers(critical, warning) && speaks(critical));
       const cover = candidates.find(({ id }) => id === warning.coveredBy) ?? candidates[0];
       if (!cover) continue;
       covered.push(warning);

@@ -125,10 +125,11 @@ export class LogCorrection {
   private raise(alert: AlertRow): void {
     const { ledger, now } = this.commit;
     const { signal, intervalMin } = this.rule.parameter;
-    if (isRecovering(this.plant, alert) && !isCurrent(alert.openedAt, null, now)) return;
+    const isBack = isRecovering(this.plant, alert);
+    if (isBack && !isCurrent(alert.openedAt, null, now)) return;
     // The rest of the backlog may yet fill a gap over which the delay was taken to run.
-    const hasGap = this.rule.delayMin > 0 && this.replay.longestGapMs > MAX_HOLD_MS;
-    const isSure = !hasGap && isCurrent(signal.ts, intervalMin, now);
+    const mayHaveGap = this.rule.delayMin > 0 && (isBack || this.replay.longestGapMs > MAX_HOLD_MS);
+    const isSure = !mayHaveGap && isCurrent(signal.ts, intervalMin, now);
     ledger.amend(this.plant, alert, { late: 0, raisedAt: isSure ? now : endOfHold(signal.ts, now) });
   }
 }

@@ -2,16 +2,15 @@ import {
   type CollectorMessage,
   type CollectorRequest,
   DAY,
-  isAhead,
   leadOver,
   LIMITS,
   matchKey,
   MINUTE,
   raisedAt,
-  supersedes,
 } from '@biogas/core';
 import type { Commit } from './commit';
 import type { PlantState, WatchedEquipment } from './plantState';
+import { takesOver } from './takesOver';
 
 const UNKNOWN_NAMES_KEPT = 20;
 // Clients age a tile by its report, so they must hear of fresh ones, but not of each.
@@ -56,7 +55,7 @@ export function takeEquipment(
   const { memory, row } = plant;
   const lead = leadOver(message.ts, commit.now);
   const ts = message.ts - lead;
-  const isFromFastClock = isAhead(messages.at(-1)?.ts ?? ts, commit.now);
+  const requestLead = leadOver(messages.at(-1)?.ts ?? ts, commit.now);
   for (const { name, status } of message.equipment) {
     const item = plant.equipment.get(matchKey(name));
     if (!item) {
@@ -66,8 +65,9 @@ export function takeEquipment(
       continue;
     }
     const before = memory.equipmentTs[item.id] ?? -Infinity;
-    if (!supersedes(message.ts, isFromFastClock, before + (item.lead ?? 0), commit.now)) continue;
-    item.lead = lead;
+    const newestStamp = before + (memory.equipmentLeads[item.id] ?? 0);
+    if (!takesOver(plant, message.ts, requestLead, newestStamp, commit.now)) continue;
+    memory.equipmentLeads[item.id] = lead || undefined;
     memory.equipmentTs[item.id] = ts;
     const hasChanged = item.collectorStatus !== status;
     if (hasChanged) commit.equipmentStatuses.set(item.id, (item.collectorStatus = status));

@@ -3,13 +3,11 @@ import {
   type CollectorReading,
   type CollectorRequest,
   isAhead,
-  isOutage,
   leadOver,
   LIMITS,
   matchKey,
   qualityOf,
   rejectReading,
-  supersedes,
   toIso,
   usableValue,
 } from '@biogas/core';
@@ -21,6 +19,7 @@ import { noteValues } from './frozen';
 import { extendSpans, type LateSpan } from './lateSpans';
 import { addChannel, type Channel, type PlantState, type WatchedParameter } from './plantState';
 import { unmappedRoom } from './retagging';
+import { takesOver } from './takesOver';
 import { evaluateRules } from './thresholds';
 
 /** By the `matchKey` of each tag, since a request can carry the stamps of several clocks. Undefined where none leads. */
@@ -84,8 +83,7 @@ export class Intake {
     if (this.newestTs > previousTs) this.plant.memory.lastReadingAt = this.newestTs;
   }
 
-  private moveSignal(channel: Channel, stamp: number, reading: CollectorReading): void {
-    const { slot, signal, parameter, fastClockOutage: outage } = channel;
+  private moveSignal({ slot, signal, parameter }: Channel, stamp: number, reading: CollectorReading): void {
     const { commit, plant } = this;
     const { now } = commit;
     const { value } = reading;
@@ -100,13 +98,10 @@ export class Intake {
     const ts = stamp - lead;
     const quality = parameter ? qualityOf(value, reading.quality, parameter.possible) : reading.quality;
     const usable = usableValue({ value, quality });
-    const isFromFastClock = lead > 0 || (outage !== null && outage.from < stamp && stamp < outage.to);
-    const isNewest = supersedes(stamp, isFromFastClock, signal.stamp, now);
+    const isNewest = takesOver(plant, stamp, lead, signal.stamp, now);
 
     if (isNewest) {
       if (stamp < signal.stamp) noteMixedClocks(plant, now, signal.stamp);
-      const isStillFast = lead > 0 && signal.stamp > signal.ts;
-      if (isStillFast && isOutage(signal.stamp, stamp)) channel.fastClockOutage = { from: signal.stamp, to: stamp };
       signal.stamp = stamp;
       signal.ts = ts;
       signal.value = value;
@@ -147,7 +142,8 @@ export class Intake {
       return undefined;
     }
     this.unmappedRoom -= 1;
-    const channel = addChannel(plant, { slot, tag, dismissed: false, parameter: undefined, signal: emptySignal() });
+    const channel: Channel = { slot, tag, dismissed: false, parameter: undefined, signal: emptySignal() };
+    addChannel(plant, channel);
     commit.channels.push({ plantSeq: plant.row.seq, slot, tag, dismissed: 0 });
     commit.announceChange(plant.row.id, 'collector');
     return channel;

@@ -23,12 +23,16 @@ export interface PlantMemory {
   frozenSince: number | null;
   /** The latest moment at which a rule's timer has ended, by its parameter's clock. */
   timersRanUntil: number;
+  /** When a reading from a backlog last arrived. */
+  backlogAt: number;
   /** The last time in which readings were stored under stamps from two clocks, and so not in their true order. */
   mixedClocks: Span | null;
   /** Parameters whose present silence has had its alert. */
   silentParameterIds: string[];
   /** When each item's collector status dates from. */
   equipmentTs: Record<string, number>;
+  /** How far the stamp of that report led the server, for those that did. */
+  equipmentLeads: Record<string, number | undefined>;
   /** Items whose present fault has had its alert. */
   faultyEquipmentIds: string[];
   unknownEquipment: { name: string; at: number }[];
@@ -50,9 +54,11 @@ export function readMemory(json: string | null | undefined): PlantMemory {
     steady: null,
     frozenSince: null,
     timersRanUntil: 0,
+    backlogAt: 0,
     mixedClocks: null,
     silentParameterIds: [],
     equipmentTs: {},
+    equipmentLeads: {},
     faultyEquipmentIds: [],
     unknownEquipment: [],
     ...(JSON.parse(json ?? '{}') as Partial<PlantMemory>),

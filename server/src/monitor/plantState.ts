@@ -9,7 +9,6 @@ import {
   type RuleLimits,
   ruleLimits,
   type RuleState,
-  type Span,
   usableValue,
 } from '@biogas/core';
 import { isLive } from '../alerts/alertQueries';
@@ -26,8 +25,6 @@ export interface Channel {
   dismissed: boolean;
   parameter: WatchedParameter | undefined;
   signal: Signal;
-  /** The stamps on either side of its last outage, if both led the server. Its backlog falls between them. */
-  fastClockOutage: Span | null;
 }
 
 export interface WatchedParameter extends Omit<
@@ -50,10 +47,7 @@ export interface WatchedRule extends RuleRow {
   state: RuleState;
 }
 
-export interface WatchedEquipment extends Pick<EquipmentRow, 'id' | 'name' | 'collectorStatus'> {
-  /** How far the stamp of its last report led the server. */
-  lead?: number;
-}
+export type WatchedEquipment = Pick<EquipmentRow, 'id' | 'name' | 'collectorStatus'>;
 
 /** What keeps a plant's card true. */
 export interface CardState extends Pick<PlantMemory, 'status' | 'lastReadingAt'> {
@@ -88,11 +82,9 @@ export interface PlantState {
   mutes: MuteRow[];
 }
 
-export function addChannel(plant: PlantState, fields: Omit<Channel, 'fastClockOutage'>): Channel {
-  const { slot, tag, dismissed, parameter, signal } = fields;
-  const channel = (plant.channels[slot] = { slot, tag, dismissed, parameter, signal, fastClockOutage: null });
-  if (tag !== null) plant.channelsByTag.set(tag, channel).set(matchKey(tag), channel);
-  return channel;
+export function addChannel(plant: PlantState, channel: Channel): void {
+  plant.channels[channel.slot] = channel;
+  if (channel.tag !== null) plant.channelsByTag.set(channel.tag, channel).set(matchKey(channel.tag), channel);
 }
 
 export function setRuleState(plant: PlantState, rule: WatchedRule, state: RuleState): void {

@@ -267,3 +267,50 @@ it('an acknowledged alert says whether its value is back in range, for as long a
   }
   expect(seen).toEqual(['acknowledged', 'back', 'acknowledged', 'back', 'resolved']);
 });
+
+it.each([
+  ['green', 14, 4, {}, []],
+  ['amber, within its deadband', 10.3, 30, { deadband: 0.5 }, [expect.stringMatching(/^Warning/)]],
+])(
+  'a mute that ends over a value that is %s wakes nobody, until it is out again',
+  async (_, value, minutes, fields, warnings) => {
+    const { mute, post, told, woken } = await night({ fields });
+    await mute(minutes * MINUTE);
+    await post(0.5);
+    for (const ms of [SECOND, minutes * MINUTE - SECOND]) await post(value, ms);
+    expect(told()).toEqual(warnings);
+    await post(0.5);
+    expect(woken()).toHaveLength(1);
+  },
+);
+
+it('a critical alert from a backlog, of which nobody was told, does not silence a value that is still amber', async () => {
+  const { server, setDelay, post, backlog, told } = await night({ fields: { deadband: 0.5 } });
+  await setDelay(2);
+  await post(14);
+  const from = server.now();
+  await post(10.3, 20 * MINUTE);
+  await backlog(from, [...times(10, 5), ...times(9, 10.3)]);
+  await post(10.3, MINUTE);
+  expect(told()).toEqual([expect.stringMatching(/^Warning/)]);
+});
+
+it('a piece of a backlog that ends inside a short dip wakes nobody before the next is in', async () => {
+  const { server, setDelay, post, backlog, told } = await night();
+  await setDelay(1);
+  await post(14);
+  const from = server.now();
+  await post(14, 10 * MINUTE);
+  await backlog(from, [...times(31, 14), ...times(5, 5)], 10 * SECOND);
+  await backlog(from + 6 * MINUTE, times(23, 14), 10 * SECOND);
+  await post(14, MINUTE);
+  expect(told()).toEqual([]);
+});
+
+it('a detector that always notifies takes one place in the tray, however often it trips', async () => {
+  const { push, plant, post } = await night({ fields: { alwaysNotify: true } });
+  for (const value of [11, 16, 11]) await post(value);
+  const tags = push.sent.map(({ tag }) => tag);
+  expect(tags).toEqual(times(3, tags[0]));
+  expect(tags[0]).not.toContain(plant.id);
+});

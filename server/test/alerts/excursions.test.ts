@@ -359,7 +359,8 @@ it('gives each change of an alert a higher revision, the same on the socket as i
     '1 opened',
     '2 updated',
     '3 acknowledged',
-    '4 resolved',
+    '4 updated',
+    '5 resolved',
   ]);
   expect(await criticals()).toEqual([heard.at(-1).alert]);
 });

@@ -62,7 +62,7 @@ it.each(['by itself', 'early', 'while the server is down'])(
     await (how === 'while the server is down' ? server().restart(10 * MINUTE) : server().advance(10 * MINUTE));
     if (how === 'early') await admin.delete(`/mutes/${id}`);
 
-    const raisedAt = iso(server().now() + (how === 'while the server is down' ? MINUTE / 2 : 0));
+    const raisedAt = iso(server().now() + (how === 'while the server is down' ? 2 * MINUTE : 0));
     expect(await unanswered()).toMatchObject([{ parameterName: 'P', muted: false, raisedAt }]);
     expect((await plant.read()).mutes).toEqual([]);
   },

@@ -14,6 +14,7 @@ export async function night({ lead = 0, fields = {}, ...options } = {}) {
   return {
     ...scene,
     server,
+    push,
     told: () => push.sent.map(({ title }) => title),
     woken: () => push.sent.filter(({ title }) => /^Critical:/.test(title)).map(({ body }) => body),
     async post(values, ms = SECOND, skew = 0) {
