@@ -172,7 +172,7 @@ describe('a trip', () => {
     await renderApp('operator');
     await happen(() => [openAt(5, 'Pressure'), openAt(4, 'Flow'), openAt(3, 'Level')]);
     await pass(2 * SECOND);
-    await tap(/^Northfield.*Purity/);
+    await tap(/ in 24\sh$/);
     await tap('Show this plant’s 3 alerts');
     await tap(/^Pressure below/);
     expect(screen.getByText('Another 2 warnings at Northfield')).toBeOnTheScreen();
@@ -180,7 +180,7 @@ describe('a trip', () => {
     await tap('Acknowledge all 3');
     await tap('Live values');
     await tap('Show this plant’s 3 alerts');
-    expect(button(/^Pressure below.*Acknowledged by Otto/)).toBeOnTheScreen();
+    expect(button(/^Pressure below/)).toHaveTextContent(/Acknowledged by Otto/);
   });
 });
 
