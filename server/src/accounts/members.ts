@@ -103,9 +103,7 @@ function selectMembers(
 
 export async function listMembers(db: Queries, orgId: string): Promise<StoredMember[]> {
   const rows = await selectMembers(db, orgId).execute();
-  return rows
-    .map((row) => toMember(row))
-    .sort((a, b) => byName(a, b) || a.email.localeCompare(b.email));
+  return rows.map((row) => toMember(row)).sort((a, b) => byName(a, b) || a.email.localeCompare(b.email));
 }
 
 export async function findMember(db: Queries, orgId: string, id: string): Promise<StoredMember> {

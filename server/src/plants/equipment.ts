@@ -26,9 +26,7 @@ export async function listEquipment(db: Queries, plantId: string, now: number): 
     db.selectFrom('equipment').selectAll().where('plantId', '=', plantId).execute(),
     memoryOf(db, plantId),
   ]);
-  return rows
-    .map((row) => toEquipment(row, memory, now))
-    .sort(byName);
+  return rows.map((row) => toEquipment(row, memory, now)).sort(byName);
 }
 
 /** The names that the collector has reported in the last day, and that no equipment has. */
